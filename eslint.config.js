@@ -1,0 +1,115 @@
+import js from '@eslint/js';
+import importPlugin from 'eslint-plugin-import';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const inFolder = (folder, ranks) => ranks.map((rank) => rank.map((name) => `${folder}/${name}`));
+
+// Each rank may import the ranks after it, and none before it.
+const APP_RANKS = inFolder('app', [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks', 'context'],
+  ['api', 'services'],
+  ['styles'],
+]);
+const SERVER_RANKS = inFolder('server', [
+  ['cli'],
+  ['http', 'jobs'],
+  ['alerts'],
+  ['archive', 'places', 'weather'],
+  ['upstream.js', 'database.js', 'worker.js', 'errors.js', 'clock.js'],
+]);
+
+const oneWay = (ranks) =>
+  ranks.slice(1).map((rank, above) => ({ target: rank, from: ranks.slice(0, above + 1).flat() }));
+const apart = (folders) =>
+  folders.map((target) => ({ target, from: folders.filter((other) => other !== target) }));
+
+const zones = [
+  ...oneWay(APP_RANKS),
+  ...oneWay(SERVER_RANKS),
+  ...apart(['app', 'server']),
+  ...apart(SERVER_RANKS[1]),
+  ...apart(SERVER_RANKS[3]),
+  { target: 'core', from: ['app', 'server', 'node_modules'] },
+  {
+    target: ['app', 'server', 'core'],
+    from: ['testing', 'app/testing', 'e2e', 'bench', 'scripts'],
+  },
+];
+
+const TESTS = ['**/*.test.js', 'app/testing/**'];
+
+export default [
+  { ignores: ['app/dist', 'app/ios', 'app/android', 'app/.expo', 'hail-data*', 'test-results'] },
+  js.configs.recommended,
+  {
+    plugins: { import: importPlugin },
+    settings: { 'import/ignore': ['node_modules'] },
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+    },
+  },
+  {
+    files: ['app/**', 'core/**', 'server/**'],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
+  },
+  { ignores: ['app/**', 'core/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*'] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'A rule is given the time; it never reads the clock.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['server/**'],
+    ignores: ['server/upstream.js', ...TESTS],
+    rules: { 'no-restricted-globals': ['error', { name: 'fetch', message: 'Use upstream.js.' }] },
+  },
+  {
+    files: ['app/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals['shared-node-browser'], ...globals.commonjs, process: 'readonly' },
+    },
+    rules: {
+      ...reactHooks.configs.flat.recommended.rules,
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+      ],
+    },
+  },
+  {
+    files: ['app/**/*.web.js', 'e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['app/**/*.test.js', 'app/testing/**', 'app/*.config.js'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+];
