@@ -1,0 +1,10 @@
+export const PRODUCT_NAME = 'Hail Report Map';
+
+export const DISCLAIMER =
+  'Storm reports are public records made by spotters, officials and the public, and they may ' +
+  'contain errors in place, time or size. Hail often goes unreported, so no report does not mean ' +
+  'no hail, and a report nearby does not show that hail fell on a property or damaged it. ' +
+  `${PRODUCT_NAME} is not affiliated with or endorsed by NOAA or the National Weather Service, ` +
+  'and it is no substitute for an inspection or for emergency alerts.';
+
+export const SAMPLE_LABEL = 'Sample data';

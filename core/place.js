@@ -1,0 +1,45 @@
+/**
+ * A search result, or a pin that the user placed.
+ * @typedef {object} Place
+ * @property {string} label
+ * @property {number} lat
+ * @property {number} lon
+ * @property {'address' | 'street' | 'zip' | 'city' | 'point'} precision
+ * @property {boolean} [standIn] a house was asked for, and this street, ZIP or town stands in for it
+ * @property {boolean} [pending] a stand-in while the streets around it download
+ * @property {boolean} [sample] from the generated street table
+ */
+
+export const placeKey = ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
+
+/** The point that a history is measured from, so that one placeKey has one history. */
+export const placeKeyPoint = ({ lat, lon }) => ({
+  lat: Number(lat.toFixed(4)),
+  lon: Number(lon.toFixed(4)),
+});
+
+export const formatPoint = ({ lat, lon }) => `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
+
+/** How exact a pin is, in the words of the card, the history and the PDF. */
+export const PRECISION_WORDS = {
+  address: {
+    title: 'Street address',
+    detail: 'Estimated from the house numbers on this block, so it may be a few doors off.',
+  },
+  street: {
+    title: 'Street only',
+    detail: 'A point on the street, not a house. Distances can be off by the length of the street.',
+  },
+  zip: {
+    title: 'Center of the ZIP code',
+    detail: 'Not a house. Most homes are more than a mile from the center of their ZIP code.',
+  },
+  city: {
+    title: 'Center of town',
+    detail: 'Not a house. A home in this town can be miles from this point.',
+  },
+  point: {
+    title: 'Chosen point',
+    detail: 'Distances are measured from these coordinates.',
+  },
+};
