@@ -1,0 +1,49 @@
+import { readdir, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { explain, unknownFormat } from '../errors.js';
+
+const SERVICE_BY_ENDING = [
+  [/\.(csv|txt|gz)$/i, 'archive'],
+  [/\.zip$/i, 'places'],
+  [/\.dbx$/i, 'alerts'],
+];
+
+async function filesAt(path) {
+  const found = await stat(path).catch((error) => {
+    throw error.code === 'ENOENT' ? new Error(`${path}: no such file or folder`) : error;
+  });
+  if (!found.isDirectory()) return [{ file: path, named: true }];
+  const entries = await readdir(path, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => !entry.isDirectory() && !entry.name.startsWith('.'))
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort()
+    .map((file) => ({ file, named: false }));
+}
+
+function importFile(services, file, options) {
+  const [, service] = SERVICE_BY_ENDING.find(([ending]) => ending.test(file)) ?? [];
+  if (!service) throw unknownFormat('not a .csv, .csv.gz, .zip or .dbx file');
+  return services[service].importFile(file, options);
+}
+
+/** Loads every file that it can, and throws at the end if any failed. */
+export async function importFiles(services, paths, { force }) {
+  const { log } = services;
+  const files = (await Promise.all(paths.map(filesAt))).flat();
+  let loaded = 0;
+  let failed = 0;
+  for (const [index, { file, named }] of files.entries()) {
+    const heading = `[${index + 1}/${files.length}] ${basename(file)}`;
+    try {
+      log.info(`${heading}: ${await importFile(services, file, { force })}`);
+      loaded += 1;
+    } catch (error) {
+      const passedOver = error.code === 'UNKNOWN_FORMAT' && !named;
+      log.warn(`${heading}: ${passedOver ? 'passed over' : 'not loaded'}: ${explain(error)}`);
+      if (!passedOver) failed += 1;
+    }
+  }
+  if (failed) throw new Error(`${failed} of ${files.length} files could not be loaded.`);
+  if (!loaded) throw new Error(`Found nothing to load in ${paths.join(', ')}.`);
+}

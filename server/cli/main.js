@@ -1,0 +1,70 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { explain } from '../errors.js';
+import { importFiles } from './importFiles.js';
+import { commonOptions, dropSwitchedOffVariables, forceOption, serveOptions } from './options.js';
+import { serve } from './serve.js';
+import { openServices } from './services.js';
+
+const log = { info: console.log, warn: console.error };
+const program = new Command('hail-server').description('The backend of Hail Report Map.');
+
+function addCommand(usage, description, ownOptions, run) {
+  const command = program.command(usage).description(description);
+  for (const option of [...commonOptions(), ...ownOptions]) command.addOption(option);
+  dropSwitchedOffVariables(command, process.env);
+  command.action(async () => {
+    const options = command.opts();
+    if (options.sample && command.getOptionValueSource('data') === 'default') {
+      options.data = './hail-data-sample';
+    }
+    const services = openServices(options, log);
+    try {
+      await run(services, options, ...command.processedArgs);
+    } catch (error) {
+      log.warn(`hail-server: ${explain(error)}`);
+      process.exitCode = 1;
+    }
+    await services.close();
+    // Downloads still under way are dropped: each lands whole or not at all.
+    process.exit();
+  });
+}
+
+addCommand(
+  'serve',
+  'serve the API and the browser app, and keep the data up to date',
+  serveOptions(),
+  serve,
+);
+
+addCommand(
+  'sync',
+  'bring the storm archive up to date, and exit',
+  [forceOption()],
+  (services, { force }) => services.archive.sync({ force }),
+);
+
+addCommand(
+  'import <path...>',
+  'load NCEI, Local Storm Report, ADDRFEAT or county-to-office files, or folders of them',
+  [forceOption()],
+  (services, options, paths) => importFiles(services, paths, options),
+);
+
+addCommand(
+  'streets <state...>',
+  'download street tables ahead of need',
+  [],
+  (services, options, states) => services.places.downloadStates(states),
+);
+
+addCommand(
+  'news <title> <body>',
+  'send app news to those who opted in',
+  [],
+  async (services, options, title, body) =>
+    log.info(await services.alerts.sendNews({ title, body })),
+);
+
+await program.parseAsync();

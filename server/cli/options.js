@@ -1,0 +1,61 @@
+import { InvalidArgumentError, Option } from 'commander';
+
+const wholeNumber = (most) => (text) => {
+  if (!/^\d+$/.test(text) || Number(text) > most) {
+    throw new InvalidArgumentError(`Give a whole number from 0 to ${most}.`);
+  }
+  return Number(text);
+};
+
+function time(text) {
+  if (!/^\d{4}-\d\d-\d\d/.test(text) || Number.isNaN(Date.parse(text))) {
+    throw new InvalidArgumentError('Give a time like 2024-05-21T19:30Z.');
+  }
+  return Date.parse(text);
+}
+
+function webAddress(text) {
+  if (!/^https?:\/\//.test(text) || !URL.canParse(text)) {
+    throw new InvalidArgumentError('Give an address like http://127.0.0.1:9000.');
+  }
+  return text;
+}
+
+function option(flags, description) {
+  const made = new Option(flags, description);
+  return made.env(`HAIL_${made.name().toUpperCase().replaceAll('-', '_')}`);
+}
+
+/** Commander turns a switch on when its variable is set to anything, even "false". */
+export function dropSwitchedOffVariables(command, env) {
+  for (const each of command.options) {
+    if (each.isBoolean() && /^(0|false|no|off|)$/i.test(env[each.envVar])) delete env[each.envVar];
+  }
+}
+
+export const commonOptions = () => [
+  option('--data <dir>', 'where everything is stored').default('./hail-data'),
+  option('--offline', 'make no outside request'),
+  option('--upstream <url>', 'ask URL/HOST/PATH for https://HOST/PATH').argParser(webAddress),
+  option('--contact <text>', 'your e-mail or site, which the agencies ask to see in requests'),
+  option('--now <time>', 'start the clock here, to work with recorded data').argParser(time),
+];
+
+export const forceOption = () =>
+  option('--force', 'accept a much smaller file than the one it replaces');
+
+export const serveOptions = () => [
+  option('--port <n>', 'the port, or 0 for any free one')
+    .argParser(wholeNumber(65_535))
+    .default(8080),
+  option('--host <address>', 'the address to listen on').default('127.0.0.1'),
+  option('--rate-limit <n>', 'requests a minute per client, or 0 for no limit')
+    .argParser(wholeNumber(1_000_000))
+    .default(1200),
+  option('--trust-proxy', "take the client's address from the proxy's X-Forwarded-For header"),
+  option('--import <path>', 'load a file or folder before serving; repeatable').argParser(
+    (path, earlier = []) => [...earlier, path],
+  ),
+  option('--sample', 'serve generated sample data, offline, from a data folder of its own'),
+  forceOption(),
+];

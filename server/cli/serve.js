@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { buildApp } from '../http/app.js';
+import { alertsJobs } from '../jobs/alerts.js';
+import { archiveJobs } from '../jobs/archive.js';
+import { startJobs } from '../jobs/schedule.js';
+import { weatherJobs } from '../jobs/weather.js';
+import { importFiles } from './importFiles.js';
+
+/** Serves until SIGINT or SIGTERM. */
+export async function serve(services, options) {
+  const { log } = services;
+  if (options.import) await importFiles(services, options.import, options);
+  if (options.sample) {
+    await services.archive.loadSample();
+    await services.places.loadSample();
+  }
+
+  const app = await buildApp(services, options);
+  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await app.listen({ port: options.port, host: options.host });
+  log.info(`Serving at ${app.listeningOrigin}`);
+
+  const jobs = [archiveJobs, weatherJobs, alertsJobs].flatMap((list) => list(services));
+  const stopJobs = startJobs(jobs, log);
+  await stopSignal;
+  stopJobs();
+  await app.close();
+  log.info('Stopped.');
+}

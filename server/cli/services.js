@@ -1,0 +1,48 @@
+import { resolve } from 'node:path';
+import { openAlerts } from '../alerts/index.js';
+import { openArchive } from '../archive/index.js';
+import { createClock } from '../clock.js';
+import { openPlaces } from '../places/index.js';
+import { createUpstream } from '../upstream.js';
+import { openWeather } from '../weather/index.js';
+
+/**
+ * What every part of the server is opened with.
+ * @typedef {object} Surroundings
+ * @property {string} dataDir
+ * @property {boolean} sample the folder holds generated data, and nothing real
+ * @property {() => number} clock
+ * @property {ReturnType<typeof createUpstream>} upstream
+ * @property {{ info(line: string): void, warn(line: string): void }} log
+ */
+
+/** The four parts of the server. Each opens on first use, so a command pays only for its own. */
+export function openServices(options, log) {
+  const { data, sample = false, now, offline, upstream: mirror, contact } = options;
+  const surroundings = {
+    dataDir: resolve(data),
+    sample,
+    clock: createClock(now),
+    upstream: createUpstream({ offline: offline || sample, mirror, contact }),
+    log,
+  };
+  const opened = {};
+  return {
+    ...surroundings,
+    get archive() {
+      return (opened.archive ??= openArchive(surroundings));
+    },
+    get places() {
+      return (opened.places ??= openPlaces(surroundings));
+    },
+    get weather() {
+      return (opened.weather ??= openWeather(surroundings));
+    },
+    get alerts() {
+      return (opened.alerts ??= openAlerts(surroundings, this));
+    },
+    async close() {
+      for (const service of Object.values(opened).reverse()) await service.close();
+    },
+  };
+}

@@ -1,0 +1,103 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const MEGABYTE = 1024 * 1024;
+const DEFAULTS = { timeoutMs: 30_000, maxBytes: 32 * MEGABYTE, retries: 1, retryDelayMs: 500 };
+
+/** `status` is set when the source answered. Only the host is named: a path can hold a location. */
+export class UpstreamError extends Error {
+  constructor(url, reason, { status, passing = false } = {}) {
+    super(`${new URL(url).host} ${reason}`);
+    this.status = status;
+    this.passing = passing;
+  }
+}
+
+async function* capped(url, body, maxBytes) {
+  let size = 0;
+  for await (const chunk of body ?? []) {
+    size += chunk.length;
+    if (size > maxBytes) throw new UpstreamError(url, `sent more than ${maxBytes} bytes`);
+    yield chunk;
+  }
+}
+
+function describe(url, error, timeoutMs) {
+  if (error.name === 'TimeoutError') {
+    return new UpstreamError(url, `took over ${timeoutMs / 1000} s`, { passing: true });
+  }
+  // fetch reports every network fault, a cut-off body included, as a TypeError with a cause.
+  if (error instanceof TypeError && error.cause) {
+    const cause = error.cause.code ?? 'network error';
+    return new UpstreamError(url, `could not be reached (${cause})`, { passing: true });
+  }
+  return error;
+}
+
+/**
+ * The only way out of the server. Every call takes the options in DEFAULTS; `limits` replaces
+ * them for all calls, so that tests need not wait.
+ * @param {{ offline?: boolean, mirror?: string, contact?: string, limits?: object }} settings
+ */
+export function createUpstream({ offline = false, mirror, contact, limits } = {}) {
+  const headers = { 'User-Agent': `hail-report-map${contact ? ` (${contact})` : ''}` };
+  const address = (url) =>
+    mirror ? url.replace(/^https:\/\//, () => `${mirror.replace(/\/$/, '')}/`) : url;
+
+  async function attempt(url, { timeoutMs, maxBytes }, consume) {
+    try {
+      const reply = await fetch(address(url), { headers, signal: AbortSignal.timeout(timeoutMs) });
+      if (reply.ok) return await consume(capped(url, reply.body, maxBytes));
+      await reply.body?.cancel();
+      const { status } = reply;
+      throw new UpstreamError(url, `answered ${status}`, { status, passing: status >= 500 });
+    } catch (error) {
+      throw describe(url, error, timeoutMs);
+    }
+  }
+
+  async function request(url, options, consume) {
+    if (offline) throw new UpstreamError(url, 'was not asked, because the server is offline');
+    const settings = { ...DEFAULTS, ...options, ...limits };
+    for (let tried = 0; ; tried += 1) {
+      try {
+        return await attempt(url, settings, consume);
+      } catch (error) {
+        if (!error.passing || tried >= settings.retries) throw error;
+        await sleep(settings.retryDelayMs * 2 ** tried);
+      }
+    }
+  }
+
+  const bytes = (url, options) => request(url, options, buffer);
+  const text = async (url, options) => new TextDecoder().decode(await bytes(url, options));
+
+  async function json(url, options) {
+    const body = await text(url, options);
+    try {
+      return JSON.parse(body);
+    } catch {
+      throw new UpstreamError(url, 'sent something other than JSON');
+    }
+  }
+
+  /** The file appears whole or not at all. */
+  async function download(url, file, options) {
+    const partial = `${file}.part`;
+    await mkdir(dirname(file), { recursive: true });
+    try {
+      await request(url, { timeoutMs: 600_000, ...options }, (chunks) =>
+        pipeline(chunks, createWriteStream(partial)),
+      );
+      await rename(partial, file);
+    } finally {
+      await rm(partial, { force: true });
+    }
+  }
+
+  return { offline, bytes, text, json, download };
+}
