@@ -8,3 +8,6 @@ export const DISCLAIMER =
   'and it is no substitute for an inspection or for emergency alerts.';
 
 export const SAMPLE_LABEL = 'Sample data';
+
+/** An address in the generated street table, which the demo offers to try. */
+export const SAMPLE_ADDRESS = '120 Sample St, Norman, OK';
