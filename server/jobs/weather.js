@@ -1,1 +1,8 @@
-export const weatherJobs = () => [];
+import { MINUTE_MS } from '../../core/dates.js';
+
+export function weatherJobs({ weather, upstream }) {
+  if (upstream.offline) return [];
+  return [
+    { name: 'Outlooks', everyMs: 10 * MINUTE_MS, retryMs: MINUTE_MS, run: weather.refreshOutlooks },
+  ];
+}
