@@ -5,6 +5,8 @@
  * @property {number} lat
  * @property {number} lon
  * @property {'address' | 'street' | 'zip' | 'city' | 'point'} precision
+ * @property {string} [state] its two-letter code; search results have it
+ * @property {boolean} [clear] the one thing that the query can mean, which the Search key may choose
  * @property {boolean} [standIn] a house was asked for, and this street, ZIP or town stands in for it
  * @property {boolean} [pending] a stand-in while the streets around it download
  * @property {boolean} [sample] from the generated street table

@@ -1,3 +1,11 @@
+import { loadGazetteer } from './gazetteer/index.js';
+import { search } from './search.js';
+
 export function openPlaces() {
-  return { close() {} };
+  const gazetteer = loadGazetteer();
+  return {
+    search: (text, near) => search({ gazetteer }, text, near),
+    localityAt: gazetteer.localityAt,
+    close() {},
+  };
 }

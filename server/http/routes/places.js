@@ -1,1 +1,69 @@
-export async function placesRoutes() {}
+import { badRequest, notFound } from '../../errors.js';
+import { boolean, listOf, number, object, text } from '../schemas.js';
+
+const MAX_QUERY_LENGTH = 200;
+const NEAR = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
+
+const place = object(
+  {
+    label: text,
+    lat: number,
+    lon: number,
+    precision: { ...text, enum: ['address', 'street', 'zip', 'city', 'point'] },
+    state: text,
+    clear: { ...boolean, description: 'The one thing that the query can mean' },
+    standIn: { ...boolean, description: 'Given in place of a house that was not found' },
+    pending: { ...boolean, description: 'The streets around it are downloading: ask again' },
+    sample: { ...boolean, description: "From the demo's made-up streets" },
+  },
+  ['clear', 'standIn', 'pending', 'sample'],
+);
+
+function readNear(near) {
+  if (!near) return undefined;
+  const [lat, lon] = NEAR.exec(near)?.slice(1).map(Number) ?? [];
+  if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
+  throw badRequest('near must be a latitude and a longitude, like 35.2,-97.4');
+}
+
+export async function placesRoutes(app, { services: { places } }) {
+  app.get(
+    '/geocode',
+    {
+      schema: {
+        summary: 'Up to 6 places for an address, street, town, ZIP or "lat, lon", best first',
+        querystring: object(
+          {
+            q: { ...text, maxLength: MAX_QUERY_LENGTH },
+            near: { ...text, maxLength: 60, description: "LAT,LON of the map's center" },
+          },
+          ['near'],
+        ),
+        response: { 200: listOf(place) },
+      },
+      // A reply changes as soon as its streets arrive, and the query is someone's home.
+      config: { cache: 'no-store' },
+    },
+    ({ query }) => places.search(query.q, readNear(query.near)),
+  );
+
+  app.get(
+    '/locality',
+    {
+      schema: {
+        summary: 'The nearest town, and the state and county, at a point',
+        querystring: object({
+          lat: { ...number, minimum: -90, maximum: 90 },
+          lon: { ...number, minimum: -180, maximum: 180 },
+        }),
+        response: { 200: object({ label: text, state: text, countyFips: text }) },
+      },
+      config: { cache: 'private, max-age=86400' },
+    },
+    ({ query }) => {
+      const locality = places.localityAt(query);
+      if (!locality) throw notFound('That point is outside the lower 48 states and DC.');
+      return locality;
+    },
+  );
+}

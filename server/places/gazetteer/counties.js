@@ -1,0 +1,71 @@
+import { feature } from 'topojson-client';
+import { RADIANS } from '../../../core/geo.js';
+import { polygonsContain, polygonsOf } from '../../../core/polygons.js';
+import { STATES } from '../../../core/states.js';
+import { MILES_PER_DEGREE } from './grid.js';
+import { loadOnce } from './sources.js';
+
+const STATE_BY_FIPS = new Map(STATES.map((state) => [state.fips, state.code]));
+
+export const stateOfCounty = (fips) => STATE_BY_FIPS.get(fips.slice(0, 2));
+
+function toCounty({ id, properties, geometry }) {
+  const polygons = polygonsOf(geometry);
+  const corners = polygons.flat(2);
+  const lons = corners.map(([lon]) => lon);
+  const lats = corners.map(([, lat]) => lat);
+  return {
+    fips: id,
+    name: properties.name,
+    state: stateOfCounty(id),
+    polygons,
+    south: Math.min(...lats),
+    north: Math.max(...lats),
+    west: Math.min(...lons),
+    east: Math.max(...lons),
+  };
+}
+
+function milesToOutline(polygons, { lat, lon }) {
+  const squeeze = Math.cos(lat * RADIANS);
+  let least = Infinity;
+  for (const ring of polygons.flat()) {
+    for (let at = 1; at < ring.length; at += 1) {
+      const x = (ring[at][0] - lon) * squeeze;
+      const y = ring[at][1] - lat;
+      const runX = (ring[at - 1][0] - ring[at][0]) * squeeze;
+      const runY = ring[at - 1][1] - ring[at][1];
+      const along = -(x * runX + y * runY) / (runX * runX + runY * runY) || 0;
+      const share = Math.min(1, Math.max(0, along));
+      least = Math.min(least, Math.hypot(x + share * runX, y + share * runY));
+    }
+  }
+  return least * MILES_PER_DEGREE;
+}
+
+/** The counties of the lower 48 and DC, with outlines that are good to about a mile. */
+export function loadCounties() {
+  const atlas = loadOnce('us-atlas/counties-10m.json');
+  const all = atlas.objects.counties.geometries
+    .filter(({ id }) => stateOfCounty(id))
+    .map((geometry) => toCounty(feature(atlas, geometry)));
+
+  /** The counties that come within `miles` of a point, its own first. */
+  function around(point, miles) {
+    const { lat, lon } = point;
+    const height = miles / MILES_PER_DEGREE;
+    const width = height / Math.cos(lat * RADIANS);
+    return all
+      .filter(({ south, north }) => lat > south - height && lat < north + height)
+      .filter(({ west, east }) => lon > west - width && lon < east + width)
+      .map((county) => ({
+        county,
+        away: polygonsContain(county.polygons, point) ? 0 : milesToOutline(county.polygons, point),
+      }))
+      .filter(({ away }) => away <= miles)
+      .sort((a, b) => a.away - b.away)
+      .map(({ county }) => county);
+  }
+
+  return { all, around };
+}

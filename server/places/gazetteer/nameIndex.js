@@ -1,0 +1,100 @@
+import { MILES_PER_DEGREE } from './grid.js';
+import { RADIANS } from '../../../core/geo.js';
+import { PrefixTree } from './prefixTree.js';
+
+/** How well a name was matched; lower is better. */
+export const EXACT = 0;
+export const STARTED = 1;
+export const TYPO = 2;
+export const STARTED_TYPO = 3;
+
+// A place at the map's center counts as this many times its size, and half that NEAR_MI away.
+const NEAR_BOOST = 300;
+const NEAR_MI = 25;
+const RARE_TYPO_WEIGHT = 0.02;
+
+const stateNumber = (code) => code.charCodeAt(0) * 256 + code.charCodeAt(1);
+
+/** The best few matches so far, by quality and then weight, each place once. */
+export class Shortlist {
+  /** @type {{ place: object, quality: number, weight: number }[]} */
+  matches = [];
+
+  constructor(size) {
+    this.size = size;
+  }
+
+  /** The weight that a match of this quality has to beat. */
+  bar(quality) {
+    const last = this.matches[this.size - 1];
+    if (!last || last.quality > quality) return 0;
+    return last.quality === quality ? last.weight : Infinity;
+  }
+
+  add(place, quality, weight) {
+    const { matches } = this;
+    let at = 0;
+    for (; at < matches.length; at += 1) {
+      const other = matches[at];
+      if (other.quality > quality || (other.quality === quality && other.weight < weight)) break;
+      if (other.place === place) return;
+    }
+    let carried = { place, quality, weight };
+    for (; carried && at < this.size; at += 1) {
+      const displaced = matches[at];
+      matches[at] = carried;
+      carried = displaced?.place === place ? undefined : displaced;
+    }
+  }
+}
+
+/** Towns or ZIPs by name, ranked by size and nearness without touching more than typed arrays. */
+export class NameIndex {
+  /** @param {{ key: string, place: object, weight: number }[]} entries */
+  constructor(entries) {
+    entries.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+    this.tree = new PrefixTree(entries.map(({ key }) => key));
+    this.places = entries.map(({ place }) => place);
+    this.weights = new Float32Array(entries.map(({ weight }) => weight));
+    this.lats = new Float32Array(this.places.map(({ lat }) => lat));
+    this.lons = new Float32Array(this.places.map(({ lon }) => lon));
+    this.states = new Uint16Array(this.places.map(({ state }) => stateNumber(state)));
+  }
+
+  /** @param {{ states?: string[], near?: object, started?: boolean }} wish */
+  collect(key, wish, shortlist) {
+    const node = this.tree.find(key);
+    if (node) this.#collectAt(node, EXACT, 1, wish, shortlist);
+  }
+
+  collectTypos(key, wish, shortlist) {
+    this.tree.findWithTypo(key, (node, common) =>
+      this.#collectAt(node, TYPO, common ? 1 : RARE_TYPO_WEIGHT, wish, shortlist),
+    );
+  }
+
+  #collectAt(node, quality, share, wish, shortlist) {
+    const { start, wholeEnd, end } = this.tree;
+    this.#scan(start[node], wholeEnd[node], quality, share, wish, shortlist);
+    if (wish.started) this.#scan(wholeEnd[node], end[node], quality + 1, share, wish, shortlist);
+  }
+
+  #scan(from, to, quality, share, { states, near }, shortlist) {
+    if (from === to) return;
+    const wanted = states?.map(stateNumber);
+    const latScale = MILES_PER_DEGREE / NEAR_MI;
+    const lonScale = near ? latScale * Math.cos(near.lat * RADIANS) : 0;
+    let bar = shortlist.bar(quality);
+    for (let at = from; at < to; at += 1) {
+      let weight = this.weights[at] * share;
+      if (near) {
+        const north = (this.lats[at] - near.lat) * latScale;
+        const east = (this.lons[at] - near.lon) * lonScale;
+        weight *= 1 + NEAR_BOOST / (1 + north * north + east * east);
+      }
+      if (weight <= bar || (wanted && !wanted.includes(this.states[at]))) continue;
+      shortlist.add(this.places[at], quality, weight);
+      bar = shortlist.bar(quality);
+    }
+  }
+}

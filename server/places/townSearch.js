@@ -1,0 +1,62 @@
+import { DOMINANCE } from './gazetteer/index.js';
+import { EXACT, STARTED, Shortlist } from './gazetteer/nameIndex.js';
+import { keyOf } from './query/words.js';
+import { MAX_RESULTS, clearIf, townResult, zipResult } from './results.js';
+
+const MIN_TYPO_LETTERS = 4;
+
+/** The keys that some words may stand for: "st" at the end may be Saint, or start Stillwater. */
+function keysOf(words, open) {
+  const key = keyOf(words);
+  const asTyped = open ? keyOf(words.slice(0, -1)) + words.at(-1) : key;
+  return asTyped === key ? [key] : [key, asTyped];
+}
+
+/**
+ * The towns that any of the readings names, best first. Typos are tried only when no name fits.
+ * @param {{ words: string[], states?: string[], started: boolean, open: boolean }[]} readings
+ */
+export function matchTowns({ townIndex }, readings, near) {
+  const shortlist = new Shortlist(MAX_RESULTS);
+  const wishes = readings.flatMap(({ words, states, started, open }) =>
+    keysOf(words, open).map((key) => ({ key, states, started, near })),
+  );
+  for (const wish of wishes) townIndex.collect(wish.key, wish, shortlist);
+  if (shortlist.matches.length > 0) return shortlist.matches;
+  for (const wish of wishes) {
+    const letters = wish.key.length + (wish.states ? 1 : 0);
+    if (letters >= MIN_TYPO_LETTERS) townIndex.collectTypos(wish.key, wish, shortlist);
+  }
+  return shortlist.matches;
+}
+
+function isClearTown([first, ...others], hasState) {
+  const outranks = ({ place, quality }) =>
+    quality === EXACT
+      ? first.place.population >= DOMINANCE * place.population
+      : hasState || quality !== STARTED || first.place.population >= place.population;
+  return first?.quality === EXACT && others.every(outranks);
+}
+
+/** Results for a query that is a town, with or without its state. */
+export function searchTowns(gazetteer, words, endings, near) {
+  const readings = endings
+    .filter(({ end }) => end > 0)
+    .map(({ end, states, open }) => ({ words: words.slice(0, end), states, open, started: true }));
+  const matches = matchTowns(gazetteer, readings, near);
+  const hasState = endings.some(({ wholeState }) => wholeState);
+  return clearIf(
+    isClearTown(matches, hasState),
+    matches.map(({ place }) => townResult(place)),
+  );
+}
+
+/** The ZIPs that start with some digits. */
+export function searchZips({ zipIndex }, digits, near) {
+  const shortlist = new Shortlist(MAX_RESULTS);
+  zipIndex.collect(digits, { near, started: true }, shortlist);
+  return clearIf(
+    digits.length === 5,
+    shortlist.matches.map(({ place }) => zipResult(place)),
+  );
+}
