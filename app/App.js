@@ -1,0 +1,64 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './api/queryClient';
+import { SampleFrame } from './components/shared/SampleFrame';
+import { Toast } from './components/shared/Toast';
+import { AlertsProvider } from './context/AlertsContext';
+import { HistoryProvider } from './context/HistoryContext';
+import { LayersProvider } from './context/LayersContext';
+import { MapViewProvider } from './context/MapViewContext';
+import { PlaceProvider } from './context/PlaceContext';
+import { PlanProvider } from './context/PlanContext';
+import { ThemeProvider } from './context/ThemeContext';
+import { ToastProvider } from './context/ToastContext';
+import { useRecord } from './hooks/useRecord';
+import { Screens } from './navigation/Screens';
+import { ThemedNavigation } from './navigation/ThemedNavigation';
+import { settingsRecord } from './services/settings';
+import { FONT_FILES } from './styles/type';
+
+SplashScreen.preventAutoHideAsync();
+
+function WhenReady({ children }) {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const { isLoaded } = useRecord(settingsRecord);
+  return isLoaded && (hasFonts || fontError) ? children : null;
+}
+
+const QueryProvider = (props) => <QueryClientProvider client={queryClient} {...props} />;
+
+// Outermost first: each may use the ones before it.
+const PROVIDERS = [
+  GestureHandlerRootView,
+  ToastProvider,
+  SafeAreaProvider,
+  KeyboardProvider,
+  QueryProvider,
+  WhenReady,
+  ThemeProvider,
+  SampleFrame,
+  ThemedNavigation,
+  PlanProvider,
+  PlaceProvider,
+  LayersProvider,
+  MapViewProvider,
+  HistoryProvider,
+  AlertsProvider,
+];
+
+export function App() {
+  const content = (
+    <>
+      <BottomSheetModalProvider>
+        <Screens />
+      </BottomSheetModalProvider>
+      <Toast />
+    </>
+  );
+  return PROVIDERS.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, content);
+}

@@ -1,0 +1,36 @@
+import axios from 'axios';
+import Constants from 'expo-constants';
+
+const TIMEOUT_MS = 8000;
+
+/** Empty in the browser build, which the backend itself serves. */
+export const API_URL = (Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/, '');
+
+/** `message` is fit to show. With no `status`, our server never answered. */
+export class ApiError extends Error {
+  constructor({ status, data, timedOut = false } = {}) {
+    super(data?.message ?? "Couldn't reach the server.");
+    this.status = status;
+    this.data = data;
+    this.timedOut = timedOut;
+    this.isUnreachable = status === undefined;
+  }
+}
+
+export const client = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS });
+
+/** Resolves to the reply's body. Takes axios's options, such as `params` and `signal`. */
+export async function request(url, options) {
+  const { status, data } = await client(url, { validateStatus: null, ...options }).catch(
+    (error) => {
+      throw axios.isCancel(error)
+        ? error
+        : new ApiError({ timedOut: error.code === 'ECONNABORTED' });
+    },
+  );
+  if (status === 204) return null;
+  // Our server always sends JSON: a page is from a Wi-Fi sign-in or a proxy.
+  if (typeof data !== 'object') throw new ApiError();
+  if (status >= 400) throw new ApiError({ status, data });
+  return data;
+}

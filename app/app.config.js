@@ -1,0 +1,73 @@
+const { withGradleProperties } = require('expo/config-plugins');
+const { version } = require('../package.json');
+
+const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, HAIL_API_URL, HAIL_BILLING } = process.env;
+const APP_ID = process.env.HAIL_APP_ID ?? 'com.hailreportmap.app';
+const NAME = 'Hail Report Map';
+
+// Android's default of 6 MB is too little for the saved map and twenty saved histories.
+const withRoomierStorage = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = gradle.modResults.filter((line) => line.key !== key);
+    return { ...gradle, modResults: [...others, { type: 'property', key, value: '32' }] };
+  });
+
+module.exports = withRoomierStorage({
+  name: NAME,
+  slug: 'hail-report-map',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#101010' },
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { reactCompiler: true },
+  plugins: [
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: `${NAME} uses your location to center the map and to show the hail history, risk and forecast where you are.`,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: `${NAME} uses the motion sensor to measure roof pitch.` }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
+    'expo-background-task',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark-light.png',
+        imageWidth: 200,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/mark.png', backgroundColor: '#101010' },
+      },
+    ],
+  ],
+  extra: {
+    apiUrl: HAIL_API_URL,
+    billingMode: HAIL_BILLING,
+    hasGoogleMapsKey: {
+      ios: Boolean(GOOGLE_MAPS_IOS_KEY),
+      android: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+    },
+  },
+});

@@ -1,0 +1,35 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { PRODUCT_NAME } from '../../../core/notices.js';
+import { useTheme } from '../../context/ThemeContext';
+import { useLayout } from '../../hooks/useLayout';
+import { Mark } from './Mark';
+import { Text } from './Text';
+
+/** The children fill a phone. In a wide window they take the side pane, with `aside` beside them. */
+export function Panes({ aside = <Backdrop />, children }) {
+  const { colors } = useTheme();
+  const { isWide, paneWidth } = useLayout();
+  return (
+    <View style={[styles.panes, { backgroundColor: colors.page }]}>
+      <View style={{ width: paneWidth }}>{children}</View>
+      {isWide && <View style={styles.aside}>{aside}</View>}
+    </View>
+  );
+}
+
+function Backdrop() {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient aria-hidden colors={[colors.tint, colors.card]} style={styles.backdrop}>
+      <Mark size={220} />
+      <Text kind="title">{PRODUCT_NAME}</Text>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  aside: { flex: 1 },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 24 },
+});

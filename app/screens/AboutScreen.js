@@ -1,0 +1,3 @@
+import { Page } from '../components/shared/Page';
+
+export const AboutScreen = () => <Page title="About" />;

@@ -1,0 +1,3 @@
+import { Page } from '../components/shared/Page';
+
+export const HistoryScreen = () => <Page title="History" />;

@@ -1,0 +1,3 @@
+import { Page } from '../components/shared/Page';
+
+export const InboxScreen = () => <Page title="Inbox" />;

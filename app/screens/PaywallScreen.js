@@ -1,0 +1,3 @@
+import { Page } from '../components/shared/Page';
+
+export const PaywallScreen = () => <Page title="Paywall" />;

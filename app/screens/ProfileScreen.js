@@ -1,0 +1,3 @@
+import { Page } from '../components/shared/Page';
+
+export const ProfileScreen = () => <Page title="Profile" />;

@@ -1,0 +1,3 @@
+import { Page } from '../components/shared/Page';
+
+export const RoofPitchScreen = () => <Page title="RoofPitch" />;

@@ -1,0 +1,118 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+import { createSignal } from './signal';
+
+/** Carries a sentence for the user whenever something could not be read or saved. */
+export const storageFaults = createSignal();
+
+const openRecords = new Map();
+
+/** Keeps the items of a list, or the fields of an object, that are still good. */
+function salvage(schema, value, fallback) {
+  if (v.is(schema, value)) return value;
+  if (schema.type === 'array' && Array.isArray(value)) {
+    return value.filter((item) => v.is(schema.item, item));
+  }
+  if (!schema.entries || !value || !fallback) return fallback;
+  const fields = Object.entries(schema.entries);
+  return Object.fromEntries(
+    fields.map(([key, part]) => [key, salvage(part, value[key], fallback[key])]),
+  );
+}
+
+function unwrap(text, migrations) {
+  try {
+    const { version, value } = JSON.parse(text);
+    return migrations.slice(version - 1).reduce((older, migrate) => migrate(older), value);
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * A value kept on the device as `{ version, value }` under `hail:NAME`. Changes wait for the stored
+ * value, so none can overwrite it unread.
+ * @param {object} definition
+ * @param {string} definition.name
+ * @param {string} definition.title what the user calls it, for messages
+ * @param {object} definition.schema a valibot schema of today's format
+ * @param {Function[]} [definition.migrations] each takes a value one version up; only ever append
+ */
+export function defineRecord({ name, title, schema, initial, migrations = [] }) {
+  const key = `hail:${name}`;
+  const changes = createSignal();
+  const unloaded = { value: initial, isLoaded: false };
+
+  function state() {
+    if (!openRecords.has(key))
+      openRecords.set(key, { snapshot: unloaded, writes: Promise.resolve() });
+    return openRecords.get(key);
+  }
+
+  function publish(value) {
+    state().snapshot = { value, isLoaded: true };
+    changes.emit();
+  }
+
+  async function read() {
+    const text = await AsyncStorage.getItem(key);
+    if (text === null) return initial;
+    const stored = unwrap(text, migrations);
+    if (stored !== undefined && v.is(schema, stored)) return stored;
+    storageFaults.emit(`Your ${title} on this device had damage. What was readable is kept.`);
+    const rescued = salvage(schema, stored, initial);
+    await write(rescued);
+    return rescued;
+  }
+
+  function readFailed() {
+    state().isUnread = true;
+    storageFaults.emit(`Couldn't read your ${title}. Restart the app to try again.`);
+    return initial;
+  }
+
+  function save(change) {
+    const open = state();
+    const attempt = async () => {
+      if (open.isUnread) throw new Error('A write would replace what could not be read.');
+      await change();
+      return true;
+    };
+    open.writes = open.writes.then(attempt).catch(() => {
+      storageFaults.emit(`Couldn't save your ${title}. The device's storage may be full.`);
+      return false;
+    });
+    return open.writes;
+  }
+
+  const write = (value) =>
+    save(() =>
+      AsyncStorage.setItem(key, JSON.stringify({ version: migrations.length + 1, value })),
+    );
+
+  async function load() {
+    await (state().loading ??= read().catch(readFailed).then(publish));
+    return state().snapshot.value;
+  }
+
+  /** Resolves to whether the new value reached the disk. */
+  async function update(change) {
+    if (!state().snapshot.isLoaded) await load();
+    const before = state().snapshot.value;
+    const after = change(before);
+    if (after === before) return true;
+    publish(after);
+    return write(after);
+  }
+
+  async function remove() {
+    await load();
+    publish(initial);
+    return save(() => AsyncStorage.removeItem(key));
+  }
+
+  return { load, update, remove, subscribe: changes.subscribe, snapshot: () => state().snapshot };
+}
+
+/** Drops what is held in memory, as a restart does. */
+export const forgetRecords = () => openRecords.clear();

@@ -1,0 +1,11 @@
+/** `subscribe` returns the function that ends the subscription. */
+export function createSignal() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}

@@ -1,0 +1,29 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Platform } from 'react-native';
+
+export const FONT_FILES = { Inter_500Medium, Inter_700Bold };
+export const FONTS = { regular: 'Inter_500Medium', bold: 'Inter_700Bold' };
+
+// A phone scales points by the user's text size; a browser does so only for rem.
+const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+const sized = (size, lineHeight) => ({
+  fontFamily: FONTS.regular,
+  fontSize: scalable(size),
+  lineHeight: scalable(lineHeight),
+});
+
+export const TYPE = {
+  // Already as large as the narrowest phone allows, so it does not grow.
+  hero: { fontFamily: FONTS.regular, fontSize: 92, lineHeight: 104, letterSpacing: -3 },
+  figure: sized(30, 36),
+  title: sized(29, 36),
+  value: sized(19, 25),
+  heading: sized(18, 24),
+  row: sized(17, 22),
+  body: sized(16, 22),
+  label: sized(14, 19),
+  caption: sized(13, 18),
+  tiny: sized(11, 15),
+};

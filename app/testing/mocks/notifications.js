@@ -1,0 +1,2 @@
+export const setNotificationHandler = jest.fn();
+export const scheduleNotificationAsync = jest.fn();

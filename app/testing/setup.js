@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { queryClient } from '../api/queryClient';
+import { forgetRecords } from '../services/records';
+import { device } from './mocks/location';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-maps', () => require('./mocks/maps'));
+jest.mock('expo-notifications', () => require('./mocks/notifications'));
+jest.mock('expo-location', () => require('./mocks/location'));
+jest.mock('expo-sensors', () => require('./mocks/sensors'));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// A timer that collects old queries would keep Jest from ending.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  queryClient.clear();
+  forgetRecords();
+  device.position = null;
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,27 @@
+/** Each is shown once where its gesture is, and always on the Tips page. */
+export const TIPS = {
+  isolateDay: {
+    title: 'See one storm day',
+    text: 'Press and hold a report to see only its day.',
+  },
+  fanOut: {
+    title: 'Open stacked reports',
+    text: 'Tap a numbered circle to zoom in. Reports at one spot fan out.',
+  },
+  movePin: {
+    title: 'Put the pin on the roof',
+    text: 'Use Move pin when the pin is not on the house. Distances are measured from it.',
+  },
+  historyDay: {
+    title: 'See a day on the map',
+    text: 'Tap a row of a hail history to see where each report was.',
+  },
+  swipeDelete: {
+    title: 'Delete a message',
+    text: 'Swipe a message to the left to delete it.',
+  },
+  pullToRefresh: {
+    title: 'Check again',
+    text: 'Pull the Dashboard or the Inbox down to refresh it.',
+  },
+};

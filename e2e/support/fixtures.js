@@ -1,0 +1,58 @@
+import { createRequire } from 'node:module';
+import { test as base, expect } from '@playwright/test';
+import { startHailServer } from '../../testing/hailServer.js';
+import { startStandIn } from '../../testing/standIn.js';
+import { storedRecords } from '../../testing/storedRecords.js';
+
+export { expect };
+
+function seedOnce(pairs) {
+  if (localStorage.getItem('seeded')) return;
+  for (const [key, text] of [...pairs, ['seeded', 'yes']]) localStorage.setItem(key, text);
+}
+
+// Playwright reads a fixture's needs from its first parameter, so that must be a pattern.
+/* eslint no-empty-pattern: off */
+const stoppedAfterwards =
+  (start, stop) =>
+  async ({}, use) => {
+    const started = [];
+    await use(async (...args) => {
+      started.push(await start(...args));
+      return started.at(-1);
+    });
+    await Promise.all(started.map(stop));
+  };
+
+export const test = base.extend({
+  /** `serve(args, options)` starts the real server for this test. */
+  serve: stoppedAfterwards(startHailServer, (server) => server.stop()),
+
+  /** `standIn(replies)` starts a stand-in for the agencies, for `--upstream`. */
+  standIn: stoppedAfterwards(startStandIn, (standIn) => standIn.close()),
+
+  /** `openApp(server, options)` takes the options of `storedRecords`; a reload keeps what changed. */
+  async openApp({ page }, use) {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    await use(async (server, stored) => {
+      await page.addInitScript(seedOnce, storedRecords(stored));
+      await page.goto(server.url);
+    });
+    expect(errors).toEqual([]);
+  },
+});
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const button = (page, name) => page.getByRole('button', { name });
+
+/** Fails on any serious or critical finding of axe on what is now on screen. */
+export async function expectAccessible(page) {
+  await page.addScriptTag({ path: createRequire(import.meta.url).resolve('axe-core/axe.min.js') });
+  const { violations } = await page.evaluate(() => window.axe.run());
+  const serious = violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+  expect(serious).toEqual([]);
+}
