@@ -1,0 +1,70 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { HOUR_MS, utcDateOf } from '../../../core/dates.js';
+import { runInWorker } from '../../worker.js';
+import { openGuidanceStore } from './guidanceStore.js';
+
+const STORE = new URL('./guidanceStore.js', import.meta.url);
+const SOURCES = [
+  'https://nomads.ncep.noaa.gov/pub/data/nccf/com/blend/prod',
+  'https://noaa-nbm-grib2-pds.s3.amazonaws.com',
+];
+// Day 8 is in the first, and days 9 and 10 are in the second.
+const BULLETINS = ['nbe', 'nbx'];
+const MAX_BULLETIN_BYTES = 64 * 1024 * 1024;
+const CYCLE_MS = 12 * HOUR_MS;
+const PUBLISHING_MS = 2 * HOUR_MS;
+const MAX_AGE_MS = 36 * HOUR_MS;
+
+function bulletinUrl(source, cycle, bulletin) {
+  const hour = new Date(cycle).toISOString().slice(11, 13);
+  const date = utcDateOf(cycle).replaceAll('-', '');
+  return `${source}/blend.${date}/${hour}/text/blend_${bulletin}tx.t${hour}z`;
+}
+
+/** NOAA's model blend, which carries the forecast past the forecasters' seven days. */
+export function openGuidance({ dataDir, upstream, clock }) {
+  const dbFile = join(dataDir, 'guidance.db');
+  const store = openGuidanceStore(dbFile);
+  const files = BULLETINS.map((bulletin) => join(dataDir, `guidance-${bulletin}.txt`));
+
+  async function load(source, cycle) {
+    try {
+      for (const [at, bulletin] of BULLETINS.entries()) {
+        const url = bulletinUrl(source, cycle, bulletin);
+        await upstream.download(url, files[at], { maxBytes: MAX_BULLETIN_BYTES });
+      }
+      await runInWorker(STORE, 'storeBulletins', { dbFile, files, cycle });
+    } finally {
+      await Promise.all(files.map((file) => rm(file, { force: true })));
+    }
+  }
+
+  /** Takes the newest 00Z or 12Z cycle, else the one before it, unless that is held already. */
+  async function refresh() {
+    const newest = Math.floor((clock() - PUBLISHING_MS) / CYCLE_MS) * CYCLE_MS;
+    let failure;
+    for (const cycle of [newest, newest - CYCLE_MS]) {
+      if (store.cycle() >= cycle) return;
+      for (const source of SOURCES) {
+        try {
+          return await load(source, cycle);
+        } catch (error) {
+          failure = error;
+        }
+      }
+    }
+    throw failure;
+  }
+
+  /** The periods of the first of these stations that has recent guidance. */
+  function nearest(stations) {
+    for (const { id, name } of stations) {
+      const periods = store.periodsAt(id, clock() - MAX_AGE_MS);
+      if (periods.length > 0) return { station: name, periods };
+    }
+    return null;
+  }
+
+  return { refresh, nearest, close: store.close };
+}

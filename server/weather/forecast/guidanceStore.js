@@ -1,0 +1,67 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { openDatabase } from '../../database.js';
+import { readBulletin } from './bulletin.js';
+
+// `periods` is a JSON list of [date, isDaytime, temperatureF, precipChance, cloudCover].
+const MIGRATIONS = [
+  `CREATE TABLE guidance (
+    station TEXT NOT NULL,
+    bulletin INTEGER NOT NULL,
+    cycle INTEGER NOT NULL,
+    periods TEXT NOT NULL,
+    PRIMARY KEY (station, bulletin)
+  )`,
+];
+
+const toRow = (period) => [
+  period.date,
+  period.isDaytime,
+  period.temperatureF,
+  period.precipChance,
+  period.cloudCover,
+];
+
+const fromRow = ([date, isDaytime, temperatureF, precipChance, cloudCover]) => ({
+  date,
+  isDaytime,
+  temperatureF,
+  precipChance,
+  cloudCover,
+});
+
+/** A worker's task: replaces what is stored with one cycle's bulletins, whole or not at all. */
+export async function storeBulletins({ dbFile, files, cycle }) {
+  const db = openDatabase(dbFile, MIGRATIONS);
+  try {
+    const insert = db.prepare('INSERT OR REPLACE INTO guidance VALUES (?, ?, ?, ?)');
+    db.exec('BEGIN IMMEDIATE; DELETE FROM guidance');
+    for (const [bulletin, file] of files.entries()) {
+      let stations = 0;
+      const lines = createInterface({ input: createReadStream(file, 'latin1') });
+      for await (const block of readBulletin(lines)) {
+        if (block.cycle !== cycle || block.periods.length === 0) continue;
+        insert.run(block.station, bulletin, cycle, JSON.stringify(block.periods.map(toRow)));
+        stations += 1;
+      }
+      if (stations === 0) throw new Error('a bulletin holds no station for its cycle');
+    }
+    db.exec('COMMIT');
+  } finally {
+    db.close();
+  }
+}
+
+export function openGuidanceStore(dbFile) {
+  const db = openDatabase(dbFile, MIGRATIONS);
+  const anyCycle = db.prepare('SELECT cycle FROM guidance LIMIT 1').pluck();
+  const ofStation = db
+    .prepare('SELECT periods FROM guidance WHERE station = ? AND cycle >= ?')
+    .pluck();
+  return {
+    cycle: () => anyCycle.get() ?? -Infinity,
+    periodsAt: (station, oldestCycle) =>
+      ofStation.all(station, oldestCycle).flatMap((periods) => JSON.parse(periods).map(fromRow)),
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,66 @@
+import { DAY_MS, HOUR_MS } from '../../../core/dates.js';
+import { Refusal, unavailable } from '../../errors.js';
+import { UpstreamError } from '../../upstream.js';
+import { boundedQueue } from '../boundedQueue.js';
+import { timedCache } from '../timedCache.js';
+import { noForecastHere, readForecast, readPoint, readStations } from './nwsReplies.js';
+
+// Two tries at each of two requests in a row stay within what the app will wait.
+const LIMITS = { maxBytes: 1024 * 1024, timeoutMs: 4000 };
+
+/** Two decimals is about a kilometre: finer than the forecast grid, and too coarse for a house. */
+const roughPoint = ({ lat, lon }) => `${Number(lat.toFixed(2))},${Number(lon.toFixed(2))}`;
+
+/** The National Weather Service's forecasts, cached by grid square. */
+export function openNws({ upstream, clock }) {
+  // The warnings come from the same API, and must not be locked out by a rush of forecasts.
+  const inTurn = boundedQueue({
+    atOnce: 4,
+    maxWaiting: 100,
+    busyMessage: 'Too many forecasts are being fetched. Try again in a moment.',
+  });
+
+  async function ask(path, read) {
+    try {
+      return read(await inTurn(() => upstream.json(`https://api.weather.gov/${path}`, LIMITS)));
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
+      if (error.status === 404 && read === readPoint) throw noForecastHere();
+      const reason =
+        error instanceof UpstreamError ? error.message : 'api.weather.gov sent an unreadable reply';
+      throw unavailable(`The forecast is unavailable: ${reason}.`);
+    }
+  }
+
+  // When the API fails, the last good answer serves, and the API is asked again next time.
+  function cached({ max, ttl, path, read }) {
+    const load = (key) => ask(path(key), read);
+    const cache = timedCache(clock, { max, ttl, load, noDeleteOnFetchRejection: true });
+    return (key) =>
+      cache
+        .fetch(key)
+        .catch((error) => cache.peek(key, { allowStale: true }) ?? Promise.reject(error));
+  }
+
+  const gridAt = cached({
+    max: 10_000,
+    ttl: DAY_MS,
+    path: (point) => `points/${point}`,
+    read: readPoint,
+  });
+  return {
+    gridAt: (point) => gridAt(roughPoint(point)),
+    forecastFor: cached({
+      max: 1000,
+      ttl: HOUR_MS,
+      path: (grid) => `gridpoints/${grid}/forecast`,
+      read: readForecast,
+    }),
+    stationsNear: cached({
+      max: 1000,
+      ttl: DAY_MS,
+      path: (grid) => `gridpoints/${grid}/stations`,
+      read: readStations,
+    }),
+  };
+}

@@ -1,0 +1,56 @@
+import { HOUR_MS, MINUTE_MS } from '../../../core/dates.js';
+import { unavailable } from '../../errors.js';
+import { boundedQueue } from '../boundedQueue.js';
+import { timedCache } from '../timedCache.js';
+import { FRAME_MS, frameTimeOf } from './mosaic.js';
+
+const LIVE_MS = 2 * HOUR_MS;
+const REPLAY_MS = HOUR_MS;
+/** A frame younger than this may just not be made yet. An older one that is absent is missing. */
+const MAKING_MS = 15 * MINUTE_MS;
+
+const toMinute = (time) => `${new Date(time).toISOString().slice(0, 16)}Z`;
+
+// The source leaves the end of the range out.
+const listUrl = (first, last) =>
+  'https://mesonet.agron.iastate.edu/json/radar?operation=list&radar=USCOMP&product=N0Q' +
+  `&start=${toMinute(first)}&end=${toMinute(last + MINUTE_MS)}`;
+
+/** Lists of `{ time, available }`, oldest first, with every five-minute step in them. */
+export function openFrameLists({ upstream, clock }) {
+  const inTurn = boundedQueue({ atOnce: 3, maxWaiting: 40, busyMessage: 'too many are waiting' });
+  const madeFrames = timedCache(clock, {
+    max: 500,
+    ttl: MINUTE_MS,
+    async load(url) {
+      const reply = await inTurn(() => upstream.json(url, { maxBytes: 65_536, timeoutMs: 8000 }));
+      if (!Array.isArray(reply?.scans)) throw new Error('the source sent no list of frames');
+      return new Set(reply.scans.map((scan) => Date.parse(scan?.ts)));
+    },
+  });
+
+  async function between(first, wanted) {
+    const now = clock();
+    const last = Math.min(wanted, frameTimeOf(now));
+    const made = await madeFrames.fetch(listUrl(first, last)).catch((error) => {
+      throw unavailable(`Radar is unavailable: ${error.message}.`);
+    });
+    const frames = [];
+    for (let time = first; time <= last; time += FRAME_MS) {
+      frames.push({ time, available: made.has(time) });
+    }
+    const newest = frames.findLastIndex((each) => each.available || now - each.time >= MAKING_MS);
+    return frames.slice(0, newest + 1);
+  }
+
+  return {
+    /** The two hours that end at the newest frame. */
+    async live() {
+      const now = frameTimeOf(clock());
+      const frames = await between(now - LIVE_MS - MAKING_MS, now);
+      return frames.filter(({ time }) => time >= frames.at(-1).time - LIVE_MS);
+    },
+    /** An hour either side of a time, as far as frames have been made. */
+    around: (time) => between(frameTimeOf(time) - REPLAY_MS, frameTimeOf(time) + REPLAY_MS),
+  };
+}
