@@ -1,8 +1,8 @@
-const EASTERN = 'America/New_York';
-const CENTRAL = 'America/Chicago';
-const MOUNTAIN = 'America/Denver';
-const ARIZONA = 'America/Phoenix';
-const PACIFIC = 'America/Los_Angeles';
+export const EASTERN = 'America/New_York';
+export const CENTRAL = 'America/Chicago';
+export const MOUNTAIN = 'America/Denver';
+export const ARIZONA = 'America/Phoenix';
+export const PACIFIC = 'America/Los_Angeles';
 
 /**
  * The lower 48 and DC, by name. `zone` is the one in which most of the state's people live.
