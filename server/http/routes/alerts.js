@@ -1,1 +1,45 @@
-export async function alertsRoutes() {}
+import { OFFICES, OFFICE_BY_CODE } from '../../../core/offices.js';
+import { badRequest } from '../../errors.js';
+import { integer, listOf, object, pointQuery, text } from '../schemas.js';
+import { installRoutes } from './installs.js';
+
+const officeList = {
+  type: 'string',
+  maxLength: 5 * OFFICES.length,
+  description: 'Forecast office codes, comma-separated',
+};
+
+function readOffices(list) {
+  const codes = list.split(',').map((code) => code.trim().toUpperCase());
+  const unknown = codes.find((code) => !OFFICE_BY_CODE.has(code));
+  if (unknown === undefined) return codes;
+  throw badRequest(`areas must be forecast office codes such as OUN, and "${unknown}" is not one`);
+}
+
+export async function alertsRoutes(app, { services, rateLimit }) {
+  app.get(
+    '/alerts/check',
+    {
+      schema: {
+        summary: 'Count the warnings in force; 503 if the last good poll is over 5 minutes old',
+        querystring: object({ areas: officeList }),
+        response: { 200: object({ activeCount: integer }) },
+      },
+    },
+    ({ query }) => services.alerts.checkWarnings(readOffices(query.areas)),
+  );
+
+  app.get(
+    '/offices',
+    {
+      schema: {
+        summary: "A point's forecast office, or all that share its county if that is not known",
+        querystring: object(pointQuery),
+        response: { 200: object({ officeCodes: listOf(text) }) },
+      },
+    },
+    async ({ query }) => ({ officeCodes: await services.alerts.officesAt(query) }),
+  );
+
+  await app.register(installRoutes, { services, rateLimit });
+}

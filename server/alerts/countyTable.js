@@ -1,0 +1,65 @@
+import { readFile, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { utcDateOf } from '../../core/dates.js';
+import { openDatabase } from '../database.js';
+import { runInWorker } from '../worker.js';
+import { EDITIONS_URL, MAX_COUNTY_FILE_BYTES, editionInEffect } from './countyFile.js';
+
+const MIGRATIONS = [
+  `CREATE TABLE counties (fips TEXT, office TEXT, PRIMARY KEY (fips, office)) WITHOUT ROWID;
+   CREATE TABLE edition (name TEXT NOT NULL);
+   INSERT INTO edition VALUES ('');`,
+];
+
+// Counties hardly ever change, so a file with fewer than this share of them is cut short.
+const LEAST_SHARE = 0.95;
+const READER = new URL('./countyFile.js', import.meta.url);
+
+/** Which forecast offices serve each county. */
+export function openCountyTable({ dataDir, clock, upstream, log }) {
+  const db = openDatabase(join(dataDir, 'offices.db'), MIGRATIONS);
+  const officesOf = db.prepare('SELECT office FROM counties WHERE fips = ?').pluck();
+  const knownOffices = db.prepare('SELECT DISTINCT office FROM counties').pluck();
+  const countyCount = db.prepare('SELECT count(DISTINCT fips) FROM counties').pluck();
+  const editionName = db.prepare('SELECT name FROM edition').pluck();
+  const insert = db.prepare('INSERT OR IGNORE INTO counties VALUES (:fips, :office)');
+
+  const replace = db.transaction((name, rows, force) => {
+    const before = countyCount.get();
+    db.exec('DELETE FROM counties');
+    for (const row of rows) insert.run(row);
+    db.prepare('UPDATE edition SET name = ?').run(name);
+    const after = countyCount.get();
+    if (after < before * LEAST_SHARE && !force) {
+      throw new Error(
+        `${name} has ${after} counties, and the table in use has ${before}. Import it with --force to replace the table anyway.`,
+      );
+    }
+    return `${after} counties in ${knownOffices.all().length} forecast offices`;
+  }).immediate;
+
+  const load = async (name, text, force) =>
+    replace(name, await runInWorker(READER, 'readCountyFile', text), force);
+
+  async function importFile(file, { force = false } = {}) {
+    if ((await stat(file)).size > MAX_COUNTY_FILE_BYTES) {
+      throw new Error(`a county-to-office file is at most ${MAX_COUNTY_FILE_BYTES} bytes`);
+    }
+    return load(basename(file), new TextDecoder().decode(await readFile(file)), force);
+  }
+
+  async function download() {
+    const { name, url } = editionInEffect(await upstream.text(EDITIONS_URL), utcDateOf(clock()));
+    if (name === editionName.get()) return;
+    const text = await upstream.text(url, { maxBytes: MAX_COUNTY_FILE_BYTES });
+    log.info(`${name}: ${await load(name, text, false)}`);
+  }
+
+  return {
+    importFile,
+    download,
+    officesOf: (fips) => officesOf.all(fips),
+    knownOffices: () => new Set(knownOffices.all()),
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,93 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import { DAY_MS } from '../../core/dates.js';
+import { distanceMi } from '../../core/geo.js';
+import { OFFICES } from '../../core/offices.js';
+import { placeKey } from '../../core/place.js';
+import { polygonsContain } from '../../core/polygons.js';
+import { UpstreamError } from '../upstream.js';
+
+const OUTLINE_STEP_MI = 1;
+
+function* pointsAlong(ring) {
+  const corners = ring.map(([lon, lat]) => ({ lat, lon }));
+  for (const [index, to] of corners.slice(1).entries()) {
+    const from = corners[index];
+    const steps = Math.ceil(distanceMi(from, to) / OUTLINE_STEP_MI);
+    for (let step = 0; step < steps; step += 1) {
+      const share = step / steps;
+      yield {
+        lat: from.lat + (to.lat - from.lat) * share,
+        lon: from.lon + (to.lon - from.lon) * share,
+      };
+    }
+  }
+}
+
+/** Places points and regions in forecast offices, by way of their counties. */
+export function createOfficeFinder({ upstream }, services, countyTable) {
+  const answers = new LRUCache({
+    max: 2000,
+    ttl: DAY_MS,
+    async fetchMethod(key) {
+      const url = `https://api.weather.gov/points/${key}`;
+      return (await upstream.json(url, { timeoutMs: 4000, retries: 0 }))?.properties?.cwa;
+    },
+  });
+
+  function officesOfCountyAt(point) {
+    const locality = services.places.localityAt(point);
+    return locality ? countyTable.officesOf(locality.countyFips) : [];
+  }
+
+  /**
+   * One office, or none outside the table. About 20 counties are split between offices: there the
+   * agency is asked, and if it does not answer, all who share the county are given.
+   */
+  async function officesAt(point) {
+    const sharing = officesOfCountyAt(point);
+    if (sharing.length < 2) return sharing;
+    try {
+      const office = await answers.fetch(placeKey(point));
+      return sharing.includes(office) ? [office] : sharing;
+    } catch (error) {
+      if (error instanceof UpstreamError) return sharing;
+      throw error;
+    }
+  }
+
+  /** A region that reaches an office's area either holds all of it, or has its outline in it. */
+  async function officesTouching(polygons) {
+    const inside = OFFICES.filter((office) => polygonsContain(polygons, office));
+    const touched = new Set(inside.map(({ code }) => code));
+    let walked = 0;
+    for (const ring of polygons.flat()) {
+      for (const point of pointsAlong(ring)) {
+        for (const office of officesOfCountyAt(point)) touched.add(office);
+        if (++walked % 100 === 0) await letRequestsIn();
+      }
+    }
+    return touched;
+  }
+
+  /** @returns {Promise<Map<string, object[]>>} storm reports by office code */
+  async function groupByOffice(reports) {
+    const groups = new Map();
+    for (const report of reports) {
+      for (const office of await officesAt(report)) {
+        if (!groups.has(office)) groups.set(office, []);
+        groups.get(office).push(report);
+      }
+      await letRequestsIn();
+    }
+    return groups;
+  }
+
+  /** Nothing is said of an office that the county table lacks: it would always look calm. */
+  function mappedOffices() {
+    const known = countyTable.knownOffices();
+    return OFFICES.filter(({ code }) => known.has(code));
+  }
+
+  return { officesAt, officesTouching, groupByOffice, mappedOffices };
+}

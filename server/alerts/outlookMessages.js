@@ -1,0 +1,34 @@
+import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT } from '../../core/areas.js';
+import { dueOffices } from './dueOffices.js';
+import { missingOutlookText, outlookText } from './wording.js';
+
+const NOON = 12;
+
+/** The highest chance anywhere in each office's area, for those with enough to be told. */
+async function percentByOffice(outlook, finder) {
+  const contours = outlook.areas
+    .filter(({ probability }) => probability >= OUTLOOK_LEAST_PERCENT)
+    .sort((a, b) => a.probability - b.probability);
+  const percents = new Map();
+  for (const { probability, polygons } of contours) {
+    for (const office of await finder.officesTouching(polygons)) percents.set(office, probability);
+  }
+  return percents;
+}
+
+export async function sendOutlooks(parts) {
+  const { services, finder, mailbox } = parts;
+  const due = dueOffices(parts, 'outlook', OUTLOOK_HOUR, NOON);
+  if (due.length === 0) return;
+
+  // It is the same date wherever it is morning, and the storm day of that name starts at 12Z.
+  const [{ date }] = due;
+  const outlook = services.weather.hailOutlookFor(date);
+  const percents = outlook && (await percentByOffice(outlook, finder));
+  for (const { key, office, overdue } of due) {
+    const sent = (text) => [{ key, kind: 'outlook', office, ...text }];
+    if (percents?.has(office)) mailbox.settle([key], sent(outlookText(percents.get(office), date)));
+    else if (percents) mailbox.settle([key], []);
+    else if (overdue) mailbox.settle([key], sent(missingOutlookText(date)));
+  }
+}

@@ -1,0 +1,58 @@
+import { SUMMARY_HOUR } from '../../core/areas.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/dates.js';
+import { stormDayOf } from '../../core/stormDay.js';
+import { dueOffices } from './dueOffices.js';
+import { digestText, summaryText } from './wording.js';
+
+// Older hail is history: an import or a late report of it tells nobody.
+const DIGEST_WINDOW_MS = 12 * HOUR_MS;
+const MOST_FEED_LAG_MS = 15 * MINUTE_MS;
+
+const reportKey = (report) => `report:${report.id}`;
+
+function figuresOf(reports) {
+  const sizes = reports.filter(({ type }) => type === 'hail').map(({ sizeIn }) => sizeIn ?? 0);
+  return { reportCount: reports.length, maxHailIn: Math.max(0, ...sizes) || null };
+}
+
+/** One message to each office for the hail that has been reported since the last call. */
+export async function sendDigests({ clock, services, finder, mailbox }) {
+  const now = clock();
+  const fresh = services.archive
+    .reportsBetween({ from: now - DIGEST_WINDOW_MS, to: now })
+    .filter((report) => report.type === 'hail' && !mailbox.isSettled(reportKey(report)));
+  if (fresh.length === 0 || finder.mappedOffices().length === 0) return;
+
+  const digests = [...(await finder.groupByOffice(fresh))].map(([office, reports]) => ({
+    key: `reportDigest:${office}:${reports[0].id}`,
+    kind: 'reportDigest',
+    office,
+    ...figuresOf(reports),
+    ...digestText(reports, office),
+  }));
+  mailbox.settle(fresh.map(reportKey), digests);
+}
+
+function coversDayTo(until, { gaps, updatedAt }) {
+  const [first, last] = [stormDayOf(until - DAY_MS), stormDayOf(until)];
+  const hasGap = gaps.some(({ from, to }) => from <= last && to >= first);
+  return !hasGap && Date.parse(updatedAt) >= until - MOST_FEED_LAG_MS;
+}
+
+/** The 24 hours to 8 PM, so that a storm late in the evening is in the next day's summary. */
+export async function sendSummaries(parts) {
+  const { services, finder, mailbox } = parts;
+  const byDueTime = new Map();
+  for (const { key, office, dueAt, overdue } of dueOffices(parts, 'summary', SUMMARY_HOUR, 24)) {
+    const complete = coversDayTo(dueAt, services.archive.coverage());
+    if (!complete && !overdue) continue;
+    if (!byDueTime.has(dueAt)) {
+      const reports = services.archive.reportsBetween({ from: dueAt - DAY_MS, to: dueAt - 1 });
+      byDueTime.set(dueAt, await finder.groupByOffice(reports));
+    }
+    const reports = byDueTime.get(dueAt).get(office) ?? [];
+    const figures = reports.length > 0 ? figuresOf(reports) : {};
+    const text = summaryText(reports, { office, until: dueAt, complete });
+    mailbox.settle([key], [{ key, kind: 'summary', office, ...figures, ...text }]);
+  }
+}

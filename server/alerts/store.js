@@ -1,0 +1,59 @@
+import { join } from 'node:path';
+import { openDatabase } from '../database.js';
+
+// Times are milliseconds. Secrets are stored as their SHA-256 hashes.
+const MIGRATIONS = [
+  `CREATE TABLE installs (
+     id INTEGER PRIMARY KEY,
+     secretHash BLOB NOT NULL UNIQUE,
+     tokenHash BLOB NOT NULL UNIQUE,
+     newsOptIn INTEGER NOT NULL,
+     proUntil INTEGER NOT NULL,
+     seenAt INTEGER NOT NULL
+   );
+   CREATE INDEX installsBySeen ON installs (seenAt);
+
+   CREATE TABLE areas (
+     install INTEGER NOT NULL REFERENCES installs ON DELETE CASCADE,
+     officeCode TEXT NOT NULL,
+     warnings INTEGER NOT NULL,
+     morningOutlook INTEGER NOT NULL,
+     stormReports INTEGER NOT NULL,
+     eveningSummary INTEGER NOT NULL,
+     createdAt INTEGER NOT NULL,
+     PRIMARY KEY (install, officeCode)
+   ) WITHOUT ROWID;
+   CREATE INDEX areasByOffice ON areas (officeCode);
+
+   CREATE TABLE messages (
+     id INTEGER PRIMARY KEY,
+     key TEXT NOT NULL UNIQUE,
+     kind TEXT NOT NULL,
+     office TEXT,
+     title TEXT NOT NULL,
+     body TEXT NOT NULL,
+     reportCount INTEGER,
+     maxHailIn REAL,
+     endsAt INTEGER,
+     sentAt INTEGER NOT NULL
+   );
+   CREATE INDEX messagesByEnd ON messages (endsAt);
+   CREATE INDEX messagesBySent ON messages (sentAt);
+
+   CREATE TABLE deliveries (
+     message INTEGER NOT NULL REFERENCES messages ON DELETE CASCADE,
+     install INTEGER NOT NULL REFERENCES installs ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     PRIMARY KEY (message, install)
+   ) WITHOUT ROWID;
+   CREATE INDEX deliveriesByInstall ON deliveries (install, position);
+
+   CREATE TABLE lastPosition (position INTEGER NOT NULL);
+   INSERT INTO lastPosition VALUES (0);
+
+   -- The reports, mornings and evenings that have been dealt with, whether or not anyone was told.
+   CREATE TABLE handled (key TEXT PRIMARY KEY, handledAt INTEGER NOT NULL) WITHOUT ROWID;`,
+];
+
+/** The one file that cannot be downloaded again. */
+export const openAlertsStore = (dataDir) => openDatabase(join(dataDir, 'alerts.db'), MIGRATIONS);

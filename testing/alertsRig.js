@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { AREA_TOGGLES } from '../core/areas.js';
+import { openAlerts } from '../server/alerts/index.js';
+import { openPlaces } from '../server/places/index.js';
+import { createUpstream } from '../server/upstream.js';
+import { WARNINGS_PATH, alertsReply, writeCountyFile } from './alertFiles.js';
+import { startStandIn } from './standIn.js';
+import { tempDir } from './tempDir.js';
+
+export const FAR_FUTURE = '2099-01-01T00:00:00.000Z';
+
+const quiet = { info() {}, warn() {} };
+let places;
+
+/** An area with the named toggles on; with all four if none is named. */
+export const areaWith = (officeCode, fields, createdAt = '2024-01-01T00:00:00.000Z') => ({
+  officeCode,
+  createdAt,
+  ...Object.fromEntries(AREA_TOGGLES.map(({ field }) => [field, fields?.includes(field) ?? true])),
+});
+
+/**
+ * The alerts service with a clock, storm reports, coverage and outlooks that a test sets through
+ * `world`. The counties are real, and the agency is a stand-in.
+ */
+export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } = {}) {
+  const standIn = await startStandIn();
+  const world = { now: Date.parse(startAt), reports: [], outlooks: {}, coverage: {} };
+  const surroundings = {
+    dataDir: tempDir(),
+    clock: () => world.now,
+    upstream: createUpstream({ mirror: standIn.url, limits: { retries: 0 } }),
+    log: quiet,
+  };
+  places ??= openPlaces({ ...surroundings, upstream: createUpstream({ offline: true }) });
+  const archive = {
+    coverage: () => ({ gaps: [], updatedAt: new Date(world.now).toISOString(), ...world.coverage }),
+    reportsBetween: ({ from, to }) =>
+      world.reports.filter(({ occurredAtUtc }) => {
+        const time = Date.parse(occurredAtUtc);
+        return time >= from && time <= to;
+      }),
+  };
+  const weather = { hailOutlookFor: (stormDay) => world.outlooks[stormDay] ?? null };
+  const open = () => openAlerts(surroundings, { archive, places, weather });
+
+  const rig = {
+    world,
+    standIn,
+    dataDir: surroundings.dataDir,
+    alerts: open(),
+    setTime(time) {
+      world.now = Date.parse(time);
+    },
+    restart() {
+      rig.alerts.close();
+      rig.alerts = open();
+    },
+    poll(messages) {
+      standIn.replies[WARNINGS_PATH] = alertsReply(messages);
+      return rig.alerts.pollWarnings();
+    },
+    /** Registers a phone, Pro unless told otherwise, and returns a reader of all its messages. */
+    phone(areas, { proUntil = FAR_FUTURE, newsOptIn = false } = {}) {
+      const installId = randomUUID();
+      const { pushToken } = rig.alerts.installs.register(installId, { proUntil, newsOptIn });
+      for (const area of areas) rig.alerts.installs.subscribe(installId, area);
+      const readFrom = (after) => {
+        const { messages, cursor, more } = rig.alerts.messagesFor(pushToken, after);
+        return more ? [...messages, ...readFrom(cursor)] : messages;
+      };
+      return Object.assign(() => readFrom(0), { installId, pushToken });
+    },
+  };
+  t.after(() => {
+    rig.alerts.close();
+    standIn.close();
+  });
+  if (countyFile) await rig.alerts.importFile(countyFile);
+  return rig;
+}
