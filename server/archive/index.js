@@ -1,3 +1,125 @@
-export function openArchive() {
-  return { close() {} };
+import { DAY_MS } from '../../core/dates.js';
+import { placeKeyPoint } from '../../core/place.js';
+import { unavailable } from '../errors.js';
+import { runInWorker } from '../worker.js';
+import { openReader } from './store/reader.js';
+import { searchReports } from './store/reportSearch.js';
+import { createSync } from './sync.js';
+
+const LOAD_FILE = new URL('./loadFile.js', import.meta.url);
+const LOAD_SAMPLE = new URL('./sample/loadSample.js', import.meta.url);
+
+const OTHER_WAYS =
+  'Load NCEI files with `npm start -- --import PATH`, or try the app on sample data with `npm run demo`.';
+
+/** The storm reports: what is held, what it covers, and the ways in which more comes in. */
+export function openArchive(surroundings) {
+  const { dataDir, clock, upstream } = surroundings;
+  const reader = openReader(dataDir, clock);
+  let lastTask = Promise.resolve();
+  let nceiFailed = false;
+  let nceiCheckedAt = -Infinity;
+
+  /** One task at a time, so that memory holds one file at most. */
+  function inWorker(module, task, input) {
+    const run = lastTask.then(() => runInWorker(module, task, { ...input, dataDir, now: clock() }));
+    lastTask = run.catch(() => {});
+    return run;
+  }
+
+  const load = (task, input) => inWorker(LOAD_FILE, task, input);
+  const sources = createSync(surroundings, reader.ledger, load);
+  const isSample = () => surroundings.sample || reader.ledger().sample;
+  const hasFinalReports = () => reader.ledger().hasFinal;
+
+  function refuseIfSample() {
+    if (!isSample()) return;
+    throw new Error(
+      `${dataDir} is for sample data, and takes no real reports. Use another --data.`,
+    );
+  }
+
+  function whyEmpty() {
+    if (upstream.offline) {
+      return `The storm archive is empty, and the server is offline, so it can't download from NCEI. ${OTHER_WAYS}`;
+    }
+    return nceiFailed
+      ? `The storm archive is empty, because NCEI's files could not be fetched. The server will try again. ${OTHER_WAYS}`
+      : 'The storm archive is still downloading from NCEI. Try again in a minute.';
+  }
+
+  function refuseIfEmpty() {
+    if (reader.ledger().updatedAt === null) throw unavailable(whyEmpty());
+  }
+
+  async function syncFinalYears(options) {
+    const failures = await sources.finalYears(options);
+    nceiFailed = failures.length > 0;
+    if (!nceiFailed) nceiCheckedAt = clock();
+    return failures;
+  }
+
+  function rejectIfAny(failures) {
+    if (!failures.length) return;
+    const outcome =
+      nceiFailed && !hasFinalReports() ? whyEmpty() : 'What was loaded before is kept.';
+    throw new Error([...failures, outcome].join('\n'));
+  }
+
+  return {
+    isSample,
+    coverage: reader.coverage,
+
+    /** Why there is nothing to serve, or undefined if there is something. */
+    emptyNotice: () => (reader.ledger().updatedAt === null ? whyEmpty() : undefined),
+
+    /** StormReports that occurred from `from` to `to`, both in milliseconds and inclusive. */
+    reportsBetween: reader.reportsBetween,
+
+    /** `{ rows, coverage }` as JSON. */
+    historyJson(point) {
+      const { rowsJson, coverage } = reader.history(placeKeyPoint(point));
+      // A few days of the feed are too little to call a history empty, whatever gaps are stated.
+      if (!rowsJson.length && !hasFinalReports()) throw unavailable(whyEmpty());
+      return `{"rows":[${rowsJson.join()}],"coverage":${JSON.stringify(coverage)}}`;
+    },
+
+    searchReports(filter) {
+      refuseIfEmpty();
+      return searchReports(dataDir, filter, clock());
+    },
+
+    stormDays(limit) {
+      refuseIfEmpty();
+      return reader.stormDays(limit);
+    },
+
+    async importFile(file, { force } = {}) {
+      refuseIfSample();
+      return load('importFile', { file, force });
+    },
+
+    /** Fetches every new NCEI file and every preliminary day. Rejects if any of it failed. */
+    async sync({ force } = {}) {
+      refuseIfSample();
+      const failures = await syncFinalYears({ force });
+      rejectIfAny([...failures, ...(await sources.allFeedDays({ force }))]);
+    },
+
+    /** Like `sync`, but only what has not been fetched for a day, and not the recent days. */
+    async syncDue() {
+      const failures = clock() - nceiCheckedAt >= DAY_MS ? await syncFinalYears({}) : [];
+      rejectIfAny([...failures, ...(await sources.dueFeedDays())]);
+    },
+
+    async syncRecent() {
+      const [failure] = await sources.recentFeedDays();
+      if (failure) throw new Error(failure);
+    },
+
+    /** Generates sample storms up to now, adding to those that the folder has. */
+    loadSample: () => inWorker(LOAD_SAMPLE, 'loadSample'),
+
+    close: reader.close,
+  };
 }

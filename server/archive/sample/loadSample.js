@@ -1,0 +1,39 @@
+import { addDays } from '../../../core/dates.js';
+import { FIRST_STORM_DAY, stormDayOf } from '../../../core/stormDay.js';
+import { FIRST_YEAR } from '../sources/nceiFiles.js';
+import { recordFinalYear } from '../store/finalYears.js';
+import { eachDay, recordFeedDays } from '../store/preliminaryDays.js';
+import { changeArchive } from '../store/writer.js';
+import { sampleReports } from './storms.js';
+
+/** As long before the folder was made as NCEI usually runs behind. */
+const PRELIMINARY_DAYS = 90;
+
+/** Makes the sample storms that have happened by `now` and are not in the folder yet. */
+export function loadSample({ dataDir, now }) {
+  changeArchive(dataDir, now, (archive) => {
+    const { db, ledger } = archive;
+    if (!ledger.sample && ledger.updatedAt !== null) {
+      throw new Error(
+        `${dataDir} holds real reports, and takes no sample data. Use another --data.`,
+      );
+    }
+    if (ledger.updatedAt > now) return;
+    const today = stormDayOf(now);
+    const since = ledger.sampleSince ?? today;
+    const firstPreliminary = addDays(since, -PRELIMINARY_DAYS);
+    if (!ledger.sample) {
+      db.prepare('UPDATE archive SET sample_since = ?').run(since);
+      recordFinalYear(db, FIRST_YEAR, null, [{ from: FIRST_STORM_DAY, to: firstPreliminary }]);
+    }
+    const from = ledger.sample ? stormDayOf(ledger.updatedAt) : FIRST_STORM_DAY;
+    const days = [...eachDay({ from, to: today })];
+    const reportsOn = (day) =>
+      sampleReports(day, since)
+        .filter(({ time }) => time <= now)
+        .map((report) => ({ ...report, preliminary: day >= firstPreliminary }));
+    archive.reports.add(days.flatMap(reportsOn));
+    const preliminaryDays = days.filter((day) => day >= firstPreliminary);
+    recordFeedDays(archive, preliminaryDays, now);
+  });
+}

@@ -1,0 +1,23 @@
+import { createRequire } from 'node:module';
+import { STATE_BY_CODE } from '../../../core/states.js';
+
+const { counties } = createRequire(import.meta.url)('us-atlas/counties-10m.json').objects;
+
+const keyOf = (stateFips, name) =>
+  stateFips +
+  name
+    .normalize('NFD')
+    .toUpperCase()
+    .replace(/[^A-Z]/g, '');
+
+const CENSUS_NAMES = new Map(
+  counties.geometries.map(({ id, properties: { name } }) => [keyOf(id.slice(0, 2), name), name]),
+);
+
+const titleCase = (name) => name.toLowerCase().replace(/(?<![a-z'])[a-z]/g, (c) => c.toUpperCase());
+
+/** The Census Bureau's spelling: "DeKalb" for "DE KALB". NCEI marks independent cities "(C)". */
+export function countyName(written, state) {
+  const name = written.replace(/\(C\)/i, '').trim();
+  return CENSUS_NAMES.get(keyOf(STATE_BY_CODE.get(state).fips, name)) ?? titleCase(name);
+}

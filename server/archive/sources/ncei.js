@@ -1,0 +1,143 @@
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse } from 'csv-parse';
+import { HOUR_MS } from '../../../core/dates.js';
+import { STATES } from '../../../core/states.js';
+import { countyName } from './countyNames.js';
+import { FIRST_YEAR } from './nceiFiles.js';
+import { flawOf, skippedRows } from './skippedRows.js';
+import { columnName, columnsOf, numberIn, utcTime } from './stormFile.js';
+
+const MPH_PER_KNOT = 1.150779;
+const MAX_ROW_BYTES = 1024 * 1024;
+const MAX_REPORTS = 500_000;
+const TYPES = new Map([
+  ['HAIL', 'hail'],
+  ['THUNDERSTORM_WIND', 'wind'],
+  ['TORNADO', 'tornado'],
+]);
+const COLUMNS = [
+  ...['EVENT_ID', 'EVENT_TYPE', 'MAGNITUDE', 'EVENT_NARRATIVE'],
+  ...['BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'CZ_TIMEZONE'],
+  ...['STATE', 'CZ_NAME', 'BEGIN_LAT', 'BEGIN_LON'],
+];
+const STATE_BY_NAME = new Map(STATES.map(({ code, name }) => [columnName(name), code]));
+
+/** Rows are in local standard time all year, with the offset in the zone's name: "CST-6". */
+function beginningOf(cell) {
+  const yearMonth = numberIn(cell('BEGIN_YEARMONTH'));
+  const [year, month] = [Math.floor(yearMonth / 100), yearMonth % 100];
+  const clock = numberIn(cell('BEGIN_TIME'));
+  const day = numberIn(cell('BEGIN_DAY'));
+  const wall = utcTime(year, month, day, Math.floor(clock / 100), clock % 100);
+  const offset = Number(/^[A-Z]+(-?\d+)$/i.exec(cell('CZ_TIMEZONE'))?.[1]);
+  return { year, month, time: Number.isInteger(clock) ? wall - offset * HOUR_MS : NaN };
+}
+
+function rowOf(cell) {
+  const type = TYPES.get(columnName(cell('EVENT_TYPE')));
+  const magnitude = numberIn(cell('MAGNITUDE'));
+  return {
+    ...beginningOf(cell),
+    type,
+    sizeIn: type === 'hail' && magnitude > 0 ? magnitude : null,
+    windMph: type === 'wind' && magnitude > 0 ? Math.round(magnitude * MPH_PER_KNOT) : null,
+    lat: numberIn(cell('BEGIN_LAT')),
+    lon: numberIn(cell('BEGIN_LON')),
+    state: STATE_BY_NAME.get(columnName(cell('STATE'))),
+  };
+}
+
+const reportOf = ({ year, month, ...row }, cell) => ({
+  ...row,
+  id: `ncei-${year}-${cell('EVENT_ID')}`,
+  county: countyName(cell('CZ_NAME'), row.state),
+  comment: cell('EVENT_NARRATIVE'),
+  source: 'NCEI',
+  preliminary: false,
+  recordNumber: cell('EVENT_ID'),
+});
+
+/** Calls `onRow(cell, line)` for each data row. A row of the wrong length fails the whole file. */
+async function eachRow(file, onRow) {
+  const column = columnsOf(file, COLUMNS);
+  const width = file.names.findLastIndex(Boolean) + 1;
+  const parser = parse({
+    bom: true,
+    delimiter: file.delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    from_line: file.headerLine + 1,
+    max_record_size: MAX_ROW_BYTES,
+    relax_column_count: true,
+    relax_quotes: true,
+    on_record(cells, { lines }) {
+      if (!cells.some((cell) => cell.trim())) return;
+      if (cells.length < width || cells.slice(width).some((cell) => cell.trim())) {
+        throw new Error(
+          `line ${lines} has ${cells.length} of ${width} columns: the file is cut off or damaged`,
+        );
+      }
+      // Files that were joined end to end repeat the header.
+      if (columnName(cells[column.EVENT_ID]) === 'EVENT_ID') return;
+      onRow((name) => cells[column[name]].trim(), lines);
+    },
+  });
+  await pipeline(file.bytes(), parser.resume()).catch((error) => {
+    throw error instanceof CsvError
+      ? new Error(`the file is cut off or damaged (${error.message})`)
+      : error;
+  });
+}
+
+function problemOf(row, cell) {
+  if (!cell('EVENT_ID')) return 'no EVENT_ID';
+  if (!Number.isNaN(row.time)) return undefined;
+  const parts = ['BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'CZ_TIMEZONE'].map(cell);
+  return `"${parts.join(' ')}" is not a time like "202405 3 1930 CST-6"`;
+}
+
+/**
+ * Reads an NCEI Storm Events details file, or several joined. Rows of every event type count
+ * toward a year's `states` and `rowsByMonth`, which show how much of the year the file holds.
+ * @returns {Promise<{ years: { year: number, reports: object[], states: Set<string>,
+ *   rowsByMonth: number[] }[], skipped: ReturnType<typeof skippedRows> }>}
+ */
+export async function readNcei(file, now) {
+  const years = new Map();
+  const seen = new Map();
+  const skipped = skippedRows();
+
+  function yearOf({ year, month, state }) {
+    if (!years.has(year)) {
+      years.set(year, { year, reports: [], states: new Set(), rowsByMonth: Array(12).fill(0) });
+    }
+    years.get(year).rowsByMonth[month - 1] += 1;
+    if (state) years.get(year).states.add(state);
+    return years.get(year);
+  }
+
+  function keep(report, { reports }, line) {
+    const twin = seen.get(report.id);
+    if (twin && JSON.stringify(twin) === JSON.stringify(report)) return skipped.add('repeated');
+    if (twin) {
+      throw new Error(
+        `line ${line} gives event ${report.recordNumber} again with other values: load one edition of a year at a time`,
+      );
+    }
+    if (seen.size === MAX_REPORTS)
+      throw new Error('it holds over 500,000 reports: split it by year');
+    seen.set(report.id, report);
+    reports.push(report);
+  }
+
+  await eachRow(file, (cell, line) => {
+    const row = rowOf(cell);
+    const year = row.year >= FIRST_YEAR && row.time <= now ? yearOf(row) : undefined;
+    if (!row.type) return skipped.add('of other event types');
+    const problem = row.state && problemOf(row, cell);
+    if (problem) return skipped.addUnreadable(line, problem);
+    const flaw = flawOf(row, now) ?? (year ? undefined : 'before 2015');
+    return flaw ? skipped.add(flaw) : keep(reportOf(row, cell), year, line);
+  });
+  skipped.refuseIfMisread(seen.size);
+  return { years: [...years.values()], skipped };
+}

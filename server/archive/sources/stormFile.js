@@ -1,0 +1,89 @@
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
+import { unknownFormat } from '../../errors.js';
+
+const HEAD_BYTES = 64 * 1024;
+const MAX_TEXT_BYTES = 2 * 1024 ** 3;
+const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
+const MARKS_BY_KIND = { ncei: ['EVENT_TYPE', 'EVENT_ID'], lsr: ['TYPETEXT', 'VALID'] };
+
+export const columnName = (cell) =>
+  cell.replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
+
+async function* bytesOf(file) {
+  const gzipped = GZIP_MAGIC.equals(await buffer(createReadStream(file, { end: 1 })));
+  const stored = createReadStream(file);
+  let size = 0;
+  try {
+    for await (const chunk of gzipped ? pipeline(stored, createGunzip(), () => {}) : stored) {
+      size += chunk.length;
+      if (size > MAX_TEXT_BYTES) throw new Error('it holds over 2 GB of text: split it by year');
+      yield chunk;
+    }
+  } catch (error) {
+    if (!error.code?.startsWith('Z_')) throw error;
+    throw new Error(`the gzip file is cut off or damaged (${error.message})`, { cause: error });
+  }
+}
+
+async function headOf(file) {
+  let head = Buffer.alloc(0);
+  for await (const chunk of bytesOf(file)) {
+    head = Buffer.concat([head, chunk]);
+    if (head.length >= HEAD_BYTES) break;
+  }
+  return head.toString();
+}
+
+function headerIn(text) {
+  const delimiter = [',', ';', '\t', '|'].find((each) => text.split(each).length > 4) ?? ',';
+  const names = text.split(delimiter).map(columnName);
+  const kind = Object.keys(MARKS_BY_KIND).find((each) =>
+    MARKS_BY_KIND[each].every((mark) => names.includes(mark)),
+  );
+  return kind && { kind, delimiter, names, quoted: text.includes('"') };
+}
+
+function whyUnknown(head) {
+  if (!head.trim()) return 'it is empty';
+  if (/^\s*</.test(head)) return 'it is a web page, not storm reports';
+  if (head.includes('\0')) return 'it is not UTF-8 text: save it as "CSV UTF-8"';
+  return 'no header row of an NCEI details file (EVENT_ID, EVENT_TYPE) or of Local Storm Reports (VALID, TYPETEXT)';
+}
+
+/**
+ * Tells a file's kind by its header row, which may stand below a title.
+ * @returns {Promise<{ kind: 'ncei' | 'lsr', delimiter: string, names: string[], quoted: boolean,
+ *   headerLine: number, bytes: () => AsyncIterable<Buffer> }>}
+ */
+export async function openStormFile(file) {
+  const head = await headOf(file);
+  for (const [index, text] of head.split(/\r\n|\r|\n/).entries()) {
+    const header = headerIn(text);
+    if (header) return { ...header, headerLine: index + 1, bytes: () => bytesOf(file) };
+  }
+  throw unknownFormat(whyUnknown(head));
+}
+
+/** Where each of the `required` columns stands, by name. */
+export function columnsOf({ names }, required) {
+  const missing = required.filter((name) => !names.includes(name));
+  if (missing.length) throw new Error(`its header row lacks ${missing.join(', ')}`);
+  return Object.fromEntries(names.map((name) => [name, names.indexOf(name)]));
+}
+
+/** NaN for anything but a plain number. No value here reaches 1,000, so a comma is a decimal one. */
+export function numberIn(cell) {
+  const text = cell.trim().replace(',', '.').replace('−', '-');
+  return /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(text) ? Number(text) : NaN;
+}
+
+/** NaN for a time that does not exist, which Date.UTC would roll over into another day. */
+export function utcTime(year, month, day, hour, minute) {
+  const time = Date.UTC(year, month - 1, day, hour, minute);
+  const date = new Date(time);
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return exists && minute < 60 ? time : NaN;
+}

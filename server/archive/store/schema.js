@@ -1,0 +1,73 @@
+import { join } from 'node:path';
+import { openDatabase } from '../../database.js';
+import { wholeStormDays } from '../coverage.js';
+
+const MIGRATIONS = [
+  `
+  CREATE TABLE archive (
+    revision INTEGER NOT NULL,       -- counts the changes to the reports that are served
+    updated_at INTEGER,
+    sample_since TEXT                -- the storm day on which a sample folder was made
+  );
+  INSERT INTO archive (revision) VALUES (0);
+
+  CREATE TABLE reports (
+    row_id INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    preliminary INTEGER NOT NULL,
+    served INTEGER NOT NULL,         -- 0 while the other source answers for its storm day
+    storm_day TEXT NOT NULL,
+    time INTEGER NOT NULL,
+    type TEXT NOT NULL,
+    state TEXT NOT NULL,
+    size_in REAL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    record TEXT NOT NULL             -- the StormReport, as JSON
+  );
+  CREATE INDEX reports_by_day ON reports (storm_day, time, served, preliminary, type, state, size_in);
+  CREATE INDEX hail_points ON reports (storm_day, lat, lon, size_in) WHERE type = 'hail' AND served;
+
+  -- The nationwide NCEI file of each year, and the ranges of calendar dates that it holds.
+  CREATE TABLE final_years (year INTEGER PRIMARY KEY, edition TEXT, dates TEXT NOT NULL);
+
+  -- The storm days for which the Local Storm Report feed has answered.
+  CREATE TABLE feed_days (storm_day TEXT PRIMARY KEY, asked_at INTEGER NOT NULL);
+
+  -- Preliminary reports that a later one has corrected.
+  CREATE TABLE withdrawn (id TEXT PRIMARY KEY) WITHOUT ROWID;
+
+  CREATE TABLE storm_days (
+    storm_day TEXT PRIMARY KEY,
+    report_count INTEGER NOT NULL,
+    max_hail_in REAL,
+    states TEXT NOT NULL
+  );
+
+  CREATE TABLE hail_index (name TEXT PRIMARY KEY, bytes BLOB NOT NULL);
+  `,
+];
+
+export const archiveFile = (dataDir) => join(dataDir, 'archive.db');
+
+export const openArchiveDatabase = (dataDir) => openDatabase(archiveFile(dataDir), MIGRATIONS);
+
+/** All that the archive holds apart from reports: which source has answered for what, and when. */
+export function readLedger(db) {
+  const archive = db.prepare('SELECT * FROM archive').get();
+  const years = db
+    .prepare('SELECT * FROM final_years')
+    .all()
+    .map((row) => ({ ...row, dates: JSON.parse(row.dates) }));
+  const anyExtract = db.prepare("SELECT 1 FROM reports WHERE id GLOB 'ncei-*' LIMIT 1");
+  return {
+    revision: archive.revision,
+    updatedAt: archive.updated_at,
+    sampleSince: archive.sample_since,
+    sample: archive.sample_since !== null,
+    hasFinal: years.length > 0 || anyExtract.get() !== undefined,
+    years: new Map(years.map((each) => [each.year, each])),
+    finalDays: wholeStormDays(years.flatMap(({ dates }) => dates)),
+    feedDays: db.prepare('SELECT storm_day AS stormDay, asked_at AS askedAt FROM feed_days').all(),
+  };
+}

@@ -1,0 +1,148 @@
+import { clockInState } from '../../../core/localTime.js';
+import { stormDayOf } from '../../../core/stormDay.js';
+import { isWithin, stormDayEnd } from '../coverage.js';
+import { buildHailIndex } from '../hailIndex.js';
+import { archiveFile, openArchiveDatabase, readLedger } from './schema.js';
+
+/** A report as it is served: the StormReport of the API. */
+function recordOf(report) {
+  const { date, label } = clockInState(report.time, report.state);
+  return JSON.stringify({
+    id: report.id,
+    type: report.type,
+    occurredAtUtc: new Date(report.time).toISOString(),
+    stormDay: stormDayOf(report.time),
+    localDate: date,
+    localTimeLabel: label,
+    sizeIn: report.sizeIn,
+    windMph: report.windMph,
+    lat: report.lat,
+    lon: report.lon,
+    county: report.county,
+    state: report.state,
+    comment: report.comment,
+    source: report.source,
+    preliminary: report.preliminary,
+    recordNumber: report.recordNumber,
+  });
+}
+
+/** Changes reports, and notes the storm days on which anything differs. */
+function reportEditor(db, changedDays) {
+  const find = db.prepare('SELECT record, storm_day AS stormDay FROM reports WHERE id = ?');
+  const erase = db.prepare('DELETE FROM reports WHERE id = ? RETURNING storm_day').pluck();
+  const insert = db.prepare(`
+    INSERT OR REPLACE INTO reports
+      (id, preliminary, served, storm_day, time, type, state, size_in, lat, lon, record)
+    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?)`);
+
+  function add(reports) {
+    for (const report of reports.toSorted((a, b) => a.time - b.time)) {
+      const { id, preliminary, time, type, state, sizeIn, lat, lon } = report;
+      const [held, record, stormDay] = [find.get(id), recordOf(report), stormDayOf(time)];
+      if (held?.record === record) continue;
+      insert.run(id, Number(preliminary), stormDay, time, type, state, sizeIn, lat, lon, record);
+      changedDays.add(stormDay).add(held?.stormDay ?? stormDay);
+    }
+  }
+
+  function remove(ids) {
+    for (const stormDay of ids.flatMap((id) => erase.all(id))) changedDays.add(stormDay);
+  }
+
+  function replace(heldIds, reports) {
+    const kept = new Set(reports.map(({ id }) => id));
+    remove(heldIds.filter((id) => !kept.has(id)));
+    add(reports);
+  }
+
+  return { add, remove, replace };
+}
+
+/** Final reports replace preliminary ones on every storm day that they cover whole. */
+function dropSuperseded(db, changedDays) {
+  const between = 'storm_day BETWEEN :from AND :to';
+  const reports = db.prepare(
+    `DELETE FROM reports WHERE ${between} AND preliminary RETURNING storm_day`,
+  );
+  for (const range of readLedger(db).finalDays) {
+    for (const stormDay of reports.pluck().all(range)) changedDays.add(stormDay);
+    const days = db.prepare(`DELETE FROM feed_days WHERE ${between} RETURNING storm_day`);
+    for (const stormDay of days.pluck().all(range)) changedDays.add(stormDay);
+  }
+}
+
+/**
+ * Gives each storm day one source, and sums it up. A day that final reports cover only in part
+ * goes to the feed once that has answered for all of it, and until then to the source with more.
+ */
+function settleDays(db, stormDays) {
+  const { finalDays, feedDays } = readLedger(db);
+  const askedAt = new Map(feedDays.map((day) => [day.stormDay, day.askedAt]));
+  const lead = db.prepare('SELECT total(2 * preliminary - 1) FROM reports WHERE storm_day = ?');
+  const choose = db.prepare(`
+    UPDATE reports SET served = NOT served
+    WHERE storm_day = ? AND served != (preliminary = ?)`);
+  const forget = db.prepare('DELETE FROM storm_days WHERE storm_day = ?');
+  const sumUp = db.prepare(`
+    INSERT INTO storm_days
+    SELECT storm_day, sum(reports), max(size_in), group_concat(state ORDER BY reports DESC, state)
+    FROM (SELECT storm_day, state, count(*) AS reports, max(size_in) AS size_in
+          FROM reports WHERE storm_day = ? AND served GROUP BY state)
+    GROUP BY storm_day`);
+  for (const day of stormDays) {
+    const preliminary =
+      !isWithin(finalDays, day) &&
+      (askedAt.get(day) >= stormDayEnd(day) || lead.pluck().get(day) > 0);
+    choose.run(day, Number(preliminary));
+    forget.run(day);
+    sumUp.run(day);
+  }
+}
+
+function storeHailIndex(db) {
+  const points = db.prepare(`
+    SELECT row_id, lat, lon, size_in, unixepoch(storm_day) / 86400
+    FROM reports INDEXED BY hail_points WHERE type = 'hail' AND served`);
+  const store = db.prepare('INSERT OR REPLACE INTO hail_index VALUES (?, ?)');
+  for (const [name, array] of Object.entries(buildHailIndex(points.raw().all()))) {
+    store.run(name, Buffer.from(array.buffer));
+  }
+}
+
+/**
+ * Runs `change({ db, ledger, reports, changedDays })` and brings all that follows from it up to
+ * date, in one transaction: whatever stops it, the archive stays as it was.
+ */
+export function changeArchive(dataDir, now, change) {
+  const db = openArchiveDatabase(dataDir);
+  const changedDays = new Set();
+  const transaction = db.transaction(() => {
+    const reports = reportEditor(db, changedDays);
+    const result = change({ db, ledger: readLedger(db), reports, changedDays });
+    dropSuperseded(db, changedDays);
+    if (changedDays.size) {
+      settleDays(db, changedDays);
+      storeHailIndex(db);
+      db.prepare('UPDATE archive SET revision = revision + 1, updated_at = ?').run(now);
+    }
+    return result;
+  });
+  try {
+    return transaction.immediate();
+  } catch (error) {
+    throw Object.assign(error, { file: archiveFile(dataDir) });
+  } finally {
+    db.close();
+  }
+}
+
+export const markUpdated = (db, now) => db.prepare('UPDATE archive SET updated_at = ?').run(now);
+
+export function refuseIfShrunk(period, heldCount, newCount) {
+  if (newCount * 2 >= heldCount) return;
+  const [held, offered] = [heldCount, newCount].map((count) => count.toLocaleString('en-US'));
+  throw new Error(
+    `it would replace the ${held} reports of ${period} with ${offered}, under half as many. If that is right, use --force`,
+  );
+}

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS, addDays } from '../../core/dates.js';
+import { FIRST_STORM_DAY, stormDayOf } from '../../core/stormDay.js';
+import { explain, isStorageFault } from '../errors.js';
+import { UpstreamError } from '../upstream.js';
+import { stormDayEnd } from './coverage.js';
+import { newestEditions } from './sources/nceiFiles.js';
+import { eachDay } from './store/preliminaryDays.js';
+
+const NCEI_FOLDER = 'https://www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles/';
+const LSR_SERVICE = 'https://mesonet.agron.iastate.edu/cgi-bin/request/gis/lsr.py';
+const YEAR_LIMITS = { maxBytes: 256 * 1024 ** 2 };
+const WINDOW_LIMITS = { maxBytes: 64 * 1024 ** 2, timeoutMs: 120_000 };
+const WINDOW_DAYS = 15;
+const RECENT_DAYS = 2;
+/** How far back the feed is asked: NCEI runs up to 120 days behind, and has paused for longer. */
+const FILL_DAYS = { afterFinal: 730, withoutFinal: 120 };
+const MAX_OUTAGES_IN_A_ROW = 2;
+
+const latest = (...dates) => dates.sort().at(-1);
+
+/** Runs every step that it can, and returns what went wrong. A dead host is not asked on and on. */
+async function runSteps(steps, log) {
+  const failures = [];
+  let outages = 0;
+  for (const [index, { name, run }] of steps.entries()) {
+    try {
+      const summary = await run();
+      log?.info(`[${index + 1}/${steps.length}] ${name}: ${summary}`);
+      outages = 0;
+    } catch (error) {
+      failures.push(`${name}: ${explain(error)}`);
+      outages = error instanceof UpstreamError && error.status !== 404 ? outages + 1 : 0;
+      if (outages > MAX_OUTAGES_IN_A_ROW || isStorageFault(error)) break;
+    }
+  }
+  return failures;
+}
+
+/**
+ * Fetches from the agencies. Each method resolves to the list of what failed.
+ * @param {(task: string, input: object) => Promise<string>} load runs a task of loadFile.js
+ */
+export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
+  const downloads = join(dataDir, 'archive-downloads');
+
+  async function fetchAndLoad(url, limits, name, task, input) {
+    const folder = join(downloads, randomUUID());
+    try {
+      await upstream.download(url, join(folder, name), limits);
+      return await load(task, { ...input, file: join(folder, name) });
+    } finally {
+      await rm(folder, { recursive: true, force: true });
+    }
+  }
+
+  /** What a killed process left. Anything newer may be another process's, in use. */
+  async function clearOldDownloads() {
+    for (const name of await readdir(downloads).catch(() => [])) {
+      const found = await stat(join(downloads, name)).catch(() => null);
+      if (Date.now() - found?.mtimeMs > DAY_MS / 24) {
+        await rm(join(downloads, name), { recursive: true, force: true });
+      }
+    }
+  }
+
+  async function finalYears({ force }) {
+    await clearOldDownloads();
+    let listed;
+    try {
+      listed = newestEditions(await upstream.text(NCEI_FOLDER));
+    } catch (error) {
+      return [`NCEI's index: ${error.message}`];
+    }
+    if (!listed.length) return ["NCEI's index lists no storm files since 2015"];
+    const thisYear = new Date(clock()).getUTCFullYear();
+    const steps = listed
+      .filter(({ year }) => year <= thisYear)
+      .filter(({ year, edition }) => edition > (ledger().years.get(year)?.edition ?? ''))
+      .map(({ name, year }) => ({
+        name: `NCEI ${year}`,
+        run: () =>
+          fetchAndLoad(NCEI_FOLDER + name, YEAR_LIMITS, name, 'loadDownloadedYear', {
+            year,
+            force,
+          }),
+      }));
+    log.info(steps.length ? `NCEI: years to download: ${steps.length}` : 'NCEI: nothing new');
+    return runSteps(steps, log);
+  }
+
+  const windowStep = (window, force) => ({
+    name: `Local Storm Reports ${window.from} to ${window.to}`,
+    run() {
+      const query = `sts=${window.from}T12:00Z&ets=${addDays(window.to, 1)}T12:00Z&fmt=csv`;
+      const input = { window, force, askedAt: clock() };
+      return fetchAndLoad(
+        `${LSR_SERVICE}?${query}`,
+        WINDOW_LIMITS,
+        'lsr.csv',
+        'loadFeedWindow',
+        input,
+      );
+    },
+  });
+
+  /** The storm days to fill, newest first: the recent ones, then the rest in windows. */
+  function feedWindows() {
+    const today = stormDayOf(clock());
+    const finalThrough = ledger().finalDays.at(-1)?.to;
+    const first = finalThrough
+      ? latest(addDays(finalThrough, 1), addDays(today, -FILL_DAYS.afterFinal))
+      : latest(FIRST_STORM_DAY, addDays(today, -FILL_DAYS.withoutFinal));
+    const windows = [];
+    for (let to = today; to >= first; to = addDays(windows.at(-1).from, -1)) {
+      const back = to === today ? RECENT_DAYS : WINDOW_DAYS - 1;
+      windows.push({ from: latest(first, addDays(to, -back)), to });
+    }
+    return windows;
+  }
+
+  function isDue(window) {
+    const askedAt = new Map(ledger().feedDays.map((day) => [day.stormDay, day.askedAt]));
+    return [...eachDay(window)].some(
+      (day) => !(askedAt.get(day) >= Math.max(stormDayEnd(day), clock() - DAY_MS)),
+    );
+  }
+
+  const fetchWindows = (windows, { force, quiet } = {}) =>
+    runSteps(
+      windows.map((window) => windowStep(window, force)),
+      quiet ? undefined : log,
+    );
+
+  return {
+    finalYears,
+    allFeedDays: ({ force }) => fetchWindows(feedWindows(), { force }),
+    recentFeedDays: () => fetchWindows(feedWindows().slice(0, 1), { quiet: true }),
+    dueFeedDays: () => fetchWindows(feedWindows().slice(1).filter(isDue)),
+  };
+}

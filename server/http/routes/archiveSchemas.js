@@ -1,0 +1,69 @@
+import { boolean, integer, listOf, nullable, number, object, text } from '../schemas.js';
+
+export const REPORT_TYPES = ['hail', 'wind', 'tornado'];
+
+const date = { type: 'string', format: 'date' };
+
+const coverage = object({
+  finalThrough: nullable(text),
+  preliminaryThrough: nullable(text),
+  updatedAt: nullable(text),
+  gaps: listOf(object({ from: date, to: date })),
+  sample: boolean,
+});
+
+const reportFields = {
+  id: text,
+  type: { type: 'string', enum: REPORT_TYPES },
+  occurredAtUtc: { type: 'string', format: 'date-time' },
+  stormDay: date,
+  localDate: date,
+  localTimeLabel: text,
+  sizeIn: nullable(number),
+  windMph: nullable(number),
+  lat: number,
+  lon: number,
+  county: text,
+  state: text,
+  comment: text,
+  source: { type: 'string', enum: ['NCEI', 'LSR', 'sample'] },
+  preliminary: boolean,
+  recordNumber: nullable(text),
+};
+
+const historyRow = object({
+  stormDay: date,
+  max1: nullable(number),
+  max3: nullable(number),
+  max5: nullable(number),
+  preliminary: boolean,
+  reports: listOf(object({ ...reportFields, distanceMi: number, bearingDeg: number })),
+});
+
+const stormDay = object({
+  date,
+  reportCount: integer,
+  maxHailIn: nullable(number),
+  states: listOf(text),
+});
+
+export const healthReply = object({ ok: boolean, coverage });
+export const historyReply = object({ rows: listOf(historyRow), coverage });
+export const reportsReply = object({ reports: listOf(object(reportFields)), coverage });
+export const tooManyReply = object({ message: text, count: integer });
+export const stormDaysReply = object({ days: listOf(stormDay), coverage });
+
+const described = (description) => ({ type: 'string', maxLength: 400, description });
+
+// All text, because a filter that is left blank is no filter.
+export const reportsQuery = {
+  type: 'object',
+  properties: {
+    states: described('Two-letter codes, comma-separated'),
+    from: described('The first storm day, as YYYY-MM-DD'),
+    to: described('The last storm day, as YYYY-MM-DD'),
+    day: described('One storm day, in place of from and to'),
+    types: described(`Any of ${REPORT_TYPES.join(', ')}, comma-separated`),
+    minSize: described('The smallest hail, in inches. Wind and tornado reports are unaffected'),
+  },
+};
