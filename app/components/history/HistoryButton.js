@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { countOf } from '../../../core/units.js';
+import { useOpenHistory } from '../../hooks/useOpenHistory';
+import { useQuota } from '../../hooks/useQuota';
+import { CloudHailIcon } from '../../styles/icons';
+import { Button } from '../shared/Button';
+
+export const lookupsLeftWords = (left) => `${countOf(left, 'lookup')} left today`;
+
+function costWords({ isLoaded, isPro, isFree, left }) {
+  if (isPro || !isLoaded) return undefined;
+  if (isFree) return `Free to reopen · ${lookupsLeftWords(left)}`;
+  if (left === 0) return lookupsLeftWords(left);
+  return left === 1 ? 'Uses your last lookup today' : `Uses 1 of ${lookupsLeftWords(left)}`;
+}
+
+/** Opens the history of `place`, and says beforehand what that will use. */
+export function HistoryButton({ place, style }) {
+  const openHistory = useOpenHistory();
+  const quota = useQuota(place);
+  const [isOpening, setOpening] = useState(false);
+
+  function open() {
+    // Only with no lookups left can opening wait on the network.
+    setOpening(!quota.isAllowed);
+    openHistory(place).finally(() => setOpening(false));
+  }
+
+  return (
+    <Button
+      title="Hail History"
+      note={costWords(quota)}
+      icon={CloudHailIcon}
+      busy={isOpening}
+      locked={quota.isLoaded && !quota.isAllowed}
+      onPress={open}
+      style={style}
+    />
+  );
+}
