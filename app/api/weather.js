@@ -1,0 +1,36 @@
+import { MINUTE_MS } from '../../core/dates.js';
+import { API_URL, request } from './client';
+
+// These wait for the backend to ask an agency.
+const SLOW_MS = 30_000;
+
+// A hundred metres is fine enough, and a wandering fix then asks nothing new.
+export const roughly = ({ lat, lon }) => ({
+  lat: Number(lat.toFixed(3)),
+  lon: Number(lon.toFixed(3)),
+});
+
+const polled = (path, params, minutes, options) => ({
+  queryKey: [path, params],
+  queryFn: ({ signal }) => request(path, { params, signal, ...options }),
+  refetchInterval: minutes * MINUTE_MS,
+});
+
+export const outlookQuery = ({ kind, day }) => polled('/outlook', { kind, day }, 5);
+
+export const hailRiskQuery = (point) => polled('/hail-risk', roughly(point), 5);
+
+export const forecastQuery = (point) =>
+  polled('/forecast', roughly(point), 30, { timeout: SLOW_MS });
+
+export const stormDaysQuery = (limit) => polled('/storm-days', { limit }, 5);
+
+/** The live frames, or those `around` a time. */
+export const radarFramesQuery = (around) =>
+  polled('/radar/frames', { around }, 1, { timeout: SLOW_MS });
+
+/** Succeeds once the frame's tiles can be drawn. */
+export const radarFrameQuery = (time) =>
+  polled('/radar/frame', { t: time }, 1, { timeout: SLOW_MS });
+
+export const radarTileTemplate = (time) => `${API_URL}/radar?t=${time}&z={z}&x={x}&y={y}`;

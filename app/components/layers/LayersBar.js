@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { deviceClockOf } from '../../../core/dates.js';
+import { useLayers, useLiveRadar } from '../../context/LayersContext';
+import { OutlookLegend } from './OutlookLegend';
+import { RadarControls } from './RadarControls';
+
+function LiveRadarControls() {
+  const loop = useLiveRadar();
+  const isFocused = useIsFocused();
+  // Out of sight the loop stops, and it comes back on the newest frame.
+  const reset = useEffectEvent(loop.reset);
+  useEffect(() => () => reset(), [isFocused]);
+  return <RadarControls loop={loop} clockOf={deviceClockOf} />;
+}
+
+/** The outlook's legend and the radar's controls, for the column at the foot of the map. */
+export function LayersBar() {
+  const { outlook, radar } = useLayers();
+  return (
+    <>
+      {outlook && <OutlookLegend choice={outlook} />}
+      {radar && <LiveRadarControls />}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useLayers, useLiveRadar } from '../../context/LayersContext';
+import { useOutlook } from '../../hooks/useOutlook';
+import { MapPolygon } from '../map/overlays';
+import { RadarTiles } from './RadarTiles';
+
+/** Hex alpha. Risk areas are stacked, so each must be faint enough to see the map through all. */
+const AREA_OPACITY = '55';
+
+function OutlookAreas() {
+  const { current } = useOutlook(useLayers().outlook);
+  return current?.areas.map(({ label, polygons, fill, stroke }) => (
+    <MapPolygon
+      key={`${current.stormDay} ${current.issuedAt} ${label}`}
+      polygons={polygons}
+      fill={fill + AREA_OPACITY}
+      stroke={stroke}
+    />
+  ));
+}
+
+const LiveRadar = () => <RadarTiles loop={useLiveRadar()} />;
+
+export const WeatherOverlays = () => (
+  <>
+    <OutlookAreas />
+    <LiveRadar />
+  </>
+);
