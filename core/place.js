@@ -1,3 +1,5 @@
+import { formatShortDistance } from './units.js';
+
 /**
  * A search result, or a pin that the user placed.
  * @typedef {object} Place
@@ -10,6 +12,11 @@
  * @property {boolean} [standIn] a house was asked for, and this street, ZIP or town stands in for it
  * @property {boolean} [pending] a stand-in while the streets around it download
  * @property {boolean} [sample] from the generated street table
+ * @property {string} [typed] the address that a stand-in stands in for, as the user typed it
+ * @property {'hand' | 'device'} [placedBy] how a point that no search gave was placed
+ * @property {number | null} [accuracyM] the radius of the device's fix
+ * @property {{ label: string, lat: number, lon: number, reachMi: number }} [house] the address that
+ *   a moved pin came from, and how far from there the pin may still carry its label
  */
 
 export const placeKey = ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
@@ -45,3 +52,20 @@ export const PRECISION_WORDS = {
     detail: 'Distances are measured from these coordinates.',
   },
 };
+
+/** PRECISION_WORDS for one place: a point also says how it was placed. */
+export function exactnessOf({ precision, placedBy, accuracyM }, units) {
+  if (placedBy === 'hand') {
+    return {
+      title: 'Placed by hand',
+      detail: 'Set on the map, not found by search. Distances are measured from the pin.',
+    };
+  }
+  if (placedBy !== 'device') return PRECISION_WORDS[precision];
+  return {
+    title: 'Device location',
+    detail: accuracyM
+      ? `The device put its fix within about ${formatShortDistance(accuracyM, units)}.`
+      : 'The device did not say how accurate its fix was.',
+  };
+}

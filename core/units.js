@@ -21,6 +21,18 @@ export function spokenSize(inches, units) {
 export const formatSpeed = (mph, units) =>
   units === 'metric' ? `${Math.round(mph * KM_PER_MILE)} km/h` : `${Math.round(mph)} mph`;
 
+const FEET_PER_METER = 1 / 0.3048;
+
+/** "40 ft", or "1.9 mi" once that is easier to read. Rounded up, since it states an error. */
+export function formatShortDistance(meters, units) {
+  const upToTenth = (value) => (Math.ceil(value * 10) / 10).toFixed(1);
+  if (units === 'metric') {
+    return meters < 1000 ? `${Math.ceil(meters)} m` : `${upToTenth(meters / 1000)} km`;
+  }
+  const feet = Math.ceil((meters * FEET_PER_METER) / 10) * 10;
+  return feet < 1000 ? `${feet} ft` : `${upToTenth(meters / 1000 / KM_PER_MILE)} mi`;
+}
+
 export const formatTemperature = (fahrenheit, units) =>
   `${Math.round(units === 'metric' ? ((fahrenheit - 32) * 5) / 9 : fahrenheit)}°`;
 

@@ -1,0 +1,70 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SAMPLE_LABEL } from '../../../core/notices.js';
+import { exactnessOf } from '../../../core/place.js';
+import { matchedRuns, splitLabel } from '../../../core/searchText.js';
+import { useTheme } from '../../context/ThemeContext';
+import { RADIUS } from '../../styles/metrics';
+import { Badge } from '../shared/Badge';
+import { IconButton } from '../shared/IconButton';
+import { Press } from '../shared/Press';
+import { RoundIcon } from '../shared/RoundIcon';
+import { Text } from '../shared/Text';
+import { KIND_ICONS } from './placeKinds';
+
+const Matched = ({ text, typed, ...props }) =>
+  matchedRuns(text, typed).map((run, index) => (
+    <Text key={index} bold={run.isMatch} {...props}>
+      {run.text}
+    </Text>
+  ));
+
+/**
+ * A result or a recent search, with what was `typed` in bold. `action` holds the props of a
+ * trailing IconButton, and the children go under the words.
+ */
+export function PlaceRow({ place, typed = '', icon, isActive, action, onPress, children }) {
+  const { colors } = useTheme();
+  const row = useRef(null);
+  const { title, subtitle } = splitLabel(place);
+
+  // Only a browser's arrow keys make a row active.
+  useEffect(() => {
+    if (isActive) row.current.scrollIntoView({ block: 'nearest' });
+  }, [isActive]);
+
+  return (
+    <View ref={row} style={[styles.row, isActive && { backgroundColor: colors.tint }]}>
+      <Press haptic onPress={onPress} style={styles.choice}>
+        <RoundIcon icon={icon ?? KIND_ICONS[place.precision]} size={36} />
+        <View style={styles.words}>
+          <Text kind="row">
+            <Matched kind="row" text={title} typed={typed} />
+          </Text>
+          <Text kind="caption" tone="muted">
+            <Matched kind="caption" tone="muted" text={subtitle} typed={typed} />
+            {subtitle && ' · '}
+            {exactnessOf(place).title}
+          </Text>
+          {place.sample && <Badge title={SAMPLE_LABEL} />}
+          {children}
+        </View>
+      </Press>
+      {action && <IconButton tone="muted" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.group },
+  choice: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 72,
+    paddingVertical: 8,
+    paddingLeft: 8,
+  },
+  words: { flex: 1, alignItems: 'flex-start', gap: 2 },
+});
