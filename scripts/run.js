@@ -1,16 +1,29 @@
 import { spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP = join(ROOT, 'app');
 
+const GENERATED = ['node_modules', 'dist', 'ios', 'android', '.expo'];
+
+const filesUnder = (dir) =>
+  readdirSync(dir, { withFileTypes: true })
+    .filter(({ name }) => !GENERATED.includes(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? filesUnder(join(dir, entry.name)) : join(dir, entry.name),
+    );
+
+export const sourceFiles = (...folders) =>
+  folders.flatMap((folder) => filesUnder(join(ROOT, folder))).sort();
+
 /** Runs a command in view, and ends this process with its code if it fails. */
-export function run(command, args, { cwd = ROOT, env } = {}) {
+export function run(command, args, { cwd = ROOT, env, stdio = 'inherit' } = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd,
     env: { ...process.env, ...env },
-    stdio: 'inherit',
+    stdio,
     // On Windows, npm and npx are batch files.
     shell: process.platform === 'win32' && command !== process.execPath,
   });
@@ -20,5 +33,10 @@ export function run(command, args, { cwd = ROOT, env } = {}) {
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+// Expo's progress goes to standard error, so that `npm pack` prints only its file's name.
 export const exportApp = (args, env) =>
-  run('npx', ['expo', 'export', ...args], { cwd: APP, env: { ...EXPO_ENV, CI: '1', ...env } });
+  run('npx', ['expo', 'export', ...args], {
+    cwd: APP,
+    env: { ...EXPO_ENV, CI: '1', ...env },
+    stdio: ['ignore', 2, 2],
+  });

@@ -2,7 +2,13 @@
 import { Command } from 'commander';
 import { explain } from '../errors.js';
 import { importFiles } from './importFiles.js';
-import { commonOptions, dropSwitchedOffVariables, forceOption, serveOptions } from './options.js';
+import {
+  commonOptions,
+  dropSwitchedOffVariables,
+  forceOption,
+  readOptions,
+  serveOptions,
+} from './options.js';
 import { serve } from './serve.js';
 import { openServices } from './services.js';
 
@@ -14,10 +20,7 @@ function addCommand(usage, description, ownOptions, run) {
   for (const option of [...commonOptions(), ...ownOptions]) command.addOption(option);
   dropSwitchedOffVariables(command, process.env);
   command.action(async () => {
-    const options = command.opts();
-    if (options.sample && command.getOptionValueSource('data') === 'default') {
-      options.data = './hail-data-sample';
-    }
+    const options = readOptions(command);
     const services = openServices(options, log);
     try {
       await run(services, options, ...command.processedArgs);

@@ -59,3 +59,15 @@ export const serveOptions = () => [
   option('--sample', 'serve generated sample data, offline, from a data folder of its own'),
   forceOption(),
 ];
+
+// A port of its own also gives the demo a browser store of its own.
+const SAMPLE_DEFAULTS = { data: './hail-data-sample', port: 8090 };
+
+export function readOptions(command) {
+  const options = command.opts();
+  if (!options.sample) return options;
+  const unset = Object.entries(SAMPLE_DEFAULTS).filter(
+    ([name]) => command.getOptionValueSource(name) === 'default',
+  );
+  return { ...options, ...Object.fromEntries(unset) };
+}
