@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { Hero } from '../shared/Hero';
+import { Text } from '../shared/Text';
+import { RoofDrawing } from './RoofDrawing';
+
+export function PitchFigure({ reading }) {
+  const { angleDeg, rise, heldAt } = reading;
+  const angle = `${angleDeg.toFixed(1)}°`;
+  return (
+    <View style={styles.figure}>
+      <RoofDrawing angleDeg={angleDeg} />
+      {rise === null ? (
+        <Hero figure={angleDeg.toFixed(0)} unit="°" caption="Too steep" />
+      ) : (
+        <Hero figure={rise} unit="/12" caption={angle} />
+      )}
+      <Text
+        role="status"
+        aria-live="polite"
+        tone={heldAt ? 'accentText' : 'muted'}
+        bold={Boolean(heldAt)}
+        centered
+      >
+        {heldAt ? `Held at ${rise} in 12` : 'Keep still to hold the reading'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1, justifyContent: 'center', gap: 8 } });
