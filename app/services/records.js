@@ -20,12 +20,11 @@ function salvage(schema, value, fallback) {
   );
 }
 
-function unwrap(text, migrations) {
+function parseStored(text) {
   try {
-    const { version, value } = JSON.parse(text);
-    return migrations.slice(version - 1).reduce((older, migrate) => migrate(older), value);
+    return JSON.parse(text) ?? {};
   } catch {
-    return undefined;
+    return {};
   }
 }
 
@@ -40,6 +39,7 @@ function unwrap(text, migrations) {
  */
 export function defineRecord({ name, title, schema, initial, migrations = [] }) {
   const key = `hail:${name}`;
+  const newestVersion = migrations.length + 1;
   const changes = createSignal();
   const unloaded = { value: initial, isLoaded: false };
 
@@ -57,7 +57,10 @@ export function defineRecord({ name, title, schema, initial, migrations = [] }) 
   async function read() {
     const text = await AsyncStorage.getItem(key);
     if (text === null) return initial;
-    const stored = unwrap(text, migrations);
+    const { version, value } = parseStored(text);
+    if (version > newestVersion) throw new Error('A later release wrote this.');
+    const stored =
+      version && migrations.slice(version - 1).reduce((older, migrate) => migrate(older), value);
     if (stored !== undefined && v.is(schema, stored)) return stored;
     storageFaults.emit(`Your ${title} on this device had damage. What was readable is kept.`);
     const rescued = salvage(schema, stored, initial);
@@ -67,7 +70,7 @@ export function defineRecord({ name, title, schema, initial, migrations = [] }) 
 
   function readFailed() {
     state().isUnread = true;
-    storageFaults.emit(`Couldn't read your ${title}. Restart the app to try again.`);
+    storageFaults.emit(`Couldn't read your ${title}. Restart or update the app.`);
     return initial;
   }
 
@@ -86,9 +89,7 @@ export function defineRecord({ name, title, schema, initial, migrations = [] }) 
   }
 
   const write = (value) =>
-    save(() =>
-      AsyncStorage.setItem(key, JSON.stringify({ version: migrations.length + 1, value })),
-    );
+    save(() => AsyncStorage.setItem(key, JSON.stringify({ version: newestVersion, value })));
 
   async function load() {
     await (state().loading ??= read().catch(readFailed).then(publish));
