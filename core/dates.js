@@ -50,6 +50,10 @@ export function formatDate(date, { short = false, year = true } = {}) {
   return year ? `${monthName} ${day}, ${yearNumber}` : `${monthName} ${day}`;
 }
 
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+
+export const weekdayOf = (date) => WEEKDAYS[new Date(midnightUtc(date)).getUTCDay()];
+
 export const formatClock = (hour, minute) =>
   `${hour % 12 || 12}:${twoDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
 

@@ -10,8 +10,10 @@ export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-do
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
+export { default as CircleQuestionIcon } from 'lucide-react-native/icons/circle-question-mark';
 export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as CloudIcon } from 'lucide-react-native/icons/cloud';
+export { default as CloudFogIcon } from 'lucide-react-native/icons/cloud-fog';
 export { default as CloudHailIcon } from 'lucide-react-native/icons/cloud-hail';
 export { default as CloudLightningIcon } from 'lucide-react-native/icons/cloud-lightning';
 export { default as CloudRainIcon } from 'lucide-react-native/icons/cloud-rain';
