@@ -1,0 +1,16 @@
+.map-marker > div {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  height: 100%;
+  user-select: none;
+  -webkit-touch-callout: none;
+}
+
+.map-marker > div * {
+  pointer-events: none !important;
+}
+
+.map-marker:active > div {
+  opacity: 0.6;
+}

@@ -1,0 +1,32 @@
+/** The ground of the map: drawn by us in the browser, and given to Google as a style. */
+const MAP_COLORS = {
+  light: {
+    land: '#F6F7F4',
+    water: '#D9E6F2',
+    road: '#FFFFFF',
+    county: '#DFE3E3',
+    state: '#A9B3BC',
+    label: '#5B6570',
+  },
+  dark: {
+    land: '#1B1D20',
+    water: '#0B0E13',
+    road: '#33363B',
+    county: '#2A2D32',
+    state: '#565C65',
+    label: '#A2A8B0',
+  },
+};
+
+export const mapColorsFor = (isDark) => MAP_COLORS[isDark ? 'dark' : 'light'];
+
+/** From the oldest days to the newest. Blues, since the warm colors stand for hail size. */
+export const AGE_COLORS = [
+  { ground: '#C3CDD8', ink: '#191919' },
+  { ground: '#98C6EE', ink: '#191919' },
+  { ground: '#4DA3F0', ink: '#191919' },
+  { ground: '#1A6BDB', ink: '#FFFFFF' },
+  { ground: '#4630D6', ink: '#FFFFFF' },
+];
+
+export const PIN_EDGE = '#FFFFFF';
