@@ -66,7 +66,7 @@ export function LeafletMap(props) {
     watchLongPress(element.current, signal, (event) =>
       longPress(created.mouseEventToLatLng(event)),
     );
-    setContext({ leaflet, map: created });
+    created.whenReady(() => setContext({ leaflet, map: created }));
     return () => {
       listening.abort();
       created.remove();
