@@ -1,11 +1,75 @@
+import { readFile, stat } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { runInWorker } from '../worker.js';
 import { loadGazetteer } from './gazetteer/index.js';
 import { search } from './search.js';
+import { MAX_ZIP_BYTES, readFileName } from './streets/addrfeat.js';
+import { createAreas } from './streets/areas.js';
+import { createCountyFetcher } from './streets/census.js';
+import { createCountyLists } from './streets/countiesToFetch.js';
+import { DOWNLOAD_LIMITS, createDownloadQueue, downloadAll } from './streets/downloads.js';
+import { sampleCounty } from './streets/sample.js';
+import { openStreetStore } from './streets/store.js';
 
-export function openPlaces() {
+const IMPORTER = new URL('./streets/importCounty.js', import.meta.url);
+
+const markSample = (place) =>
+  place.precision === 'address' || place.precision === 'street'
+    ? { ...place, sample: true }
+    : place;
+
+/**
+ * Search, and the street tables behind it.
+ * @param {import('../cli/services.js').Surroundings} surroundings
+ * @param {Partial<typeof DOWNLOAD_LIMITS>} [otherLimits]
+ */
+export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimits) {
+  const limits = { ...DOWNLOAD_LIMITS, ...otherLimits };
+  // A file of their own, so that made-up streets are never served as real from any folder.
+  const database = join(dataDir, sample ? 'streets-sample.db' : 'streets.db');
+  const store = openStreetStore(database);
   const gazetteer = loadGazetteer();
+  const areas = createAreas(gazetteer);
+  const countyLists = createCountyLists(gazetteer, areas);
+  const closing = new AbortController();
+  const { signal } = closing;
+
+  const load = (job) => runInWorker(IMPORTER, 'importCounty', { database, ...job });
+  const fetchCounty = createCountyFetcher({ upstream, load, paceMs: limits.paceMs, signal });
+  const request = createDownloadQueue({ store, fetchCounty, clock, log, limits, signal });
+  const fetchStreetsAround = (where) => !upstream.offline && request(countyLists.around(where));
+  const tables = { gazetteer, store, areas, fetchStreetsAround };
+
   return {
-    search: (text, near) => search({ gazetteer }, text, near),
+    search(text, near) {
+      const places = search(tables, text, near);
+      return sample ? places.map(markSample) : places;
+    },
+
     localityAt: gazetteer.localityAt,
-    close() {},
+
+    async importFile(file, { force } = {}) {
+      if (sample) throw new Error('real streets cannot be loaded into the sample data');
+      if ((await stat(file)).size > MAX_ZIP_BYTES)
+        throw new Error(`it is over ${MAX_ZIP_BYTES / 2 ** 20} MB`);
+      return load({ bytes: await readFile(file), named: readFileName(basename(file)), force });
+    },
+
+    async downloadStates(states) {
+      const counties = countyLists.ofStates(states);
+      if (counties.length === 0) throw new Error('Name a state, like Oklahoma or OK.');
+      if (upstream.offline) throw new Error('Streets cannot be downloaded with --offline.');
+      await downloadAll({ store, fetchCounty, log }, counties);
+    },
+
+    loadSample() {
+      if (!sample) throw new Error('Sample streets are loaded only with --sample.');
+      store.replaceCounty(sampleCounty());
+    },
+
+    close() {
+      closing.abort();
+      store.close();
+    },
   };
 }

@@ -1,14 +1,34 @@
+// Places as /geocode gives them. A label's title ends at its first comma.
 import { formatPoint } from '../../core/place.js';
-import { localTown } from './gazetteer/townNames.js';
+import { isWithinTown, localTown } from './gazetteer/townNames.js';
+import { middleOf } from './streets/ranges.js';
 
 export const MAX_RESULTS = 6;
 
 const place = (label, { lat, lon }, precision, state) => ({ label, lat, lon, precision, state });
 
+/** The typed town is kept where its limits reach the ZIP; a post office's name alone is not. */
+function townAndZip(zip, point, typed) {
+  const keep =
+    typed?.state === zip.state && zip.towns.includes(typed) && isWithinTown(typed, zip, point);
+  return `${(keep ? typed : localTown(zip, point)).name}, ${zip.state} ${zip.code}`;
+}
+
 export const townResult = (town) => place(town.label, town, 'city', town.state);
 
-export const zipResult = (zip, town = localTown(zip)) =>
-  place(`${town.name}, ${zip.state} ${zip.code}`, zip, 'zip', zip.state);
+export const zipResult = (zip, typedTown) =>
+  place(townAndZip(zip, zip, typedTown), zip, 'zip', zip.state);
+
+export function streetResult({ street, zip, town }) {
+  const point = middleOf(street.ranges);
+  return place(`${street.name}, ${townAndZip(zip, point, town)}`, point, 'street', zip.state);
+}
+
+export function addressResult(house, placing) {
+  const { street, zip, town } = placing;
+  const label = `${house.text} ${street.name}, ${townAndZip(zip, placing, town)}`;
+  return place(label, placing, 'address', zip.state);
+}
 
 export const pointResult = (point, { state }) => place(formatPoint(point), point, 'point', state);
 

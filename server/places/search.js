@@ -1,20 +1,62 @@
+import { searchAddress, searchStreets } from './addressSearch.js';
 import { readEndings } from './query/ending.js';
+import { findHouse } from './query/house.js';
 import { readPoint } from './query/point.js';
+import { isPlainSuffix } from './query/streetName.js';
 import { splitWords } from './query/words.js';
-import { clearIf, pointResult } from './results.js';
+import { MAX_RESULTS, clearIf, pointResult } from './results.js';
 import { searchTowns, searchZips } from './townSearch.js';
 
-export function search({ gazetteer }, text, near) {
-  const point = readPoint(text);
-  if (point) {
-    const locality = gazetteer.localityAt(point);
-    return clearIf(true, locality ? [pointResult(point, locality)] : []);
-  }
-  const { words } = splitWords(text);
+/**
+ * What a search draws on.
+ * @typedef {object} Tables
+ * @property {ReturnType<typeof import('./gazetteer/index.js').loadGazetteer>} gazetteer
+ * @property {ReturnType<typeof import('./streets/store.js').openStreetStore>} store
+ * @property {ReturnType<typeof import('./streets/areas.js').createAreas>} areas
+ * @property {(where: object) => boolean} fetchStreetsAround says whether any are on their way
+ */
+
+// As map sites write it: "Norman, Cleveland County, Oklahoma".
+const COUNTY_PART = /,[^,\d]+ (county|parish)\s*(?=,)/i;
+
+function searchWithoutHouse(tables, query, near) {
+  const { words } = query;
+  const endings = readEndings(words);
+  const towns = endings[0].zip ? [] : searchTowns(tables.gazetteer, words, endings, near);
+  const looksLikeStreet = words.some((word, at) => at > 0 && isPlainSuffix(word));
+  if (towns.length > 0 && (towns[0].clear || !looksLikeStreet)) return towns;
+  const streets = searchStreets(tables, query, near, {
+    looksLikeStreet: looksLikeStreet && towns.length === 0,
+  });
+  return [...streets, ...towns].slice(0, MAX_RESULTS);
+}
+
+function searchWords(tables, text, near) {
+  const query = splitWords(text);
+  const { words } = query;
   if (words.length === 0) return [];
   if (words.length === 1 && /^\d{1,5}$/.test(words[0]))
-    return searchZips(gazetteer, words[0], near);
-  const endings = readEndings(words);
-  const { zip } = endings[0];
-  return zip ? searchZips(gazetteer, zip) : searchTowns(gazetteer, words, endings, near);
+    return searchZips(tables.gazetteer, words[0], near);
+  const house = findHouse(query);
+  const addresses = house ? searchAddress(tables, query, house, near) : [];
+  return addresses.length > 0 || (house && house.next === 1 && /^\d{1,4}$/.test(words[0]))
+    ? addresses
+    : searchWithoutHouse(tables, query, near);
+}
+
+/**
+ * @param {Tables} tables
+ * @param {{ lat: number, lon: number }} [near]
+ * @returns {import('../../core/place.js').Place[]} the best first
+ */
+export function search(tables, text, near) {
+  const point = readPoint(text);
+  if (point) {
+    const locality = tables.gazetteer.localityAt(point);
+    return clearIf(true, locality ? [pointResult(point, locality)] : []);
+  }
+  const results = searchWords(tables, text, near);
+  if (results[0]?.clear || !COUNTY_PART.test(text)) return results;
+  const withoutCounty = searchWords(tables, text.replace(COUNTY_PART, ''), near);
+  return withoutCounty.length > 0 ? withoutCounty : results;
 }

@@ -30,7 +30,8 @@ export function matchTowns({ townIndex }, readings, near) {
   return shortlist.matches;
 }
 
-function isClearTown([first, ...others], hasState) {
+/** Whether the first match is the town that anyone would mean. */
+export function isClearTown([first, ...others], hasState) {
   const outranks = ({ place, quality }) =>
     quality === EXACT
       ? first.place.population >= DOMINANCE * place.population

@@ -22,3 +22,8 @@ export function localTown(zip, point = zip) {
   if (!towns.includes(postalTown)) return inLocal < 2 ? local : postalTown;
   return inLocal < 0.8 && remoteness(postalTown, point) > 0.8 ? local : postalTown;
 }
+
+/** A town's ZIPs reach into its neighbors, whose streets may have the same names. */
+export function isWithinTown(town, zip, point) {
+  return town === zip.postalTown || distanceMi(town, point) < 2 * radiusMi(town) + 2;
+}

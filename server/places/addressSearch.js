@@ -1,0 +1,109 @@
+import { townFits, readingsOf } from './query/readings.js';
+import {
+  MAX_RESULTS,
+  addressResult,
+  clearIf,
+  streetResult,
+  townResult,
+  zipResult,
+} from './results.js';
+import { whereabouts } from './standIns.js';
+import { findCandidates } from './streets/candidates.js';
+import { placeHouse, standsAlone } from './streets/placeHouse.js';
+import { isClearTown } from './townSearch.js';
+
+const distinct = (results) =>
+  results
+    .filter(({ label }, at) => results.findIndex((other) => other.label === label) === at)
+    .slice(0, MAX_RESULTS);
+
+/** "Milton" alone may be a Milton whose streets we don't hold. */
+function isClear(ranked) {
+  const { town, reading } = ranked[0];
+  const located =
+    reading.zip ||
+    reading.states ||
+    (town === reading.towns[0]?.place && isClearTown(reading.towns));
+  return Boolean(located) && standsAlone(ranked);
+}
+
+/** Among stretches of one street, the one whose numbers come nearest goes first. */
+function rankStreets(candidates, number) {
+  const gap = ({ street }) => (number ? Math.max(street.low - number, number - street.high, 0) : 0);
+  const size = ({ street }) => street.ranges.length;
+  const ranked = candidates.toSorted(
+    (a, b) => a.cost - b.cost || gap(a) - gap(b) || size(b) - size(a),
+  );
+  const key = ({ street }) => `${street.zip} ${street.name}`;
+  const seen = new Set();
+  return ranked.filter((each) => !seen.has(key(each)) && seen.add(key(each))).slice(0, MAX_RESULTS);
+}
+
+function areaResults({ zip, towns }) {
+  if (!zip) return towns.map(townResult);
+  const [town] = towns;
+  return !town || townFits(town, zip) ? [zipResult(zip, town)] : [zipResult(zip), townResult(town)];
+}
+
+/** The street if it is known, then the ZIP or town, then streets that share only its core. */
+function fallbacks(candidates, where, number) {
+  const streets = rankStreets(candidates, number);
+  const [others, named] = [true, false].map((conflicts) =>
+    streets.filter((each) => each.conflicts === conflicts).map(streetResult),
+  );
+  const areas = named.length > 0 && !where.whole ? [] : areaResults(where);
+  return distinct([
+    ...named.slice(0, MAX_RESULTS - Math.min(1, areas.length)),
+    ...areas,
+    ...others,
+  ]);
+}
+
+/**
+ * Results for a query with no house: a street, or a town with its ZIP.
+ * @param {{ asTyped?: boolean, looksLikeStreet?: boolean }} options
+ */
+export function searchStreets(tables, query, near, { asTyped, looksLikeStreet }) {
+  const { readings, typedZip } = readingsOf(tables.gazetteer, query, 0, near);
+  const bare = readings.filter(
+    ({ street, towns, zip }) => street.length === 0 && (zip || towns.length > 0),
+  );
+  if (bare.length > 0 && !asTyped) {
+    const results = areaResults(whereabouts(bare, typedZip, { hasStreet: false }));
+    return clearIf(results.length === 1 && !bare[0].zipDisagrees, results);
+  }
+  const candidates = findCandidates(tables, readings, { near, asTyped });
+  const ranked = rankStreets(candidates.filter(({ conflicts }) => !conflicts));
+  if (ranked.length > 0) return clearIf(isClear(ranked), ranked.map(streetResult));
+  if (asTyped || !(typedZip || looksLikeStreet)) return [];
+  return fallbacks(candidates, whereabouts(readings, typedZip, { hasStreet: true }));
+}
+
+/** Results for a query that names a house or a PO box. */
+export function searchAddress(tables, query, house, near) {
+  const { readings, typedZip } = readingsOf(tables.gazetteer, query, house.next, near);
+  const hasStreet = house.numbers.length > 0;
+  const number = house.numbers[0]?.number;
+  const candidates = hasStreet ? findCandidates(tables, readings, { number, near }) : [];
+  const placings = placeHouse(candidates, house, MAX_RESULTS);
+  const [best] = placings;
+  const where = whereabouts(readings, typedZip, { hasStreet });
+
+  // A better match may lie over the county line.
+  const certain = best?.sure && best.gap === 0;
+  const pending = hasStreet && where.whole && !certain && tables.fetchStreetsAround(where);
+  if (best)
+    return clearIf(
+      !pending && isClear(placings),
+      placings.map((placing) => addressResult(house, placing)),
+    );
+
+  // The number may belong to the street's name, as in "8 Mile Rd".
+  const streets =
+    hasStreet && candidates.length === 0
+      ? searchStreets(tables, query, near, { asTyped: true })
+      : [];
+  if (streets.length > 0) return streets;
+  const marks = { standIn: true, ...(pending && { pending }) };
+  return fallbacks(candidates, where, number).map((result) => ({ ...result, ...marks }));
+}

@@ -1,0 +1,94 @@
+import { distanceMi } from '../../../core/geo.js';
+import { EXACT } from '../gazetteer/nameIndex.js';
+import { findCorrected, findNamed, findStarted } from './findStreets.js';
+import { CONFLICT, UNCONFIRMED } from './nameMatch.js';
+import { middleOf } from './ranges.js';
+
+/**
+ * A street that a query may mean.
+ * @typedef {object} Candidate
+ * @property {import('./store.js').Street} street
+ * @property {object} zip
+ * @property {object} [town] the typed town that led to it
+ * @property {import('../query/readings.js').Reading} reading
+ * @property {boolean} conflicts it has another suffix or direction than the one typed
+ * @property {boolean} sure its name and place were typed, and nothing was guessed
+ * @property {number} cost
+ */
+
+const MOST_SEARCHES = 12;
+const MOST_CORRECTIONS = 3;
+const ELSEWHERE = 6;
+const MILES_PER_COST = 8;
+
+/** Where each reading says to look: its ZIP, else its towns, else its state, else by the map. */
+function searchesFor({ areas }, readings, near) {
+  return readings
+    .filter(({ street, zipDisagrees }) => street.length > 0 && !zipDisagrees)
+    .flatMap((reading) => {
+      const { zip, towns } = reading;
+      if (zip) return { reading, area: areas.ofZip(zip), match: towns[0] };
+      if (towns.length > 0)
+        return towns.map((match) => ({ reading, area: areas.ofTown(match.place), match }));
+      return near ? { reading, area: areas.around(near) } : [];
+    })
+    .slice(0, MOST_SEARCHES);
+}
+
+function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) {
+  const zip = gazetteer.zips.get(String(street.zip).padStart(5, '0'));
+  if (!zip || (reading.overlaps && cost >= UNCONFIRMED)) return [];
+  const town = match?.place;
+  if (reading.states && !town && !reading.states.includes(zip.state)) return [];
+  const located = reading.zip ? reading.zip === zip : match?.quality === EXACT;
+  const away = !reading.zip && !town && near ? distanceMi(near, middleOf(street.ranges)) : 0;
+  return {
+    street,
+    zip,
+    town,
+    reading,
+    conflicts: cost >= CONFLICT,
+    sure: located && !reading.doubtful && cost < UNCONFIRMED,
+    cost: reading.cost + cost + Math.min(ELSEWHERE, away / MILES_PER_COST),
+  };
+}
+
+/**
+ * The streets that the readings may mean. A name is corrected, or looked for far from the map,
+ * only when no street has it as typed.
+ * @param {{ number?: number, near?: object, asTyped?: boolean }} options
+ * @returns {Candidate[]}
+ */
+export function findCandidates(tables, readings, { number, near, asTyped }) {
+  const { store, areas } = tables;
+  const searches = searchesFor(tables, readings, near);
+  const run = (list, find) =>
+    list.flatMap((search) =>
+      find(search.area, search.reading).flatMap((found) =>
+        toCandidate(tables, search, found, near),
+      ),
+    );
+  const named = (area, { street }) => findNamed(store, area, street);
+  const started =
+    (house) =>
+    (area, { street, open }) =>
+      open ? findStarted(store, area, street, house) : [];
+  const corrected = (area, { street, open }) => findCorrected(store, area, street, open);
+
+  const found = run(searches, named);
+  if (asTyped) return found;
+  found.push(...run(searches, started(number)));
+  if (found.length === 0 && number !== undefined) found.push(...run(searches, started()));
+  if (found.length > 0) return found;
+
+  const unplaced = readings
+    .filter(
+      ({ street, zip, towns, zipDisagrees }) =>
+        street.length > 0 && !zip && towns.length === 0 && !zipDisagrees,
+    )
+    .map((reading) => ({
+      reading,
+      area: reading.states ? areas.ofState(reading.states[0]) : areas.everywhere,
+    }));
+  return [...run(searches.slice(0, MOST_CORRECTIONS), corrected), ...run(unplaced, named)];
+}

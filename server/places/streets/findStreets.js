@@ -1,0 +1,141 @@
+// Three ways to find a typed street in an Area. Each gives { street, cost }[].
+import { ORDINALS, isOrdinal, withDigits } from '../query/numberWords.js';
+import { ROUTE_MARK, startedRouteKinds } from '../query/routes.js';
+import { splitsOf } from '../query/streetName.js';
+import { DIRECTIONS, SUFFIXES, keyOf, oneEditApart } from '../query/words.js';
+import { CONFLICT, continuesName, nameCost } from './nameMatch.js';
+
+const STARTED = 2.5;
+const CORRECTED = 4;
+const SHORTEST_CORRECTED = 5;
+const KNOWN_WORDS = [
+  ...new Set([...DIRECTIONS.values(), ...ORDINALS.keys()]),
+  ...'street avenue road drive lane boulevard court circle place parkway highway terrace trail'.split(
+    ' ',
+  ),
+  ...'county state route interstate'.split(' '),
+];
+
+const costed = (streets, splits, extra) =>
+  streets.map((street) => {
+    const costs = splits
+      .filter(({ core }) => core === street.core)
+      .map((split) => nameCost(split, street));
+    return { street, cost: extra + Math.min(...costs) };
+  });
+
+function withSplits(store, area, splits, extra) {
+  if (splits.length === 0) return [];
+  const cores = [...new Set(splits.map(({ core }) => core))];
+  return costed(store.named(cores, area), splits, extra);
+}
+
+/** The name as typed. "412 B Maple St" is tried without its B too. */
+export function findNamed(store, area, words) {
+  const found = withSplits(store, area, splitsOf(words), 0);
+  const lettered = words.length > 2 && /^[a-d]$/.test(words[0]);
+  return found.length === 0 && lettered
+    ? withSplits(store, area, splitsOf(words.slice(1)), 1)
+    : found;
+}
+
+/** What the cores may start with, if the last word is a half-typed part of one. */
+function startsOf(words) {
+  const last = words.at(-1);
+  const directed = words.length > 1 && DIRECTIONS.has(words[0]);
+  const bare = { before: '', suffix: '', after: '' };
+  const starts = splitsOf(words).filter(
+    ({ core, suffix, after }) => !after && (!suffix || core[0] === ROUTE_MARK),
+  );
+  for (const skipped of directed ? [1, 0] : [0]) {
+    const name = { ...bare, before: skipped ? DIRECTIONS.get(words[0]) : '' };
+    const rest = words.slice(skipped);
+    const typed = keyOf(withDigits(rest.slice(0, -1))) + last;
+    starts.push({ ...name, core: typed }, { ...name, core: keyOf(withDigits(rest)) });
+    for (const suffix of startedRouteKinds(rest))
+      starts.push({ ...name, suffix, core: ROUTE_MARK });
+  }
+  return starts;
+}
+
+/** Names that the last word is the beginning of: in the core, the suffix or the direction. */
+export function findStarted(store, area, words, number) {
+  const last = words.at(-1);
+  if (isOrdinal(last)) return [];
+  const starts = startsOf(words);
+  const inCore = [...new Set(starts.map(({ core }) => core))].flatMap((start) => {
+    const splits = starts.filter(({ core }) => core === start);
+    return store.started(start, area, number).map((street) => ({
+      street,
+      cost: STARTED + Math.min(...splits.map((split) => nameCost(split, street))),
+    }));
+  });
+
+  const earlier = splitsOf(words.slice(0, -1));
+  const inEnding = withSplits(store, area, earlier, STARTED - 1).filter(({ street }) =>
+    earlier.some((split) => split.core === street.core && continuesName(split, last, street)),
+  );
+
+  // "fif" may become Fifth, and "5t" 5th.
+  const numbers = /^\d+[snrt]$/.test(last)
+    ? [last.slice(0, -1)]
+    : [...ORDINALS.keys()].filter((word) => last.length > 2 && word.startsWith(last));
+  const numbered = numbers.flatMap((word) => splitsOf([...words.slice(0, -1), word]));
+  return [...inCore, ...inEnding, ...withSplits(store, area, numbered, STARTED)].filter(
+    ({ cost }) => cost < CONFLICT,
+  );
+}
+
+/** In a short name one letter is the difference between two streets, as Pine and Pike. */
+function isTypoOf(typed, core) {
+  if (!oneEditApart(typed, core) || /\d/.test(core)) return false;
+  const sorted = (text) => [...text].sort().join('');
+  return (
+    Math.max(typed.length, core.length) >= SHORTEST_CORRECTED || sorted(typed) === sorted(core)
+  );
+}
+
+/** One edit leaves either the first half or the last half of a name as it was. */
+function correctCore(store, area, typed, open) {
+  if (typed.length < 3 || /\d|#/.test(typed) || /^avenue.$/.test(typed)) return [];
+  const half = typed.length >> 1;
+  const started = open && typed.length >= SHORTEST_CORRECTED;
+  const lengths = { shortest: typed.length - 1, longest: started ? 99 : typed.length + 1 };
+  const cores = [
+    ...store.coresStarting(typed.slice(0, half), area, lengths),
+    ...store.coresEnding(typed.slice(half + 1), area, lengths),
+  ];
+  const cuts = (core) =>
+    started ? [-1, 0, 1].map((more) => core.slice(0, typed.length + more)) : [core];
+  return [...new Set(cores)].filter((core) => cuts(core).some((cut) => isTypoOf(typed, cut)));
+}
+
+/** The words with one of them put right: "Stret", "Hihgway", "Secnod", or "Northshore" parted. */
+function respellings(words) {
+  return words.flatMap((word, at) => {
+    if (word.length < 4 || SUFFIXES.has(word) || DIRECTIONS.has(word) || isOrdinal(word)) return [];
+    const known = KNOWN_WORDS.filter((each) => oneEditApart(word, each)).map((each) => [each]);
+    const parted = at === 0 && /^(north|south|east|west)(.{3,})$/.exec(word)?.slice(1);
+    return [...known, ...(parted ? [parted] : [])].map((put) => words.toSpliced(at, 1, ...put));
+  });
+}
+
+/** Names one slip away. A number is never changed, nor a direction or a suffix. */
+export function findCorrected(store, area, words, open) {
+  const splits = splitsOf(words).flatMap((split) => {
+    // The tables sometimes cut North St to N St.
+    const { core } = split;
+    const otherForm =
+      core.length === 1 ? DIRECTIONS.get(core) : /^(north|south|east|west)$/.test(core) && core[0];
+    const cores = otherForm
+      ? [otherForm]
+      : correctCore(store, area, core, open && !split.suffix && !split.after);
+    return cores.map((each) => ({ ...split, core: each }));
+  });
+  return withSplits(
+    store,
+    area,
+    [...splits, ...respellings(words).flatMap(splitsOf)],
+    CORRECTED,
+  ).filter(({ cost }) => cost < CONFLICT);
+}

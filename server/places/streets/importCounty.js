@@ -1,0 +1,61 @@
+// Runs in a worker.
+import { countOf } from '../../../core/units.js';
+import { loadCounties, stateOfCounty } from '../gazetteer/counties.js';
+import { leastBy } from '../gazetteer/grid.js';
+import { readAddrfeat } from './addrfeat.js';
+import { openStreetStore } from './store.js';
+import { createTable } from './table.js';
+
+const SMALLEST_SHARE = 0.5;
+const VOTERS = 50;
+
+/** For a file that has lost its name: the county in which most of its streets lie. */
+function countyHolding(points) {
+  const counties = loadCounties();
+  const every = Math.ceil(points.length / VOTERS);
+  const votes = points
+    .filter((point, at) => at % every === 0)
+    .flatMap((point) => counties.around(point, 1)[0]?.fips ?? []);
+  return leastBy(votes, (fips) => -votes.filter((vote) => vote === fips).length);
+}
+
+/**
+ * Replaces a county's streets with those of a zip, wholly or not at all.
+ * @param {{ database: string, bytes: Uint8Array, named: { fips?: string, year?: number },
+ *   downloaded?: boolean, force?: boolean }} job `named` is what the zip's own name says
+ * @returns {Promise<string>} a summary
+ */
+export async function importCounty({ database, bytes, named, downloaded, force }) {
+  const table = createTable();
+  const inside = await readAddrfeat(bytes, table.add);
+  const { streets, points, rangeCount, skipped } = table.finish();
+  if (downloaded && inside.fips && inside.fips !== named.fips) {
+    throw new Error(`it holds the streets of county ${inside.fips}`);
+  }
+  const fips = inside.fips ?? named.fips ?? countyHolding(points);
+  if (fips && !stateOfCounty(fips))
+    throw new Error(`county ${fips} is outside the lower 48 and DC`);
+  if (!fips || rangeCount === 0) {
+    throw new Error(
+      'it holds no address range with a ZIP and a latitude and longitude in the lower 48 or DC',
+    );
+  }
+  const year = (downloaded ? named.year : (inside.year ?? named.year)) ?? 0;
+
+  const store = openStreetStore(database);
+  try {
+    const held = store.county(fips)?.rangeCount ?? 0;
+    if (!force && rangeCount < held * SMALLEST_SHARE) {
+      throw new Error(
+        `it has ${countOf(rangeCount, 'address range')}, and county ${fips} already has ${held}. Import it with --force to replace them`,
+      );
+    }
+    store.replaceCounty({ fips, year, rangeCount, streets });
+  } finally {
+    store.close();
+  }
+  const unusable = skipped
+    ? `; ${skipped} skipped for want of a name, a line or numbers that count up`
+    : '';
+  return `county ${fips} (${stateOfCounty(fips)}): ${countOf(rangeCount, 'address range')} on ${countOf(streets.length, 'street')}${unusable}`;
+}

@@ -1,0 +1,60 @@
+import { distanceMi } from '../../../core/geo.js';
+import { isWithinTown, remoteness } from '../gazetteer/townNames.js';
+import { REACH, locateNumber } from './ranges.js';
+
+/**
+ * A Candidate with the point at which it has the house, and the `gap` and `across` of that point.
+ * @typedef {import('./candidates.js').Candidate & { lat: number, lon: number }} Placing
+ */
+
+const COST = { pastTheEnd: 2.5, across: 1, outOfTown: 2, edgeOfTown: 0.1 };
+/** Placings closer than this are one house, known by two names or two ranges. */
+const SAME_HOUSE_MI = 0.15;
+/** A rival is ruled out when it costs this much more. */
+const CLEAR_MARGIN = 2;
+
+function fitCost({ gap, across }) {
+  const outside = gap > 0 || across;
+  return outside ? COST.pastTheEnd + gap / REACH + (across ? COST.across : 0) : 0;
+}
+
+function placingsOf(candidate, { numbers }) {
+  const { street, town, zip, reading } = candidate;
+  const house = numbers.find(({ series }) => series === street.series);
+  if (!house || candidate.conflicts) return [];
+  return locateNumber(street.ranges, house.number).map((spot) => {
+    const byTown = town && !reading.zip;
+    const outOfTown = byTown && !isWithinTown(town, zip, spot);
+    const townCost = byTown ? Math.min(1, COST.edgeOfTown * remoteness(town, spot)) : 0;
+    return {
+      ...candidate,
+      ...spot,
+      sure: candidate.sure && !spot.across && !outOfTown,
+      cost: candidate.cost + fitCost(spot) + townCost + (outOfTown ? COST.outOfTown : 0),
+    };
+  });
+}
+
+/** The end of a range says little once the same road has a better place for the number. */
+function addsNothing(placing, better) {
+  if (distanceMi(placing, better) < SAME_HOUSE_MI) return true;
+  const sameRoad = placing.street.name === better.street.name && placing.town === better.town;
+  return (
+    sameRoad && fitCost(placing) > 0 && (fitCost(better) === 0 || distanceMi(placing, better) < 2)
+  );
+}
+
+/** @returns {Placing[]} each distinct place that the house may be, the likeliest first */
+export function placeHouse(candidates, house, most) {
+  const placings = candidates.flatMap((candidate) => placingsOf(candidate, house));
+  const distinct = [];
+  for (const placing of placings.sort((a, b) => a.cost - b.cost)) {
+    if (!distinct.some((better) => addsNothing(placing, better))) distinct.push(placing);
+    if (distinct.length === most) break;
+  }
+  return distinct;
+}
+
+/** Whether the first of some Candidates or Placings is the only one that the query can mean. */
+export const standsAlone = ([first, second]) =>
+  first.sure && (!second || second.cost - first.cost >= CLEAR_MARGIN);

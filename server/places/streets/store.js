@@ -1,0 +1,90 @@
+import { openDatabase } from '../../database.js';
+import { REACH } from './ranges.js';
+
+// The name's parts are stored as splitsOf gave them: changing its first split takes a migration.
+const MIGRATIONS = [
+  `CREATE TABLE counties (
+     fips TEXT PRIMARY KEY, year INTEGER NOT NULL, rangeCount INTEGER NOT NULL
+   ) WITHOUT ROWID;
+   CREATE TABLE streets (
+     id INTEGER PRIMARY KEY, county TEXT NOT NULL, zip INTEGER NOT NULL, name TEXT NOT NULL,
+     "before" TEXT NOT NULL, core TEXT NOT NULL, suffix TEXT NOT NULL, "after" TEXT NOT NULL,
+     reversed TEXT NOT NULL, series TEXT NOT NULL, low INTEGER NOT NULL, high INTEGER NOT NULL,
+     ranges BLOB NOT NULL
+   );
+   CREATE INDEX byCore ON streets (core, zip);
+   CREATE INDEX byStart ON streets (zip, core, low, high);
+   CREATE INDEX byEnd ON streets (zip, reversed);
+   CREATE INDEX byCounty ON streets (county);`,
+];
+
+const MOST_NAMED = 120;
+const MOST_STARTED = 40;
+const MOST_SPELLINGS = 400;
+const COLUMNS = 'streets.id, zip, name, "before", core, suffix, "after", series, low, high, ranges';
+// CROSS JOIN keeps the ZIPs in the order given, so that a limit drops the farthest.
+const IN_EACH_ZIP = (index) =>
+  `FROM json_each(:zips) AS wanted CROSS JOIN streets INDEXED BY ${index} WHERE zip = wanted.value`;
+const STARTS = (column) => `${column} >= :start AND ${column} < :start || '~'`;
+
+const reverse = (text) => [...text].reverse().join('');
+
+/**
+ * One street in one ZIP: a StreetName, with its house numbers from `low` to `high`.
+ * @typedef {object} Street
+ * @property {number} zip
+ * @property {string} name as the Census writes it
+ * @property {string} series
+ * @property {Buffer} ranges
+ */
+
+/** Every look-up is a seek within the ZIPs asked for, so more counties hardly slow it. */
+export function openStreetStore(file) {
+  const db = openDatabase(file, MIGRATIONS);
+  const withCores = `SELECT ${COLUMNS} FROM streets INDEXED BY byCore
+    WHERE core IN (SELECT value FROM json_each(:cores))`;
+  const named = db.prepare(`${withCores} AND zip BETWEEN :first AND :last
+    AND +zip IN (SELECT value FROM json_each(:zips)) LIMIT ${MOST_NAMED}`);
+  const covering = `low - ${REACH} <= :high AND high + ${REACH} >= :low`;
+  const anywhere = db.prepare(`${withCores} AND zip BETWEEN :first AND :last LIMIT ${MOST_NAMED}`);
+  const started = db.prepare(`SELECT ${COLUMNS} ${IN_EACH_ZIP('byStart')}
+    AND ${STARTS('core')} AND ${covering} LIMIT ${MOST_STARTED}`);
+  const spellings = (column, index) =>
+    db
+      .prepare(
+        `SELECT DISTINCT ${column} ${IN_EACH_ZIP(index)} AND ${STARTS(column)}
+      AND length(${column}) BETWEEN :shortest AND :longest LIMIT ${MOST_SPELLINGS}`,
+      )
+      .pluck();
+  const [starting, ending] = [spellings('core', 'byStart'), spellings('reversed', 'byEnd')];
+  const county = db.prepare('SELECT * FROM counties WHERE fips = ?');
+  const insert = db.prepare(`INSERT INTO streets VALUES (NULL, :county, :zip, :name, :before, :core,
+    :suffix, :after, :reversed, :series, :low, :high, :ranges)`);
+
+  const replaceCounty = db.transaction(({ fips, year, rangeCount, streets }) => {
+    db.prepare('DELETE FROM streets WHERE county = ?').run(fips);
+    db.prepare('REPLACE INTO counties VALUES (?, ?, ?)').run(fips, year, rangeCount);
+    for (const street of streets)
+      insert.run({ ...street, county: fips, reversed: reverse(street.core) });
+  });
+
+  return {
+    /** The streets with any of these cores in an Area. */
+    named: (cores, { zips, first, last }) =>
+      (zips ? named : anywhere).all({ cores: JSON.stringify(cores), zips, first, last }),
+
+    /** The streets whose cores begin with `start`, and that may hold `number` if it is given. */
+    started: (start, { zips }, number) =>
+      started.all({ start, zips, low: number ?? 0, high: number ?? Number.MAX_SAFE_INTEGER }),
+
+    coresStarting: (start, { zips }, lengths) => starting.all({ start, zips, ...lengths }),
+    coresEnding: (end, { zips }, lengths) =>
+      ending.all({ start: reverse(end), zips, ...lengths }).map(reverse),
+
+    county: (fips) => county.get(fips),
+    replaceCounty: replaceCounty.immediate,
+    sizeInBytes: () =>
+      db.pragma('page_count', { simple: true }) * db.pragma('page_size', { simple: true }),
+    close: () => db.close(),
+  };
+}
