@@ -50,7 +50,15 @@ export function formatDate(date, { short = false, year = true } = {}) {
   return year ? `${monthName} ${day}, ${yearNumber}` : `${monthName} ${day}`;
 }
 
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+export const WEEKDAYS = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
 
 export const weekdayOf = (date) => WEEKDAYS[new Date(midnightUtc(date)).getUTCDay()];
 

@@ -1,5 +1,6 @@
 import { placeKey } from './place.js';
 import { FREE_LOOKUPS_A_DAY } from './plan.js';
+import { countOf } from './units.js';
 
 /** @typedef {{ localDate: string, used: number, placeKeys: string[] }} LookupQuota */
 
@@ -11,6 +12,8 @@ const quotaOn = (quota, today) =>
 
 export const lookupsLeft = (quota, today) =>
   Math.max(0, FREE_LOOKUPS_A_DAY - quotaOn(quota, today).used);
+
+export const lookupsLeftWords = (left) => `${countOf(left, 'lookup')} left today`;
 
 export const wasLookedUp = (quota, place, today) =>
   quotaOn(quota, today).placeKeys.includes(placeKey(place));

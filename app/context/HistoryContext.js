@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState } from 'react';
 import { deviceDateOf } from '../../core/dates.js';
 import { useLayout } from '../hooks/useLayout';
+import { useSavedHistoryCleanup } from '../hooks/useSavedHistoryCleanup';
 
 /**
  * One reading of a place's history. It outlives the screen, so that coming back from a day on the
@@ -11,7 +12,9 @@ import { useLayout } from '../hooks/useLayout';
  * @property {string} day the local date on which it began
  * @property {boolean} isAnswered its lookup is settled, so nothing more is counted
  * @property {string} dateText what is typed in Find a date
- * @property {{ scrollY: number, rowCount: number } | null} leftAt set on leaving for a day's map
+ * @property {boolean} prefersSaved the user chose the saved copy over an answer with gaps
+ * @property {{ time: number, scrollY: number, rowCount: number } | null} leftAt set on leaving
+ *   for a day on the map
  */
 
 const HistoryContext = createContext(null);
@@ -21,15 +24,16 @@ export function HistoryProvider({ children }) {
   const { isWide } = useLayout();
   const [visit, setVisit] = useState(null);
   const [isPaneOpen, setPaneOpen] = useState(false);
+  useSavedHistoryCleanup();
 
   function showVisit() {
     setPaneOpen(isWide);
     if (!isWide) navigation.navigate('History');
   }
 
-  function startVisit(place) {
+  function startVisit(place, dateText) {
     const day = deviceDateOf(Date.now());
-    setVisit({ place, day, isAnswered: false, dateText: '', leftAt: null });
+    setVisit({ place, day, dateText, isAnswered: false, prefersSaved: false, leftAt: null });
     showVisit();
   }
 

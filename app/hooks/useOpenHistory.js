@@ -2,17 +2,21 @@ import { useQueryClient } from '@tanstack/react-query';
 import { deviceDateOf } from '../../core/dates.js';
 import { placeKey } from '../../core/place.js';
 import { FREE_LOOKUPS_A_DAY } from '../../core/plan.js';
-import { mayLookUp } from '../../core/quota.js';
+import { lookupsLeftWords, mayLookUp } from '../../core/quota.js';
 import { healthQuery } from '../api/health';
+import { RETURN_WITHIN_MS } from '../api/history';
 import { useVisit } from '../context/HistoryContext';
 import { usePlan } from '../context/PlanContext';
 import { quotaRecord } from '../services/quota';
 import { loadSavedHistory } from '../services/savedHistories';
 import { useSampleMode } from './useSampleMode';
 
-export const NO_LOOKUPS_REASON = `0 lookups left today. The free ${FREE_LOOKUPS_A_DAY} come back at midnight, and Pro has no limit.`;
+const NO_LOOKUPS_REASON = `${lookupsLeftWords(0)}. The free ${FREE_LOOKUPS_A_DAY} come back at midnight, and Pro has no limit.`;
 
-/** Returns `openHistory(place)`, which shows the history or, with no lookups left, the Paywall. */
+/**
+ * Returns `openHistory(place)`, which shows the history or, with no lookups left, the Paywall.
+ * Coming back from a day on the map resumes the visit, unless `anew` is set.
+ */
 export function useOpenHistory() {
   const queryClient = useQueryClient();
   const { isPro, openPaywall } = usePlan();
@@ -25,13 +29,17 @@ export function useOpenHistory() {
       () => true,
     );
 
-  return async function openHistory(place) {
-    if (visit?.leftAt && placeKey(visit.place) === placeKey(place)) return showVisit();
-    const isAllowed = isPro || mayLookUp(await quotaRecord.load(), place, deviceDateOf(Date.now()));
-    // Offline, a saved history is no lookup, so it opens with none left.
-    if (isAllowed || ((await loadSavedHistory(place, isSample)) && (await isOffline()))) {
-      return startVisit(place);
+  return async function openHistory(place, { anew = false } = {}) {
+    const last = visit && placeKey(visit.place) === placeKey(place) ? visit : null;
+    if (!anew && last?.leftAt && Date.now() - last.leftAt.time < RETURN_WITHIN_MS) {
+      return showVisit();
     }
-    return openPaywall(NO_LOOKUPS_REASON, () => startVisit(place));
+    const start = () => startVisit(place, anew || last?.leftAt ? last.dateText : '');
+    if (isPro || mayLookUp(await quotaRecord.load(), place, deviceDateOf(Date.now()))) {
+      return start();
+    }
+    // Offline, a saved history is no lookup, so it opens with none left.
+    if ((await loadSavedHistory(place, isSample)) && (await isOffline())) return start();
+    return openPaywall(NO_LOOKUPS_REASON, start);
   };
 }

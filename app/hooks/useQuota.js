@@ -11,5 +11,5 @@ export function useQuota(place) {
   const today = useToday();
   const left = lookupsLeft(quota, today);
   const isFree = isPro || wasLookedUp(quota, place, today);
-  return { isLoaded, isPro, left, isFree, isAllowed: isLoaded && (isFree || left > 0) };
+  return { isLoaded, isPro, left, isFree, isAllowed: isPro || (isLoaded && (isFree || left > 0)) };
 }

@@ -1,3 +1,8 @@
-import { Page } from '../components/shared/Page';
+import { HistoryView } from '../components/history/HistoryView';
+import { Panes } from '../components/shared/Panes';
 
-export const HistoryScreen = () => <Page title="History" />;
+export const HistoryScreen = ({ navigation }) => (
+  <Panes>
+    <HistoryView onBack={() => navigation.goBack()} />
+  </Panes>
+);

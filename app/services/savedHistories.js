@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isFuller, latestHail } from '../../core/history/summary.js';
 import { placeKey } from '../../core/place.js';
+import { recentsRecord } from './recents';
 import { defineRecord } from './records';
 
 /** For all saved histories together; past it the oldest go. Well inside what a browser holds. */
@@ -113,8 +114,9 @@ export async function removeSavedHistories(isGone) {
   return removed;
 }
 
-/** Saves `history` under a placeKey, unless the one already there is fuller. */
+/** Saves `history` for the recent search with that placeKey, unless the one there is fuller. */
 export async function saveHistory(key, history) {
+  if (!(await recentsRecord.load()).some(({ id }) => id === key)) return;
   const packed = pack(history);
   const entry = {
     key,

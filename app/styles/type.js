@@ -1,12 +1,16 @@
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 export const FONT_FILES = { Inter_500Medium, Inter_700Bold };
 export const FONTS = { regular: 'Inter_500Medium', bold: 'Inter_700Bold' };
 
 // A phone scales points by the user's text size; a browser does so only for rem.
 const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+/** A width that grows with the user's text size, as far as Text does. */
+export const textWidth = (points) =>
+  scalable(Platform.OS === 'web' ? points : points * Math.min(2, PixelRatio.getFontScale()));
 
 const sized = (size, lineHeight) => ({
   fontFamily: FONTS.regular,

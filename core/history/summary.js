@@ -1,4 +1,5 @@
 import { daysIn, gapsWithin, isInGap, coverageOn } from '../coverage.js';
+import { addDays } from '../dates.js';
 import { RINGS_MI } from '../geo.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../stormDay.js';
 import { largestReportOf, ringOf } from './rows.js';
@@ -41,9 +42,13 @@ export function yearsOf({ rows, coverage }, stormDay) {
   });
 }
 
-/** Whether replacing `saved` with `fresh` would lose reports, or more days than it would gain. */
+/** Whether replacing `saved` with `fresh` would lose reports to a gap, or more days than it gains. */
 export function isFuller(saved, fresh) {
-  if (saved.rows.some((row) => isInGap(fresh.coverage, row.stormDay))) return true;
-  const missing = ({ coverage }) => daysIn(coverageOn(coverage, stormDayOf(fresh.fetchedAt)).gaps);
-  return missing(saved) < missing(fresh);
+  const countOn = (day) => fresh.rows.find((row) => row.stormDay === day)?.reports.length ?? 0;
+  const isLost = ({ stormDay, reports }) =>
+    isInGap(fresh.coverage, stormDay) && reports.length > countOn(stormDay);
+  const endedDays = { from: FIRST_STORM_DAY, to: addDays(stormDayOf(fresh.fetchedAt), -1) };
+  const missing = ({ coverage }) =>
+    daysIn(gapsWithin(coverageOn(coverage, endedDays.to), endedDays));
+  return saved.rows.some(isLost) || missing(saved) < missing(fresh);
 }

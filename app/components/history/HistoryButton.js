@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { countOf } from '../../../core/units.js';
+import { lookupsLeftWords } from '../../../core/quota.js';
 import { useOpenHistory } from '../../hooks/useOpenHistory';
 import { useQuota } from '../../hooks/useQuota';
 import { CloudHailIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
-
-export const lookupsLeftWords = (left) => `${countOf(left, 'lookup')} left today`;
 
 function costWords({ isLoaded, isPro, isFree, left }) {
   if (isPro || !isLoaded) return undefined;

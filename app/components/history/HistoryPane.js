@@ -1,8 +1,11 @@
+import { placeKey } from '../../../core/place.js';
 import { useHistoryPane } from '../../context/HistoryContext';
-import { TopBar } from '../shared/TopBar';
+import { useLayout } from '../../hooks/useLayout';
+import { HistoryView } from './HistoryView';
 
 /** The history beside the map, in a wide window. */
 export function HistoryPane() {
-  const { close } = useHistoryPane();
-  return <TopBar onBack={close} />;
+  const { place, close } = useHistoryPane();
+  const { tabBarTop } = useLayout();
+  return <HistoryView key={placeKey(place)} onBack={close} bottomInset={tabBarTop} />;
 }

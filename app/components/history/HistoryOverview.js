@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { NO_REPORT_LINE, emptyWords } from '../../../core/history/words.js';
+import { usePlan } from '../../context/PlanContext';
+import { useSharePdf } from '../../hooks/useSharePdf';
+import { RadarIcon, ShareIcon } from '../../styles/icons';
+import { PlaceLinks } from '../map/PlaceLinks';
+import { Button } from '../shared/Button';
+import { EmptyState } from '../shared/EmptyState';
+import { Notice } from '../shared/Notice';
+import { LargestCard, LatestHero } from './HailSummary';
+import { HistoryNotices } from './HistoryNotices';
+import { PlaceHeading } from './PlaceHeading';
+import { YearChart } from './YearChart';
+
+/** All that stands above Find a date and the table. */
+export function HistoryOverview({ place, lookup, years, askedDate }) {
+  const { isPro } = usePlan();
+  const { share, isSharing } = useSharePdf();
+  const { history } = lookup;
+  const [latest] = history.rows;
+  const hasGaps = history.coverage.gaps.length > 0;
+  return (
+    <>
+      <View style={styles.group}>
+        <PlaceHeading place={place} />
+        <HistoryNotices lookup={lookup} />
+        {latest ? (
+          <LatestHero row={latest} />
+        ) : (
+          <EmptyState icon={RadarIcon} title="No reports on record">
+            {emptyWords(history.coverage)}
+          </EmptyState>
+        )}
+      </View>
+      <View style={styles.group}>
+        {latest && <LargestCard history={history} />}
+        <Notice>{NO_REPORT_LINE}</Notice>
+        <Button
+          title="Share PDF"
+          icon={ShareIcon}
+          locked={!isPro}
+          busy={isSharing}
+          onPress={() => share({ place, history, askedDate })}
+        />
+        <PlaceLinks point={place} />
+      </View>
+      {(latest || hasGaps) && <YearChart years={years} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 12 } });

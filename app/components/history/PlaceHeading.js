@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { exactnessOf } from '../../../core/place.js';
+import { useUnits } from '../../hooks/useSettings';
+import { Heading, Text } from '../shared/Text';
+
+const EXACT = ['address', 'point'];
+
+/** The address, and how exact its pin is. */
+export function PlaceHeading({ place }) {
+  const { title, detail } = exactnessOf(place, useUnits());
+  const tone = EXACT.includes(place.precision) ? 'muted' : 'caution';
+  return (
+    <View style={styles.heading}>
+      <Heading centered style={styles.label}>
+        {place.label}
+      </Heading>
+      <Text kind="caption" tone={tone} centered>
+        <Text kind="caption" tone={tone} bold>
+          {title}.
+        </Text>{' '}
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 4, paddingHorizontal: 8 },
+  label: { textTransform: 'uppercase', letterSpacing: 0.5 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { RINGS_MI } from '../../../core/geo.js';
+import { useTheme } from '../../context/ThemeContext';
+import { PAGE_PADDING } from '../../styles/metrics';
+import { Heading, Text } from '../shared/Text';
+import { Columns } from './Columns';
+
+/** Stays at the top while its year scrolls, so that no size is ever read without its ring. */
+export function YearHeader({ year, hasGap }) {
+  const { colors } = useTheme();
+  const lead = (
+    <View>
+      <Heading kind="value" bold>
+        {year}
+      </Heading>
+      {hasGap && (
+        <Text kind="tiny" tone="caution">
+          Some days missing
+        </Text>
+      )}
+    </View>
+  );
+  const cells = RINGS_MI.map((ringMi) => (
+    <Text key={ringMi} kind="caption" tone="muted" centered>
+      {`within\n${ringMi} mi`}
+    </Text>
+  ));
+  return (
+    <View style={[styles.header, { backgroundColor: colors.card }]}>
+      <Columns lead={lead} cells={cells} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: PAGE_PADDING, paddingVertical: 6 },
+});

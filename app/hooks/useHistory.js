@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { coverageOn } from '../../core/coverage.js';
+import { deviceDateOf } from '../../core/dates.js';
+import { isFuller } from '../../core/history/summary.js';
+import { placeKey } from '../../core/place.js';
+import { afterLookup } from '../../core/quota.js';
+import { stormDayOf } from '../../core/stormDay.js';
+import { historyQuery } from '../api/history';
+import { useVisit } from '../context/HistoryContext';
+import { quotaRecord } from '../services/quota';
+import { loadSavedHistory, saveHistory } from '../services/savedHistories';
+import { useClock } from './useClock';
+import { useOpenHistory } from './useOpenHistory';
+import { useQuota } from './useQuota';
+import { useSampleMode } from './useSampleMode';
+
+function useSavedHistory(place) {
+  const isSample = useSampleMode();
+  return useQuery({
+    queryKey: ['saved-history', placeKey(place), isSample],
+    queryFn: () => loadSavedHistory(place, isSample),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/** Asks the server, and uses a lookup once its answer is in front of the user. */
+function useLookup() {
+  const { visit, changeVisit } = useVisit();
+  const { place, day, isAnswered, leftAt } = visit;
+  const { isPro, isLoaded, isAllowed } = useQuota(place);
+  const isFocused = useIsFocused();
+  const mayAsk = isAnswered || isAllowed;
+  const query = useQuery({
+    ...historyQuery(place, day),
+    enabled: mayAsk,
+    refetchOnMount: !leftAt,
+    retryOnMount: !leftAt,
+  });
+  const fresh = mayAsk ? query.data : undefined;
+  const isDue = Boolean(fresh) && query.isSuccess && !query.isFetching && isFocused && !isAnswered;
+
+  useEffect(() => {
+    if (!isDue) return;
+    changeVisit({ isAnswered: true });
+    if (!isPro) quotaRecord.update((quota) => afterLookup(quota, place, deviceDateOf(Date.now())));
+  }, [isDue, isPro, place, changeVisit]);
+
+  useEffect(() => {
+    if (fresh) saveHistory(placeKey(place), fresh);
+  }, [fresh, place]);
+
+  // A query forgets its error while it tries again, and the saved copy must stay up meanwhile.
+  const hasFailed = mayAsk ? query.isError || (!fresh && query.isFetchedAfterMount) : isLoaded;
+  return { query, fresh, mayAsk, hasFailed };
+}
+
+/**
+ * The history of the current visit: the server's answer or, when that fails, the saved copy.
+ * `fuller` is set when the saved copy covers days that the answer lacks.
+ */
+export function useHistory() {
+  const { visit, changeVisit } = useVisit();
+  const { query, fresh, mayAsk, hasFailed } = useLookup();
+  const { data: saved, isPending } = useSavedHistory(visit.place);
+  const openHistory = useOpenHistory();
+  const stormDay = useClock(stormDayOf);
+  const [isReopening, setReopening] = useState(false);
+
+  async function refresh() {
+    if (mayAsk && visit.day === deviceDateOf(Date.now())) return query.refetch();
+    setReopening(true);
+    await openHistory(visit.place, { anew: true });
+    return setReopening(false);
+  }
+
+  const isSameKind = fresh && saved && fresh.coverage.sample === saved.coverage.sample;
+  const fuller = isSameKind && isFuller(saved, fresh) ? saved : null;
+  const isSavedChosen = Boolean(fuller) && visit.prefersSaved;
+  const shown = isSavedChosen ? fuller : (fresh ?? (hasFailed ? saved : null));
+  return {
+    history: shown && { ...shown, coverage: coverageOn(shown.coverage, stormDay) },
+    stormDay,
+    hasFailed: hasFailed && !isPending,
+    refusal: query.error?.status ? query.error.message : null,
+    fuller,
+    isSavedChosen,
+    chooseSaved: (prefersSaved) => changeVisit({ prefersSaved }),
+    isRefreshing: query.isFetching || isReopening,
+    refresh,
+  };
+}

@@ -1,0 +1,32 @@
+/** The method as the PDF states it: a name and a paragraph each. */
+export const METHOD = [
+  [
+    'Rings.',
+    'Each row gives the largest hail diameter reported within 1, 3 and 5 miles of the pin, in inches. ' +
+      'A ring includes its edge and the rings inside it. Only hail reports count.',
+  ],
+  [
+    'Storm day.',
+    'A storm day runs from 12:00 UTC to 11:59 UTC the next day and is named for the date on which ' +
+      'it starts, so a night storm stays in one row. A report from after midnight shows its local date.',
+  ],
+  [
+    'Distance.',
+    "Great-circle distance from the coordinates on page 1 to the report's starting point. Most " +
+      'reports are located to 0.01 degree, about 0.7 mile, so one near the edge of a ring could ' +
+      'belong on either side of it. Sizes are often estimated by comparison with everyday objects.',
+  ],
+  [
+    'Local time.',
+    "Times are in the main time zone of the report's state, named by its letters. In a state with " +
+      'two zones, clocks at the address may differ by an hour.',
+  ],
+  [
+    'Sources.',
+    "NCEI is the Storm Events Database of NOAA's National Centers for Environmental Information, " +
+      'the final record, which runs some months behind. Its record number is the event ID at ' +
+      'ncei.noaa.gov/stormevents. LSR is a Local Storm Report of the National Weather Service, ' +
+      'from the Iowa Environmental Mesonet archive. Those are preliminary, have no record number, ' +
+      'and can change when the final record replaces them. A storm day has one source, never both.',
+  ],
+];
