@@ -1,4 +1,5 @@
 import { COVERAGE_BOX, EARTH_RADIUS_MI, RADIANS, RINGS_MI, haversineMi } from '../../core/geo.js';
+import { createRingTally } from './ringTally.js';
 
 // A grid over the country. Points are stored by cell, so a row of cells is one run of memory.
 const CELLS_A_DEGREE = 10;
@@ -17,7 +18,7 @@ const clamp = (value, count) => Math.max(0, Math.min(count - 1, Math.floor(value
 const rowOf = (lat) => clamp((lat - south) * CELLS_A_DEGREE, ROWS);
 const columnOf = (lon) => clamp((lon - west) * CELLS_A_DEGREE, COLUMNS);
 
-export const INDEX_ARRAYS = {
+const INDEX_ARRAYS = {
   cellStarts: Uint32Array,
   lats: Float64Array,
   lons: Float64Array,
@@ -25,6 +26,8 @@ export const INDEX_ARRAYS = {
   days: Int32Array,
   rowIds: Uint32Array,
 };
+
+const withTally = (arrays) => ({ ...arrays, tally: createRingTally(arrays) });
 
 /**
  * @param {[rowId: number, lat: number, lon: number, sizeIn: number | null, day: number][]} points
@@ -49,7 +52,16 @@ export function buildHailIndex(points) {
     index.sizes[slot] = sizeIn ?? 0;
     index.days[slot] = day;
   });
-  return index;
+  return withTally(index);
+}
+
+/** @returns {[name: string, bytes: Buffer][]} */
+export const packHailIndex = (index) =>
+  Object.keys(INDEX_ARRAYS).map((name) => [name, Buffer.from(index[name].buffer)]);
+
+export function unpackHailIndex(packed) {
+  const arrayOf = (name, bytes) => new INDEX_ARRAYS[name](new Uint8Array(bytes).buffer);
+  return withTally(Object.fromEntries(packed.map(([name, bytes]) => [name, arrayOf(name, bytes)])));
 }
 
 const isOnARing = (miles) =>
@@ -57,44 +69,17 @@ const isOnARing = (miles) =>
   Math.abs(miles - MIDDLE_MI) < DOUBT_MI ||
   Math.abs(miles - FAR_MI) < DOUBT_MI;
 
-/** The entry for `day` in a list kept newest first, which is added if need be. */
-function entryFor(entries, day) {
-  let low = 0;
-  for (let high = entries.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (entries[middle].day > day) low = middle + 1;
-    else high = middle;
-  }
-  if (low < entries.length && entries[low].day === day) return entries[low];
-  const entry = { day, max1: 0, max3: 0, max5: 0, slots: [] };
-  for (let at = entries.length; at > low; at -= 1) entries[at] = entries[at - 1];
-  entries[low] = entry;
-  return entry;
-}
-
-/** Adds the point in `slot`, which lies `miles` away, to its storm day's entry. */
-export function addToDay(entries, { days, sizes }, slot, miles) {
-  const entry = entryFor(entries, days[slot]);
-  const size = sizes[slot];
-  entry.slots.push(slot);
-  if (size > entry.max5) entry.max5 = size;
-  if (miles <= MIDDLE_MI && size > entry.max3) entry.max3 = size;
-  if (miles <= NEAR_MI && size > entry.max1) entry.max1 = size;
-}
-
 /**
  * The storm days with hail within 5 miles, newest first. Distances are taken on a flat map, which
  * is quick, and by the haversine formula wherever the difference could change a ring.
  * @returns {{ day: number, max1: number, max3: number, max5: number, slots: number[] }[]}
  *   a maximum is 0 where no report gives a size; `slots` are positions in the index's arrays
  */
-export function hailDaysAround(index, lat, lon) {
-  const { cellStarts, lats, lons } = index;
+export function hailDaysAround({ cellStarts, lats, lons, tally }, lat, lon) {
   const cos = Math.cos(lat * RADIANS);
   const shrink = (Math.sin(lat * RADIANS) * RADIANS) / 2;
   const firstColumn = columnOf(lon - REACH_DEG / cos);
   const lastColumn = columnOf(lon + REACH_DEG / cos);
-  const entries = [];
   for (let row = rowOf(lat - REACH_DEG), last = rowOf(lat + REACH_DEG); row <= last; row += 1) {
     const end = cellStarts[row * COLUMNS + lastColumn + 1];
     for (let slot = cellStarts[row * COLUMNS + firstColumn]; slot < end; slot += 1) {
@@ -104,8 +89,8 @@ export function hailDaysAround(index, lat, lon) {
       if (squared > REACH_DEG * REACH_DEG) continue;
       const flat = Math.sqrt(squared) * MILES_A_DEGREE;
       const miles = isOnARing(flat) ? haversineMi(lat, lon, lats[slot], lons[slot]) : flat;
-      if (miles <= FAR_MI) addToDay(entries, index, slot, miles);
+      tally.add(slot, miles);
     }
   }
-  return entries;
+  return tally.takeDays();
 }

@@ -3,7 +3,7 @@ import { placeKeyPoint } from '../../core/place.js';
 import { unavailable } from '../errors.js';
 import { runInWorker } from '../worker.js';
 import { openReader } from './store/reader.js';
-import { searchReports } from './store/reportSearch.js';
+import { createReportSearch } from './store/reportSearch.js';
 import { createSync } from './sync.js';
 
 const LOAD_FILE = new URL('./loadFile.js', import.meta.url);
@@ -16,6 +16,7 @@ const OTHER_WAYS =
 export function openArchive(surroundings) {
   const { dataDir, clock, upstream } = surroundings;
   const reader = openReader(dataDir, clock);
+  const search = createReportSearch(dataDir, clock);
   let lastTask = Promise.resolve();
   let nceiFailed = false;
   let nceiCheckedAt = -Infinity;
@@ -30,6 +31,7 @@ export function openArchive(surroundings) {
   const load = (task, input) => inWorker(LOAD_FILE, task, input);
   const sources = createSync(surroundings, reader.ledger, load);
   const isSample = () => surroundings.sample || reader.ledger().sample;
+  const isEmpty = () => reader.ledger().updatedAt === null;
   const hasFinalReports = () => reader.ledger().hasFinal;
 
   function refuseIfSample() {
@@ -40,16 +42,17 @@ export function openArchive(surroundings) {
   }
 
   function whyEmpty() {
+    const lack = `The storm archive ${isEmpty() ? 'is empty' : 'has no final reports yet'}`;
     if (upstream.offline) {
-      return `The storm archive is empty, and the server is offline, so it can't download from NCEI. ${OTHER_WAYS}`;
+      return `${lack}, and the server is offline, so it can't reach NCEI. ${OTHER_WAYS}`;
     }
     return nceiFailed
-      ? `The storm archive is empty, because NCEI's files could not be fetched. The server will try again. ${OTHER_WAYS}`
-      : 'The storm archive is still downloading from NCEI. Try again in a minute.';
+      ? `${lack}: NCEI could not be reached, or sent nothing usable. ${OTHER_WAYS}`
+      : `${lack}: it is still downloading from NCEI. Try again in a minute.`;
   }
 
   function refuseIfEmpty() {
-    if (reader.ledger().updatedAt === null) throw unavailable(whyEmpty());
+    if (isEmpty()) throw unavailable(whyEmpty());
   }
 
   async function syncFinalYears(options) {
@@ -71,7 +74,7 @@ export function openArchive(surroundings) {
     coverage: reader.coverage,
 
     /** Why there is nothing to serve, or undefined if there is something. */
-    emptyNotice: () => (reader.ledger().updatedAt === null ? whyEmpty() : undefined),
+    emptyNotice: () => (isEmpty() ? whyEmpty() : undefined),
 
     /** StormReports that occurred from `from` to `to`, both in milliseconds and inclusive. */
     reportsBetween: reader.reportsBetween,
@@ -86,7 +89,7 @@ export function openArchive(surroundings) {
 
     searchReports(filter) {
       refuseIfEmpty();
-      return searchReports(dataDir, filter, clock());
+      return search(filter);
     },
 
     stormDays(limit) {

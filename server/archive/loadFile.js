@@ -23,12 +23,12 @@ const changeRealArchive = ({ dataDir, now }, change) =>
     return change(archive);
   });
 
-function storeYears(task, { years, skipped }, downloaded) {
+function storeYears(task, { years, skipped }, origin) {
   const [named] = nceiFilesIn(basename(task.file));
   const notes = changeRealArchive(task, (archive) =>
     years.map((each) => {
       const edition = each.year === named?.year ? named.edition : undefined;
-      return storeFinalYear(archive, each, { ...task, edition, downloaded });
+      return storeFinalYear(archive, each, { ...task, ...origin, edition });
     }),
   );
   const reports = years.flatMap((each) => each.reports);
@@ -54,7 +54,7 @@ export async function importFile(task) {
     const left = read.skipped.describe();
     throw new Error(`it holds no rows from 2015 up to now${left && ` (skipped: ${left})`}`);
   }
-  return storeYears(task, read, false);
+  return storeYears(task, read, { downloaded: false, gzipped: opened.gzipped });
 }
 
 /** NCEI's own file for `task.year`. */
@@ -65,7 +65,7 @@ export async function loadDownloadedYear(task) {
   for (const { year, reports } of years) {
     if (year !== task.year) skipped.add('of another year', reports.length);
   }
-  return storeYears(task, { years: own, skipped }, true);
+  return storeYears(task, { years: own, skipped }, { downloaded: true });
 }
 
 /** The feed's answer, at `task.askedAt`, for the storm days of `task.window`. */

@@ -21,6 +21,9 @@ const MAX_OUTAGES_IN_A_ROW = 2;
 
 const latest = (...dates) => dates.sort().at(-1);
 
+const isWanted = ({ edition }, held) =>
+  !held?.edition || edition > held.edition || (edition === held.edition && !held.intact);
+
 /** Runs every step that it can, and returns what went wrong. A dead host is not asked on and on. */
 async function runSteps(steps, log) {
   const failures = [];
@@ -78,7 +81,7 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
     const thisYear = new Date(clock()).getUTCFullYear();
     const steps = listed
       .filter(({ year }) => year <= thisYear)
-      .filter(({ year, edition }) => edition > (ledger().years.get(year)?.edition ?? ''))
+      .filter((file) => isWanted(file, ledger().years.get(file.year)))
       .map(({ name, year }) => ({
         name: `NCEI ${year}`,
         run: () =>

@@ -24,7 +24,8 @@ export function loadSample({ dataDir, now }) {
     const firstPreliminary = addDays(since, -PRELIMINARY_DAYS);
     if (!ledger.sample) {
       db.prepare('UPDATE archive SET sample_since = ?').run(since);
-      recordFinalYear(db, FIRST_YEAR, null, [{ from: FIRST_STORM_DAY, to: firstPreliminary }]);
+      const dates = [{ from: FIRST_STORM_DAY, to: firstPreliminary }];
+      recordFinalYear(db, { year: FIRST_YEAR, dates });
     }
     const from = ledger.sample ? stormDayOf(ledger.updatedAt) : FIRST_STORM_DAY;
     const days = [...eachDay({ from, to: today })];

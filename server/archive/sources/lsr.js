@@ -1,16 +1,16 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { countyName } from './countyNames.js';
-import { withoutCorrected } from './lsrCorrections.js';
+import { correctedRows, timesCorrected } from './lsrCorrections.js';
 import { flawOf, skippedRows } from './skippedRows.js';
 import { columnName, columnsOf, numberIn, utcTime } from './stormFile.js';
 
 const MAX_REPORTS = 500_000;
 const TYPES = new Map([
   ['HAIL', 'hail'],
-  ['TSTM_WND_GST', 'wind'],
-  ['TSTM_WND_DMG', 'wind'],
+  ['TSTM WND GST', 'wind'],
+  ['TSTM WND DMG', 'wind'],
   ['TORNADO', 'tornado'],
 ]);
 const COLUMNS = [
@@ -67,40 +67,49 @@ function timeOf(valid, spelled) {
   return fitting ? utcTime(...fitting, hour, minute) : NaN;
 }
 
-function rowOf(cell) {
-  const type = TYPES.get(columnName(cell('TYPETEXT')));
-  const magnitude = numberIn(cell('MAG'));
-  return {
-    type,
-    time: timeOf(cell('VALID'), cell('VALID2')),
-    sizeIn: type === 'hail' && magnitude > 0 ? magnitude : null,
-    windMph: type === 'wind' && magnitude > 0 ? Math.round(magnitude) : null,
-    lat: numberIn(cell('LAT')),
-    lon: numberIn(cell('LON')),
-    state: cell('STATE').toUpperCase(),
-  };
-}
-
 /** The service writes each comma as "_". Those in links and account names were always there. */
 const withCommas = (remark) =>
   remark.replace(/\S+/g, (word) =>
     /@|:\/\//.test(word) ? word.replace(/_$/, ',') : word.replaceAll('_', ','),
   );
 
-function reportOf(row, cell) {
-  // The rows have no id, so one is made of what was seen, when and where.
-  const facts = [row.type, row.time, row.lat, row.lon, row.sizeIn, row.windMph].join();
+function rowOf(cell) {
+  const typeText = cell('TYPETEXT').toUpperCase();
+  const type = TYPES.get(typeText);
+  const magnitude = numberIn(cell('MAG'));
+  const facts = {
+    type,
+    time: timeOf(cell('VALID'), cell('VALID2')),
+    lat: numberIn(cell('LAT')),
+    lon: numberIn(cell('LON')),
+    sizeIn: type === 'hail' && magnitude > 0 ? magnitude : null,
+    windMph: type === 'wind' && magnitude > 0 ? Math.round(magnitude) : null,
+  };
   return {
-    ...row,
-    id: `lsr-${createHash('sha1').update(facts).digest('hex').slice(0, 16)}`,
-    county: countyName(cell('COUNTY'), row.state),
+    ...facts,
+    // The rows have no id, so one is made of what was seen, when and where.
+    id: `lsr-${hash('sha1', Object.values(facts).join()).slice(0, 16)}`,
+    state: cell('STATE').toUpperCase(),
+    county: cell('COUNTY'),
     comment: withCommas(cell('REMARK')),
-    source: 'LSR',
-    preliminary: true,
-    recordNumber: null,
+    typeText,
     place: cell('CITY').toUpperCase(),
     reporter: cell('SOURCE').toUpperCase(),
   };
+}
+
+const reportOf = (row) => ({
+  ...row,
+  county: countyName(row.county, row.state),
+  source: 'LSR',
+  preliminary: true,
+  recordNumber: null,
+});
+
+/** Of rows with the same facts, the one with the fullest remark. */
+function withoutRepeats(rows) {
+  const fullestLast = rows.toSorted((a, b) => a.comment.length - b.comment.length);
+  return new Map(fullestLast.map((row) => [row.id, row]));
 }
 
 async function eachRow(file, skipped, onRow) {
@@ -135,17 +144,25 @@ export async function readLsr(file, now) {
   const skipped = skippedRows();
   await eachRow(file, skipped, (cell, line) => {
     const row = rowOf(cell);
-    if (!row.type) return skipped.add('of other event types');
+    if (!row.type && !timesCorrected(row)) return skipped.add('of other event types');
     if (Number.isNaN(row.time)) {
       return skipped.addUnreadable(line, `VALID "${cell('VALID')}" is not like 202405032130`);
     }
-    if (rows.length === MAX_REPORTS) throw new Error('it holds over 500,000 reports: split it');
-    const flaw = flawOf(row, now);
-    return flaw ? skipped.add(flaw) : rows.push(reportOf(row, cell));
+    if (rows.push(row) > MAX_REPORTS) throw new Error('it holds over 500,000 reports: split it');
   });
   skipped.refuseIfMisread(rows.length);
-  const { reports, withdrawnIds } = withoutCorrected(rows);
-  skipped.add('replaced by a correction', withdrawnIds.length);
-  skipped.add('repeated', rows.length - reports.length - withdrawnIds.length);
-  return { reports, withdrawnIds, skipped };
+
+  // Corrections come first: one may mean an impossible row, or turn hail into rain.
+  const corrected = correctedRows(rows);
+  const sound = [];
+  for (const row of rows) {
+    const flaw = row.type ? flawOf(row, now) : 'of other event types';
+    const reason = corrected.has(row) ? 'replaced by a correction' : flaw;
+    if (reason) skipped.add(reason);
+    else sound.push(row);
+  }
+  const byId = withoutRepeats(sound);
+  skipped.add('repeated', sound.length - byId.size);
+  const withdrawnIds = [...corrected].map(({ id }) => id).filter((id) => !byId.has(id));
+  return { reports: [...byId.values()].map(reportOf), withdrawnIds, skipped };
 }

@@ -1,65 +1,49 @@
 import { HOUR_MS } from '../../../core/dates.js';
 
+const PREFIX = /corrects previous .+? report from /gi;
 const CORRECTION = /^corrects previous (.+?) report from (.+)/i;
 const REACH_MS = 3 * HOUR_MS;
 
-const isCorrection = (report) => CORRECTION.test(report.comment);
-const typeNamed = (words) =>
-  [
-    ['hail', /^hail$/i],
-    ['wind', /^tstm wnd/i],
-    ['tornado', /^tornado$/i],
-  ].find(([, name]) => name.test(words))?.[0];
+/** 0 for a first report. A correction of a correction keeps the earlier one's words after its own. */
+export const timesCorrected = ({ comment }) =>
+  CORRECTION.test(comment) ? comment.match(PREFIX).length : 0;
 
-/** Of rows with the same facts, a correction has the last word, and else the fullest remark. */
-function withoutRepeats(rows) {
-  const rank = (row) => row.comment.length + (isCorrection(row) ? 1e6 : 0);
-  const byId = new Map();
-  for (const row of rows) {
-    if (!byId.has(row.id) || rank(row) > rank(byId.get(row.id))) byId.set(row.id, row);
-  }
-  return [...byId.values()];
-}
-
-/** The one row that a correction must mean. In doubt there is none: a true report is worth more. */
-function correctedBy(correction, nearby) {
-  const [, typeWords, rest] = CORRECTION.exec(correction.comment);
+/** The rows that a correction must mean. In doubt there are none: a true report is worth more. */
+function meantBy(correction, nearby) {
+  const [, typeWords, rest] = CORRECTION.exec(correction.comment.toUpperCase());
   const named = nearby.filter(
     (row) =>
-      !isCorrection(row) &&
-      row.type === typeNamed(typeWords) &&
-      row.state === correction.state &&
+      typeWords.startsWith(row.typeText) &&
+      `${rest}.`.startsWith(`${row.place}.`) &&
       row.reporter === correction.reporter &&
-      `${rest.toUpperCase()}.`.startsWith(`${row.place}.`),
+      row.state === correction.state &&
+      timesCorrected(row) === timesCorrected(correction) - 1,
   );
-  // A row with the correction's own facts is the one meant, and only its remark has changed.
-  if (named.some(({ id }) => id === correction.id)) return undefined;
-  const sameMinute = named.filter(({ time }) => time === correction.time);
-  const ids = new Set((sameMinute.length ? sameMinute : named).map(({ id }) => id));
-  return ids.size === 1 ? [...ids][0] : undefined;
+  const sameRemark = (row) => row.comment && rest.includes(row.comment.toUpperCase().slice(0, 60));
+  const sameMinute = (row) => row.time === correction.time;
+  const sameSize = (row) => row.sizeIn === correction.sizeIn && row.windMph === correction.windMph;
+  const sameFacts = (row) => row.id === correction.id;
+  const [likeliest = []] = [sameFacts, sameMinute, sameRemark, sameSize]
+    .map((sign) => named.filter(sign))
+    .filter((rows) => rows.length);
+  return likeliest.every(({ id }) => id === likeliest[0].id) ? likeliest : [];
 }
 
 /**
  * A forecast office corrects a report by sending another, whose remark starts "Corrects previous
- * hail report from 2 E Sawyer.", and the feed keeps both. This leaves the corrected one out.
+ * hail report from 2 E Sawyer.", and the feed keeps both.
+ * @returns {Set<object>} those of `rows` that another has corrected
  */
-export function withoutCorrected(rows) {
+export function correctedRows(rows) {
   const byPeriod = new Map();
   const periodOf = ({ time }) => Math.floor(time / REACH_MS);
   for (const row of rows) {
     if (!byPeriod.has(periodOf(row))) byPeriod.set(periodOf(row), []);
     byPeriod.get(periodOf(row)).push(row);
   }
-  const near = (report) =>
+  const near = (correction) =>
     [-1, 0, 1]
-      .flatMap((step) => byPeriod.get(periodOf(report) + step) ?? [])
-      .filter(({ time }) => Math.abs(time - report.time) <= REACH_MS);
-
-  const distinct = withoutRepeats(rows);
-  const meant = new Set(distinct.filter(isCorrection).map((each) => correctedBy(each, near(each))));
-  const isWithdrawn = (row) => meant.has(row.id) && !isCorrection(row);
-  return {
-    reports: distinct.filter((row) => !isWithdrawn(row)),
-    withdrawnIds: distinct.filter(isWithdrawn).map(({ id }) => id),
-  };
+      .flatMap((step) => byPeriod.get(periodOf(correction) + step) ?? [])
+      .filter(({ time }) => Math.abs(time - correction.time) <= REACH_MS);
+  return new Set(rows.filter(timesCorrected).flatMap((each) => meantBy(each, near(each))));
 }

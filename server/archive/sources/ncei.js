@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
-import { HOUR_MS } from '../../../core/dates.js';
+import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
 import { STATES } from '../../../core/states.js';
 import { countyName } from './countyNames.js';
 import { FIRST_YEAR } from './nceiFiles.js';
@@ -30,7 +30,7 @@ function beginningOf(cell) {
   const day = numberIn(cell('BEGIN_DAY'));
   const wall = utcTime(year, month, day, Math.floor(clock / 100), clock % 100);
   const offset = Number(/^[A-Z]+(-?\d+)$/i.exec(cell('CZ_TIMEZONE'))?.[1]);
-  return { year, month, time: Number.isInteger(clock) ? wall - offset * HOUR_MS : NaN };
+  return { year, month, day, time: Number.isInteger(clock) ? wall - offset * HOUR_MS : NaN };
 }
 
 function rowOf(cell) {
@@ -47,9 +47,9 @@ function rowOf(cell) {
   };
 }
 
-const reportOf = ({ year, month, ...row }, cell) => ({
+const reportOf = (row, cell) => ({
   ...row,
-  id: `ncei-${year}-${cell('EVENT_ID')}`,
+  id: `ncei-${row.year}-${cell('EVENT_ID')}`,
   county: countyName(cell('CZ_NAME'), row.state),
   comment: cell('EVENT_NARRATIVE'),
   source: 'NCEI',
@@ -95,25 +95,29 @@ function problemOf(row, cell) {
   return `"${parts.join(' ')}" is not a time like "202405 3 1930 CST-6"`;
 }
 
+function tally(years, { year, month, day, state }) {
+  if (!years.has(year)) {
+    const rowsByMonth = Array(12).fill(0);
+    years.set(year, { year, reports: [], states: new Set(), rowsByMonth, lastDate: '' });
+  }
+  const totals = years.get(year);
+  const date = dateFromParts(year, month, day);
+  totals.rowsByMonth[month - 1] += 1;
+  if (state) totals.states.add(state);
+  if (date > totals.lastDate) totals.lastDate = date;
+  return totals;
+}
+
 /**
  * Reads an NCEI Storm Events details file, or several joined. Rows of every event type count
- * toward a year's `states` and `rowsByMonth`, which show how much of the year the file holds.
+ * toward a year's `states`, `rowsByMonth` and `lastDate`, which show how much of the year the file holds.
  * @returns {Promise<{ years: { year: number, reports: object[], states: Set<string>,
- *   rowsByMonth: number[] }[], skipped: ReturnType<typeof skippedRows> }>}
+ *   rowsByMonth: number[], lastDate: string }[], skipped: ReturnType<typeof skippedRows> }>}
  */
 export async function readNcei(file, now) {
   const years = new Map();
   const seen = new Map();
   const skipped = skippedRows();
-
-  function yearOf({ year, month, state }) {
-    if (!years.has(year)) {
-      years.set(year, { year, reports: [], states: new Set(), rowsByMonth: Array(12).fill(0) });
-    }
-    years.get(year).rowsByMonth[month - 1] += 1;
-    if (state) years.get(year).states.add(state);
-    return years.get(year);
-  }
 
   function keep(report, { reports }, line) {
     const twin = seen.get(report.id);
@@ -131,7 +135,7 @@ export async function readNcei(file, now) {
 
   await eachRow(file, (cell, line) => {
     const row = rowOf(cell);
-    const year = row.year >= FIRST_YEAR && row.time <= now ? yearOf(row) : undefined;
+    const year = row.year >= FIRST_YEAR && row.time <= now ? tally(years, row) : undefined;
     if (!row.type) return skipped.add('of other event types');
     const problem = row.state && problemOf(row, cell);
     if (problem) return skipped.addUnreadable(line, problem);

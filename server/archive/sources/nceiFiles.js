@@ -22,36 +22,54 @@ export function newestEditions(indexHtml) {
   return [...byYear.values()].sort((a, b) => b.year - a.year);
 }
 
-// Since 2015 every June has had reports from 47 states or more, every January from 10 or more,
-// and the quietest month has had 52 reports.
-const STATES_BY_SUMMER = 45;
+// In the years since 2015, January has had reports from 10 states or more and June from 47 or
+// more, there have been over 19,000 by the end of August, the quietest month has had 52, and no
+// month's last report came before the 18th.
 const STATES_IN_WINTER = 8;
+const STATES_BY_JUNE = 45;
+const REPORTS_BY_AUGUST = 15_000;
 const ROWS_IN_A_MONTH = 10;
-const ENOUGH_TO_JUDGE = 500;
+const LATE_IN_A_MONTH = 15;
+const ENOUGH_TO_JUDGE = 100;
 
-const lastMonthOf = (rowsByMonth) => rowsByMonth.findLastIndex(Boolean) + 1;
+const monthOf = (date) => Number(date.slice(5, 7));
 
-/**
- * Whether one year of a file is NCEI's whole list, and not an extract or the start of a cut-off
- * file. Only then does a day without reports mean that none were made.
- */
-export function isNationwide({ reports, states, rowsByMonth }, hasNceiName) {
-  if (reports.length < ENOUGH_TO_JUDGE) return hasNceiName;
-  const endsEarly = hasNceiName && lastMonthOf(rowsByMonth) < 6;
+/** Whether one year of a file has the spread and size of NCEI's whole list up to its last month. */
+export function looksNationwide({ reports, states, lastDate }, hasNceiName) {
   const has = (type) => reports.some((report) => report.type === type);
+  const endsEarly = hasNceiName && monthOf(lastDate) < 6;
   return (
-    states.size >= (endsEarly ? STATES_IN_WINTER : STATES_BY_SUMMER) && has('hail') && has('wind')
+    reports.length >= (monthOf(lastDate) < 8 ? ENOUGH_TO_JUDGE : REPORTS_BY_AUGUST) &&
+    states.size >= (endsEarly ? STATES_IN_WINTER : STATES_BY_JUNE) &&
+    has('hail') &&
+    has('wind')
   );
 }
 
-/** The calendar dates that one year of a nationwide file holds, as a range for each month. */
-export function datesHeld({ year, reports, states, rowsByMonth }, today) {
-  const judged = reports.length >= ENOUGH_TO_JUDGE && states.size >= STATES_IN_WINTER;
-  return rowsByMonth
-    .slice(0, lastMonthOf(rowsByMonth))
-    .flatMap((rows, index) => (judged && rows < ROWS_IN_A_MONTH ? [] : [index + 1]))
-    .map((month) => {
-      const next = month === 12 ? dateFromParts(year + 1, 1, 1) : dateFromParts(year, month + 1, 1);
-      return { from: dateFromParts(year, month, 1), to: next > today ? today : addDays(next, -1) };
-    });
+/**
+ * Whether one year of a file is NCEI's whole list, and not an extract or the start of a cut-off
+ * file. Only then does a day without reports mean that none were made. A quiet January is too
+ * small to judge, so a file of that size is taken at its name.
+ */
+export const isNationwide = (file, hasNceiName) =>
+  looksNationwide(file, hasNceiName) || (hasNceiName && file.reports.length < ENOUGH_TO_JUDGE);
+
+function lastDateOfMonth(year, month) {
+  return month === 12 ? `${year}-12-31` : addDays(dateFromParts(year, month + 1, 1), -1);
+}
+
+/**
+ * The calendar dates that one year of a nationwide file holds: each month up to its last. Where
+ * there is enough to judge by, a month with a few stray rows or one that stops early is left out.
+ */
+export function datesHeld(file, today) {
+  const { year, rowsByMonth, lastDate } = file;
+  const stopsEarly = Number(lastDate.slice(8)) < LATE_IN_A_MONTH;
+  const isFull = (month) =>
+    rowsByMonth[month - 1] >= ROWS_IN_A_MONTH && !(month === monthOf(lastDate) && stopsEarly);
+  const judged = file.reports.length >= ENOUGH_TO_JUDGE && file.states.size >= STATES_IN_WINTER;
+  return Array.from({ length: monthOf(lastDate) }, (_, index) => index + 1)
+    .filter((month) => !judged || isFull(month))
+    .map((month) => ({ from: dateFromParts(year, month, 1), to: lastDateOfMonth(year, month) }))
+    .map(({ from, to }) => ({ from, to: to > today ? today : to }));
 }

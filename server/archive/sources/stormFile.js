@@ -12,8 +12,7 @@ const MARKS_BY_KIND = { ncei: ['EVENT_TYPE', 'EVENT_ID'], lsr: ['TYPETEXT', 'VAL
 export const columnName = (cell) =>
   cell.replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
 
-async function* bytesOf(file) {
-  const gzipped = GZIP_MAGIC.equals(await buffer(createReadStream(file, { end: 1 })));
+async function* bytesOf(file, gzipped) {
   const stored = createReadStream(file);
   let size = 0;
   try {
@@ -28,9 +27,9 @@ async function* bytesOf(file) {
   }
 }
 
-async function headOf(file) {
+async function headOf(bytes) {
   let head = Buffer.alloc(0);
-  for await (const chunk of bytesOf(file)) {
+  for await (const chunk of bytes) {
     head = Buffer.concat([head, chunk]);
     if (head.length >= HEAD_BYTES) break;
   }
@@ -56,13 +55,15 @@ function whyUnknown(head) {
 /**
  * Tells a file's kind by its header row, which may stand below a title.
  * @returns {Promise<{ kind: 'ncei' | 'lsr', delimiter: string, names: string[], quoted: boolean,
- *   headerLine: number, bytes: () => AsyncIterable<Buffer> }>}
+ *   headerLine: number, gzipped: boolean, bytes: () => AsyncIterable<Buffer> }>}
  */
 export async function openStormFile(file) {
-  const head = await headOf(file);
+  const gzipped = GZIP_MAGIC.equals(await buffer(createReadStream(file, { end: 1 })));
+  const bytes = () => bytesOf(file, gzipped);
+  const head = await headOf(bytes());
   for (const [index, text] of head.split(/\r\n|\r|\n/).entries()) {
     const header = headerIn(text);
-    if (header) return { ...header, headerLine: index + 1, bytes: () => bytesOf(file) };
+    if (header) return { ...header, headerLine: index + 1, gzipped, bytes };
   }
   throw unknownFormat(whyUnknown(head));
 }

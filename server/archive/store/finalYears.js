@@ -1,6 +1,6 @@
 import { daysBetween } from '../../../core/dates.js';
 import { stormDayOf } from '../../../core/stormDay.js';
-import { datesHeld, isNationwide } from '../sources/nceiFiles.js';
+import { datesHeld, isNationwide, looksNationwide } from '../sources/nceiFiles.js';
 import { markUpdated, refuseIfShrunk } from './writer.js';
 
 const lengthOf = (ranges) => ranges.reduce((sum, { from, to }) => sum + daysBetween(from, to), 0);
@@ -9,12 +9,13 @@ const lengthOf = (ranges) => ranges.reduce((sum, { from, to }) => sum + daysBetw
 const heldIn = (db, year) =>
   db.prepare('SELECT id, state, type FROM reports WHERE id GLOB ?').all(`ncei-${year}-*`);
 
-export function recordFinalYear(db, year, edition, dates) {
-  const upsert = db.prepare('INSERT OR REPLACE INTO final_years VALUES (?, ?, ?)');
-  upsert.run(year, edition, JSON.stringify(dates));
+export function recordFinalYear(db, { year, edition = null, dates, intact = false }) {
+  const upsert = db.prepare('INSERT OR REPLACE INTO final_years VALUES (?, ?, ?, ?)');
+  upsert.run(year, edition, JSON.stringify(dates), Number(intact));
 }
 
-function storeNationwide({ db, ledger, reports, changedDays }, file, { edition, force, now }) {
+function storeNationwide({ db, ledger, reports, changedDays }, file, options) {
+  const { edition, downloaded, gzipped, force, now } = options;
   const { year } = file;
   const before = ledger.years.get(year);
   const today = stormDayOf(now);
@@ -31,10 +32,10 @@ function storeNationwide({ db, ledger, reports, changedDays }, file, { edition, 
   }
   reports.replace(heldIds, file.reports);
   const sameDates = JSON.stringify(dates) === JSON.stringify(before?.dates);
-  // A file that ran past the clock was loaded in part, so a later sync must fetch it again.
-  const whole = dates.at(-1)?.to !== today;
-  const unchanged = sameDates && !changedDays.size;
-  recordFinalYear(db, year, (whole && (edition ?? (unchanged && before.edition))) || null, dates);
+  if (sameDates && !changedDays.size && !downloaded && !(edition > (before.edition ?? ''))) return;
+  // Gzip's checksum shows that no rows are missing, unless some were past the clock and left out.
+  const checked = downloaded || (gzipped && looksNationwide(file, Boolean(edition)));
+  recordFinalYear(db, { year, edition, dates, intact: checked && dates.at(-1)?.to !== today });
   if (!sameDates) markUpdated(db, now);
 }
 
@@ -59,8 +60,8 @@ function storeExtract({ db, ledger, reports }, file, { force, now }) {
 
 /**
  * Stores one year of an NCEI file in place of what was held for it.
- * @param {{ edition?: string, downloaded?: boolean, force?: boolean, now: number }} options
- *   `edition` is from the file's name, if that is NCEI's own for this year
+ * @param {{ edition?: string, downloaded: boolean, gzipped: boolean, force?: boolean,
+ *   now: number }} options `edition` is from the file's name, if that is NCEI's own for this year
  * @returns {string | undefined} what the operator should know
  */
 export function storeFinalYear(archive, file, options) {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../core/dates.js';
 import { stormDayOf } from '../../../core/stormDay.js';
 import { coverageOf } from '../coverage.js';
-import { INDEX_ARRAYS, buildHailIndex } from '../hailIndex.js';
+import { buildHailIndex, unpackHailIndex } from '../hailIndex.js';
 import { historyRowsJson } from '../history.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
@@ -15,11 +15,8 @@ export function recordReader(db) {
 
 /** The writer builds the index and stores it with the reports, so here it is only copied in. */
 function readHailIndex(db) {
-  const stored = db.prepare('SELECT name, bytes FROM hail_index').all();
-  if (!stored.length) return buildHailIndex([]);
-  return Object.fromEntries(
-    stored.map(({ name, bytes }) => [name, new INDEX_ARRAYS[name](new Uint8Array(bytes).buffer)]),
-  );
+  const packed = db.prepare('SELECT name, bytes FROM hail_index').raw().all();
+  return packed.length ? unpackHailIndex(packed) : buildHailIndex([]);
 }
 
 /** The request thread's view of the archive. It never writes, so it never waits for an import. */
@@ -60,16 +57,28 @@ export function openReader(dataDir, clock) {
     return hail.index;
   }
 
+  /** The index, the reports and the coverage in one reply are all of the same commit. */
+  function inOneView(read) {
+    const transaction = db.transaction(read);
+    return (input) => {
+      try {
+        return transaction(input);
+      } catch (error) {
+        throw Object.assign(error, { file: db.name });
+      }
+    };
+  }
+
   return {
     ledger,
     coverage,
 
-    history: db.transaction((point) => ({
+    history: inOneView((point) => ({
       rowsJson: historyRowsJson(hailIndex(), point, recordsOf),
       coverage: coverage(),
     })),
 
-    stormDays: db.transaction((limit) => ({
+    stormDays: inOneView((limit) => ({
       days: newestDays.all(limit).map((day) => ({ ...day, states: day.states.split(',') })),
       coverage: coverage(),
     })),

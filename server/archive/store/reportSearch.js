@@ -1,16 +1,17 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE_MS } from '../../../core/dates.js';
-import { Refusal } from '../../errors.js';
+import { Refusal, unavailable } from '../../errors.js';
 import { coverageOf } from '../coverage.js';
 import { recordReader } from './reader.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
-export const MAX_REPORTS = 50_000;
+const MAX_REPORTS = 50_000;
 const REPORTS_A_COUNT = 10_000;
 const REPORTS_A_CHUNK = 500;
 const CACHE_KB = 512;
-const MAX_REPLY_MS = 5 * MINUTE_MS;
+const MAX_REPLY_MS = 2 * MINUTE_MS;
+const MAX_REPLIES_AT_ONCE = 200;
 
 const MATCHING = `
   FROM reports WHERE storm_day BETWEEN :from AND :to AND served
@@ -67,27 +68,38 @@ async function* replyChunks(db, slices, coverage) {
   yield `],"coverage":${JSON.stringify(coverage)}}`;
 }
 
+async function replyStream(db, filter, now) {
+  db.pragma(`cache_size = -${CACHE_KB}`);
+  db.exec('BEGIN');
+  const coverage = coverageOf(readLedger(db), now);
+  const slices = slicesOf(db, filter);
+  await refuseIfTooMany(db, slices);
+  const reply = Readable.from(replyChunks(db, slices, coverage), { objectMode: false });
+  const deadline = setTimeout(() => reply.destroy(), MAX_REPLY_MS).unref();
+  return reply.once('close', () => clearTimeout(deadline));
+}
+
 /**
- * `{ reports, coverage }` as a stream of JSON, newest report first. It is made a little at a time,
- * between other requests, on a connection of its own that keeps one view of the archive.
- * @param {{ from?: string, to?: string, states?: string[], types?: string[], minSize?: number }} filter
+ * A search gives `{ reports, coverage }` as a stream of JSON, newest report first. It is made a
+ * little at a time, between other requests, on a connection that keeps one view of the archive.
+ * @returns {(filter: { from?: string, to?: string, states?: string[], types?: string[],
+ *   minSize?: number }) => Promise<Readable>}
  */
-export async function searchReports(dataDir, filter, now) {
-  const db = openArchiveDatabase(dataDir);
-  try {
-    db.pragma(`cache_size = -${CACHE_KB}`);
-    db.exec('BEGIN');
-    const coverage = coverageOf(readLedger(db), now);
-    const slices = slicesOf(db, filter);
-    await refuseIfTooMany(db, slices);
-    const reply = Readable.from(replyChunks(db, slices, coverage), { objectMode: false });
-    const deadline = setTimeout(() => reply.destroy(), MAX_REPLY_MS).unref();
-    return reply.once('close', () => {
-      clearTimeout(deadline);
+export function createReportSearch(dataDir, clock) {
+  let underWay = 0;
+  return async (filter) => {
+    if (underWay === MAX_REPLIES_AT_ONCE) throw unavailable('The server is busy. Try again.');
+    const db = openArchiveDatabase(dataDir);
+    underWay += 1;
+    const finish = () => {
+      underWay -= 1;
       db.close();
-    });
-  } catch (error) {
-    db.close();
-    throw error;
-  }
+    };
+    try {
+      return (await replyStream(db, filter, clock())).once('close', finish);
+    } catch (error) {
+      finish();
+      throw Object.assign(error, { file: db.name });
+    }
+  };
 }

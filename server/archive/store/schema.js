@@ -29,7 +29,12 @@ const MIGRATIONS = [
   CREATE INDEX hail_points ON reports (storm_day, lat, lon, size_in) WHERE type = 'hail' AND served;
 
   -- The nationwide NCEI file of each year, and the ranges of calendar dates that it holds.
-  CREATE TABLE final_years (year INTEGER PRIMARY KEY, edition TEXT, dates TEXT NOT NULL);
+  CREATE TABLE final_years (
+    year INTEGER PRIMARY KEY,
+    edition TEXT,
+    dates TEXT NOT NULL,
+    intact INTEGER NOT NULL          -- 0 if a sync should fetch even this same edition
+  );
 
   -- The storm days for which the Local Storm Report feed has answered.
   CREATE TABLE feed_days (storm_day TEXT PRIMARY KEY, asked_at INTEGER NOT NULL);
@@ -48,9 +53,8 @@ const MIGRATIONS = [
   `,
 ];
 
-export const archiveFile = (dataDir) => join(dataDir, 'archive.db');
-
-export const openArchiveDatabase = (dataDir) => openDatabase(archiveFile(dataDir), MIGRATIONS);
+export const openArchiveDatabase = (dataDir) =>
+  openDatabase(join(dataDir, 'archive.db'), MIGRATIONS);
 
 /** All that the archive holds apart from reports: which source has answered for what, and when. */
 export function readLedger(db) {

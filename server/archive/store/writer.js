@@ -1,8 +1,8 @@
 import { clockInState } from '../../../core/localTime.js';
 import { stormDayOf } from '../../../core/stormDay.js';
-import { isWithin, stormDayEnd } from '../coverage.js';
-import { buildHailIndex } from '../hailIndex.js';
-import { archiveFile, openArchiveDatabase, readLedger } from './schema.js';
+import { stormDayEnd } from '../coverage.js';
+import { buildHailIndex, packHailIndex } from '../hailIndex.js';
+import { openArchiveDatabase, readLedger } from './schema.js';
 
 /** A report as it is served: the StormReport of the API. */
 function recordOf(report) {
@@ -74,12 +74,14 @@ function dropSuperseded(db, changedDays) {
 
 /**
  * Gives each storm day one source, and sums it up. A day that final reports cover only in part
- * goes to the feed once that has answered for all of it, and until then to the source with more.
+ * goes to the feed once that has answered for all of it with any report, and until then to the
+ * source with more.
  */
 function settleDays(db, stormDays) {
-  const { finalDays, feedDays } = readLedger(db);
-  const askedAt = new Map(feedDays.map((day) => [day.stormDay, day.askedAt]));
-  const lead = db.prepare('SELECT total(2 * preliminary - 1) FROM reports WHERE storm_day = ?');
+  const askedAt = new Map(readLedger(db).feedDays.map((day) => [day.stormDay, day.askedAt]));
+  const counts = db.prepare(`
+    SELECT total(preliminary) AS preliminary, total(NOT preliminary) AS final
+    FROM reports WHERE storm_day = ?`);
   const choose = db.prepare(`
     UPDATE reports SET served = NOT served
     WHERE storm_day = ? AND served != (preliminary = ?)`);
@@ -91,10 +93,9 @@ function settleDays(db, stormDays) {
           FROM reports WHERE storm_day = ? AND served GROUP BY state)
     GROUP BY storm_day`);
   for (const day of stormDays) {
-    const preliminary =
-      !isWithin(finalDays, day) &&
-      (askedAt.get(day) >= stormDayEnd(day) || lead.pluck().get(day) > 0);
-    choose.run(day, Number(preliminary));
+    const { preliminary, final } = counts.get(day);
+    const feedHasAll = askedAt.get(day) >= stormDayEnd(day);
+    choose.run(day, Number(preliminary > (feedHasAll ? 0 : final)));
     forget.run(day);
     sumUp.run(day);
   }
@@ -105,9 +106,7 @@ function storeHailIndex(db) {
     SELECT row_id, lat, lon, size_in, unixepoch(storm_day) / 86400
     FROM reports INDEXED BY hail_points WHERE type = 'hail' AND served`);
   const store = db.prepare('INSERT OR REPLACE INTO hail_index VALUES (?, ?)');
-  for (const [name, array] of Object.entries(buildHailIndex(points.raw().all()))) {
-    store.run(name, Buffer.from(array.buffer));
-  }
+  for (const array of packHailIndex(buildHailIndex(points.raw().all()))) store.run(array);
 }
 
 /**
@@ -131,7 +130,7 @@ export function changeArchive(dataDir, now, change) {
   try {
     return transaction.immediate();
   } catch (error) {
-    throw Object.assign(error, { file: archiveFile(dataDir) });
+    throw Object.assign(error, { file: db.name });
   } finally {
     db.close();
   }
