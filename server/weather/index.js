@@ -11,6 +11,7 @@ export function openWeather(surroundings) {
   return {
     radar: openRadar(surroundings),
     forecast: forecast.at,
+    officeAt: forecast.officeAt,
     refreshGuidance: forecast.refreshGuidance,
     refreshOutlooks: outlooks.refresh,
     outlook: outlooks.current,

@@ -33,5 +33,8 @@ export function openForecast(surroundings) {
     return { days, issuedAt: issued?.issuedAt ?? null, modelStation: model?.station ?? null };
   }
 
-  return { at, refreshGuidance: guidance.refresh, close: guidance.close };
+  // In the lower 48, a forecast grid is named for its office.
+  const officeAt = async (point) => (await nws.gridAt(point)).grid.split('/')[0];
+
+  return { at, officeAt, refreshGuidance: guidance.refresh, close: guidance.close };
 }
