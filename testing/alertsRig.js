@@ -3,6 +3,7 @@ import { AREA_TOGGLES } from '../core/areas.js';
 import { openAlerts } from '../server/alerts/index.js';
 import { openPlaces } from '../server/places/index.js';
 import { createUpstream } from '../server/upstream.js';
+import { openWeather } from '../server/weather/index.js';
 import { WARNINGS_PATH, alertsReply, writeCountyFile } from './alertFiles.js';
 import { startStandIn } from './standIn.js';
 import { tempDir } from './tempDir.js';
@@ -20,12 +21,12 @@ export const areaWith = (officeCode, fields, createdAt = '2024-01-01T00:00:00.00
 });
 
 /**
- * The alerts service with a clock, storm reports, coverage and outlooks that a test sets through
+ * The alerts service with a clock, storm reports, gaps and outlooks that a test sets through
  * `world`. The counties are real, and the agency is a stand-in.
  */
 export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } = {}) {
   const standIn = await startStandIn();
-  const world = { now: Date.parse(startAt), reports: [], outlooks: {}, coverage: {} };
+  const world = { now: Date.parse(startAt), reports: [], outlooks: {}, gaps: [] };
   const surroundings = {
     dataDir: tempDir(),
     clock: () => world.now,
@@ -34,14 +35,19 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
   };
   places ??= openPlaces({ ...surroundings, upstream: createUpstream({ offline: true }) });
   const archive = {
-    coverage: () => ({ gaps: [], updatedAt: new Date(world.now).toISOString(), ...world.coverage }),
+    isSample: () => world.isSample,
+    coverage: () => ({ gaps: world.gaps }),
     reportsBetween: ({ from, to }) =>
       world.reports.filter(({ occurredAtUtc }) => {
         const time = Date.parse(occurredAtUtc);
         return time >= from && time <= to;
       }),
   };
-  const weather = { hailOutlookFor: (stormDay) => world.outlooks[stormDay] ?? null };
+  const realWeather = openWeather(surroundings);
+  const weather = {
+    officeAt: realWeather.officeAt,
+    hailOutlookFor: (stormDay) => world.outlooks[stormDay] ?? null,
+  };
   const open = () => openAlerts(surroundings, { archive, places, weather });
 
   const rig = {
@@ -74,6 +80,7 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
   };
   t.after(() => {
     rig.alerts.close();
+    realWeather.close();
     standIn.close();
   });
   if (countyFile) await rig.alerts.importFile(countyFile);

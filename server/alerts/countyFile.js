@@ -54,8 +54,10 @@ export function readCountyFile(text) {
     skip_records_with_empty_values: true,
   }).map(readRow);
 
-  // Whatever does not start with a state's letters is a title, a header or a footer.
-  const counties = rows.filter(({ state }) => STATE_BY_CODE.has(state));
+  // The other rows are titles, headers, footers, and places that we do not cover.
+  const counties = rows.filter(
+    ({ state, office }) => STATE_BY_CODE.has(state) || OFFICE_BY_CODE.has(office),
+  );
   for (const { line, whole, office } of counties) {
     if (!whole) throw new Error(`line ${line} is not a whole row of ${COLUMNS}`);
     if (!OFFICE_BY_CODE.has(office)) {

@@ -70,6 +70,8 @@ test('a point has no office until the table is downloaded, which happens once', 
 test('in a split county the agency decides, and without it both offices are given', async (t) => {
   const { alerts, standIn } = await alertsRig(t, NOW);
   assert.deepEqual(await alerts.officesAt(PAHRUMP), ['LKN', 'VEF']);
-  standIn.replies['api.weather.gov/points/36.2083,-115.9839'] = { properties: { cwa: 'VEF' } };
+  standIn.replies['api.weather.gov/points/36.21,-115.98'] = {
+    properties: { gridId: 'VEF', gridX: 1, gridY: 1, timeZone: 'America/Los_Angeles' },
+  };
   assert.deepEqual(await alerts.officesAt(PAHRUMP), ['VEF']);
 });

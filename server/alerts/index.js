@@ -17,12 +17,12 @@ export function openAlerts(surroundings, services) {
   const installs = createInstalls(db, clock);
   const mailbox = createMailbox(db, clock);
   const warnings = createWarnings(surroundings, mailbox);
-  const finder = createOfficeFinder(surroundings, services, countyTable);
+  const finder = createOfficeFinder(services, countyTable);
   const parts = { clock, openedAt: clock(), services, finder, mailbox };
 
   // Sample storms are no news, even if their folder is served without --sample.
   const fromRealStorms = (send) => async () => {
-    if (services.archive.coverage().sample) return;
+    if (services.archive.isSample()) return;
     await send(parts);
   };
 

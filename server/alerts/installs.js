@@ -16,8 +16,8 @@ const togglesAs = (convert, source) =>
   Object.fromEntries(FIELDS.map((field) => [field, convert(source[field])]));
 
 /**
- * Phones and their areas. The install id changes an install's settings; the push token, which the
- * phone's background task holds, only reads its messages.
+ * Phones and their areas. The install id changes an install's settings; the push token
+ * only reads its messages.
  */
 export function createInstalls(db, clock, maxInstalls = MAX_INSTALLS) {
   const bySecret = db.prepare('SELECT id, seenAt FROM installs WHERE secretHash = ?');

@@ -1,9 +1,10 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { AREA_TOGGLES, MESSAGE_DAYS } from '../../core/areas.js';
-import { DAY_MS } from '../../core/dates.js';
+import { DAY_MS, HOUR_MS } from '../../core/dates.js';
 import { FREE_AREAS } from '../../core/plan.js';
 
 const PAGE_SIZE = 100;
+const FRESH_MS = 12 * HOUR_MS;
 const NO_FIGURES = { office: null, reportCount: null, maxHailIn: null, endsAt: null };
 
 const IS_FREE_AREA = `${FREE_AREAS} > (
@@ -80,7 +81,7 @@ export function createMailbox(db, clock) {
     if (fresh.length > 0) for (const message of messages) send(message);
   }).immediate;
 
-  /** Oldest first. `cursor` is the `after` of the next call. */
+  /** Oldest first. `cursor` is the next call's `after`. A `stale` message is too late to ring for. */
   function read(install, after) {
     const rows = page.all(install, after, oldestKept());
     const shown = rows.slice(0, PAGE_SIZE);
@@ -93,7 +94,7 @@ export function createMailbox(db, clock) {
       reportCount: row.reportCount,
       maxHailIn: row.maxHailIn,
       sentAt: new Date(row.sentAt).toISOString(),
-      ended: row.endsAt !== null && row.endsAt <= clock(),
+      stale: (row.endsAt ?? row.sentAt + FRESH_MS) <= clock(),
     }));
     return { messages, cursor: shown.at(-1)?.position ?? after, more: rows.length > PAGE_SIZE };
   }

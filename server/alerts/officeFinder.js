@@ -1,11 +1,8 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { LRUCache } from 'lru-cache';
-import { DAY_MS } from '../../core/dates.js';
 import { distanceMi } from '../../core/geo.js';
 import { OFFICES } from '../../core/offices.js';
-import { placeKey } from '../../core/place.js';
 import { polygonsContain } from '../../core/polygons.js';
-import { UpstreamError } from '../upstream.js';
+import { Refusal } from '../errors.js';
 
 const OUTLINE_STEP_MI = 1;
 
@@ -25,16 +22,7 @@ function* pointsAlong(ring) {
 }
 
 /** Places points and regions in forecast offices, by way of their counties. */
-export function createOfficeFinder({ upstream }, services, countyTable) {
-  const answers = new LRUCache({
-    max: 2000,
-    ttl: DAY_MS,
-    async fetchMethod(key) {
-      const url = `https://api.weather.gov/points/${key}`;
-      return (await upstream.json(url, { timeoutMs: 4000, retries: 0 }))?.properties?.cwa;
-    },
-  });
-
+export function createOfficeFinder(services, countyTable) {
   function officesOfCountyAt(point) {
     const locality = services.places.localityAt(point);
     return locality ? countyTable.officesOf(locality.countyFips) : [];
@@ -48,10 +36,10 @@ export function createOfficeFinder({ upstream }, services, countyTable) {
     const sharing = officesOfCountyAt(point);
     if (sharing.length < 2) return sharing;
     try {
-      const office = await answers.fetch(placeKey(point));
+      const office = await services.weather.officeAt(point);
       return sharing.includes(office) ? [office] : sharing;
     } catch (error) {
-      if (error instanceof UpstreamError) return sharing;
+      if (error instanceof Refusal) return sharing;
       throw error;
     }
   }

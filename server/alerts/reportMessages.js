@@ -1,12 +1,11 @@
 import { SUMMARY_HOUR } from '../../core/areas.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/dates.js';
+import { DAY_MS, HOUR_MS } from '../../core/dates.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { dueOffices } from './dueOffices.js';
 import { digestText, summaryText } from './wording.js';
 
 // Older hail is history: an import or a late report of it tells nobody.
 const DIGEST_WINDOW_MS = 12 * HOUR_MS;
-const MOST_FEED_LAG_MS = 15 * MINUTE_MS;
 
 const reportKey = (report) => `report:${report.id}`;
 
@@ -33,10 +32,9 @@ export async function sendDigests({ clock, services, finder, mailbox }) {
   mailbox.settle(fresh.map(reportKey), digests);
 }
 
-function coversDayTo(until, { gaps, updatedAt }) {
+function coversDayTo(until, { gaps }) {
   const [first, last] = [stormDayOf(until - DAY_MS), stormDayOf(until)];
-  const hasGap = gaps.some(({ from, to }) => from <= last && to >= first);
-  return !hasGap && Date.parse(updatedAt) >= until - MOST_FEED_LAG_MS;
+  return !gaps.some(({ from, to }) => from <= last && to >= first);
 }
 
 /** The 24 hours to 8 PM, so that a storm late in the evening is in the next day's summary. */

@@ -47,7 +47,7 @@ test('old reports and sample reports send nothing', async (t) => {
   rig.world.reports = [report('21T12:59', 2), report('03T22:00', 3)];
   await rig.alerts.sendDigests();
   rig.world.reports.push(report('21T23:00', 2));
-  rig.world.coverage = { sample: true };
+  rig.world.isSample = true;
   await rig.alerts.sendDigests();
   await rig.alerts.sendSummaries();
   assert.deepEqual(inbox(), []);
@@ -90,15 +90,14 @@ test("the summary covers the 24 hours to 8 PM by the office's clock, once", asyn
   assert.equal(quiet.title, 'No storm reports today');
 });
 
-for (const [fault, coverage] of Object.entries({
-  'has a gap': { gaps: [{ from: '2024-05-20', to: '2024-05-20' }] },
-  'stopped at noon': { updatedAt: '2024-05-21T17:00:00.000Z' },
-  'never answered': { updatedAt: null },
+for (const [fault, gaps] of Object.entries({
+  'missed last night': [{ from: '2024-05-20', to: '2024-05-20' }],
+  'has stopped': [{ from: '2024-05-21', to: '2024-05-21' }],
 })) {
   test(`a feed that ${fault} is no quiet day`, async (t) => {
     const rig = await alertsRig(t, EIGHT_PM);
     const inbox = rig.phone([areaWith('OUN'), areaWith('TSA')]);
-    Object.assign(rig.world, { coverage, reports: [report('21T15:00', 1)] });
+    Object.assign(rig.world, { gaps, reports: [report('21T15:00', 1)] });
     await rig.alerts.sendSummaries();
     assert.deepEqual(inbox(), []);
     rig.setTime('2024-05-22T02:00Z');

@@ -23,7 +23,7 @@ test('a warning is told once, through its updates and a restart', async (t) => {
   const [told] = inbox();
   assert.equal(told.title, 'Severe Thunderstorm Warning');
   assert.match(told.body, /^For Cleveland, OK until 3:45 PM CDT on May 21\..*moving east/s);
-  assert.deepEqual([told.areaId, told.maxHailIn, told.ended], ['OUN', 1.75, false]);
+  assert.deepEqual([told.areaId, told.maxHailIn, told.stale], ['OUN', 1.75, false]);
   assert.deepEqual([count(), count(['OUN', 'TSA', 'OUN']), count(['DMX'])], [1, 2, 0]);
 
   rig.restart();
@@ -73,7 +73,7 @@ test('a partial cancel leaves the warning in force, in either order', async (t) 
     assert.equal(count(), 1);
   }
   await rig.poll([first, cancel]);
-  assert.deepEqual([count(), inbox().map(({ ended }) => ended)], [0, [true]]);
+  assert.deepEqual([count(), inbox().map(({ stale }) => stale)], [0, [true]]);
 });
 
 test('a warning with no VTEC code or no end still counts', async (t) => {

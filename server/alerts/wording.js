@@ -4,7 +4,7 @@ import { clockInZone } from '../../core/localTime.js';
 import { OFFICE_BY_CODE } from '../../core/offices.js';
 import { countOf } from '../../core/units.js';
 
-const MAX_BODY_LENGTH = 4000;
+const MAX_BODY_LENGTH = 3000;
 const MOST_COUNTIES_NAMED = 12;
 const PRELIMINARY = 'Reports are preliminary and may contain errors.';
 

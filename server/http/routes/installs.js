@@ -26,7 +26,7 @@ const message = object({
   reportCount: nullable(integer),
   maxHailIn: nullable(number),
   sentAt: text,
-  ended: boolean,
+  stale: boolean,
 });
 
 const bearer = (description) =>
