@@ -1,10 +1,9 @@
 import Constants from 'expo-constants';
 import * as v from 'valibot';
 import { PLANS, TRIAL_DAYS, entitlementAt, grantFor } from '../../core/subscription.js';
-import { defineRecord } from './records';
+import { defineRecord, moment } from './records';
 
 const SLOW_MS = 3000;
-const moment = v.pipe(v.string(), v.isoTimestamp());
 
 const grantRecord = defineRecord({
   name: 'purchase',

@@ -5,6 +5,9 @@ import { createSignal } from './signal';
 /** Carries a sentence for the user whenever something could not be read or saved. */
 export const storageFaults = createSignal();
 
+/** The schema of a stored time. */
+export const moment = v.pipe(v.string(), v.isoTimestamp());
+
 const openRecords = new Map();
 
 /** Keeps the items of a list, or the fields of an object, that are still good. */

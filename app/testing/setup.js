@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { queryClient } from '../api/queryClient';
 import { forgetRecords } from '../services/records';
 import { device } from './mocks/location';
+import { keychain } from './mocks/secureStore';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,6 +19,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-maps', () => require('./mocks/maps'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
+jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('expo-sensors', () => require('./mocks/sensors'));
 
@@ -34,5 +42,6 @@ beforeEach(async () => {
   queryClient.clear();
   forgetRecords();
   device.position = null;
+  keychain.clear();
   await AsyncStorage.clear();
 });

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { momentLabel } from '../../../core/inbox.js';
+import { countOf } from '../../../core/units.js';
+import { useAlerts, useFreshAlerts } from '../../context/AlertsContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useToday } from '../../hooks/useClock';
+import { BellIcon, ChevronRightIcon, CircleAlertIcon, TriangleAlertIcon } from '../../styles/icons';
+import { RADIUS } from '../../styles/metrics';
+import { Press } from '../shared/Press';
+import { Text } from '../shared/Text';
+
+const CALM = { icon: BellIcon, ground: 'card', ink: 'text', soft: 'muted' };
+const ALARMED = { ...CALM, icon: TriangleAlertIcon, ink: 'danger' };
+const FAILED = { icon: CircleAlertIcon, ground: 'cautionGround', ink: 'caution', soft: 'caution' };
+
+/** A count is the headline only while it is current. */
+function describe({ areas, query, last, isCurrent }, today) {
+  if (areas.length === 0) {
+    return {
+      ...CALM,
+      title: 'Add an alert area',
+      lines: ['See the warnings where you live or work.'],
+    };
+  }
+  const where = areas.length === 1 ? areas[0].name : countOf(areas.length, 'area');
+  const time = last && momentLabel(last.checkedAt, today);
+  const count = last && countOf(last.activeCount, 'active warning');
+  if (isCurrent) {
+    const look = last.activeCount > 0 ? ALARMED : CALM;
+    return { ...look, title: count, lines: [where, `Checked ${time}`] };
+  }
+  const lines = [where, last ? `Last checked ${time}: ${count}` : 'Not checked yet'];
+  return query.isError
+    ? { ...FAILED, title: "Couldn't check", lines }
+    : { ...CALM, title: 'Checking for warnings', lines };
+}
+
+export function AlertsTile() {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { check } = useAlerts();
+  const { icon: Icon, ground, ink, soft, title, lines } = describe(check, useToday());
+  useFreshAlerts();
+
+  return (
+    <Press
+      aria-label={['Alerts', title, ...lines].join('. ')}
+      onPress={() => navigation.navigate('AlertAreas')}
+      style={[styles.tile, { backgroundColor: colors[ground] }]}
+    >
+      <Icon size={26} color={ink === 'text' ? colors.accent : colors[ink]} />
+      <View style={styles.words}>
+        <Text kind="row" tone={ink}>
+          {title}
+        </Text>
+        {lines.map((line, index) => (
+          <Text key={index} kind="caption" tone={soft}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      <ChevronRightIcon size={20} color={colors[soft]} />
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: 16,
+    borderRadius: RADIUS.figure,
+  },
+  words: { flex: 1, gap: 2 },
+});

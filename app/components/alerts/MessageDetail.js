@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { everydayName } from '../../../core/hailSizes.js';
+import { momentLabel } from '../../../core/inbox.js';
+import { formatSize } from '../../../core/units.js';
+import { useToday } from '../../hooks/useClock';
+import { useDeleteMessage } from '../../hooks/useInbox';
+import { useUnits } from '../../hooks/useSettings';
+import { changeItem } from '../../services/inbox';
+import { TrashIcon } from '../../styles/icons';
+import { Button } from '../shared/Button';
+import { DetailCard } from '../shared/DetailCard';
+import { Text } from '../shared/Text';
+import { KINDS } from './kinds';
+
+const figuresOf = ({ kind, reportCount, maxHailIn }, units) =>
+  [
+    reportCount !== null && { label: 'Reports', value: String(reportCount) },
+    maxHailIn !== null && {
+      label: kind === 'warning' ? 'Hail up to' : 'Largest hail',
+      value: formatSize(maxHailIn, units),
+      note: everydayName(maxHailIn),
+    },
+  ].filter(Boolean);
+
+export function MessageDetail({ item }) {
+  const navigation = useNavigation();
+  const deleteMessage = useDeleteMessage();
+  const figures = figuresOf(item, useUnits());
+  const today = useToday();
+  const { id, read } = item;
+
+  useEffect(() => {
+    if (!read) changeItem(id, { read: true });
+  }, [id, read]);
+
+  function remove() {
+    navigation.goBack();
+    deleteMessage(item);
+  }
+
+  return (
+    <>
+      <Text kind="label" tone="muted">
+        {item.areaName ?? KINDS[item.kind].title} · {momentLabel(item.sentAt, today)}
+      </Text>
+      {figures.length > 0 && <DetailCard details={figures} />}
+      <Text selectable>{item.body}</Text>
+      <Button title="Delete message" icon={TrashIcon} look="danger" onPress={remove} />
+    </>
+  );
+}

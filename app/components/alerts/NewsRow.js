@@ -1,0 +1,17 @@
+import { useNewsOptIn } from '../../hooks/useAreas';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { newsOptInRecord } from '../../services/areas';
+import { SwitchRow } from '../shared/Row';
+import { KINDS } from './kinds';
+
+export function NewsRow() {
+  const newsOptIn = useNewsOptIn();
+  const { ask } = useNotificationPermission();
+
+  function change(isOn) {
+    newsOptInRecord.update(() => isOn);
+    if (isOn) ask();
+  }
+
+  return <SwitchRow {...KINDS.news} value={newsOptIn} onChange={change} />;
+}
