@@ -28,7 +28,7 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   // A file of their own, so that made-up streets are never served as real from any folder.
   const database = join(dataDir, sample ? 'streets-sample.db' : 'streets.db');
   const store = openStreetStore(database);
-  const gazetteer = loadGazetteer();
+  const gazetteer = loadGazetteer(dataDir);
   const areas = createAreas(gazetteer);
   const countyLists = createCountyLists(gazetteer, areas);
   const closing = new AbortController();

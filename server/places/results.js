@@ -14,7 +14,15 @@ function townAndZip(zip, point, typed) {
   return `${(keep ? typed : localTown(zip, point)).name}, ${zip.state} ${zip.code}`;
 }
 
-export const townResult = (town) => place(town.label, town, 'city', town.state);
+export function townResult(town) {
+  const { name, countyName, state } = town;
+  return place(
+    countyName ? `${name}, ${countyName}, ${state}` : `${name}, ${state}`,
+    town,
+    'city',
+    state,
+  );
+}
 
 export const zipResult = (zip, typedTown) =>
   place(townAndZip(zip, zip, typedTown), zip, 'zip', zip.state);

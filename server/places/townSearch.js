@@ -1,5 +1,5 @@
-import { DOMINANCE } from './gazetteer/index.js';
 import { EXACT, STARTED, Shortlist } from './gazetteer/nameIndex.js';
+import { DOMINANCE } from './gazetteer/townNames.js';
 import { keyOf } from './query/words.js';
 import { MAX_RESULTS, clearIf, townResult, zipResult } from './results.js';
 

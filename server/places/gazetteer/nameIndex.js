@@ -50,15 +50,20 @@ export class Shortlist {
 
 /** Towns or ZIPs by name, ranked by size and nearness without touching more than typed arrays. */
 export class NameIndex {
-  /** @param {{ key: string, place: object, weight: number }[]} entries */
-  constructor(entries) {
-    entries.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-    this.tree = new PrefixTree(entries.map(({ key }) => key));
-    this.places = entries.map(({ place }) => place);
-    this.weights = new Float32Array(entries.map(({ weight }) => weight));
+  /** @param {{ keys: string[], places: object[], weights: number[] }} columns in order of key */
+  constructor({ keys, places, weights }) {
+    this.tree = new PrefixTree(keys);
+    this.places = places;
+    this.weights = new Float32Array(weights);
     this.lats = new Float32Array(this.places.map(({ lat }) => lat));
     this.lons = new Float32Array(this.places.map(({ lon }) => lon));
     this.states = new Uint16Array(this.places.map(({ state }) => stateNumber(state)));
+  }
+
+  /** The first place that has this key, or one that starts with it. */
+  first(key) {
+    const node = this.tree.find(key);
+    return node ? this.places[this.tree.start[node]] : undefined;
   }
 
   /** @param {{ states?: string[], near?: object, started?: boolean }} wish */

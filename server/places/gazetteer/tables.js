@@ -1,12 +1,14 @@
 import { distanceMi } from '../../../core/geo.js';
 import { keyOf, splitWords } from '../query/words.js';
+import { loadCounties } from './counties.js';
 import { addTo, leastBy } from './grid.js';
 import { censusPlaces, populatedPlaces, postalCodes } from './sources.js';
+import { DOMINANCE } from './townNames.js';
 
 /**
  * @typedef {object} Town
  * @property {string} name
- * @property {string} label with the county too, where the state has another town of this name
+ * @property {string} countyName '' unless it takes that to tell the town from another in its state
  * @property {string} state
  * @property {number} lat
  * @property {number} lon
@@ -27,15 +29,18 @@ import { censusPlaces, populatedPlaces, postalCodes } from './sources.js';
 
 // GeoNames lists nearly every place of over 500 people.
 const SMALL_POPULATION = 200;
+const SAME_LISTING_MI = 10;
 const SAME_TOWN_MI = 20;
 const SAME_POST_OFFICE_MI = 45;
 const STRAY_ZIP_MI = 25;
+const UNBOUNDED_WEIGHT = 0.5;
 
-export const nameKey = (name) => keyOf(splitWords(name).words);
+const nameKey = (name) => keyOf(splitWords(name).words);
 
 /** The name that people use, then any others: "Nashville-Davidson metropolitan government". */
-function namesOf(official) {
+function namesOf(official, state) {
   if (official === 'New York City') return ['New York', official, 'NYC'];
+  if (official === 'Boise City' && state === 'ID') return ['Boise', official];
   const name = official.replace(/^St\.? /, 'Saint ');
   if (!/[(,/]| government| county$/.test(name)) return [name];
   const [, first, second] = /^(?:City of )?([^(]*?)(?: \((.*)\))?$/.exec(name);
@@ -50,7 +55,7 @@ function createTownList() {
 
   /** The town of that name within `miles`, or else a new one. */
   function findOrAdd({ name, state, lat, lon, population }, miles) {
-    const names = namesOf(name);
+    const names = namesOf(name, state);
     const keys = names.map((each) => state + nameKey(each));
     const away = (town) => distanceMi(town, { lat, lon });
     let town = leastBy(
@@ -61,7 +66,7 @@ function createTownList() {
       const size = population || SMALL_POPULATION;
       town = {
         name: names[0],
-        label: '',
+        countyName: '',
         state,
         lat,
         lon,
@@ -90,30 +95,63 @@ function readZips() {
   return { zips, postalNames };
 }
 
+/** Gives a town its county where the state has another of the name, unless it dwarfs that one. */
+function tellNamesakesApart(byName) {
+  const counties = loadCounties();
+  for (const namesakes of [...byName.values()].filter(({ length }) => length > 1)) {
+    const [largest, next] = namesakes.sort((a, b) => b.population - a.population);
+    const dominant = largest.population >= DOMINANCE * next.population;
+    for (const town of namesakes.slice(dominant ? 1 : 0)) {
+      const county = counties.around(town, STRAY_ZIP_MI).find(({ state }) => state === town.state);
+      if (county) town.countyName = `${county.name} ${town.state === 'LA' ? 'Parish' : 'County'}`;
+    }
+  }
+}
+
+/** Every key that finds a town, in order. Its label is one of them. */
+function listNames(byName, towns) {
+  const weightOf = ({ population, hasLimits }) => population * (hasLimits ? 1 : UNBOUNDED_WEIGHT);
+  const rows = [
+    ...[...byName].flatMap(([key, all]) => all.map((town) => [key.slice(2), town, weightOf(town)])),
+    ...towns
+      .filter(({ countyName }) => countyName)
+      .map((town) => [nameKey(`${town.name} ${town.countyName}`), town, 1]),
+  ].sort(([a], [b]) => (a < b ? -1 : Number(a > b)));
+  const [keys, places, weights] = [0, 1, 2].map((column) => rows.map((row) => row[column]));
+  return { keys, places, weights };
+}
+
 /**
- * Joins the three sources into one list of towns and one of ZIPs.
- * @returns {{ towns: Town[], zips: Map<string, Zip>, byName: Map<string, Town[]> }} `byName` is
- *   keyed by the state's code followed by the key of each name that a town goes by
+ * Joins the three sources into one list of towns and one of ZIPs, in order of code.
+ * @returns {{ towns: Town[], zips: Zip[], names: ReturnType<typeof listNames> }}
  */
 export function buildTables() {
   const { towns, byName, findOrAdd } = createTownList();
   const { zips, postalNames } = readZips();
 
   for (const place of populatedPlaces()) {
-    const town = findOrAdd(place, 3);
+    const town = findOrAdd(place, SAME_LISTING_MI);
     town.population = Math.max(town.population, place.population);
   }
   for (const place of censusPlaces()) {
     const town = findOrAdd(place, SAME_TOWN_MI);
     town.hasLimits = true;
-    town.zips = town.zips.concat(place.zipCodes.flatMap((code) => zips.get(code) ?? []));
-    for (const zip of town.zips) if (!zip.towns.includes(town)) zip.towns = zip.towns.concat(town);
+    town.zips = [
+      ...new Set([...town.zips, ...place.zipCodes.flatMap((code) => zips.get(code) ?? [])]),
+    ];
+    for (const zip of town.zips) if (!zip.towns.includes(town)) zip.towns.push(town);
   }
   for (const zip of zips.values()) {
-    const { code, state, lat, lon } = zip;
-    const town = findOrAdd({ name: postalNames.get(code), state, lat, lon }, SAME_POST_OFFICE_MI);
-    zip.postalTown = town;
-    if (!town.zips.includes(zip)) town.zips = town.zips.concat(zip);
+    const { code, state, lat, lon, hasArea } = zip;
+    // The point of a ZIP without streets is too often wrong to found a second town on.
+    const reach = hasArea ? SAME_POST_OFFICE_MI : Infinity;
+    zip.postalTown = findOrAdd({ name: postalNames.get(code), state, lat, lon }, reach);
+    if (!zip.postalTown.zips.includes(zip)) zip.postalTown.zips.push(zip);
   }
-  return { towns, zips, byName };
+  tellNamesakesApart(byName);
+  return {
+    towns,
+    zips: [...zips.values()].sort((a, b) => a.code - b.code),
+    names: listNames(byName, towns),
+  };
 }

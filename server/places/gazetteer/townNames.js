@@ -3,6 +3,9 @@ import { leastBy } from './grid.js';
 
 const PEOPLE_PER_SQUARE_MILE = 2500;
 
+/** A town this many times the size of a namesake is the one that people mean. */
+export const DOMINANCE = 10;
+
 /** We have no town limits, so a town is taken for a disc that would hold its people. */
 export const radiusMi = ({ population }) =>
   0.3 + Math.sqrt(population / PEOPLE_PER_SQUARE_MILE / Math.PI);

@@ -40,7 +40,8 @@ export function withDigits(words) {
     if (sum) result.pop();
     if (spelled) result.push(String(spelled));
     else if (word === '1/2') result.push('half');
-    else if (!/^(th|nd)$/.test(word)) result.push(word.replace(ORDINAL_ENDING, ''));
+    else if (!(/^(th|nd)$/.test(word) && /^\d/.test(result.at(-1))))
+      result.push(word.replace(ORDINAL_ENDING, ''));
   }
   return result;
 }

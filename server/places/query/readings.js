@@ -85,9 +85,9 @@ function townCost([{ quality }], { end, wholeState }, start, zip) {
   return spelling + (wholeState || zip ? 0 : COST.noState) + COST.townWord * (end - start);
 }
 
-function* readingsFor(gazetteer, query, from, ending, { near, stateDisagrees }) {
+function* readingsFor(gazetteer, query, from, ending, { near, typedZip, stateDisagrees }) {
   const { states, end } = ending;
-  const typedZip = gazetteer.zips.get(ending.zip);
+
   const zip = states && !states.includes(typedZip?.state) ? undefined : typedZip;
   if (ending.zip && !zip && !ending.wholeState) return;
 
@@ -151,14 +151,17 @@ export function readingsOf(gazetteer, query, from, near) {
   const endings = readEndings(words, (at) => at >= from && !isRouteNumber(at)).filter(
     ({ end }) => end >= from,
   );
-  const zip = gazetteer.zips.get(endings[0]?.zip);
+  const code = endings[0]?.zip;
+  const zip = code && gazetteer.zipWithCode(code);
   const typedStates = endings.filter(
     ({ end, wholeState }) => wholeState && !isStreetWord(words[end]),
   );
   const stateDisagrees =
     typedStates.length > 0 && !typedStates.some(({ states }) => states[0] === zip?.state);
   const readings = endings
-    .flatMap((ending) => [...readingsFor(gazetteer, query, from, ending, { near, stateDisagrees })])
+    .flatMap((ending) => [
+      ...readingsFor(gazetteer, query, from, ending, { near, typedZip: zip, stateDisagrees }),
+    ])
     .sort((a, b) => a.cost - b.cost);
   const outside =
     stateDisagrees && typedStates.every(({ states }) => !STATE_BY_CODE.has(states[0]));

@@ -47,6 +47,7 @@ const MODIFIERS = new Map(
     alt: 'alternate',
     alternate: 'alternate',
     svc: 'service',
+    service: 'service',
   }),
 );
 const GLUED = /^(us|sr|sh|cr|fm|rm|i|ih|hwy|rt|rte)(\d+[a-z]?)$/;

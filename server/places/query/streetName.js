@@ -32,9 +32,9 @@ function coreOf(words) {
 
 /** The ways to take a direction off one end, the greediest first and taking none last. */
 function directionsAt(pair, nearest) {
-  const both = pair.length === 2 && pair.map((word) => DIRECTIONS.get(word)).join('');
+  const both = pair.map((word) => DIRECTIONS.get(word) ?? '?').join(' ');
   return [
-    ...(/^(north|south)(east|west)$/.test(both) ? [[both, 2]] : []),
+    ...(/^(north|south) (east|west)$/.test(both) ? [[both.replace(' ', ''), 2]] : []),
     ...(DIRECTIONS.has(nearest) ? [[DIRECTIONS.get(nearest), 1]] : []),
     ['', 0],
   ];
@@ -56,7 +56,8 @@ function* splitsOfMiddle(words) {
  * @returns {StreetName[]}
  */
 export function splitsOf(typed) {
-  const words = withDigits(typed);
+  const isPrivate = /^(pr|pvt|private)$/.test(typed.at(-1)) && isPlainSuffix(typed.at(-2));
+  const words = withDigits(isPrivate ? typed.slice(0, -1) : typed);
   const splits = [];
   for (const [after, dropped] of directionsAt(words.slice(-2), words.at(-1))) {
     for (const [before, skipped] of directionsAt(words.slice(0, 2), words[0])) {

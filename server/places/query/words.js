@@ -61,12 +61,17 @@ export const SUFFIXES = spellings([
   'boulevard bl blv',
   'trail tr',
   'crossing xing',
+  // As the Census writes them.
+  'extension exd exn extended',
+  'curve crv',
+  'avenue avenida',
 ]);
 
 const NAME_WORDS = new Map([
   ...SUFFIXES,
   ...DIRECTIONS,
   ...spellings(['saint st sainte ste', 'township twp', 'junior jr', 'doctor dr']),
+  ...spellings(['calle cll', 'camino cam cmo', 'paseo pso', 'service svc', 'national natl']),
 ]);
 
 /** A word of a name in full. Keys are made of these, so that a half-typed word starts one. */

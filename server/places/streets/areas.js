@@ -29,7 +29,7 @@ export function createAreas({ zips, zipsAround }) {
 
   const towns = remembered((town) => areaOf(zipsOfTown(town)));
   const states = remembered((code) => {
-    const codes = [...zips.values()].filter(({ state }) => state === code);
+    const codes = zips.filter(({ state }) => state === code);
     return { ...areaOf(codes), zips: null };
   });
   const surroundings = remembered((key) => {

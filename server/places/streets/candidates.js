@@ -1,5 +1,6 @@
 import { distanceMi } from '../../../core/geo.js';
 import { EXACT } from '../gazetteer/nameIndex.js';
+import { ROUTE_MARK } from '../query/routes.js';
 import { findCorrected, findNamed, findStarted } from './findStreets.js';
 import { CONFLICT, UNCONFIRMED } from './nameMatch.js';
 import { middleOf } from './ranges.js';
@@ -35,9 +36,18 @@ function searchesFor({ areas }, readings, near) {
     .slice(0, MOST_SEARCHES);
 }
 
+/**
+ * In "Maple St West Hartford" the West belongs to the town, unless Hartford has a Maple St West.
+ * A numbered highway is the same road in both.
+ */
+function withoutStolenDirections(found) {
+  const confirmed = found.some(({ cost, addsDirection }) => !addsDirection && cost < CONFLICT);
+  return confirmed ? found : found.filter(({ street }) => street.core.startsWith(ROUTE_MARK));
+}
+
 function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) {
-  const zip = gazetteer.zips.get(String(street.zip).padStart(5, '0'));
-  if (!zip || (reading.overlaps && cost >= UNCONFIRMED)) return [];
+  const zip = gazetteer.zipWithCode(String(street.zip).padStart(5, '0'));
+  if (!zip) return [];
   const town = match?.place;
   if (reading.states && !town && !reading.states.includes(zip.state)) return [];
   const located = reading.zip ? reading.zip === zip : match?.quality === EXACT;
@@ -63,11 +73,11 @@ export function findCandidates(tables, readings, { number, near, asTyped }) {
   const { store, areas } = tables;
   const searches = searchesFor(tables, readings, near);
   const run = (list, find) =>
-    list.flatMap((search) =>
-      find(search.area, search.reading).flatMap((found) =>
-        toCandidate(tables, search, found, near),
-      ),
-    );
+    list.flatMap((search) => {
+      const found = find(search.area, search.reading);
+      const kept = search.reading.overlaps ? withoutStolenDirections(found) : found;
+      return kept.flatMap((each) => toCandidate(tables, search, each, near));
+    });
   const named = (area, { street }) => findNamed(store, area, street);
   const started =
     (house) =>

@@ -1,12 +1,14 @@
-// Three ways to find a typed street in an Area. Each gives { street, cost }[].
+// Three ways to find a typed street in an Area. Each gives { street, cost, addsDirection }[].
+import { leastBy } from '../gazetteer/grid.js';
 import { ORDINALS, isOrdinal, withDigits } from '../query/numberWords.js';
 import { ROUTE_MARK, startedRouteKinds } from '../query/routes.js';
 import { splitsOf } from '../query/streetName.js';
 import { DIRECTIONS, SUFFIXES, keyOf, oneEditApart } from '../query/words.js';
-import { CONFLICT, continuesName, nameCost } from './nameMatch.js';
+import { CONFLICT, addsDirection, continuesName, nameCost } from './nameMatch.js';
 
 const STARTED = 2.5;
 const CORRECTED = 4;
+const RARE_SLIP = 0.3;
 const SHORTEST_CORRECTED = 5;
 const KNOWN_WORDS = [
   ...new Set([...DIRECTIONS.values(), ...ORDINALS.keys()]),
@@ -16,18 +18,23 @@ const KNOWN_WORDS = [
   ...'county state route interstate'.split(' '),
 ];
 
-const costed = (streets, splits, extra) =>
-  streets.map((street) => {
-    const costs = splits
-      .filter(({ core }) => core === street.core)
-      .map((split) => nameCost(split, street));
-    return { street, cost: extra + Math.min(...costs) };
-  });
+/** The street's cost by the split that suits it best. A split may bring a `cost` of its own. */
+function costed(street, splits, extra) {
+  const costOf = (split) => nameCost(split, street) + (split.cost ?? 0);
+  const split = leastBy(splits, costOf);
+  return { street, cost: extra + costOf(split), addsDirection: addsDirection(split, street) };
+}
 
 function withSplits(store, area, splits, extra) {
   if (splits.length === 0) return [];
-  const cores = [...new Set(splits.map(({ core }) => core))];
-  return costed(store.named(cores, area), splits, extra);
+  const streets = store.named([...new Set(splits.map(({ core }) => core))], area);
+  return streets.map((street) =>
+    costed(
+      street,
+      splits.filter(({ core }) => core === street.core),
+      extra,
+    ),
+  );
 }
 
 /** The name as typed. "412 B Maple St" is tried without its B too. */
@@ -65,10 +72,7 @@ export function findStarted(store, area, words, number) {
   const starts = startsOf(words);
   const inCore = [...new Set(starts.map(({ core }) => core))].flatMap((start) => {
     const splits = starts.filter(({ core }) => core === start);
-    return store.started(start, area, number).map((street) => ({
-      street,
-      cost: STARTED + Math.min(...splits.map((split) => nameCost(split, street))),
-    }));
+    return store.started(start, area, number).map((street) => costed(street, splits, STARTED));
   });
 
   const earlier = splitsOf(words.slice(0, -1));
@@ -86,10 +90,18 @@ export function findStarted(store, area, words, number) {
   );
 }
 
+const sorted = (text) => [...text].sort().join('');
+const undoubled = (text) => text.replace(/(.)\1+/g, '$1');
+
+/** A letter dropped, swapped or doubled, which is likelier than a wrong or stray one. */
+const isCommonSlip = (typed, core) =>
+  typed.length < core.length ||
+  sorted(typed) === sorted(core) ||
+  undoubled(typed) === undoubled(core);
+
 /** In a short name one letter is the difference between two streets, as Pine and Pike. */
 function isTypoOf(typed, core) {
   if (!oneEditApart(typed, core) || /\d/.test(core)) return false;
-  const sorted = (text) => [...text].sort().join('');
   return (
     Math.max(typed.length, core.length) >= SHORTEST_CORRECTED || sorted(typed) === sorted(core)
   );
@@ -130,12 +142,16 @@ export function findCorrected(store, area, words, open) {
     const cores = otherForm
       ? [otherForm]
       : correctCore(store, area, core, open && !split.suffix && !split.after);
-    return cores.map((each) => ({ ...split, core: each }));
+    return cores.map((each) => ({
+      ...split,
+      core: each,
+      cost: isCommonSlip(core, each) ? 0 : RARE_SLIP,
+    }));
   });
-  return withSplits(
-    store,
-    area,
-    [...splits, ...respellings(words).flatMap(splitsOf)],
-    CORRECTED,
-  ).filter(({ cost }) => cost < CONFLICT);
+  // "Park Place" may be Park Place Dr.
+  const unsuffixed = splitsOf([...words, 'road'])
+    .filter(({ suffix }) => suffix === 'road')
+    .map((split) => ({ ...split, suffix: '' }));
+  const all = [...splits, ...unsuffixed, ...respellings(words).flatMap(splitsOf)];
+  return withSplits(store, area, all, CORRECTED).filter(({ cost }) => cost < CONFLICT);
 }

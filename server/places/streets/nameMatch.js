@@ -33,6 +33,9 @@ function suffixCost(typed, street) {
   return typed.suffix && street.suffix ? CONFLICT : LEFT_OUT;
 }
 
+/** Whether a direction was typed that the street's name lacks. */
+export const addsDirection = (typed, street) => directionCost(typed, street) === UNCONFIRMED;
+
 /** For two StreetNames whose cores agree. */
 export const nameCost = (typed, street) => directionCost(typed, street) + suffixCost(typed, street);
 

@@ -7,9 +7,11 @@ import { REACH, locateNumber } from './ranges.js';
  * @typedef {import('./candidates.js').Candidate & { lat: number, lon: number }} Placing
  */
 
-const COST = { pastTheEnd: 2.5, across: 1, outOfTown: 2, edgeOfTown: 0.1 };
+const COST = { pastTheEnd: 2.5, across: 1, outOfTown: 2, edgeOfTown: 0.1, stray: 3.7 };
 /** Placings closer than this are one house, known by two names or two ranges. */
 const SAME_HOUSE_MI = 0.15;
+const BLOCK_MI = 0.3;
+const NEXT_DOOR = 10;
 /** A rival is ruled out when it costs this much more. */
 const CLEAR_MARGIN = 2;
 
@@ -18,19 +20,35 @@ function fitCost({ gap, across }) {
   return outside ? COST.pastTheEnd + gap / REACH + (across ? COST.across : 0) : 0;
 }
 
+/**
+ * The tables hold some ranges that are filed on the wrong block. One gives itself away when it
+ * stands alone while the numbers next door agree on a place well apart from it.
+ */
+function isStray(spot, spots) {
+  const isBacked = (one) =>
+    spots.some((other) => other !== one && distanceMi(one, other) < BLOCK_MI);
+  return !isBacked(spot) && spots.some((other) => other.gap <= NEXT_DOOR && isBacked(other));
+}
+
 function placingsOf(candidate, { numbers }) {
   const { street, town, zip, reading } = candidate;
   const house = numbers.find(({ series }) => series === street.series);
   if (!house || candidate.conflicts) return [];
-  return locateNumber(street.ranges, house.number).map((spot) => {
+  const spots = locateNumber(street.ranges, house.number);
+  return spots.map((spot) => {
+    const stray = fitCost(spot) === 0 && isStray(spot, spots);
     const byTown = town && !reading.zip;
     const outOfTown = byTown && !isWithinTown(town, zip, spot);
     const townCost = byTown ? Math.min(1, COST.edgeOfTown * remoteness(town, spot)) : 0;
     return {
       ...candidate,
       ...spot,
-      sure: candidate.sure && !spot.across && !outOfTown,
-      cost: candidate.cost + fitCost(spot) + townCost + (outOfTown ? COST.outOfTown : 0),
+      sure: candidate.sure && !spot.across && !outOfTown && !stray,
+      cost:
+        candidate.cost +
+        (stray ? COST.stray : fitCost(spot)) +
+        townCost +
+        (outOfTown ? COST.outOfTown : 0),
     };
   });
 }
