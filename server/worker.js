@@ -12,13 +12,19 @@ export function runInWorker(moduleUrl, task, input, onProgress) {
       // The default lets short-lived rows pile up in tens of megabytes before they are collected.
       resourceLimits: { maxYoungGenerationSizeMb: 8 },
     });
+    let outcome;
     worker.on('message', (message) => {
-      if ('progress' in message) onProgress?.(message.progress);
-      else if ('failure' in message) reject(Object.assign(new Error(), message.failure));
-      else resolve(message.result);
+      if ('progress' in message) return onProgress?.(message.progress);
+      outcome = message;
+      worker.terminate();
     });
     worker.on('error', reject);
-    worker.on('exit', (code) => reject(new Error(`${task} stopped with exit code ${code}`)));
+    // Only now, so that the next task uses this thread's memory again instead of taking more.
+    worker.on('exit', (code) => {
+      if (!outcome) reject(new Error(`${task} stopped with exit code ${code}`));
+      else if ('failure' in outcome) reject(Object.assign(new Error(), outcome.failure));
+      else resolve(outcome.result);
+    });
   });
 }
 
