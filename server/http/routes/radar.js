@@ -77,7 +77,7 @@ export async function radarRoutes(app, { services: { weather, clock }, rateLimit
 
   // A phone's map draws nothing for a failed tile and tells no one, so the app asks here first.
   app.get('/radar/frame', { schema: frameSchema }, async (request) => {
-    await radar.frame(pastTime(request.query, 't', clock()), archiveShareOf(request));
+    await radar.prepare(pastTime(request.query, 't', clock()), archiveShareOf(request));
     return { ready: true };
   });
 

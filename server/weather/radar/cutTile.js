@@ -1,4 +1,3 @@
-import { inflateSync } from 'node:zlib';
 import { RADIANS } from '../../../core/geo.js';
 import { BLOCK, MOSAIC, TOP_LEVEL, WEAKEST_INDEX, blockKey } from './mosaic.js';
 import { writePalettePng } from './palettePng.js';
@@ -26,8 +25,8 @@ function cellsByBlock(cellAt) {
   return byBlock;
 }
 
-/** The web-mercator tile z/x/y of a Frame, as a PNG. */
-export function cutTile({ palette, blocks }, { z, x, y }) {
+/** The web-mercator tile z/x/y of an open frame file, as a PNG. */
+export function cutTile({ palette, cellsOf }, { z, x, y }) {
   // At this level a cell is still under half a pixel wide.
   const level = Math.max(0, TOP_LEVEL - z);
   const step = MOSAIC.step * 2 ** level;
@@ -37,9 +36,8 @@ export function cutTile({ palette, blocks }, { z, x, y }) {
   const scanlines = new Uint8Array((TILE + 1) * TILE);
   for (const [down, blockRows] of rows) {
     for (const [across, blockColumns] of columns) {
-      const packed = blocks.get(blockKey(level, across, down));
-      if (!packed) continue;
-      const cells = inflateSync(packed);
+      const cells = cellsOf(blockKey(level, across, down));
+      if (!cells) continue;
       for (const row of blockRows) {
         const from = row.cell * BLOCK;
         const to = row.pixel * (TILE + 1) + 1;

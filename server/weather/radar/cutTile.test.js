@@ -2,19 +2,23 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { deserialize } from 'node:v8';
 import sharp from 'sharp';
 import { sharedData, withoutSharedData } from '../../../testing/sharedData.js';
 import { tempDir } from '../../../testing/tempDir.js';
 import { radarPicture, tileAt } from '../../../testing/weatherFiles.js';
 import { cutTile } from './cutTile.js';
+import { openFrameFile } from './frameFile.js';
 import { packFrame } from './packFrame.js';
 
 async function frameOf(picture) {
-  const file = join(tempDir(), 'frame.png');
-  writeFileSync(file, picture);
-  return deserialize(await packFrame(file));
+  const dir = tempDir();
+  const files = { png: join(dir, 'png'), packed: join(dir, 'packed') };
+  writeFileSync(files.png, picture);
+  await packFrame(files);
+  return openFrameFile(files.packed);
 }
+
+const recordedFrame = (name) => frameOf(readFileSync(sharedData(`feeds/radar/${name}.png`)));
 
 async function pixelAt(frame, point, z) {
   const tile = tileAt(point, z);
@@ -68,7 +72,7 @@ test(
   "the recorded frame's test points have the palette's colours",
   { skip: withoutSharedData },
   async () => {
-    const recorded = deserialize(await packFrame(sharedData('feeds/radar/n0q_202008141910.png')));
+    const recorded = await recordedFrame('n0q_202008141910');
     const palette = readFileSync(sharedData('feeds/radar/n0q_palette.csv'), 'utf8').split('\n');
     for (const z of [9, 12, 18]) {
       for (const [lat, lon, index] of [
@@ -93,10 +97,7 @@ test(
   'the older product and the error picture are refused',
   { skip: withoutSharedData },
   async () => {
-    await assert.rejects(packFrame(sharedData('feeds/radar/n0r_undated.png')), /6000 x 2600/);
-    await assert.rejects(
-      packFrame(sharedData('feeds/radar/iem_tile_error_served_as_200.png')),
-      /it is/,
-    );
+    await assert.rejects(recordedFrame('n0r_undated'), /6000 x 2600/);
+    await assert.rejects(recordedFrame('iem_tile_error_served_as_200'), /it is/);
   },
 );

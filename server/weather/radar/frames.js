@@ -1,6 +1,5 @@
-import { rm } from 'node:fs/promises';
 import { MINUTE_MS, utcDateOf } from '../../../core/dates.js';
-import { notFound, unavailable } from '../../errors.js';
+import { isStorageFault, notFound, unavailable } from '../../errors.js';
 import { UpstreamError } from '../../upstream.js';
 import { runInWorker } from '../../worker.js';
 import { boundedQueue } from '../boundedQueue.js';
@@ -41,40 +40,44 @@ export function openFrames({ upstream, clock, log }, store) {
     }
   }
 
-  async function pack(time, file) {
+  async function pack(time, files) {
     try {
-      return await runInWorker(PACKER, 'packFrame', file);
+      await runInWorker(PACKER, 'packFrame', files);
     } catch (error) {
+      if (isStorageFault(error)) throw error;
       log.warn(`Radar frame ${utcStamp(time)} was refused: ${error.message}`);
       throw remembered(time, missing(time), REMEMBER_MS.missing);
     }
   }
 
-  async function fetchFrame(time) {
-    const file = store.downloadFile(time);
-    try {
-      await save(time, file);
-      return await store.write(time, await decode(() => pack(time, file)));
-    } finally {
-      await rm(file, { force: true });
-    }
-  }
+  const fetchFrame = (time) =>
+    store.keep(time, async (files) => {
+      await save(time, files.png);
+      await decode(() => pack(time, files));
+    });
 
   async function load(time, beforeDownload) {
-    const held = await store.read(time);
-    if (held) return held;
     const failure = failures.get(time);
     if (failure) throw failure;
     await beforeDownload?.();
-    return download(() => fetchFrame(time));
+    await download(() => fetchFrame(time));
   }
 
-  /** `beforeDownload` is called only when the source has to be asked, and may refuse. */
-  return function frameAt(time, beforeDownload) {
+  function loadOnce(time, beforeDownload) {
     if (!loading.has(time)) {
       const loaded = load(time, beforeDownload).finally(() => loading.delete(time));
       loading.set(time, loaded);
     }
     return loading.get(time);
+  }
+
+  /** Resolves to `use(frame)`. `beforeDownload` is called if the source is needed, and may refuse. */
+  return async function withFrame(time, use, beforeDownload) {
+    const held = store.withFrame(time, use);
+    if (held) return held;
+    await loadOnce(time, beforeDownload);
+    return (
+      store.withFrame(time, use) ?? Promise.reject(unavailable("The radar frame can't be read."))
+    );
   };
 }

@@ -1,14 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { serialize } from 'node:v8';
 import { deflateSync } from 'node:zlib';
+import { writeFrameFile } from './frameFile.js';
 import { BLOCK, MOSAIC, TOP_LEVEL, WEAKEST_INDEX, blockKey } from './mosaic.js';
 import { readPalettePng } from './palettePng.js';
-
-/**
- * @typedef {object} Frame
- * @property {Uint8Array} palette
- * @property {Map<string, Uint8Array>} blocks deflated indices by `blockKey`; none where it is dry
- */
 
 /** Takes the picture's rows in order, and holds only one band of blocks at a time. */
 function levelPacker(level, blocks) {
@@ -44,9 +38,9 @@ function levelPacker(level, blocks) {
   };
 }
 
-/** A worker's task: the national PNG in `file` as a serialized Frame, or the reason why not. */
-export async function packFrame(file) {
-  const { width, height, palette, eachRow } = readPalettePng(await readFile(file));
+/** A worker's task: turns the national picture `png` into the frame file `packed`, or says why not. */
+export async function packFrame({ png, packed }) {
+  const { width, height, palette, eachRow } = readPalettePng(await readFile(png));
   if (width !== MOSAIC.width || height !== MOSAIC.height) {
     throw new Error(`it is ${width} x ${height}, not ${MOSAIC.width} x ${MOSAIC.height}`);
   }
@@ -55,5 +49,5 @@ export async function packFrame(file) {
   await eachRow((indices, row) => packers.forEach((pack) => pack(indices, row)));
   // Some radar always sees something, so an empty country means that the radars were not heard.
   if (blocks.size === 0) throw new Error('it is blank');
-  return serialize({ palette, blocks });
+  await writeFrameFile(packed, { palette, blocks });
 }

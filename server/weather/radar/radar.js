@@ -12,23 +12,29 @@ const SHARED_MS = 3 * HOUR_MS;
 export function openRadar(surroundings) {
   const { dataDir, clock } = surroundings;
   const lists = openFrameLists(surroundings);
-  const frameAt = openFrames(surroundings, openFrameStore(join(dataDir, 'radar')));
+  const withFrame = openFrames(surroundings, openFrameStore(join(dataDir, 'radar')));
 
   /** `beforeArchiveDownload` may refuse, to hold one client to its share. */
-  const frame = (time, beforeArchiveDownload) =>
-    frameAt(frameTimeOf(time), clock() - time > SHARED_MS ? beforeArchiveDownload : undefined);
+  const use = (time, read, beforeArchiveDownload) =>
+    withFrame(
+      frameTimeOf(time),
+      read,
+      clock() - time > SHARED_MS ? beforeArchiveDownload : undefined,
+    );
+
+  const prepare = (time, beforeArchiveDownload) => use(time, () => true, beforeArchiveDownload);
 
   return {
-    frame,
+    prepare,
     liveFrames: lists.live,
     framesAround: lists.around,
-    tile: async (time, tile, beforeArchiveDownload) =>
-      cutTile(await frame(time, beforeArchiveDownload), tile),
+    tile: (time, tile, beforeArchiveDownload) =>
+      use(time, (frame) => cutTile(frame, tile), beforeArchiveDownload),
     /** Keeps the live loop ready, a frame at a time. */
     async fetchNewest() {
       const newest = (await lists.live()).findLast(({ available }) => available);
       if (!newest) throw new Error('the source has made no frame for two hours');
-      await frame(newest.time);
+      await prepare(newest.time);
     },
   };
 }

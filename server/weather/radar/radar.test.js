@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../../core/dates.js';
@@ -42,6 +42,15 @@ test('tiles asked for together, later, or after a restart share one download', a
 
   const restarted = await weatherRig(t, NOW, {}, { dataDir: rig.dataDir });
   assert.deepEqual((await restarted.get(tileUrl(at('19:30')))).rawPayload, replies[3].rawPayload);
+});
+
+test('a frame that is damaged on disk is fetched again', async (t) => {
+  const rig = await weatherRig(t, NOW, today());
+  const before = await rig.get(tileUrl(NOW));
+  const dir = join(rig.dataDir, 'radar');
+  truncateSync(join(dir, readdirSync(dir)[0]), 100);
+  assert.deepEqual((await rig.get(tileUrl(NOW))).rawPayload, before.rawPayload);
+  assert.equal(rig.asked('n0q_'), 2);
 });
 
 test('a missing frame is a 404 that nobody keeps, and is looked for again after a minute', async (t) => {
