@@ -26,6 +26,8 @@ export async function buildApp(services, { rateLimit = 0, trustProxy = false } =
     // One hop: anything further left in the header is the client's own word.
     trustProxy: trustProxy && ((address, hop) => hop === 0),
     schemaErrorFormatter,
+    // Strict numbers would let "Infinity" in a query skip every minimum and maximum.
+    ajv: { customOptions: { strictNumbers: false } },
   });
   app.setErrorHandler(errorHandler(services.log));
   app.setNotFoundHandler(() => {
