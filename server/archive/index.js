@@ -16,7 +16,7 @@ const OTHER_WAYS =
 export function openArchive(surroundings) {
   const { dataDir, clock, upstream } = surroundings;
   const reader = openReader(dataDir, clock);
-  const search = createReportSearch(dataDir, clock);
+  const search = createReportSearch(surroundings);
   let lastTask = Promise.resolve();
   let nceiFailed = false;
   let nceiCheckedAt = -Infinity;

@@ -11,15 +11,15 @@ export const timesCorrected = ({ comment }) =>
 /** The rows that a correction must mean. In doubt there are none: a true report is worth more. */
 function meantBy(correction, nearby) {
   const [, typeWords, rest] = CORRECTION.exec(correction.comment.toUpperCase());
+  const sameRemark = (row) => row.comment && rest.includes(row.comment.toUpperCase().slice(0, 60));
   const named = nearby.filter(
     (row) =>
       typeWords.startsWith(row.typeText) &&
       `${rest}.`.startsWith(`${row.place}.`) &&
-      row.reporter === correction.reporter &&
+      (row.reporter === correction.reporter || sameRemark(row)) &&
       row.state === correction.state &&
       timesCorrected(row) === timesCorrected(correction) - 1,
   );
-  const sameRemark = (row) => row.comment && rest.includes(row.comment.toUpperCase().slice(0, 60));
   const sameMinute = (row) => row.time === correction.time;
   const sameSize = (row) => row.sizeIn === correction.sizeIn && row.windMph === correction.windMph;
   const sameFacts = (row) => row.id === correction.id;

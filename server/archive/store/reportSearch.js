@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE_MS } from '../../../core/dates.js';
-import { Refusal, unavailable } from '../../errors.js';
+import { Refusal, explain, isStorageFault, unavailable } from '../../errors.js';
 import { coverageOf } from '../coverage.js';
 import { recordReader } from './reader.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
@@ -13,6 +13,7 @@ const CACHE_KB = 512;
 const MAX_REPLY_MS = 2 * MINUTE_MS;
 const MAX_REPLIES_AT_ONCE = 200;
 
+const OPENING = '{"reports":[';
 const MATCHING = `
   FROM reports WHERE storm_day BETWEEN :from AND :to AND served
     AND (:states IS NULL OR instr(:states, state))
@@ -54,18 +55,17 @@ async function refuseIfTooMany(db, slices) {
 async function* replyChunks(db, slices, coverage) {
   const rowIdsIn = db.prepare(`SELECT row_id ${MATCHING} ORDER BY storm_day DESC, time DESC`);
   const recordsOf = recordReader(db);
-  let separator = '';
-  yield '{"reports":[';
+  let lead = OPENING;
   for (const slice of slices) {
     const rowIds = rowIdsIn.pluck().all(slice);
     for (let at = 0; at < rowIds.length; at += REPORTS_A_CHUNK) {
-      yield separator + recordsOf(rowIds.slice(at, at + REPORTS_A_CHUNK)).join();
-      separator = ',';
+      yield lead + recordsOf(rowIds.slice(at, at + REPORTS_A_CHUNK)).join();
+      lead = ',';
       await nextTurn();
     }
     await nextTurn();
   }
-  yield `],"coverage":${JSON.stringify(coverage)}}`;
+  yield `${lead === OPENING ? lead : ''}],"coverage":${JSON.stringify(coverage)}}`;
 }
 
 async function replyStream(db, filter, now) {
@@ -74,7 +74,11 @@ async function replyStream(db, filter, now) {
   const coverage = coverageOf(readLedger(db), now);
   const slices = slicesOf(db, filter);
   await refuseIfTooMany(db, slices);
-  const reply = Readable.from(replyChunks(db, slices, coverage), { objectMode: false });
+  const chunks = replyChunks(db, slices, coverage);
+  // Read before the status is sent, so that a damaged database gives a 503 and not a broken reply.
+  const first = await chunks.next();
+  const reply = Readable.from(chunks, { objectMode: false });
+  reply.unshift(first.value);
   const deadline = setTimeout(() => reply.destroy(), MAX_REPLY_MS).unref();
   return reply.once('close', () => clearTimeout(deadline));
 }
@@ -85,7 +89,7 @@ async function replyStream(db, filter, now) {
  * @returns {(filter: { from?: string, to?: string, states?: string[], types?: string[],
  *   minSize?: number }) => Promise<Readable>}
  */
-export function createReportSearch(dataDir, clock) {
+export function createReportSearch({ dataDir, clock, log }) {
   let underWay = 0;
   return async (filter) => {
     if (underWay === MAX_REPLIES_AT_ONCE) throw unavailable('The server is busy. Try again.');
@@ -96,7 +100,9 @@ export function createReportSearch(dataDir, clock) {
       db.close();
     };
     try {
-      return (await replyStream(db, filter, clock())).once('close', finish);
+      const reply = await replyStream(db, filter, clock());
+      reply.on('error', (error) => isStorageFault(error) && log.warn(explain(error)));
+      return reply.once('close', finish);
     } catch (error) {
       finish();
       throw Object.assign(error, { file: db.name });

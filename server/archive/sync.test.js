@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { archiveTest } from '../../testing/archiveTest.js';
+import { startStandIn } from '../../testing/standIn.js';
+import {
+  LSR_PATH,
+  NCEI_PATH,
+  NORMAN,
+  lsrCsv,
+  lsrReplies,
+  nceiCsv,
+  nceiFileName,
+  nceiIndex,
+  nceiReplies,
+} from '../../testing/stormFiles.js';
+import { tempDir } from '../../testing/tempDir.js';
+import { createUpstream } from '../upstream.js';
+import { openArchive } from './index.js';
+
+const hail = (time, sizeIn = 1) => ({ time: `2024-${time}Z`, sizeIn });
+const FINAL = [hail('08-30T22:00'), hail('08-31T22:00')];
+const FEED = [
+  hail('08-30T22:00', 2),
+  hail('08-31T22:00', 2),
+  hail('09-01T08:00', 3),
+  hail('09-09T22:00', 2),
+];
+const SYNCED = ['2024-09-09 LSR 2', '2024-08-31 LSR 2,3', '2024-08-30 NCEI 1'];
+const BEFORE_2024 = { from: '2015-01-01', to: '2023-12-31' };
+const REISSUE = nceiFileName(2024, '20260101');
+
+const agencies = (final = FINAL, options) => ({
+  ...nceiReplies(final, { firstYear: 2024, ...options }),
+  ...lsrReplies(FEED),
+});
+
+async function synced(t) {
+  const made = await archiveTest(t, { replies: agencies() });
+  await made.archive.sync();
+  return { ...made, replies: made.standIn.replies };
+}
+
+/** An archive with a clock to move, whose requests give up quickly. */
+async function impatient(t, replies) {
+  const dataDir = tempDir();
+  const standIn = await startStandIn(replies);
+  const time = { now: Date.parse('2024-09-10T18:00Z') };
+  const upstream = createUpstream({ mirror: standIn.url, limits: { timeoutMs: 1000, retries: 0 } });
+  const archive = openArchive({ dataDir, clock: () => time.now, upstream, log: { info() {} } });
+  t.after(() => [archive, standIn].forEach((each) => each.close()));
+  return { archive, standIn, time };
+}
+
+test("the feed fills from NCEI's last whole storm day, one source a day", async (t) => {
+  const { brief, archive, standIn, services } = await synced(t);
+  assert.deepEqual(await brief(), SYNCED);
+  const { finalThrough, preliminaryThrough, gaps } = archive.coverage();
+  assert.deepEqual([finalThrough, preliminaryThrough], ['2024-08-30', '2024-09-10']);
+  assert.deepEqual(gaps, [BEFORE_2024]);
+  assert.deepEqual(standIn.requests.slice(2), [
+    `${LSR_PATH}?sts=2024-09-08T12:00Z&ets=2024-09-11T12:00Z&fmt=csv`,
+    `${LSR_PATH}?sts=2024-08-31T12:00Z&ets=2024-09-08T12:00Z&fmt=csv`,
+  ]);
+  assert.deepEqual(readdirSync(join(services.dataDir, 'archive-downloads')), []);
+});
+
+test('years come newest first, each served as it lands, and only once', async (t) => {
+  const replies = agencies(FINAL, { firstYear: 2023 });
+  const { archive, standIn, services } = await archiveTest(t, { replies });
+  const [path, bytes] = Object.entries(replies).find(([name]) => name.includes('d2023'));
+  let meanwhile;
+  replies[path] = (request, response) => {
+    meanwhile = archive.coverage();
+    response.end(bytes);
+  };
+  await archive.sync();
+  assert.deepEqual([meanwhile.finalThrough, meanwhile.gaps[0]], ['2024-08-30', BEFORE_2024]);
+  assert.match(services.lines.join('\n'), /\[1\/2\] NCEI 2024: 2 hail.*\n\[2\/2\] NCEI 2023/);
+  await archive.sync();
+  assert.equal(standIn.requests.filter((url) => url.endsWith('.gz')).length, 2);
+});
+
+test('a year that was imported unchecked is fetched all the same', async (t) => {
+  const { archive, load, brief } = await archiveTest(t, { replies: agencies() });
+  await load(nceiFileName(2024), nceiCsv(FINAL.slice(1)));
+  await archive.sync();
+  assert.deepEqual(await brief(), SYNCED);
+});
+
+test('final reports replace preliminary ones when they come', async (t) => {
+  const replies = agencies();
+  const { archive, brief } = await archiveTest(t, { now: '2024-10-03T18:00Z', replies });
+  await archive.sync();
+  Object.assign(replies, agencies([...FINAL, hail('09-20T22:00')], { edition: '20260101' }));
+  await archive.sync();
+  assert.deepEqual(await brief(), ['2024-09-20 NCEI 1', '2024-08-31 NCEI 1', '2024-08-30 NCEI 1']);
+});
+
+test("a quiet window closes the gap, and hides none of NCEI's part-day", async (t) => {
+  const { archive, brief } = await archiveTest(t, {
+    replies: { ...agencies(), ...lsrReplies([]) },
+  });
+  await archive.sync();
+  assert.deepEqual(archive.coverage().gaps, [BEFORE_2024]);
+  assert.deepEqual(await brief(), ['2024-08-31 NCEI 1', '2024-08-30 NCEI 1']);
+});
+
+test('of a year listed twice the newer file wins; an empty index is a loud failure', async (t) => {
+  const { archive, replies, brief } = await synced(t);
+  replies[NCEI_PATH] = nceiIndex([REISSUE, nceiFileName(2024), nceiFileName(1999)]);
+  replies[NCEI_PATH + REISSUE] = gzipSync(nceiCsv([hail('08-30T22:00', 4)]));
+  await archive.sync();
+  replies[NCEI_PATH] = nceiIndex([]);
+  await assert.rejects(archive.sync(), /index lists no storm files/);
+  assert.equal((await brief()).at(-1), '2024-08-30 NCEI 4');
+});
+
+const hangUpAfter = (start) => (request, response) =>
+  response.writeHead(200, { 'content-length': 99_999 }).write(start, () => response.destroy());
+const NEWER = gzipSync(nceiCsv([hail('08-30T22:00', 4), hail('08-31T22:00', 4)]));
+const FAULTS = [
+  ['a time-out', () => {}, () => {}, /took over/],
+  ['an error page with status 200', '<html>Busy</html>', '<html>Busy</html>', /web page/],
+  ['an empty reply', '', '', /is empty/],
+  ['a dropped connection', hangUpAfter(NEWER), hangUpAfter(lsrCsv([])), /could not be reached/],
+  ['a cut-off file', NEWER.subarray(0, -9), lsrCsv(FEED).slice(0, -30), /cut off/],
+  ['a much smaller file', gzipSync(nceiCsv([{ type: 'Heat' }])), lsrCsv([]), /under half/],
+  ['the wrong file', gzipSync(lsrCsv([])), nceiCsv(FINAL), /another kind/],
+];
+for (const [fault, nceiReply, lsrReply, message] of FAULTS) {
+  test(`${fault} from either source leaves the last good data serving`, async (t) => {
+    const { archive, standIn } = await impatient(t, agencies());
+    await archive.sync();
+    const before = archive.historyJson(NORMAN);
+    standIn.replies[NCEI_PATH] = nceiIndex([REISSUE]);
+    standIn.replies[NCEI_PATH + REISSUE] = nceiReply;
+    standIn.replies[LSR_PATH] = lsrReply;
+    const failure = await archive.sync().catch((error) => error);
+    const [ncei, lsr] = failure.message.split('\n');
+    assert.match(ncei, new RegExp(`^NCEI 2024: .*${message.source}`));
+    assert.match(lsr, new RegExp(`^Local Storm Reports .*${message.source}`));
+    assert.equal(archive.historyJson(NORMAN), before);
+  });
+}
+
+test('a week in which the feed was down is a gap, until it is fetched', async (t) => {
+  const { archive, standIn, time } = await impatient(t, agencies());
+  await archive.sync();
+  standIn.replies[LSR_PATH] = (request, response) => response.writeHead(503).end();
+  time.now = Date.parse('2024-09-17T18:00Z');
+  await assert.rejects(archive.syncRecent(), /answered 503/);
+  assert.deepEqual(archive.coverage().gaps.at(-1), { from: '2024-09-10', to: '2024-09-17' });
+  Object.assign(standIn.replies, lsrReplies(FEED));
+  await archive.syncRecent();
+  assert.deepEqual(archive.coverage().gaps.at(-1), { from: '2024-09-10', to: '2024-09-14' });
+  await archive.syncDue();
+  assert.deepEqual(archive.coverage().gaps, [BEFORE_2024]);
+});
+
+test('older days are fetched again daily, and a late report then joins its day', async (t) => {
+  const { archive, standIn, time } = await impatient(t, agencies());
+  await archive.sync();
+  Object.assign(standIn.replies, lsrReplies([...FEED, hail('09-03T22:00', 1.5)]));
+  const late = { from: Date.parse('2024-09-03T22:00Z'), to: Date.parse('2024-09-03T22:00Z') };
+  standIn.requests.length = 0;
+  await archive.syncDue();
+  assert.deepEqual(standIn.requests, []);
+  time.now = Date.parse('2024-09-11T18:01Z');
+  await archive.syncDue();
+  assert.equal(archive.reportsBetween(late)[0].sizeIn, 1.5);
+});
+
+test('when NCEI is out of reach, the failure and the 503 name the other ways', async (t) => {
+  const { archive, app } = await archiveTest(t, {
+    now: '2015-01-03T18:00Z',
+    replies: lsrReplies([]),
+  });
+  const advice = /NCEI could not be reached.*--import.*npm run demo/;
+  await assert.rejects(archive.sync(), advice);
+  const reply = await app.inject('/history?lat=35&lon=-97');
+  assert.equal(reply.statusCode, 503);
+  assert.match(reply.json().message, advice);
+});
