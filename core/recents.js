@@ -2,6 +2,7 @@ import { placeKey } from './place.js';
 import { matchesTyped } from './searchText.js';
 
 export const MAX_RECENTS = 20;
+const MOST_ABOVE_RESULTS = 3;
 
 /** @typedef {import('./place.js').Place & { id: string, searchedAt: string }} SearchEntry */
 
@@ -19,5 +20,24 @@ export function withRestored(recents, entry, index) {
   return [...recents.slice(0, index), entry, ...recents.slice(index)].slice(0, MAX_RECENTS);
 }
 
-export const matchingRecents = (recents, typed) =>
-  recents.filter((entry) => matchesTyped(`${entry.label} ${entry.typed ?? ''}`, typed));
+const isSame = (entry, place) =>
+  entry.id === placeKey(place) && entry.label === place.label && entry.typed === place.typed;
+
+/**
+ * The search list: the recents that fit what was `typed`, then the `places` not among them.
+ * @returns {{ key: string, place: Place, isRecent: boolean }[]}
+ */
+export function searchRows(recents, typed, places) {
+  const fitting = recents
+    .filter((entry) => !typed || matchesTyped(`${entry.label} ${entry.typed ?? ''}`, typed))
+    .slice(0, places.length > 0 ? MOST_ABOVE_RESULTS : MAX_RECENTS);
+  const others = places.filter((place) => !fitting.some((entry) => isSame(entry, place)));
+  return [
+    ...fitting.map((place) => ({ key: place.id, place, isRecent: true })),
+    ...others.map((place) => ({
+      key: `${placeKey(place)} ${place.label}`,
+      place,
+      isRecent: false,
+    })),
+  ];
+}

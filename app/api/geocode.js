@@ -2,8 +2,10 @@ import { MINUTE_MS } from '../../core/dates.js';
 import { request } from './client';
 
 const TYPING_PAUSE_MS = 100;
-const ASK_AGAIN_MS = 2000;
 const MOST_ASKS = 60;
+const TOWN_TIMEOUT_MS = 2500;
+
+export const ASK_AGAIN_MS = 2000;
 
 export const awaitsStreets = (places) => places?.some((place) => place.pending) ?? false;
 
@@ -22,3 +24,7 @@ export const geocodeQuery = (q, near) => ({
       ? ASK_AGAIN_MS
       : false,
 });
+
+/** The town nearest a point. It only names a pin, which is not worth a long wait. */
+export const fetchTown = ({ lat, lon }) =>
+  request('/locality', { params: { lat, lon }, timeout: TOWN_TIMEOUT_MS });

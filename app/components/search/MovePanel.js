@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useBackKey } from '../../hooks/useBackKey';
+import { usePinMove } from '../../hooks/usePinning';
+import { Button } from '../shared/Button';
+import { Heading, Text } from '../shared/Text';
+
+/** Takes the card's place while the map moves under the crosshair. */
+export function MovePanel() {
+  const { isBusy, pin, cancel } = usePinMove();
+  useBackKey(useIsFocused() ? cancel : null);
+  return (
+    <ScrollView contentContainerStyle={styles.panel}>
+      <Heading kind="value">Move pin</Heading>
+      <Text kind="label" tone="muted">
+        Drag or tap the map until the crosshair is on the roof.
+      </Text>
+      <View style={styles.buttons}>
+        <Button title="Cancel" look="secondary" onPress={cancel} style={styles.button} />
+        <Button title="Set pin" busy={isBusy} onPress={pin} style={styles.button} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 4, padding: 16 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 8 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,60 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { SAMPLE_ADDRESS } from '../../../core/notices.js';
+import { useTheme } from '../../context/ThemeContext';
+import { useDevicePin } from '../../hooks/usePinning';
+import { useSampleMode } from '../../hooks/useSampleMode';
+import { LocateFixedIcon, SparklesIcon } from '../../styles/icons';
+import { Press } from '../shared/Press';
+import { RoundIcon } from '../shared/RoundIcon';
+import { Heading, Text } from '../shared/Text';
+
+/** Shown before anything is typed. A new user also learns what can be. */
+export function SearchStarters({ box }) {
+  const isSample = useSampleMode();
+  const device = useDevicePin(box.choose);
+  return (
+    <>
+      {box.isNewUser && (
+        <View style={styles.lesson}>
+          <Heading>Was hail reported near you?</Heading>
+          <Text kind="label" tone="muted">
+            Type or paste a street address with its town or ZIP for the most exact answer. A town, a
+            ZIP or coordinates work too.
+          </Text>
+        </View>
+      )}
+      {isSample && (
+        <Starter
+          icon={SparklesIcon}
+          title={`Try ${SAMPLE_ADDRESS}`}
+          onPress={() => box.fill(SAMPLE_ADDRESS)}
+        />
+      )}
+      <Starter
+        icon={LocateFixedIcon}
+        title={device.isBusy ? 'Finding your location…' : 'Use my location'}
+        busy={device.isBusy}
+        onPress={device.pin}
+      />
+    </>
+  );
+}
+
+function Starter({ icon, title, busy, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <Press haptic disabled={busy} onPress={onPress} style={styles.starter}>
+      <RoundIcon icon={icon} size={36} />
+      <Text tone="accentText" style={styles.title}>
+        {title}
+      </Text>
+      {busy && <ActivityIndicator aria-hidden color={colors.accent} />}
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  lesson: { gap: 4, padding: 10 },
+  starter: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 8 },
+  title: { flex: 1 },
+});

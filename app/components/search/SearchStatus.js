@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
+import { countOf } from '../../../core/units.js';
+import { WifiOffIcon } from '../../styles/icons';
+import { Notice, retryAction } from '../shared/Notice';
+import { Text } from '../shared/Text';
+
+const NO_MATCH_HELP =
+  'Check the spelling, or add the town and state or the ZIP. We cover the lower 48 states and DC.';
+
+function summaryOf({ search, rows, mustChoose }) {
+  if (search.status === 'loading') return 'Searching…';
+  if (search.status !== 'answered') return rows.length > 0 ? 'Recent' : '';
+  if (rows.length === 0) return 'No match';
+  const count = countOf(rows.length, 'result');
+  return mustChoose ? `${count}. Choose the one you mean.` : count;
+}
+
+function troubleOf({ status, typed, query }) {
+  if (status === 'tooLong') {
+    return `That is ${typed.length} characters, and a search takes up to ${MAX_QUERY_LENGTH}. Keep just the address.`;
+  }
+  return query.isError ? query.error.message : '';
+}
+
+/** The line above the rows, which a screen reader also speaks, and any trouble. */
+export function SearchStatus({ box }) {
+  const { search, rows, activeRow, mustChoose } = box;
+  const summary = summaryOf(box);
+  const trouble = troubleOf(search);
+  const isEmpty = search.status === 'answered' && rows.length === 0;
+
+  // A browser speaks the roles below by itself, and a phone must be told.
+  const spoken = trouble || (search.status === 'answered' ? summary : '');
+  useEffect(() => {
+    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken, search.typed]);
+
+  return (
+    <>
+      {trouble !== '' && (
+        <Notice
+          caution
+          icon={search.query.error?.isUnreachable ? WifiOffIcon : undefined}
+          action={search.query.isError && retryAction(search.query)}
+          style={styles.trouble}
+        >
+          {trouble}
+        </Notice>
+      )}
+      <Text
+        role="status"
+        kind={isEmpty ? 'row' : 'caption'}
+        tone={isEmpty || mustChoose ? 'text' : 'muted'}
+        bold={mustChoose && !isEmpty}
+        style={summary ? styles.line : styles.unseen}
+      >
+        {summary}
+      </Text>
+      {isEmpty && (
+        <Text kind="label" tone="muted" style={styles.help}>
+          {NO_MATCH_HELP}
+        </Text>
+      )}
+      <Text aria-live="polite" style={styles.unseen}>
+        {activeRow?.place.label}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  trouble: { marginVertical: 2, borderRadius: 20 },
+  line: { paddingHorizontal: 10, paddingTop: 8, paddingBottom: 2 },
+  help: { paddingHorizontal: 10, paddingBottom: 10 },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});
