@@ -75,10 +75,10 @@ export function createMailbox(db, clock) {
     return deliver.get(message.kind).run(recipients).changes;
   }).immediate;
 
-  /** Marks `keys` as dealt with and sends `messages`: both, or neither. */
-  const settle = db.transaction((keys, messages) => {
+  /** Marks `keys` as dealt with and sends `message`, if one is given: both, or neither. */
+  const settle = db.transaction((keys, message) => {
     const fresh = keys.filter((key) => markHandled.run(key, clock()).changes > 0);
-    if (fresh.length > 0) for (const message of messages) send(message);
+    if (message && fresh.length > 0) send(message);
   }).immediate;
 
   /** Oldest first. `cursor` is the next call's `after`. A `stale` message is too late to ring for. */

@@ -1,3 +1,4 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT } from '../../core/areas.js';
 import { dueOffices } from './dueOffices.js';
 import { missingOutlookText, outlookText } from './wording.js';
@@ -26,9 +27,11 @@ export async function sendOutlooks(parts) {
   const outlook = services.weather.hailOutlookFor(date);
   const percents = outlook && (await percentByOffice(outlook, finder));
   for (const { key, office, overdue } of due) {
-    const sent = (text) => [{ key, kind: 'outlook', office, ...text }];
-    if (percents?.has(office)) mailbox.settle([key], sent(outlookText(percents.get(office), date)));
-    else if (percents) mailbox.settle([key], []);
-    else if (overdue) mailbox.settle([key], sent(missingOutlookText(date)));
+    if (!outlook && !overdue) continue;
+    const text = outlook
+      ? percents.has(office) && outlookText(percents.get(office), date)
+      : missingOutlookText(date);
+    mailbox.settle([key], text && { key, kind: 'outlook', office, ...text });
+    await letRequestsIn();
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { SUMMARY_HOUR } from '../../core/areas.js';
 import { DAY_MS, HOUR_MS } from '../../core/dates.js';
 import { stormDayOf } from '../../core/stormDay.js';
@@ -22,14 +23,20 @@ export async function sendDigests({ clock, services, finder, mailbox }) {
     .filter((report) => report.type === 'hail' && !mailbox.isSettled(reportKey(report)));
   if (fresh.length === 0 || finder.mappedOffices().length === 0) return;
 
-  const digests = [...(await finder.groupByOffice(fresh))].map(([office, reports]) => ({
-    key: `reportDigest:${office}:${reports[0].id}`,
-    kind: 'reportDigest',
-    office,
-    ...figuresOf(reports),
-    ...digestText(reports, office),
-  }));
-  mailbox.settle(fresh.map(reportKey), digests);
+  for (const [office, reports] of await finder.groupByOffice(fresh)) {
+    const key = `reportDigest:${office}:${reports[0].id}`;
+    const digest = {
+      key,
+      kind: 'reportDigest',
+      office,
+      ...figuresOf(reports),
+      ...digestText(reports, office),
+    };
+    mailbox.settle([key, ...reports.map(reportKey)], digest);
+    await letRequestsIn();
+  }
+  // Also those that lie in no office's area.
+  mailbox.settle(fresh.map(reportKey));
 }
 
 function coversDayTo(until, { gaps }) {
@@ -51,6 +58,7 @@ export async function sendSummaries(parts) {
     const reports = byDueTime.get(dueAt).get(office) ?? [];
     const figures = reports.length > 0 ? figuresOf(reports) : {};
     const text = summaryText(reports, { office, until: dueAt, complete });
-    mailbox.settle([key], [{ key, kind: 'summary', office, ...figures, ...text }]);
+    mailbox.settle([key], { key, kind: 'summary', office, ...figures, ...text });
+    await letRequestsIn();
   }
 }
