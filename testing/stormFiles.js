@@ -120,7 +120,10 @@ export function nceiFiles(reports, { firstYear = 2015, through, edition } = {}) 
   return files;
 }
 
-/** Writes `nceiFiles` into a new folder, for `--import`, and returns its path. */
+/**
+ * Writes `nceiFiles` into a new folder, for `--import`, and returns its path. A year with 100
+ * reports or more from few states is taken for an extract: it is served, and stays a gap.
+ */
 export function writeNceiFolder(reports, options) {
   const folder = tempDir();
   for (const [name, bytes] of Object.entries(nceiFiles(reports, options))) {

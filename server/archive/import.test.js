@@ -86,6 +86,12 @@ for (const [what, [name, reports]] of Object.entries(EXTRACTS)) {
   });
 }
 
+test('a file of other event types is no calm year', async (t) => {
+  const { load, archive } = await archiveTest(t);
+  await load(FILE_2023, nceiCsv(NATION.map((report) => ({ ...report, type: 'Flood' }))));
+  assert.equal(archive.coverage().finalThrough, null);
+});
+
 test("extracts add up, and do not replace the nation's file", async (t) => {
   const { load, get } = await archiveTest(t);
   const extract = (state, recordNumber) => nceiCsv([{ state, recordNumber, time: NATION[0].time }]);

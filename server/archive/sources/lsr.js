@@ -1,10 +1,11 @@
 import { hash } from 'node:crypto';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
+import { columnName, numberIn, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
 import { correctedRows, timesCorrected } from './lsrCorrections.js';
 import { flawOf, skippedRows } from './skippedRows.js';
-import { columnName, columnsOf, numberIn, utcTime } from './stormFile.js';
+import { columnsOf } from './stormFile.js';
 
 const MAX_REPORTS = 500_000;
 const TYPES = new Map([
@@ -89,7 +90,7 @@ function rowOf(cell) {
     ...facts,
     // The rows have no id, so one is made of what was seen, when and where.
     id: `lsr-${hash('sha1', Object.values(facts).join()).slice(0, 16)}`,
-    state: cell('STATE').toUpperCase(),
+    state: stateIn(cell('STATE')),
     county: cell('COUNTY'),
     comment: withCommas(cell('REMARK')),
     typeText,
@@ -148,6 +149,7 @@ export async function readLsr(file, now) {
     if (Number.isNaN(row.time)) {
       return skipped.addUnreadable(line, `VALID "${cell('VALID')}" is not like 202405032130`);
     }
+    skipped.checkNumbers(line, row, ['LAT', 'LON', 'MAG'].map(cell));
     if (rows.push(row) > MAX_REPORTS) throw new Error('it holds over 500,000 reports: split it');
   });
   skipped.refuseIfMisread(rows.length);

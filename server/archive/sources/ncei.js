@@ -1,11 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
 import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
-import { STATES } from '../../../core/states.js';
+import { columnName, numberIn, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
 import { FIRST_YEAR } from './nceiFiles.js';
 import { flawOf, skippedRows } from './skippedRows.js';
-import { columnName, columnsOf, numberIn, utcTime } from './stormFile.js';
+import { columnsOf } from './stormFile.js';
 
 const MPH_PER_KNOT = 1.150779;
 const MAX_ROW_BYTES = 1024 * 1024;
@@ -20,7 +20,6 @@ const COLUMNS = [
   ...['BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'CZ_TIMEZONE'],
   ...['STATE', 'CZ_NAME', 'BEGIN_LAT', 'BEGIN_LON'],
 ];
-const STATE_BY_NAME = new Map(STATES.map(({ code, name }) => [columnName(name), code]));
 
 /** Rows are in local standard time all year, with the offset in the zone's name: "CST-6". */
 function beginningOf(cell) {
@@ -43,7 +42,7 @@ function rowOf(cell) {
     windMph: type === 'wind' && magnitude > 0 ? Math.round(magnitude * MPH_PER_KNOT) : null,
     lat: numberIn(cell('BEGIN_LAT')),
     lon: numberIn(cell('BEGIN_LON')),
-    state: STATE_BY_NAME.get(columnName(cell('STATE'))),
+    state: stateIn(cell('STATE')),
   };
 }
 
@@ -139,6 +138,7 @@ export async function readNcei(file, now) {
     if (!row.type) return skipped.add('of other event types');
     const problem = row.state && problemOf(row, cell);
     if (problem) return skipped.addUnreadable(line, problem);
+    skipped.checkNumbers(line, row, ['BEGIN_LAT', 'BEGIN_LON', 'MAGNITUDE'].map(cell));
     const flaw = flawOf(row, now) ?? (year ? undefined : 'before 2015');
     return flaw ? skipped.add(flaw) : keep(reportOf(row, cell), year, line);
   });

@@ -90,6 +90,8 @@ const REFUSED = [
   ['with two editions joined', CLEAN + CLEAN.replace('1.75', '2'), /event 24000000 again/],
   ['without a column', CLEAN.replace('MAGNITUDE', 'SIZE'), /lacks MAGNITUDE/],
   ['whose zones have no offset', CLEAN.replace(/ST-\d/g, 'ST'), /most of its rows.*line 2/],
+  ['whose minus signs are gone', nceiCsv(Array(10).fill({ lon: '(97.4)' })), /line 2: .*US point/],
+  ['whose sizes have units', nceiCsv(Array(10).fill({ sizeIn: '1.75 in' })), /"1.75 in" is not/],
   ['that is a web page', '<html>Service unavailable</html>', /web page/],
   ['that is empty', '', /empty/],
   ['in UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), /CSV UTF-8/],

@@ -31,6 +31,7 @@ const REPORTS_BY_AUGUST = 15_000;
 const ROWS_IN_A_MONTH = 10;
 const LATE_IN_A_MONTH = 15;
 const ENOUGH_TO_JUDGE = 100;
+const ROWS_IN_A_SMALL_FILE = 500;
 
 const monthOf = (date) => Number(date.slice(5, 7));
 
@@ -51,8 +52,11 @@ export function looksNationwide({ reports, states, lastDate }, hasNceiName) {
  * file. Only then does a day without reports mean that none were made. A quiet January is too
  * small to judge, so a file of that size is taken at its name.
  */
-export const isNationwide = (file, hasNceiName) =>
-  looksNationwide(file, hasNceiName) || (hasNceiName && file.reports.length < ENOUGH_TO_JUDGE);
+export function isNationwide(file, hasNceiName) {
+  const rowsAfterJanuary = file.rowsByMonth.slice(1).reduce((sum, rows) => sum + rows);
+  const isSmall = file.reports.length < ENOUGH_TO_JUDGE && rowsAfterJanuary < ROWS_IN_A_SMALL_FILE;
+  return looksNationwide(file, hasNceiName) || (hasNceiName && isSmall);
+}
 
 function lastDateOfMonth(year, month) {
   return month === 12 ? `${year}-12-31` : addDays(dateFromParts(year, month + 1, 1), -1);

@@ -1,15 +1,16 @@
 import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 import { isInCoverageBox } from '../../../core/geo.js';
-import { STATE_BY_CODE } from '../../../core/states.js';
+import { numberIn } from './cells.js';
 
 const MAX_HAIL_IN = 10;
 const MAX_WIND_MPH = 250;
+const MISREAD = { rows: 10, share: 0.2 };
 // Midnight on the east coast, where the archive's first year began first.
 const FIRST_TIME = Date.parse(`${FIRST_STORM_DAY}T05:00:00Z`);
 
 /** Why a row can't be a report, or undefined if it can. */
 export function flawOf({ state, time, lat, lon, sizeIn, windMph }, now) {
-  if (!STATE_BY_CODE.has(state)) return 'outside the lower 48 and DC';
+  if (!state) return 'outside the lower 48 and DC';
   if (Number.isNaN(lat) || Number.isNaN(lon)) return 'without coordinates';
   if (!isInCoverageBox({ lat, lon })) return 'with a point outside coverage';
   if (time < FIRST_TIME) return 'before 2015';
@@ -22,6 +23,7 @@ export function flawOf({ state, time, lat, lon, sizeIn, windMph }, now) {
 export function skippedRows() {
   const counts = new Map();
   const unreadable = [];
+  const doubtful = [];
 
   function add(reason, count = 1) {
     if (count) counts.set(reason, (counts.get(reason) ?? 0) + count);
@@ -35,10 +37,24 @@ export function skippedRows() {
       add(`unreadable, the first at ${unreadable[0]}`);
     },
 
-    /** A few bad rows are the agency's; mostly bad rows mean that the file is being misread. */
+    /** Notes a point or a size that may have been respelled, as "(97.4)" or "1.75 in". */
+    checkNumbers(line, row, [lat, lon, magnitude]) {
+      if (!row.state) return;
+      if (!isInCoverageBox(row)) {
+        doubtful.push(`line ${line}: "${lat} ${lon}" is not a US point like "35.22 -97.44"`);
+      } else if (/\d/.test(magnitude) && Number.isNaN(numberIn(magnitude))) {
+        doubtful.push(`line ${line}: "${magnitude}" is not a plain number`);
+      }
+    },
+
+    /** A few bad rows are the agency's; many mean that the file is being misread. */
     refuseIfMisread(keptCount) {
-      if (unreadable.length <= keptCount) return;
-      throw new Error(`most of its rows can't be read, the first at ${unreadable[0]}`);
+      if (unreadable.length > keptCount) {
+        throw new Error(`most of its rows can't be read, the first at ${unreadable[0]}`);
+      }
+      if (doubtful.length >= Math.max(MISREAD.rows, keptCount * MISREAD.share)) {
+        throw new Error(`many of its numbers can't be read, the first at ${doubtful[0]}`);
+      }
     },
 
     describe: () =>

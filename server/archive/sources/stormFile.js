@@ -3,14 +3,12 @@ import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { unknownFormat } from '../../errors.js';
+import { columnName } from './cells.js';
 
 const HEAD_BYTES = 64 * 1024;
 const MAX_TEXT_BYTES = 2 * 1024 ** 3;
 const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
 const MARKS_BY_KIND = { ncei: ['EVENT_TYPE', 'EVENT_ID'], lsr: ['TYPETEXT', 'VALID'] };
-
-export const columnName = (cell) =>
-  cell.replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
 
 async function* bytesOf(file, gzipped) {
   const stored = createReadStream(file);
@@ -73,18 +71,4 @@ export function columnsOf({ names }, required) {
   const missing = required.filter((name) => !names.includes(name));
   if (missing.length) throw new Error(`its header row lacks ${missing.join(', ')}`);
   return Object.fromEntries(names.map((name) => [name, names.indexOf(name)]));
-}
-
-/** NaN for anything but a plain number. No value here reaches 1,000, so a comma is a decimal one. */
-export function numberIn(cell) {
-  const text = cell.trim().replace(',', '.').replace('−', '-');
-  return /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(text) ? Number(text) : NaN;
-}
-
-/** NaN for a time that does not exist, which Date.UTC would roll over into another day. */
-export function utcTime(year, month, day, hour, minute) {
-  const time = Date.UTC(year, month - 1, day, hour, minute);
-  const date = new Date(time);
-  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return exists && minute < 60 ? time : NaN;
 }

@@ -1,0 +1,28 @@
+import { STATES } from '../../../core/states.js';
+
+export const columnName = (cell) =>
+  cell.replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
+
+const STATE_CODES = new Map(
+  STATES.flatMap(({ code, name }) => [
+    [code, code],
+    [columnName(name), code],
+  ]),
+);
+
+/** From a name or a code; undefined outside the lower 48 and DC. */
+export const stateIn = (cell) => STATE_CODES.get(columnName(cell));
+
+/** NaN for anything but a plain number. No measurement reaches 1,000, so a comma is a decimal one. */
+export function numberIn(cell) {
+  const text = cell.trim().replace(',', '.').replace('−', '-');
+  return /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(text) ? Number(text) : NaN;
+}
+
+/** NaN for a time that does not exist, which Date.UTC would roll over into another day. */
+export function utcTime(year, month, day, hour, minute) {
+  const time = Date.UTC(year, month - 1, day, hour, minute);
+  const date = new Date(time);
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return exists && minute < 60 ? time : NaN;
+}
