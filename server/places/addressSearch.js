@@ -1,9 +1,11 @@
+import { EXACT } from './gazetteer/nameIndex.js';
 import { townFits, readingsOf } from './query/readings.js';
 import {
   MAX_RESULTS,
   addressResult,
   clearIf,
   streetResult,
+  tellTwinsApart,
   townResult,
   zipResult,
 } from './results.js';
@@ -70,13 +72,18 @@ export function searchStreets(tables, query, near, { asTyped, looksLikeStreet })
   );
   if (bare.length > 0 && !asTyped) {
     const results = areaResults(whereabouts(bare, typedZip, { hasStreet: false }));
-    return clearIf(results.length === 1 && !bare[0].zipDisagrees, results);
+    return clearIf(results.length === 1 && !bare[0].doubtful, results);
   }
   const candidates = findCandidates(tables, readings, { near, asTyped });
   const ranked = rankStreets(candidates.filter(({ conflicts }) => !conflicts));
   if (ranked.length > 0) return clearIf(isClear(ranked), ranked.map(streetResult));
-  if (asTyped || !(typedZip || looksLikeStreet)) return [];
-  return fallbacks(candidates, whereabouts(readings, typedZip, { hasStreet: true }));
+  if (asTyped) return [];
+  // Words that we don't know, before a town that we do: a landmark, or a street with no table.
+  const inState = readings.filter(
+    ({ states, towns }) => states?.length === 1 && towns[0]?.quality === EXACT,
+  );
+  const trusted = typedZip || looksLikeStreet ? readings : inState;
+  return fallbacks(candidates, whereabouts(trusted, typedZip, { hasStreet: true }));
 }
 
 /** Results for a query that names a house or a PO box. */
@@ -92,11 +99,10 @@ export function searchAddress(tables, query, house, near) {
   // A better match may lie over the county line.
   const certain = best?.sure && best.gap === 0;
   const pending = hasStreet && where.whole && !certain && tables.fetchStreetsAround(where);
-  if (best)
-    return clearIf(
-      !pending && isClear(placings),
-      placings.map((placing) => addressResult(house, placing)),
-    );
+  if (best) {
+    const results = tellTwinsApart(placings.map((placing) => addressResult(house, placing)));
+    return clearIf(!pending && isClear(placings), results);
+  }
 
   // The number may belong to the street's name, as in "8 Mile Rd".
   const streets =

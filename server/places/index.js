@@ -3,9 +3,8 @@ import { basename, join } from 'node:path';
 import { runInWorker } from '../worker.js';
 import { loadGazetteer } from './gazetteer/index.js';
 import { search } from './search.js';
-import { MAX_ZIP_BYTES, readFileName } from './streets/addrfeat.js';
 import { createAreas } from './streets/areas.js';
-import { createCountyFetcher } from './streets/census.js';
+import { MAX_ZIP_BYTES, createCountyFetcher, readFileName } from './streets/census.js';
 import { createCountyLists } from './streets/countiesToFetch.js';
 import { DOWNLOAD_LIMITS, createDownloadQueue, downloadAll } from './streets/downloads.js';
 import { sampleCounty } from './streets/sample.js';
@@ -34,7 +33,11 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   const closing = new AbortController();
   const { signal } = closing;
 
-  const load = (job) => runInWorker(IMPORTER, 'importCounty', { database, ...job });
+  function load(job) {
+    const knownZips = new Set(gazetteer.zips.map(({ code }) => Number(code)));
+    return runInWorker(IMPORTER, 'importCounty', { database, knownZips, ...job });
+  }
+
   const fetchCounty = createCountyFetcher({ upstream, load, paceMs: limits.paceMs, signal });
   const request = createDownloadQueue({ store, fetchCounty, clock, log, limits, signal });
   const fetchStreetsAround = (where) => !upstream.offline && request(countyLists.around(where));

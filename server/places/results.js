@@ -1,18 +1,15 @@
 // Places as /geocode gives them. A label's title ends at its first comma.
+import { bearingDeg, compassPoint, distanceMi } from '../../core/geo.js';
 import { formatPoint } from '../../core/place.js';
-import { isWithinTown, localTown } from './gazetteer/townNames.js';
+import { townToShow } from './gazetteer/townNames.js';
 import { middleOf } from './streets/ranges.js';
 
 export const MAX_RESULTS = 6;
 
 const place = (label, { lat, lon }, precision, state) => ({ label, lat, lon, precision, state });
 
-/** The typed town is kept where its limits reach the ZIP; a post office's name alone is not. */
-function townAndZip(zip, point, typed) {
-  const keep =
-    typed?.state === zip.state && zip.towns.includes(typed) && isWithinTown(typed, zip, point);
-  return `${(keep ? typed : localTown(zip, point)).name}, ${zip.state} ${zip.code}`;
-}
+const townAndZip = (zip, point, typed) =>
+  `${townToShow(zip, point, typed).name}, ${zip.state} ${zip.code}`;
 
 export function townResult(town) {
   const { name, countyName, state } = town;
@@ -44,4 +41,14 @@ export const pointResult = (point, { state }) => place(formatPoint(point), point
 export function clearIf(isClear, results) {
   if (isClear && results.length > 0) results[0].clear = true;
   return results;
+}
+
+/** The tables put a few numbers on two blocks. The label of the second says where it lies. */
+export function tellTwinsApart(results) {
+  return results.map((result) => {
+    const first = results.find(({ label }) => label === result.label);
+    if (first === result) return result;
+    const away = `${distanceMi(first, result).toFixed(1)} mi ${compassPoint(bearingDeg(first, result))}`;
+    return { ...result, label: `${result.label} (another block, ${away})` };
+  });
 }

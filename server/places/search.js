@@ -19,6 +19,8 @@ import { searchTowns, searchZips } from './townSearch.js';
 // As map sites write it: "Norman, Cleveland County, Oklahoma".
 const COUNTY_PART = /,[^,\d]+ (county|parish)\s*(?=,)/i;
 
+const CLOSING_REMARK = /(?<=\w) \([^()]*\) *$/;
+
 function searchWithoutHouse(tables, query, near) {
   const { words } = query;
   const endings = readEndings(words);
@@ -44,6 +46,20 @@ function searchWords(tables, text, near) {
     : searchWithoutHouse(tables, query, near);
 }
 
+function searchText(tables, text, near) {
+  const results = searchWords(tables, text, near);
+  if (results[0]?.clear || !COUNTY_PART.test(text)) return results;
+  const withoutCounty = searchWords(tables, text.replace(COUNTY_PART, ''), near);
+  return withoutCounty.length > 0 ? withoutCounty : results;
+}
+
+/** A result's own label finds that result, even among equals. */
+function withLabelFirst(results, text) {
+  const at = results.findIndex(({ label }) => label === text);
+  if (at <= 0) return results;
+  return [results[at], ...results.toSpliced(at, 1)].map(({ clear, ...result }) => result);
+}
+
 /**
  * @param {Tables} tables
  * @param {{ lat: number, lon: number }} [near]
@@ -55,8 +71,5 @@ export function search(tables, text, near) {
     const locality = tables.gazetteer.localityAt(point);
     return clearIf(true, locality ? [pointResult(point, locality)] : []);
   }
-  const results = searchWords(tables, text, near);
-  if (results[0]?.clear || !COUNTY_PART.test(text)) return results;
-  const withoutCounty = searchWords(tables, text.replace(COUNTY_PART, ''), near);
-  return withoutCounty.length > 0 ? withoutCounty : results;
+  return withLabelFirst(searchText(tables, text.replace(CLOSING_REMARK, ''), near), text.trim());
 }

@@ -14,18 +14,21 @@ function keysOf(words, open) {
 
 /**
  * The towns that any of the readings names, best first. Typos are tried only when no name fits.
- * @param {{ words: string[], states?: string[], started: boolean, open: boolean }[]} readings
+ * @param {object[]} readings each an Ending with the `words` before it, and `started` if longer
+ *   names count too
  */
 export function matchTowns({ townIndex }, readings, near) {
   const shortlist = new Shortlist(MAX_RESULTS);
-  const wishes = readings.flatMap(({ words, states, started, open }) =>
-    keysOf(words, open).map((key) => ({ key, states, started, near })),
+  const wishes = readings.flatMap(({ words, states, started, open, endsInState }) =>
+    keysOf(words, open).map((key) => ({ key, states, started, near, endsInState })),
   );
   for (const wish of wishes) townIndex.collect(wish.key, wish, shortlist);
   if (shortlist.matches.length > 0) return shortlist.matches;
   for (const wish of wishes) {
     const letters = wish.key.length + (wish.states ? 1 : 0);
-    if (letters >= MIN_TYPO_LETTERS) townIndex.collectTypos(wish.key, wish, shortlist);
+    // A state's code is not a typo: "Bethel AK" is not Bethel Acres.
+    if (letters >= MIN_TYPO_LETTERS && !wish.endsInState)
+      townIndex.collectTypos(wish.key, wish, shortlist);
   }
   return shortlist.matches;
 }
@@ -41,13 +44,24 @@ export function isClearTown([first, ...others], hasState) {
 
 /** Results for a query that is a town, with or without its state. */
 export function searchTowns(gazetteer, words, endings, near) {
+  const start = words[1] === 'of' && /^(city|town|village)$/.test(words[0]) ? 2 : 0;
   const readings = endings
-    .filter(({ end }) => end > 0)
-    .map(({ end, states, open }) => ({ words: words.slice(0, end), states, open, started: true }));
-  const matches = matchTowns(gazetteer, readings, near);
-  const hasState = endings.some(({ wholeState }) => wholeState);
+    .filter(({ end }) => end > start)
+    .map(({ end, states, wholeState, endsInState, open }) => ({
+      words: words.slice(start, end),
+      states,
+      wholeState,
+      endsInState,
+      open,
+      started: true,
+    }));
+  // "Victor, IA" is settled before it can be read as Victoria.
+  const inState = readings.filter(({ wholeState }) => wholeState);
+  const bound = inState.length > 0 ? matchTowns(gazetteer, inState, near) : [];
+  const settled = bound[0]?.quality === EXACT;
+  const matches = settled ? bound : matchTowns(gazetteer, readings, near);
   return clearIf(
-    isClearTown(matches, hasState),
+    isClearTown(matches, settled),
     matches.map(({ place }) => townResult(place)),
   );
 }

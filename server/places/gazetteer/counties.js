@@ -18,7 +18,8 @@ function toCounty({ id, properties, geometry }) {
     fips: id,
     name: properties.name,
     state: stateOfCounty(id),
-    polygons,
+    // As text, the outlines take a fifth of the memory, and few are ever read.
+    outline: JSON.stringify(polygons, (key, value) => (value.toFixed ? +value.toFixed(4) : value)),
     south: Math.min(...lats),
     north: Math.max(...lats),
     west: Math.min(...lons),
@@ -43,29 +44,29 @@ function milesToOutline(polygons, { lat, lon }) {
   return least * MILES_PER_DEGREE;
 }
 
+function milesTo({ outline }, point) {
+  const polygons = JSON.parse(outline);
+  return polygonsContain(polygons, point) ? 0 : milesToOutline(polygons, point);
+}
+
 /** The counties of the lower 48 and DC, with outlines that are good to about a mile. */
-export function loadCounties() {
+export function readCounties() {
   const atlas = loadOnce('us-atlas/counties-10m.json');
-  const all = atlas.objects.counties.geometries
+  return atlas.objects.counties.geometries
     .filter(({ id }) => stateOfCounty(id))
     .map((geometry) => toCounty(feature(atlas, geometry)));
+}
 
-  /** The counties that come within `miles` of a point, its own first. */
-  function around(point, miles) {
-    const { lat, lon } = point;
-    const height = miles / MILES_PER_DEGREE;
-    const width = height / Math.cos(lat * RADIANS);
-    return all
-      .filter(({ south, north }) => lat > south - height && lat < north + height)
-      .filter(({ west, east }) => lon > west - width && lon < east + width)
-      .map((county) => ({
-        county,
-        away: polygonsContain(county.polygons, point) ? 0 : milesToOutline(county.polygons, point),
-      }))
-      .filter(({ away }) => away <= miles)
-      .sort((a, b) => a.away - b.away)
-      .map(({ county }) => county);
-  }
-
-  return { all, around };
+/** The counties that come within `miles` of a point, its own first. */
+export function countiesAround(counties, point, miles) {
+  const { lat, lon } = point;
+  const height = miles / MILES_PER_DEGREE;
+  const width = height / Math.cos(lat * RADIANS);
+  return counties
+    .filter(({ south, north }) => lat > south - height && lat < north + height)
+    .filter(({ west, east }) => lon > west - width && lon < east + width)
+    .map((county) => ({ county, away: milesTo(county, point) }))
+    .filter(({ away }) => away <= miles)
+    .sort((a, b) => a.away - b.away)
+    .map(({ county }) => county);
 }

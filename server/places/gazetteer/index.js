@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { distanceMi, isInCoverageBox } from '../../../core/geo.js';
-import { loadCounties } from './counties.js';
+import { countiesAround } from './counties.js';
 import { indexByLocation, leastBy } from './grid.js';
 import { NameIndex } from './nameIndex.js';
 import { loadTables } from './snapshot.js';
@@ -11,8 +11,8 @@ const SHORE_MI = 3;
 const TOWN_REACH_MI = [20, 150];
 
 function open(dataDir) {
-  const { towns, zips, names } = loadTables(join(dataDir, 'towns.json'));
-  const counties = loadCounties();
+  const { counties, towns, zips, names } = loadTables(join(dataDir, 'towns.json'));
+
   const zipIndex = new NameIndex({
     keys: zips.map(({ code }) => code),
     places: zips,
@@ -34,7 +34,7 @@ function open(dataDir) {
 
   /** The town and county at a point; null outside the lower 48 and DC. */
   function localityAt(point) {
-    const [county] = isInCoverageBox(point) ? counties.around(point, SHORE_MI) : [];
+    const [county] = isInCoverageBox(point) ? countiesAround(counties, point, SHORE_MI) : [];
     if (!county) return null;
     const { name, state } = nearestTown(point, county.state);
     return { label: `${name}, ${state}`, state, countyFips: county.fips };

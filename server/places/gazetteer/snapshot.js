@@ -12,6 +12,8 @@ const MADE_FROM = [
   BUILDER,
   './tables.js',
   './sources.js',
+  './counties.js',
+  './townNames.js',
   '../query/words.js',
   '../../../package.json',
 ];
@@ -44,7 +46,7 @@ function rebuild(file, version) {
   return JSON.parse(text);
 }
 
-function inflate({ towns: t, zips: z, names }) {
+function inflate({ counties, towns: t, zips: z, names }) {
   const zips = z.code.map((code, at) => ({
     code,
     state: z.state[at],
@@ -69,7 +71,12 @@ function inflate({ towns: t, zips: z, names }) {
     zip.postalTown = towns[z.postalTown[at]];
     zip.towns = z.towns[at].map((index) => towns[index]);
   });
-  return { towns, zips, names: { ...names, places: names.places.map((index) => towns[index]) } };
+  return {
+    counties,
+    towns,
+    zips,
+    names: { ...names, places: names.places.map((index) => towns[index]) },
+  };
 }
 
 /** What buildTables gives, from `file`, which is made anew if it is missing, old or damaged. */

@@ -1,9 +1,9 @@
 import { distanceMi } from '../../../core/geo.js';
 import { keyOf, splitWords } from '../query/words.js';
-import { loadCounties } from './counties.js';
+import { countiesAround, readCounties } from './counties.js';
 import { addTo, leastBy } from './grid.js';
 import { censusPlaces, populatedPlaces, postalCodes } from './sources.js';
-import { DOMINANCE } from './townNames.js';
+import { DOMINANCE, radiusMi } from './townNames.js';
 
 /**
  * @typedef {object} Town
@@ -29,21 +29,31 @@ import { DOMINANCE } from './townNames.js';
 
 // GeoNames lists nearly every place of over 500 people.
 const SMALL_POPULATION = 200;
-const SAME_LISTING_MI = 10;
+const SAME_LISTING_MI = 5;
 const SAME_TOWN_MI = 20;
 const SAME_POST_OFFICE_MI = 45;
 const STRAY_ZIP_MI = 25;
 const UNBOUNDED_WEIGHT = 0.5;
 
+const SHORT_NAMES = {
+  'New York City, NY': ['New York', 'NYC'],
+  'Boise City, ID': ['Boise'],
+  'Lexington-Fayette, KY': ['Lexington'],
+  'Oklahoma City, OK': ['Oklahoma City', 'OKC'],
+};
+
 const nameKey = (name) => keyOf(splitWords(name).words);
 
 /** The name that people use, then any others: "Nashville-Davidson metropolitan government". */
 function namesOf(official, state) {
-  if (official === 'New York City') return ['New York', official, 'NYC'];
-  if (official === 'Boise City' && state === 'ID') return ['Boise', official];
-  const name = official.replace(/^St\.? /, 'Saint ');
+  const short = SHORT_NAMES[`${official}, ${state}`];
+  if (short) return [...short, official];
+
+  const name = official
+    .replace(/^(City|Town|Village) of (the )?/i, '')
+    .replace(/^St\.? /, 'Saint ');
   if (!/[(,/]| government| county$/.test(name)) return [name];
-  const [, first, second] = /^(?:City of )?([^(]*?)(?: \((.*)\))?$/.exec(name);
+  const [, first, second] = /^([^(]*?)(?: \((.*)\))?$/.exec(name);
   if (second && second !== 'balance' && second !== 'village') return [second, first];
   const merged = first.replace(/ (unified|consolidated|metro\w*) government| urban county/, '');
   return [...new Set([merged.split(/[-,/]/)[0], merged.replace(/,.*/, '')])];
@@ -53,7 +63,7 @@ function createTownList() {
   const towns = [];
   const byName = new Map();
 
-  /** The town of that name within `miles`, or else a new one. */
+  /** The town of that name within `miles` of its edge, or else a new one. */
   function findOrAdd({ name, state, lat, lon, population }, miles) {
     const names = namesOf(name, state);
     const keys = names.map((each) => state + nameKey(each));
@@ -62,7 +72,7 @@ function createTownList() {
       keys.flatMap((key) => byName.get(key) ?? []),
       away,
     );
-    if (!town || away(town) > miles) {
+    if (!town || away(town) > miles + 2 * radiusMi(town)) {
       const size = population || SMALL_POPULATION;
       town = {
         name: names[0],
@@ -96,26 +106,40 @@ function readZips() {
 }
 
 /** Gives a town its county where the state has another of the name, unless it dwarfs that one. */
-function tellNamesakesApart(byName) {
-  const counties = loadCounties();
+function tellNamesakesApart(byName, counties) {
   for (const namesakes of [...byName.values()].filter(({ length }) => length > 1)) {
     const [largest, next] = namesakes.sort((a, b) => b.population - a.population);
     const dominant = largest.population >= DOMINANCE * next.population;
     for (const town of namesakes.slice(dominant ? 1 : 0)) {
-      const county = counties.around(town, STRAY_ZIP_MI).find(({ state }) => state === town.state);
+      const county = countiesAround(counties, town, STRAY_ZIP_MI).find(
+        ({ state }) => state === town.state,
+      );
       if (county) town.countyName = `${county.name} ${town.state === 'LA' ? 'Parish' : 'County'}`;
     }
   }
 }
 
+/** Two towns with one label are nearly always one, listed twice. Search offers the larger. */
+function dropTwins(namesakes) {
+  return namesakes.filter((town) => {
+    const first = namesakes.find(
+      ({ name, countyName }) => name === town.name && countyName === town.countyName,
+    );
+    first.zips = [...new Set([...first.zips, ...town.zips])];
+    return first === town;
+  });
+}
+
 /** Every key that finds a town, in order. Its label is one of them. */
-function listNames(byName, towns) {
+function listNames(byName) {
+  const named = [...byName].flatMap(([key, all]) =>
+    dropTwins(all).map((town) => [key.slice(2), town]),
+  );
+  const withCounty = new Set(named.map(([, town]) => town).filter(({ countyName }) => countyName));
   const weightOf = ({ population, hasLimits }) => population * (hasLimits ? 1 : UNBOUNDED_WEIGHT);
   const rows = [
-    ...[...byName].flatMap(([key, all]) => all.map((town) => [key.slice(2), town, weightOf(town)])),
-    ...towns
-      .filter(({ countyName }) => countyName)
-      .map((town) => [nameKey(`${town.name} ${town.countyName}`), town, 1]),
+    ...named.map(([key, town]) => [key, town, weightOf(town)]),
+    ...[...withCounty].map((town) => [nameKey(`${town.name} ${town.countyName}`), town, 1]),
   ].sort(([a], [b]) => (a < b ? -1 : Number(a > b)));
   const [keys, places, weights] = [0, 1, 2].map((column) => rows.map((row) => row[column]));
   return { keys, places, weights };
@@ -123,7 +147,7 @@ function listNames(byName, towns) {
 
 /**
  * Joins the three sources into one list of towns and one of ZIPs, in order of code.
- * @returns {{ towns: Town[], zips: Zip[], names: ReturnType<typeof listNames> }}
+ * @returns {{ counties: object[], towns: Town[], zips: Zip[], names: ReturnType<typeof listNames> }}
  */
 export function buildTables() {
   const { towns, byName, findOrAdd } = createTownList();
@@ -131,7 +155,8 @@ export function buildTables() {
 
   for (const place of populatedPlaces()) {
     const town = findOrAdd(place, SAME_LISTING_MI);
-    town.population = Math.max(town.population, place.population);
+    const { lat, lon, population } = place;
+    if (population > town.population) Object.assign(town, { lat, lon, population });
   }
   for (const place of censusPlaces()) {
     const town = findOrAdd(place, SAME_TOWN_MI);
@@ -148,10 +173,12 @@ export function buildTables() {
     zip.postalTown = findOrAdd({ name: postalNames.get(code), state, lat, lon }, reach);
     if (!zip.postalTown.zips.includes(zip)) zip.postalTown.zips.push(zip);
   }
-  tellNamesakesApart(byName);
+  const counties = readCounties();
+  tellNamesakesApart(byName, counties);
   return {
+    counties,
     towns,
     zips: [...zips.values()].sort((a, b) => a.code - b.code),
-    names: listNames(byName, towns),
+    names: listNames(byName),
   };
 }

@@ -80,6 +80,7 @@ function* stateEndings(words, { end, zip, open }) {
  * @property {string} [zip]
  * @property {string[]} [states] several while the state is half typed
  * @property {boolean} [wholeState]
+ * @property {boolean} [endsInState] this reading takes for part of a name what could be a state
  * @property {boolean} open nothing follows the words before it, so the last may be half typed
  */
 
@@ -96,6 +97,6 @@ export function readEndings(words, mayBeZip = () => true) {
   const plain = { end, zip, open: end === words.length, states: undefined, wholeState: false };
   // Too few digits for a ZIP, after a state: one that is being typed, or has lost its zero.
   const startedZip = !zip && /^\d{1,4}$/.test(words[end - 1]);
-  const withState = stateEndings(words, startedZip ? { end: end - 1, open: false } : plain);
-  return [...withState, plain];
+  const withState = [...stateEndings(words, startedZip ? { end: end - 1, open: false } : plain)];
+  return [...withState, { ...plain, endsInState: withState.some(({ wholeState }) => wholeState) }];
 }

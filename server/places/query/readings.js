@@ -3,7 +3,7 @@ import { STATE_BY_CODE } from '../../../core/states.js';
 import { EXACT, STARTED } from '../gazetteer/nameIndex.js';
 import { radiusMi } from '../gazetteer/townNames.js';
 import { matchTowns } from '../townSearch.js';
-import { readEndings, stateCodeOf } from './ending.js';
+import { readEndings } from './ending.js';
 import { routeKind } from './routes.js';
 import { looksComplete } from './streetName.js';
 import { isUnit, isUnitWord } from './unit.js';
@@ -16,16 +16,18 @@ import { DIRECTIONS, SUFFIXES } from './words.js';
  * @property {boolean} open the street's last word may be half typed
  * @property {boolean} complete the street ends as streets do, or at a comma
  * @property {{ place: object, quality: number }[]} towns empty if none was typed
+ * @property {number} townLetters how much of the town was typed
  * @property {object} [zip]
  * @property {string[]} [states]
  * @property {boolean} doubtful a part of the query was left out, or disagrees with the rest
- * @property {boolean} zipDisagrees the typed ZIP is unknown, or in another state than the typed one
+ * @property {boolean} zipDisagrees the typed ZIP is in another state than the typed one
  * @property {boolean} overlaps its street takes a word from a longer town name
  * @property {number} cost lower is likelier
  */
 
 const MOST_TOWN_WORDS = 6;
 const MOST_STREET_WORDS = 12;
+const SHORTEST_SHORTENED = 7;
 const MAILING_REACH_MI = 10;
 const COST = {
   startedTown: 1.5,
@@ -54,7 +56,7 @@ function* streetsIn({ words, breaks }, from, to, mayLeaveOut) {
     const street = words.slice(from, end);
     const rest = words.slice(end, to);
     const complete = end === comma || (looksComplete(street) && !routeKind(street.slice(-2)));
-    if (isUnit(rest) && isUnitWord(rest[0]) && !routeKind(street))
+    if (isUnit(rest) && isUnitWord(rest[0]) && !(/^(#|no)$/.test(rest[0]) && routeKind(street)))
       yield { street, cost: COST.unit };
     else if (complete && isUnit(rest)) yield { street, cost: COST.bareUnit };
     else if (complete && !isStreetWord(rest[0]) && mayLeaveOut(end === comma)) {
@@ -64,17 +66,34 @@ function* streetsIn({ words, breaks }, from, to, mayLeaveOut) {
 }
 
 /** The towns that the words before an ending may name, the longest name first. */
-function townsBefore(gazetteer, { words, breaks }, from, { end, states, open }, zip, near) {
+function townsBefore(
+  gazetteer,
+  { words, breaks },
+  from,
+  { end, states, open, endsInState },
+  zip,
+  near,
+) {
   const found = [];
   for (let start = end - 1; start >= Math.max(from, end - MOST_TOWN_WORDS); start -= 1) {
     const typed = words.slice(start, end);
-    const reading = { words: typed, states: states ?? (zip && [zip.state]), open, started: open };
+    const letters = typed.join('').length;
+    // Before a state, a long beginning will do: "Hillsboro NH" for Hillsborough.
+    const started = open || letters >= SHORTEST_SHORTENED;
+    const reading = {
+      words: typed,
+      states: states ?? (zip && [zip.state]),
+      open,
+      started,
+      endsInState,
+    };
     const matches = matchTowns(gazetteer, [reading], zip ?? near);
     // "Saint Paul" does not go on to Saint Paul Park, though "Gulf" may to Gulf Breeze.
     const towns = matches.filter(
-      ({ quality, weight }) => quality === matches[0].quality || weight > matches[0].weight,
+      ({ quality, weight }) =>
+        quality === matches[0].quality || (open && weight > matches[0].weight),
     );
-    if (towns.length > 0) found.unshift({ start, towns });
+    if (towns.length > 0) found.unshift({ start, towns, letters });
     if (breaks.includes(start)) return found[0]?.start === start ? [found[0]] : found;
   }
   return found;
@@ -91,13 +110,17 @@ function* readingsFor(gazetteer, query, from, ending, { near, typedZip, stateDis
   const zip = states && !states.includes(typedZip?.state) ? undefined : typedZip;
   if (ending.zip && !zip && !ending.wholeState) return;
 
-  function* withStreets(to, mayLeaveOut, { cost, doubtful = false, towns = [], overlaps = false }) {
+  function* withStreets(
+    to,
+    mayLeaveOut,
+    { cost, doubtful = false, towns = [], overlaps = false, letters = 0 },
+  ) {
     const parts = to === from ? [{ street: [], cost: 0 }] : streetsIn(query, from, to, mayLeaveOut);
     for (const part of parts) {
       const { street, whole = false, leftOut = false } = part;
       const complete = looksComplete(street) || query.breaks.includes(from + street.length);
       const open = whole && to === end && ending.open;
-      const zipDisagrees = Boolean(ending.zip) && !zip;
+      const zipDisagrees = Boolean(typedZip) && !zip;
       yield {
         street,
         open,
@@ -106,15 +129,16 @@ function* readingsFor(gazetteer, query, from, ending, { near, typedZip, stateDis
         zip,
         states,
         overlaps,
+        townLetters: letters,
         zipDisagrees,
-        doubtful: doubtful || leftOut,
+        doubtful: doubtful || leftOut || (Boolean(ending.zip) && !zip),
         cost: cost + part.cost,
       };
     }
   }
 
   const named = townsBefore(gazetteer, query, from, ending, zip, near);
-  for (const { start, towns } of named) {
+  for (const { start, towns, letters } of named) {
     const [longest] = named;
     const overlaps =
       start > longest.start && longest.start > from && longest.towns[0].quality === EXACT;
@@ -126,6 +150,7 @@ function* readingsFor(gazetteer, query, from, ending, { near, typedZip, stateDis
       cost,
       doubtful,
       overlaps,
+      letters,
       towns: doubtful ? towns : fitting,
     });
   }
@@ -146,8 +171,7 @@ export function readingsOf(gazetteer, query, from, near) {
   const isRouteNumber = (at) =>
     at - from <= 3 &&
     at > from &&
-    !stateCodeOf(words.slice(from, at).join('')) &&
-    routeKind(words.slice(from, at));
+    /^(county|private|township)$/.test(routeKind(words.slice(from, at)));
   const endings = readEndings(words, (at) => at >= from && !isRouteNumber(at)).filter(
     ({ end }) => end >= from,
   );

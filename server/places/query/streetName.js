@@ -13,7 +13,7 @@ const PLAIN_SUFFIXES = new Set(
     ' ',
   ),
 );
-const KING = /^(doctor|rev)*(martinl(uther)?king|mlking|mlk)(junior)?/;
+const KING = /^(doctor|rev)*(martinl(uther)?king|mlking|mlk)/;
 
 export const isPlainSuffix = (word) => PLAIN_SUFFIXES.has(SUFFIXES.get(word));
 
@@ -26,8 +26,11 @@ export function looksComplete(words) {
 function coreOf(words) {
   const last = words.at(-1);
   // "E St" is not "East St", and the St of "Main St Ext" is no saint.
-  const ending = last.length === 1 ? last : (SUFFIXES.get(last) ?? inFull(last));
-  return (words.slice(0, -1).map(inFull).join('') + ending).replace(KING, 'martinlutherking');
+  if (words.length === 1 && last.length === 1) return last;
+  const ending = SUFFIXES.get(last) ?? inFull(last);
+  return (words.slice(0, -1).map(inFull).join('') + ending)
+    .replace(KING, 'martinlutherking')
+    .replace('kingjunior', 'king');
 }
 
 /** The ways to take a direction off one end, the greediest first and taking none last. */

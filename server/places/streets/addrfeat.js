@@ -2,17 +2,10 @@
 import { unzipSync } from 'fflate';
 import { open as openShapefile } from 'shapefile';
 import { unknownFormat } from '../../errors.js';
+import { MAX_ZIP_BYTES } from './census.js';
 
-export const MAX_ZIP_BYTES = 128 * 1024 * 1024;
 const MAX_UNZIPPED_BYTES = 4 * MAX_ZIP_BYTES;
 const COLUMNS = ['FULLNAME', 'LFROMHN', 'LTOHN', 'RFROMHN', 'RTOHN', 'ZIPL', 'ZIPR'];
-const CENSUS_NAME = /tl_(\d{4}|rd\d\d)_(\d{5})_/i;
-
-/** The county and year in a name like tl_2026_40027_addrfeat.zip; {} for any other name. */
-export function readFileName(name) {
-  const [, year, fips] = CENSUS_NAME.exec(name) ?? [];
-  return fips ? { fips, year: Number(year.replace(/rd/i, '20')) } : {};
-}
 
 function unzipParts(bytes) {
   const start = Buffer.from(bytes.subarray(0, 200)).toString();
@@ -93,7 +86,7 @@ function toSegment({ properties, geometry }, columns) {
 
 /**
  * Calls `onSegment` with each Segment in a county's zip.
- * @returns the county and year, where the shapefile's name gives them
+ * @returns {Promise<string>} the shapefile's name
  */
 export async function readAddrfeat(bytes, onSegment) {
   const parts = unzipParts(bytes);
@@ -109,5 +102,5 @@ export async function readAddrfeat(bytes, onSegment) {
     columns ??= findColumns(row.value.properties);
     onSegment(toSegment(row.value, columns));
   }
-  return readFileName(name);
+  return name;
 }

@@ -89,7 +89,7 @@ export function findCandidates(tables, readings, { number, near, asTyped }) {
   if (asTyped) return found;
   found.push(...run(searches, started(number)));
   if (found.length === 0 && number !== undefined) found.push(...run(searches, started()));
-  if (found.length > 0) return found;
+  if (found.some(({ conflicts }) => !conflicts)) return found;
 
   const unplaced = readings
     .filter(
@@ -100,5 +100,11 @@ export function findCandidates(tables, readings, { number, near, asTyped }) {
       reading,
       area: reading.states ? areas.ofState(reading.states[0]) : areas.everywhere,
     }));
-  return [...run(searches.slice(0, MOST_CORRECTIONS), corrected), ...run(unplaced, named)];
+  const mayHoldHouse = ({ street, conflicts }) =>
+    !conflicts && !(number < street.low || number > street.high);
+  return [
+    ...found,
+    ...run(searches.slice(0, MOST_CORRECTIONS), corrected),
+    ...run(unplaced, named).filter(mayHoldHouse),
+  ];
 }

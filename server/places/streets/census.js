@@ -1,10 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isStorageFault } from '../../errors.js';
-import { MAX_ZIP_BYTES } from './addrfeat.js';
 
 export const TIGER_YEAR = 2026;
+export const MAX_ZIP_BYTES = 128 * 1024 * 1024;
 const TRIES = 3;
 const TIMEOUT_MS = 120_000;
+const CENSUS_NAME = /tl_(\d{4}|rd\d\d)_(\d{5})_/i;
+
+/** The county and year in a name like tl_2026_40027_addrfeat.zip; {} for any other name. */
+export function readFileName(name) {
+  const [, year, fips] = CENSUS_NAME.exec(name) ?? [];
+  return fips ? { fips, year: Number(year.replace(/rd/i, '20')) } : {};
+}
 
 export const countyUrl = (fips) =>
   `https://www2.census.gov/geo/tiger/TIGER${TIGER_YEAR}/ADDRFEAT/tl_${TIGER_YEAR}_${fips}_addrfeat.zip`;

@@ -1,6 +1,7 @@
 // Which county files to ask the Census Bureau for.
 import { distanceMi } from '../../../core/geo.js';
 import { STATE_BY_CODE } from '../../../core/states.js';
+import { countiesAround } from '../gazetteer/counties.js';
 import { radiusMi } from '../gazetteer/townNames.js';
 import { stateCodeOf } from '../query/ending.js';
 import { splitWords } from '../query/words.js';
@@ -22,7 +23,7 @@ const ZIP_REACH_MI = { least: 2, most: 20 };
 
 export function createCountyLists({ counties, zipsAround }, areas) {
   const files = new Set([
-    ...counties.all.filter(({ state }) => state !== 'CT').map(({ fips }) => fips),
+    ...counties.filter(({ state }) => state !== 'CT').map(({ fips }) => fips),
     ...CONNECTICUT,
   ]);
   const lists = new WeakMap();
@@ -31,7 +32,9 @@ export function createCountyLists({ counties, zipsAround }, areas) {
   function within(place, miles, ownZips) {
     const tally = (fips) => ownZips.filter(({ county }) => county === fips).length;
     const own = ownZips.map(({ county }) => county).sort((a, b) => tally(b) - tally(a));
-    const outlined = counties.around(place, miles).filter(({ state }) => state === place.state);
+    const outlined = countiesAround(counties, place, miles).filter(
+      ({ state }) => state === place.state,
+    );
     const ofNeighbors = zipsAround(place, place.state === 'CT' ? 2 * miles : 0).filter(
       ({ state }) => state === 'CT',
     );
@@ -54,7 +57,7 @@ export function createCountyLists({ counties, zipsAround }, areas) {
     const zips = areas.zipsOfTown(town);
     const postal = zips.filter(({ postalTown }) => postalTown === town);
     const mailReach = postal.length > 0 && postal.length < 3 ? 8 : 2;
-    const [home] = counties.around(town, 0);
+    const [home] = countiesAround(counties, town, 0);
     const list = within(town, radiusMi(town) + mailReach, zips);
     return list.includes(home?.fips) ? [...new Set([home.fips, ...list])] : list;
   }

@@ -10,12 +10,16 @@ const STARTED = 2.5;
 const CORRECTED = 4;
 const RARE_SLIP = 0.3;
 const SHORTEST_CORRECTED = 5;
+const LETTERED = /^(avenue|street|road|lane)(.|\d.*)$/;
 const KNOWN_WORDS = [
-  ...new Set([...DIRECTIONS.values(), ...ORDINALS.keys()]),
-  ...'street avenue road drive lane boulevard court circle place parkway highway terrace trail'.split(
-    ' ',
-  ),
-  ...'county state route interstate'.split(' '),
+  ...new Set([
+    ...DIRECTIONS.values(),
+    ...SUFFIXES.values(),
+    ...ORDINALS.keys(),
+    'county',
+    'state',
+    'interstate',
+  ]),
 ];
 
 /** The street's cost by the split that suits it best. A split may bring a `cost` of its own. */
@@ -91,6 +95,7 @@ export function findStarted(store, area, words, number) {
 }
 
 const sorted = (text) => [...text].sort().join('');
+const digitsOf = (text) => text.replace(/\D/g, '');
 const undoubled = (text) => text.replace(/(.)\1+/g, '$1');
 
 /** A letter dropped, swapped or doubled, which is likelier than a wrong or stray one. */
@@ -101,7 +106,7 @@ const isCommonSlip = (typed, core) =>
 
 /** In a short name one letter is the difference between two streets, as Pine and Pike. */
 function isTypoOf(typed, core) {
-  if (!oneEditApart(typed, core) || /\d/.test(core)) return false;
+  if (!oneEditApart(typed, core) || digitsOf(typed) !== digitsOf(core)) return false;
   return (
     Math.max(typed.length, core.length) >= SHORTEST_CORRECTED || sorted(typed) === sorted(core)
   );
@@ -109,7 +114,7 @@ function isTypoOf(typed, core) {
 
 /** One edit leaves either the first half or the last half of a name as it was. */
 function correctCore(store, area, typed, open) {
-  if (typed.length < 3 || /\d|#/.test(typed) || /^avenue.$/.test(typed)) return [];
+  if (!/[a-z]{3}/.test(typed) || typed.startsWith(ROUTE_MARK) || LETTERED.test(typed)) return [];
   const half = typed.length >> 1;
   const started = open && typed.length >= SHORTEST_CORRECTED;
   const lengths = { shortest: typed.length - 1, longest: started ? 99 : typed.length + 1 };

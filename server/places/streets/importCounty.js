@@ -1,8 +1,9 @@
 // Runs in a worker.
 import { countOf } from '../../../core/units.js';
-import { loadCounties, stateOfCounty } from '../gazetteer/counties.js';
+import { countiesAround, readCounties, stateOfCounty } from '../gazetteer/counties.js';
 import { leastBy } from '../gazetteer/grid.js';
 import { readAddrfeat } from './addrfeat.js';
+import { readFileName } from './census.js';
 import { openStreetStore } from './store.js';
 import { createTable } from './table.js';
 
@@ -11,23 +12,24 @@ const VOTERS = 50;
 
 /** For a file that has lost its name: the county in which most of its streets lie. */
 function countyHolding(points) {
-  const counties = loadCounties();
+  const counties = readCounties();
   const every = Math.ceil(points.length / VOTERS);
   const votes = points
     .filter((point, at) => at % every === 0)
-    .flatMap((point) => counties.around(point, 1)[0]?.fips ?? []);
+    .flatMap((point) => countiesAround(counties, point, 1)[0]?.fips ?? []);
   return leastBy(votes, (fips) => -votes.filter((vote) => vote === fips).length);
 }
 
 /**
  * Replaces a county's streets with those of a zip, wholly or not at all.
- * @param {{ database: string, bytes: Uint8Array, named: { fips?: string, year?: number },
+ * @param {{ database: string, bytes: Uint8Array, knownZips: Set<number>,
+ *   named: { fips?: string, year?: number },
  *   downloaded?: boolean, force?: boolean }} job `named` is what the zip's own name says
  * @returns {Promise<string>} a summary
  */
-export async function importCounty({ database, bytes, named, downloaded, force }) {
-  const table = createTable();
-  const inside = await readAddrfeat(bytes, table.add);
+export async function importCounty({ database, bytes, knownZips, named, downloaded, force }) {
+  const table = createTable(knownZips);
+  const inside = readFileName(await readAddrfeat(bytes, table.add));
   const { streets, points, rangeCount, skipped } = table.finish();
   if (downloaded && inside.fips && inside.fips !== named.fips) {
     throw new Error(`it holds the streets of county ${inside.fips}`);

@@ -39,7 +39,7 @@ function placingsOf(candidate, { numbers }) {
     const stray = fitCost(spot) === 0 && isStray(spot, spots);
     const byTown = town && !reading.zip;
     const outOfTown = byTown && !isWithinTown(town, zip, spot);
-    const townCost = byTown ? Math.min(1, COST.edgeOfTown * remoteness(town, spot)) : 0;
+    const townCost = byTown ? Math.min(1, COST.edgeOfTown * remoteness(town, spots[0])) : 0;
     return {
       ...candidate,
       ...spot,

@@ -31,7 +31,7 @@ export function sampleCounty() {
     lat: CORNER.lat + row * BLOCK.lat,
     lon: CORNER.lon + column * BLOCK.lon,
   });
-  const table = createTable();
+  const table = createTable(new Set([Number(ZIP)]));
   [
     ...EAST_WEST.flatMap((name, row) => segmentsOf(name, (block) => at(2 * row, block))),
     ...NORTH_SOUTH.flatMap((name, column) => segmentsOf(name, (block) => at(block, 2 * column))),

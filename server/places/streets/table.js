@@ -29,7 +29,7 @@ function readRange({ from, to, parity }) {
 }
 
 /** Gathers one county's segments into a row for each street, ZIP and series of house numbers. */
-export function createTable() {
+export function createTable(knownZips) {
   const streets = new Map();
   const withoutZip = [];
   const counts = { rangeCount: 0, skipped: 0 };
@@ -52,7 +52,9 @@ export function createTable() {
     const usable = /[a-z0-9]/i.test(name) && line.length > 1 && line.every(isInCoverageBox);
     for (const each of sides) {
       const range = usable && readRange(each);
-      const zip = Number(each.zip) || Number(sides.find((other) => other.zip)?.zip);
+      const zip = [each, ...sides]
+        .map((one) => Number(one.zip))
+        .find((code) => knownZips.has(code));
       const entry = { name: tidy(name), range, line, side: each.side };
       if (!range) counts.skipped += 1;
       else if (zip) file(entry, zip);
@@ -60,7 +62,7 @@ export function createTable() {
     }
   }
 
-  /** Streets are found by ZIP, so a range that has none takes that of a street close by. */
+  /** Streets are found by ZIP, so a range with none, or a retired one, takes a neighbor's. */
   function placeRangesWithoutZip() {
     const every = Math.ceil(streets.size / MOST_LANDMARKS);
     const landmarks = [...streets.values()].filter((street, at) => at % every === 0);
