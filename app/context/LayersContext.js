@@ -22,7 +22,7 @@ export function useLayers() {
   const navigation = useNavigation();
   function showRadar() {
     changeLayers({ radar: true });
-    navigation.navigate('Tabs', { screen: 'Map' });
+    navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
   }
   return { ...useRecord(layersRecord).value, showRadar };
 }

@@ -1,3 +1,22 @@
-import { Page } from '../components/shared/Page';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../core/dates.js';
+import { ReplayMap } from '../components/layers/ReplayMap';
+import { Heading, Text } from '../components/shared/Text';
+import { TopBar } from '../components/shared/TopBar';
 
-export const ReplayScreen = () => <Page title="Replay" />;
+export function ReplayScreen({ navigation, route }) {
+  const { report } = route.params;
+  return (
+    <View style={styles.screen}>
+      <TopBar onBack={navigation.goBack}>
+        <Heading level={1}>Radar replay</Heading>
+        <Text kind="caption" tone="muted" centered>
+          {`Reported ${formatDate(report.localDate, { short: true })}, ${report.localTimeLabel}`}
+        </Text>
+      </TopBar>
+      <ReplayMap report={report} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

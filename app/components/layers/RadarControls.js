@@ -8,16 +8,16 @@ import { Scrubber } from './Scrubber';
 
 const STATUS_WORDS = { shown: 'Radar', loading: 'Loading…', missing: 'No radar frame' };
 
+export const RadarFault = ({ loop }) => (
+  <Notice caution action={retryAction(loop)}>
+    {loop.error?.status === 429 ? loop.error.message : "Couldn't load the radar."}
+  </Notice>
+);
+
 /** Play, pause and the scrubber of a loop, or Retry. `clockOf` puts a frame's time in words. */
 export function RadarControls({ loop, clockOf }) {
   const { frames, index, time, status, isPlaying } = loop;
-  if (status === 'failed') {
-    return (
-      <Notice caution action={retryAction(loop)}>
-        {loop.error?.status === 429 ? loop.error.message : "Couldn't load the radar."}
-      </Notice>
-    );
-  }
+  if (status === 'failed') return <RadarFault loop={loop} />;
   if (!time) {
     return (
       <LayerCard style={styles.waiting}>

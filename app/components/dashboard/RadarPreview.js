@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { deviceClockOf } from '../../../core/dates.js';
+import { COVERAGE_CENTRE } from '../../../core/geo.js';
+import { roughly } from '../../api/weather';
+import { useLayers } from '../../context/LayersContext';
+import { useRadarLoop } from '../../hooks/useRadarLoop';
+import { RADIUS } from '../../styles/metrics';
+import { LayerCard } from '../layers/LayerCard';
+import { RadarFault } from '../layers/RadarControls';
+import { RadarTiles } from '../layers/RadarTiles';
+import { MapCanvas } from '../map/MapCanvas';
+import { Press } from '../shared/Press';
+import { Text } from '../shared/Text';
+import { Section } from './Section';
+
+function captionOf({ status, time }) {
+  if (status === 'loading') return 'Loading…';
+  if (status === 'failed') return 'Radar unavailable';
+  const clock = deviceClockOf(time);
+  return status === 'missing' ? `No radar frame for ${clock}` : clock;
+}
+
+/** The newest frame around `spot`, or over the whole country. A tap opens the Map with radar on. */
+export function RadarPreview({ spot }) {
+  const loop = useRadarLoop();
+  const { showRadar } = useLayers();
+  const view = spot ? { ...roughly(spot), zoom: 6 } : { ...COVERAGE_CENTRE, zoom: 3 };
+  const caption = captionOf(loop);
+  return (
+    <Section title="Radar">
+      {loop.status === 'failed' && <RadarFault loop={loop} />}
+      <View style={styles.preview}>
+        <View aria-hidden style={styles.map}>
+          <MapCanvas key={`${view.lat},${view.lon}`} initialView={view} interactive={false}>
+            <RadarTiles loop={loop} />
+          </MapCanvas>
+        </View>
+        <Press
+          aria-label={`Open radar on the map, ${caption}`}
+          onPress={showRadar}
+          style={styles.cover}
+        >
+          <LayerCard style={styles.caption}>
+            <Text kind="caption" bold>
+              {caption}
+            </Text>
+          </LayerCard>
+        </Press>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { aspectRatio: 1.6, borderRadius: RADIUS.card, overflow: 'hidden' },
+  map: { flex: 1, pointerEvents: 'none' },
+  cover: { position: 'absolute', inset: 0, alignItems: 'flex-start', padding: 14 },
+  caption: { paddingVertical: 6 },
+});

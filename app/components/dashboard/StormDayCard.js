@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../../core/dates.js';
+import { countOf, sizeParts, spokenSize } from '../../../core/units.js';
+import { useTheme } from '../../context/ThemeContext';
+import { useUnits } from '../../hooks/useSettings';
+import { RADIUS } from '../../styles/metrics';
+import { Press } from '../shared/Press';
+import { ProBadge } from '../shared/ProBadge';
+import { Text } from '../shared/Text';
+
+const STATES_NAMED = 3;
+
+function statesLine(states) {
+  const others = states.length - STATES_NAMED;
+  return states.slice(0, STATES_NAMED).join(', ') + (others > 0 ? ` +${others}` : '');
+}
+
+export function StormDayCard({ day: { date, reportCount, maxHailIn, states }, locked, onPress }) {
+  const { colors } = useTheme();
+  const units = useUnits();
+  const reports = countOf(reportCount, 'report');
+  const size = maxHailIn === null ? null : sizeParts(maxHailIn, units);
+  const spokenHail = size
+    ? `largest hail ${spokenSize(maxHailIn, units)}`
+    : 'none with a hail size';
+  return (
+    <Press
+      aria-label={[
+        formatDate(date),
+        `${reports} in ${statesLine(states)}`,
+        spokenHail,
+        locked && 'Pro',
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={[styles.card, { backgroundColor: colors.card }]}
+    >
+      <View style={styles.words}>
+        <View style={styles.title}>
+          <Text kind="row">{formatDate(date, { short: true })}</Text>
+          {locked && <ProBadge />}
+        </View>
+        <Text kind="caption" tone="muted">{`${reports} · ${statesLine(states)}`}</Text>
+      </View>
+      <Text kind="figure" tone={size ? 'text' : 'muted'}>
+        {size?.value ?? '—'}
+        {size && <Text kind="label" tone="accentText">{` ${size.unit}`}</Text>}
+      </Text>
+    </Press>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 15,
+    borderRadius: RADIUS.figure,
+  },
+  words: { gap: 2, maxWidth: '100%' },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,13 @@
+import { useDeviceLocation } from './useDeviceLocation';
+import { useHomeArea } from './useHomeArea';
+
+/**
+ * Where the dashboard's weather is for, as `{ name, lat, lon }`: the device, else the home area,
+ * else null. It is undefined while the device is still being asked and there is no area to go by.
+ */
+export function useWeatherSpot() {
+  const { position, isPending } = useDeviceLocation();
+  const home = useHomeArea();
+  if (position) return { ...position, name: 'Your location' };
+  return home ?? (isPending ? undefined : null);
+}
