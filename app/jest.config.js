@@ -5,7 +5,11 @@ const lucideIcon = path.join(path.dirname(require.resolve('lucide-react-native')
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
-  moduleNameMapper: { '^lucide-react-native/icons/(.*)$': lucideIcon },
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$': lucideIcon,
+    // Metro finds a picture's density by itself.
+    '^\\./(\\w+_\\d+_\\d)\\.png$': './$1@3x.png',
+  },
 });
 
 // A file's first test also pays for transforming React Native.

@@ -1,6 +1,6 @@
 // Web Mercator. "World" coordinates run from 0 to 1, east and south; at a zoom, the world is
 // `worldPixels(zoom)` wide. Bounds are `{ south, north, west, east }` in degrees.
-import { RADIANS } from './geo.js';
+import { EARTH_RADIUS_MI, RADIANS } from './geo.js';
 
 export const MIN_ZOOM = 2.5;
 export const MAX_ZOOM = 19;
@@ -40,6 +40,12 @@ export function boundsOf(points) {
   return bounds;
 }
 
+export function boundsWithinMiles({ lat, lon }, miles) {
+  const tall = miles / EARTH_RADIUS_MI / RADIANS;
+  const wide = tall / Math.cos(lat * RADIANS);
+  return { south: lat - tall, north: lat + tall, west: lon - wide, east: lon + wide };
+}
+
 export const isWithin = ({ lat, lon }, { south, north, west, east }) =>
   lat >= south && lat <= north && lon >= west && lon <= east;
 
@@ -51,12 +57,12 @@ export const boundsAround = (view, { width, height }) =>
   boundsOf([-0.5, 0.5].map((side) => shifted(view, side * width, side * height, view.zoom)));
 
 /** The closest view, in quarter zooms, that shows all of `bounds` in a window of that size. */
-export function viewFitting(bounds, { width, height }, maxZoom = MAX_ZOOM) {
+export function viewFitting(bounds, { width, height }) {
   const room = (pixels) => Math.max(SMALLEST_FIT_PX, pixels - 2 * FIT_MARGIN_PX);
   const fitting = Math.min(
     room(width) / (worldX(bounds.east) - worldX(bounds.west)),
     room(height) / (worldY(bounds.south) - worldY(bounds.north)),
   );
   const zoom = Math.floor(4 * Math.log2(fitting / worldPixels(0))) / 4;
-  return { ...centerOf(bounds), zoom: Math.max(MIN_ZOOM, Math.min(maxZoom, zoom)) };
+  return { ...centerOf(bounds), zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) };
 }

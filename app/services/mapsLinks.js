@@ -1,5 +1,5 @@
-import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
+import { openLink } from './openLink';
 
 // Each address opens its maps app where that is installed, and a page where it is not.
 const GOOGLE = 'https://www.google.com/maps';
@@ -8,10 +8,10 @@ const APPLE = 'https://maps.apple.com';
 const coordinates = ({ lat, lon }) => `${lat.toFixed(5)}%2C${lon.toFixed(5)}`;
 
 export const openStreetView = (point) =>
-  Linking.openURL(`${GOOGLE}/@?api=1&map_action=pano&viewpoint=${coordinates(point)}`);
+  openLink(`${GOOGLE}/@?api=1&map_action=pano&viewpoint=${coordinates(point)}`);
 
 export const openDirections = (point) =>
-  Linking.openURL(
+  openLink(
     Platform.OS === 'ios'
       ? `${APPLE}/?daddr=${coordinates(point)}&dirflg=d`
       : `${GOOGLE}/dir/?api=1&destination=${coordinates(point)}&travelmode=driving`,

@@ -19,14 +19,3 @@ const MAP_COLORS = {
 };
 
 export const mapColorsFor = (isDark) => MAP_COLORS[isDark ? 'dark' : 'light'];
-
-/** From the oldest days to the newest. Blues, since the warm colors stand for hail size. */
-export const AGE_COLORS = [
-  { ground: '#C3CDD8', ink: '#191919' },
-  { ground: '#98C6EE', ink: '#191919' },
-  { ground: '#4DA3F0', ink: '#191919' },
-  { ground: '#1A6BDB', ink: '#FFFFFF' },
-  { ground: '#4630D6', ink: '#FFFFFF' },
-];
-
-export const PIN_EDGE = '#FFFFFF';

@@ -11,6 +11,7 @@ import { errorHandler, schemaErrorFormatter } from './errorReplies.js';
 import { alertsRoutes } from './routes/alerts.js';
 import { archiveRoutes } from './routes/archive.js';
 import { placesRoutes } from './routes/places.js';
+import { townsRoutes } from './routes/towns.js';
 import { weatherRoutes } from './routes/weather.js';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -54,7 +55,7 @@ export async function buildApp(services, { rateLimit = 0, trustProxy = false } =
   }
   await app.register(swagger, { openapi: { info: { title: PRODUCT_NAME, version: '1' } } });
 
-  for (const routes of [archiveRoutes, placesRoutes, weatherRoutes, alertsRoutes]) {
+  for (const routes of [archiveRoutes, placesRoutes, townsRoutes, weatherRoutes, alertsRoutes]) {
     await app.register(routes, { services, rateLimit });
   }
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { runInWorker } from '../worker.js';
 import { loadGazetteer } from './gazetteer/index.js';
+import { largestTownsWithin } from './largestTowns.js';
 import { search } from './search.js';
 import { createAreas } from './streets/areas.js';
 import { MAX_ZIP_BYTES, createCountyFetcher, readFileName } from './streets/census.js';
@@ -50,6 +51,8 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
     },
 
     localityAt: gazetteer.localityAt,
+
+    townsWithin: largestTownsWithin(gazetteer.towns),
 
     async importFile(file, { force } = {}) {
       if (sample) throw new Error('real streets cannot be loaded into the sample data');

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { boundsAround, shifted, viewFitting } from '../../../core/mercator.js';
 import { MapSurface } from './canvas/MapSurface';
 
@@ -8,7 +8,7 @@ const NO_PADDING = { top: 0, bottom: 0 };
 /**
  * A map that fills its parent, with overlays as its children.
  *
- * `initialView` and `ref.flyTo` take `{ lat, lon, zoom }` or `{ bounds, maxZoom }`. That goal stays
+ * `initialView` and `ref.flyTo` take `{ lat, lon, zoom }` or `{ bounds }`. That goal stays
  * in the middle of the part that `padding` (`{ top, bottom }`) leaves clear, until the user moves
  * the map. `onViewChange` gets that middle as `{ lat, lon, zoom }`, with the `bounds` of the whole
  * map. `onPress` and `onLongPress` get `{ lat, lon }`.
@@ -22,7 +22,7 @@ export function MapCanvas({
   style,
   ...props
 }) {
-  const [size, setSize] = useState(null);
+  const [size, setSize] = useState(useWindowDimensions());
   const [goal, setGoal] = useState(initialView);
   const [isHeld, setHeld] = useState(true);
   const { top = 0, bottom = 0 } = padding;
@@ -44,12 +44,11 @@ export function MapCanvas({
     onViewChange?.({ ...view, bounds: boundsAround({ ...view, ...middle }, size) });
   }
 
-  function surface() {
-    const clear = { width: size.width, height: Math.max(1, size.height - top - bottom) };
-    const view = goal.bounds ? viewFitting(goal.bounds, clear, goal.maxZoom) : goal;
-    return (
+  const clear = { width: size.width, height: Math.max(1, size.height - top - bottom) };
+  return (
+    <View onLayout={measure} style={[styles.canvas, style]}>
       <MapSurface
-        view={view}
+        view={goal.zoom ? goal : viewFitting(goal.bounds, clear)}
         isHeld={isHeld}
         frame={{ ...clear, top, bottom }}
         interactive={interactive}
@@ -57,12 +56,6 @@ export function MapCanvas({
         onViewChange={report}
         {...props}
       />
-    );
-  }
-
-  return (
-    <View testID="map-canvas" onLayout={measure} style={[styles.canvas, style]}>
-      {size && surface()}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { mapColorsFor } from '../../../styles/mapColors';
 import { useFollow } from '../canvas/useFollow';
 import { watchLongPress } from './longPress';
 import { Outlines } from './Outlines';
+import { TownNames } from './TownNames';
 import { LeafletContext } from './useLayer';
 
 const GESTURES = ['pointerdown', 'wheel', 'keydown'];
@@ -32,8 +33,9 @@ function createMap(element, { view, interactive, isStill }) {
     inertia: !isStill,
     keyboard: interactive,
   });
-  // Under Leaflet's own panes: tiles are at 200, shapes at 400 and markers at 600.
+  // Among Leaflet's own panes: tiles are at 200, shapes at 400 and markers at 600.
   map.createPane('ground').style.zIndex = 100;
+  map.createPane('names').style.zIndex = 500;
   return map;
 }
 
@@ -98,6 +100,7 @@ export function LeafletMap(props) {
       {context && (
         <LeafletContext value={context}>
           <Outlines />
+          <TownNames />
           {props.children}
         </LeafletContext>
       )}

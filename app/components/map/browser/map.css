@@ -1,3 +1,7 @@
+.map-marker {
+  border-radius: 50%;
+}
+
 .map-marker > div {
   display: flex;
   align-items: center;
@@ -13,4 +17,10 @@
 
 .map-marker:active > div {
   opacity: 0.6;
+}
+
+.town-name > div {
+  position: absolute;
+  transform: translate(-50%, -50%);
+  white-space: nowrap;
 }

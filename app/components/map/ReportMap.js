@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { isWithin } from '../../../core/mercator.js';
+import { useLayers } from '../../context/LayersContext';
+import { useMapView } from '../../context/MapViewContext';
+import { usePlace } from '../../context/PlaceContext';
+import { useLayout } from '../../hooks/useLayout';
+import { changeFilter } from '../../hooks/useMapFilter';
+import { useReportPins } from '../../hooks/useReportPins';
+import { useShownReports } from '../../hooks/useShownReports';
+import { tick } from '../../services/haptics';
+import { Crosshair } from '../search/Crosshair';
+import { Legend, LoadingPill } from './controls/Legend';
+import { MapChrome } from './controls/MapChrome';
+import { MapControls } from './controls/MapControls';
+import { MapNotices } from './controls/MapNotices';
+import { MapCanvas } from './MapCanvas';
+import { MapContents } from './MapContents';
+import { MapFoot } from './MapFoot';
+import { MapSheets } from './MapSheets';
+
+/** The Map tab's map. Its `view` is held above it, to outlast a change of the window's layout. */
+export function ReportMap({ view, onViewChange }) {
+  const { isWide, height } = useLayout();
+  const { mapStyle } = useLayers();
+  const { place, isMoving, isSearching, rest } = usePlace();
+  const { canvasRef, flyTo, closeHistoryDay } = useMapView();
+  const [padding, setPadding] = useState({ top: 0, bottom: 0 });
+  const [sheet, setSheet] = useState(null);
+  const [hasOpenedReport, setOpenedReport] = useState(false);
+
+  const shown = useShownReports();
+  const { reports, range } = shown;
+  const hasDays = range.from !== range.to;
+  const inView = reports.filter((report) => isWithin(report, view.bounds));
+  const pins = useReportPins({
+    ...shown,
+    view,
+    flyTo,
+    onStack: (stack) => setSheet({ list: { title: 'Reports at this spot', reports: stack } }),
+    onReport(report) {
+      setSheet({ report });
+      setOpenedReport(true);
+    },
+  });
+
+  function openFilter() {
+    closeHistoryDay();
+    setSheet({ isFilter: true });
+  }
+
+  function isolate(singleDay) {
+    if (!singleDay || !hasDays || isMoving) return;
+    tick();
+    setSheet(null);
+    changeFilter({ singleDay });
+  }
+
+  function pressMap(point) {
+    pins.closeFan();
+    Keyboard.dismiss();
+    if (isSearching) rest();
+    if (isMoving) flyTo({ ...point, zoom: view.zoom });
+  }
+
+  function tipNow() {
+    if (sheet || place) return null;
+    if (hasOpenedReport) return hasDays ? 'isolateDay' : null;
+    return pins.drawn.some(({ count }) => count > 1) ? 'fanOut' : null;
+  }
+
+  const legend = reports.length > 0 && (
+    <Legend
+      count={inView.length}
+      range={range}
+      onPress={() => setSheet({ list: { title: 'Reports in view', reports: inView } })}
+    />
+  );
+  const isUnderFilter = sheet?.isFilter && !isWide;
+
+  return (
+    <View style={styles.map}>
+      <MapCanvas
+        ref={canvasRef}
+        initialView={view}
+        mapStyle={mapStyle}
+        padding={isUnderFilter ? { ...padding, bottom: height / 2 } : padding}
+        onViewChange={onViewChange}
+        onPress={pressMap}
+        onLongPress={(point) => isolate(pins.dayAt(point))}
+      >
+        <MapContents pins={pins} states={shown.states} zoom={view.zoom} />
+      </MapCanvas>
+      {isMoving && <Crosshair padding={padding} />}
+      <MapChrome
+        controls={<MapControls onFilter={openFilter} />}
+        legend={shown.isLoading ? <LoadingPill /> : legend}
+        remarks={<MapNotices shown={shown} view={view} tip={tipNow()} onFilter={openFilter} />}
+        foot={<MapFoot hasBackKey={!sheet} />}
+        onPadding={setPadding}
+      />
+      <MapSheets
+        sheet={sheet}
+        onSheet={setSheet}
+        range={range}
+        ageOf={pins.ageOf}
+        onIsolate={hasDays ? isolate : undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { largestWords } from '../../../../core/history/words.js';
+import { SAMPLE_LABEL } from '../../../../core/notices.js';
+import { countOf } from '../../../../core/units.js';
+import { useTheme } from '../../../context/ThemeContext';
+import { useBackKey } from '../../../hooks/useBackKey';
+import { useOpenHistory } from '../../../hooks/useOpenHistory';
+import { ChevronLeftIcon } from '../../../styles/icons';
+import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
+import { Button } from '../../shared/Button';
+import { Heading, Text } from '../../shared/Text';
+
+/** Takes the search bar's place while the map shows one day of a history. */
+export function HistoryDayCard({ day: { place, row, coverage }, hasBackKey }) {
+  const { colors } = useTheme();
+  const openHistory = useOpenHistory();
+  const goBack = () => openHistory(place);
+  useBackKey(useIsFocused() && hasBackKey ? goBack : null);
+  const facts = [
+    coverage.sample && SAMPLE_LABEL,
+    countOf(row.reports.length, row.preliminary ? 'preliminary report' : 'report'),
+    largestWords(row),
+  ];
+  return (
+    <ScrollView
+      role="region"
+      aria-label="Storm day"
+      style={[styles.card, { backgroundColor: colors.raised }]}
+      contentContainerStyle={styles.content}
+    >
+      <Heading kind="row">{place.label}</Heading>
+      <Text kind="caption" tone="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <Button
+        title="Back to hail history"
+        icon={ChevronLeftIcon}
+        small
+        onPress={goBack}
+        style={styles.back}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...FLOATING_SHADOW, flexGrow: 0, borderRadius: RADIUS.card },
+  content: { gap: 2, padding: 16 },
+  back: { marginTop: 10 },
+});

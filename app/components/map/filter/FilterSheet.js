@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { MIN_SIZES_IN, REPORT_TYPES, toggled } from '../../../../core/map/filter.js';
+import { TYPE_NAMES } from '../../../../core/map/reportPins.js';
+import { formatSize } from '../../../../core/units.js';
+import { changeFilter } from '../../../hooks/useMapFilter';
+import { useUnits } from '../../../hooks/useSettings';
+import { Chip, Chips } from '../../shared/Chip';
+import { Sheet } from '../../shared/Sheet';
+import { Choice } from './Choice';
+import { PeriodChoice } from './PeriodChoice';
+import { StateChoice } from './StateChoice';
+
+export function FilterSheet({ filter, onClose }) {
+  const units = useUnits();
+  // Kept out here, since the sheet's content goes while the Paywall is on top.
+  const [picking, setPicking] = useState(null);
+  return (
+    <Sheet title="Filter" half onClose={onClose}>
+      <StateChoice states={filter.states} picking={picking} onPicking={setPicking} />
+      <PeriodChoice filter={filter} />
+      <Choice title="Reports">
+        <Chips label="Reports" role="group">
+          {REPORT_TYPES.map((type) => (
+            <Chip
+              key={type}
+              role="checkbox"
+              title={TYPE_NAMES[type]}
+              selected={filter.types.includes(type)}
+              onPress={() => changeFilter({ types: toggled(filter.types, type) })}
+            />
+          ))}
+        </Chips>
+      </Choice>
+      {filter.types.includes('hail') && (
+        <Choice title="Minimum hail size">
+          <Chips label="Minimum hail size">
+            {MIN_SIZES_IN.map((inches) => (
+              <Chip
+                key={inches}
+                title={inches === 0 ? 'Any' : formatSize(inches, units)}
+                selected={filter.minSizeIn === inches}
+                onPress={() => changeFilter({ minSizeIn: inches })}
+              />
+            ))}
+          </Chips>
+        </Choice>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,8 @@
+import { MapMarker } from '../overlays';
+import { PinShape } from './PinShape';
+
+export const PinMarker = ({ report, age, ...props }) => (
+  <MapMarker {...props}>
+    <PinShape report={report} age={age} />
+  </MapMarker>
+);

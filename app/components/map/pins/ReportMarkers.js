@@ -1,0 +1,44 @@
+import { pinLabel } from '../../../../core/map/reportPins.js';
+import { fanReach } from '../../../../core/map/taps.js';
+import { useTheme } from '../../../context/ThemeContext';
+import { useUnits } from '../../../hooks/useSettings';
+import { ClusterMarker } from './ClusterMarker';
+import { Disc } from './Disc';
+import { PinMarker } from './PinMarker';
+
+/** Draws what `useReportPins` gives. */
+export function ReportMarkers({ pins: { drawn, fan, press } }) {
+  const { colors } = useTheme();
+  const units = useUnits();
+  return (
+    <>
+      {fan && (
+        <>
+          <Disc
+            point={fan.center}
+            size={2 * fanReach(fan.stack.length)}
+            fill={`${colors.raised}E6`}
+            edge={colors.divider}
+            zIndex={10}
+          />
+          <Disc point={fan.center} size={8} fill={colors.muted} edge={colors.muted} zIndex={11} />
+        </>
+      )}
+      {drawn.map((pin) =>
+        pin.count > 1 ? (
+          <ClusterMarker key={pin.key} cluster={pin} onPress={() => press(pin)} />
+        ) : (
+          <PinMarker
+            key={pin.key}
+            point={pin}
+            report={pin.report}
+            age={pin.rank}
+            label={pinLabel(pin.report, units)}
+            zIndex={pin.isFanned ? 12 : 2}
+            onPress={() => press(pin)}
+          />
+        ),
+      )}
+    </>
+  );
+}

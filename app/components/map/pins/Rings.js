@@ -1,0 +1,40 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RINGS_MI } from '../../../../core/geo.js';
+import { boundsWithinMiles } from '../../../../core/mercator.js';
+import { placeKeyPoint } from '../../../../core/place.js';
+import { useTheme } from '../../../context/ThemeContext';
+import { Text } from '../../shared/Text';
+import { MapCircle, MapMarker } from '../overlays';
+
+/** A history's three rings. Their names are at the bottom, since the pin covers the top of one. */
+export function Rings({ place }) {
+  const { colors, isDark } = useTheme();
+  const center = placeKeyPoint(place);
+  return RINGS_MI.map((miles) => (
+    <Fragment key={`${miles} ${isDark}`}>
+      <MapCircle
+        center={center}
+        radiusMi={miles}
+        stroke={colors.accent}
+        fill={`${colors.accent}0F`}
+      />
+      <MapMarker
+        point={{ lat: boundsWithinMiles(center, miles).south, lon: center.lon }}
+        height={20}
+        label={`${miles}-mile ring`}
+      >
+        <View style={[styles.tag, { backgroundColor: colors.raised }]}>
+          <Text allowFontScaling={false} tone="accentText" bold style={styles.words}>
+            {miles} mi
+          </Text>
+        </View>
+      </MapMarker>
+    </Fragment>
+  ));
+}
+
+const styles = StyleSheet.create({
+  tag: { paddingHorizontal: 6, borderRadius: 9 },
+  words: { fontSize: 11, lineHeight: 18 },
+});

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { clustersIn, indexReports } from '../../core/map/clusters.js';
+import { ageScale } from '../../core/map/reportPins.js';
+import {
+  MOST_FANNED,
+  fanPoints,
+  fanReach,
+  soleDayOf,
+  tapOutcome,
+  underFinger,
+} from '../../core/map/taps.js';
+import { pixelsBetween } from '../../core/mercator.js';
+
+const FAN_ZOOM_SLACK = 0.4;
+
+function withFan(clusters, { center, stack }, zoom, ageOf) {
+  const reach = fanReach(stack.length);
+  const fanned = fanPoints(center, stack.length, zoom).map((point, at) => {
+    const report = stack[at];
+    const key = `fanned ${report.id}`;
+    return { ...point, key, report, count: 1, rank: ageOf(report), isFanned: true };
+  });
+  return [...clusters.filter((each) => pixelsBetween(each, center, zoom) > reach), ...fanned];
+}
+
+// A hook of its own, so that the index is kept while only the view changes.
+function useIndex(reports, from, to) {
+  'use memo';
+  const ageOf = ageScale({ from, to });
+  return { ageOf, index: indexReports(reports, ageOf) };
+}
+
+/**
+ * The pins and clusters to draw in `view`, and what pressing them does. `scope` names what the
+ * reports are of: a fan closes when it changes.
+ */
+export function useReportPins({ reports, range, scope, view, flyTo, onReport, onStack }) {
+  const [opened, setOpened] = useState(null);
+  const { index, ageOf } = useIndex(reports, range.from, range.to);
+  const isStale =
+    opened && (opened.scope !== scope || Math.abs(opened.zoom - view.zoom) > FAN_ZOOM_SLACK);
+  if (isStale) setOpened(null);
+
+  const clusters = clustersIn(index, view);
+  const drawn = opened ? withFan(clusters, opened, view.zoom, ageOf) : clusters;
+
+  function press(pin) {
+    if (pin.isFanned) return onReport(pin.report);
+    setOpened(null);
+    const { report, stack, view: closer } = tapOutcome(pin, reports, view.zoom);
+    if (report) return onReport(report);
+    if (closer) return flyTo(closer);
+    if (stack.length > MOST_FANNED) return onStack(stack);
+    const center = { lat: pin.lat, lon: pin.lon };
+    setOpened({ center, stack, scope, zoom: view.zoom });
+    // In the middle, no pin of the fan is off the screen or under a control.
+    return flyTo({ ...center, zoom: view.zoom });
+  }
+
+  /** The storm day of what is under a finger at `point`, if it has just one. */
+  function dayAt(point) {
+    const pin = underFinger(drawn, point, view.zoom);
+    return pin && soleDayOf(pin.count === 1 ? [pin.report] : pin.members());
+  }
+
+  return { drawn, fan: opened, ageOf, press, dayAt, closeFan: () => setOpened(null) };
+}

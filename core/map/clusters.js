@@ -1,0 +1,127 @@
+// Reports are gathered in a grid that is fixed to the world, and only the cells in view are summed.
+// Nothing is built ahead for each zoom, so a new filter costs one pass over its reports.
+import { pointAt, worldPixels, worldX, worldY } from '../mercator.js';
+
+const CELL_PX = 44;
+/** Groups in neighboring cells that lie closer than this would cover each other. */
+const TOUCHING_PX = 34;
+/** A pin that stands just off the screen may still reach into it. */
+const OVERHANG_CELLS = 1;
+/** A cluster depends on cells up to three away. They are summed too, so panning changes none. */
+const RIM_CELLS = OVERHANG_CELLS + 3;
+
+/** `rankOf(report)` gives 0 to 255, and a cluster takes the highest rank in it. */
+export function indexReports(reports, rankOf) {
+  const xs = new Float64Array(reports.length);
+  const ys = new Float64Array(reports.length);
+  const ranks = new Uint8Array(reports.length);
+  for (let at = 0; at < reports.length; at += 1) {
+    const report = reports[at];
+    xs[at] = worldX(report.lon);
+    ys[at] = worldY(report.lat);
+    ranks[at] = rankOf(report);
+  }
+  return { reports, xs, ys, ranks };
+}
+
+function gridOver({ bounds, zoom }) {
+  const level = Math.floor(zoom * 2 + 0.01) / 2;
+  const scale = worldPixels(level) / CELL_PX;
+  const left = Math.floor(worldX(bounds.west) * scale) - RIM_CELLS;
+  const top = Math.floor(worldY(bounds.north) * scale) - RIM_CELLS;
+  const columns = Math.floor(worldX(bounds.east) * scale) + RIM_CELLS + 1 - left;
+  const rows = Math.floor(worldY(bounds.south) * scale) + RIM_CELLS + 1 - top;
+  return { level, scale, left, top, columns, rows };
+}
+
+// The one loop over every report, so it makes no calls. Sums are in cells from the grid's corner.
+function sumCells({ xs, ys, ranks }, { scale, left, top, columns, rows }) {
+  const size = columns * rows;
+  const counts = new Uint32Array(size);
+  const sumsX = new Float64Array(size);
+  const sumsY = new Float64Array(size);
+  const topRanks = new Uint8Array(size);
+  const firsts = new Uint32Array(size);
+  for (let at = xs.length - 1; at >= 0; at -= 1) {
+    const x = xs[at] * scale - left;
+    if (x < 0 || x >= columns) continue;
+    const y = ys[at] * scale - top;
+    if (y < 0 || y >= rows) continue;
+    const cell = (y | 0) * columns + (x | 0);
+    counts[cell] += 1;
+    sumsX[cell] += x;
+    sumsY[cell] += y;
+    firsts[cell] = at;
+    if (ranks[at] > topRanks[cell]) topRanks[cell] = ranks[at];
+  }
+
+  const groups = new Map();
+  counts.forEach((count, cell) => {
+    if (count === 0) return;
+    const [x, y] = [sumsX[cell] / count, sumsY[cell] / count];
+    groups.set(cell, { cell, count, x, y, rank: topRanks[cell], first: firsts[cell] });
+  });
+  return groups;
+}
+
+/** The larger groups that cover `group`. Between equals, the earlier cell counts as larger. */
+function largerNear(group, groups, columns) {
+  const larger = [];
+  for (let down = -1; down <= 1; down += 1) {
+    for (let right = -1; right <= 1; right += 1) {
+      const other = groups.get(group.cell + down * columns + right);
+      if (!other || (other.count - group.count || group.cell - other.cell) <= 0) continue;
+      const apart = Math.hypot(other.x - group.x, other.y - group.y) * CELL_PX;
+      if (apart < TOUCHING_PX) larger.push(other);
+    }
+  }
+  return larger;
+}
+
+/** Lists of groups, each led by one that the others would lie under. */
+function joinTouching(groups, columns) {
+  const covering = new Map();
+  for (const group of groups.values()) covering.set(group, largerNear(group, groups, columns));
+  const joined = new Map();
+  for (const [group, larger] of covering) {
+    const leader = larger.find((other) => covering.get(other).length === 0) ?? group;
+    if (!joined.has(leader)) joined.set(leader, [leader]);
+    if (leader !== group) joined.get(leader).push(group);
+  }
+  return [...joined.values()];
+}
+
+const isInView = ({ x, y }, { columns, rows }) =>
+  Math.min(x, y, columns - x, rows - y) >= RIM_CELLS - OVERHANG_CELLS;
+
+/**
+ * What to draw in `view`, which is `{ bounds, zoom }`.
+ * @returns {{ key: string, lat: number, lon: number, count: number, rank: number, report: object,
+ *   members: () => object[] }[]} `report` is one of its members
+ */
+export function clustersIn(index, view) {
+  const grid = gridOver(view);
+  const { level, scale, left, top, columns } = grid;
+
+  function membersOf(groups) {
+    const cells = new Set(groups.map(({ cell }) => cell));
+    return index.reports.filter((_, at) => {
+      const [x, y] = [index.xs[at] * scale - left, index.ys[at] * scale - top];
+      return x >= 0 && x < columns && cells.has(Math.floor(y) * columns + Math.floor(x));
+    });
+  }
+
+  function toCluster(groups) {
+    const [{ x, y, first }] = groups;
+    const report = index.reports[first];
+    const count = groups.reduce((sum, group) => sum + group.count, 0);
+    const rank = Math.max(...groups.map((group) => group.rank));
+    const { lat, lon } = count === 1 ? report : pointAt((x + left) / scale, (y + top) / scale);
+    const key = count === 1 ? report.id : `${report.id} and ${count - 1} at ${level}`;
+    return { key, lat, lon, count, rank, report, members: () => membersOf(groups) };
+  }
+
+  return joinTouching(sumCells(index, grid), columns)
+    .filter(([leader]) => isInView(leader, grid))
+    .map(toCluster);
+}

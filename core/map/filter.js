@@ -1,0 +1,154 @@
+import { formatRange } from '../coverage.js';
+import { addDays, formatDate } from '../dates.js';
+import { readTypedDate } from '../history/typedDate.js';
+import { FREE_DAYS, FREE_STATES, isDayFree } from '../plan.js';
+import { STATES, STATE_BY_CODE } from '../states.js';
+import { FIRST_STORM_DAY } from '../stormDay.js';
+import { formatSize } from '../units.js';
+import { TYPE_NAMES } from './reportPins.js';
+
+/**
+ * What the map shows. A preset is kept as a preset, so that "last 30 days" rolls on.
+ * @typedef {object} Filter
+ * @property {string[]} states
+ * @property {{ preset: 'recent', days: number } | { preset: 'season', year: number }
+ *   | { preset: 'custom', from: string, to: string }} period
+ * @property {string[]} types
+ * @property {number} minSizeIn applies to hail only
+ * @property {string | null} singleDay a storm day, shown in place of the period
+ */
+
+export const REPORT_TYPES = Object.keys(TYPE_NAMES);
+export const RECENT_DAYS = [7, FREE_DAYS];
+export const MIN_SIZES_IN = [0, 1, 1.5, 2, 2.75];
+
+/** It has no state until the user's own is known. */
+export const FIRST_FILTER = {
+  states: [],
+  period: { preset: 'recent', days: FREE_DAYS },
+  types: REPORT_TYPES,
+  minSizeIn: 0,
+  singleDay: null,
+};
+
+const seasonStart = (year) => `${year}-03-01`;
+
+/** The years whose season has begun, newest first. */
+export function seasonYears(today) {
+  const first = Number(FIRST_STORM_DAY.slice(0, 4));
+  const thisYear = Number(today.slice(0, 4));
+  const last = today < seasonStart(thisYear) ? thisYear - 1 : thisYear;
+  return Array.from({ length: last - first + 1 }, (_, back) => last - back);
+}
+
+/** The storm days of a period, both ends included. */
+function rangeOf(period, today) {
+  if (period.preset === 'recent') return { from: addDays(today, -period.days), to: today };
+  if (period.preset === 'custom') return { from: period.from, to: period.to };
+  const end = `${period.year}-09-30`;
+  return { from: seasonStart(period.year), to: end < today ? end : today };
+}
+
+export const shownRange = ({ period, singleDay }, today) =>
+  singleDay ? { from: singleDay, to: singleDay } : rangeOf(period, today);
+
+function faultIn({ date, fault }, today) {
+  if (!date) return fault ?? 'Type a date, like 5/3/2024.';
+  if (date < FIRST_STORM_DAY) return `Reports begin on ${formatDate(FIRST_STORM_DAY)}.`;
+  return date > today ? 'That date is in the future.' : undefined;
+}
+
+/** The `range` between two typed dates, or else `faults` for its `from` and `to`. */
+export function readTypedRange(texts, today) {
+  const [from, to] = [texts.from, texts.to].map(readTypedDate);
+  const faults = { from: faultIn(from, today), to: faultIn(to, today) };
+  if (faults.from || faults.to) return { faults };
+  if (from.date > to.date) return { faults: { to: 'The last day is before the first.' } };
+  return { range: { from: from.date, to: to.date } };
+}
+
+/** The filter as a free user may have it. What was stored comes back with Pro. */
+export const withinFreePlan = (filter, today) => ({
+  ...filter,
+  states: filter.states.slice(0, FREE_STATES),
+  period: filter.period.preset === 'recent' ? filter.period : FIRST_FILTER.period,
+  singleDay: filter.singleDay && isDayFree(filter.singleDay, today) ? filter.singleDay : null,
+});
+
+/** The states to show once the user has gone to `state`. Several that were chosen are kept. */
+export function statesReaching(states, state) {
+  if (states.includes(state)) return states;
+  return states.length > 1 ? [...states, state] : [state];
+}
+
+/** All of one storm day, whose `states` come most reports first. */
+export function filterForDay(filter, { stormDay, states }, isPro) {
+  const own = filter.states.filter((state) => states.includes(state));
+  const ownFirst = [...new Set([...own, ...states])];
+  return {
+    ...FIRST_FILTER,
+    states: isPro ? ownFirst : ownFirst.slice(0, FREE_STATES),
+    singleDay: stormDay,
+  };
+}
+
+/** The list with `item` put in or taken out. The last one stays, since none would show nothing. */
+export function toggled(list, item) {
+  if (!list.includes(item)) return [...list, item];
+  return list.length > 1 ? list.filter((each) => each !== item) : list;
+}
+
+/**
+ * The `params` for `/reports`, and a `key` that stays the same as a preset rolls on. A single day
+ * inside the period needs no request of its own.
+ */
+export function requestFor({ states, period, types, minSizeIn, singleDay }, today) {
+  const range = rangeOf(period, today);
+  const isApart = singleDay && (singleDay < range.from || singleDay > range.to);
+  const what = {
+    states: [...states].sort().join(),
+    types: [...types].sort().join(),
+    minSize: minSizeIn,
+  };
+  return {
+    params: { ...what, ...(isApart ? { day: singleDay } : range) },
+    key: JSON.stringify([what, isApart ? singleDay : period]),
+  };
+}
+
+export function reportsMatching(reports, filter, today) {
+  const { from, to } = shownRange(filter, today);
+  const states = new Set(filter.states);
+  return reports.filter(
+    ({ stormDay, state, type, sizeIn }) =>
+      stormDay >= from &&
+      stormDay <= to &&
+      states.has(state) &&
+      filter.types.includes(type) &&
+      (type !== 'hail' || (sizeIn ?? 0) >= filter.minSizeIn),
+  );
+}
+
+export function statesLabel(states) {
+  if (states.length === 1) return STATE_BY_CODE.get(states[0]).name;
+  if (states.length === STATES.length) return 'All states';
+  return states.length <= 3 ? states.join(', ') : `${states.length} states`;
+}
+
+export function periodLabel(period) {
+  if (period.preset === 'recent') return `Last ${period.days} days`;
+  return period.preset === 'season' ? `${period.year} season` : formatRange(period);
+}
+
+/** Whether it leaves out some types or sizes. */
+export const isNarrowed = ({ types, minSizeIn }) =>
+  types.length < REPORT_TYPES.length || minSizeIn > 0;
+
+/** "Hail 1.00 in+, Wind", or null for a filter that is not narrowed. */
+export function narrowingLabel(filter, units) {
+  if (!isNarrowed(filter)) return null;
+  const size = filter.minSizeIn > 0 ? ` ${formatSize(filter.minSizeIn, units)}+` : '';
+  return REPORT_TYPES.filter((type) => filter.types.includes(type))
+    .map((type) => TYPE_NAMES[type] + (type === 'hail' ? size : ''))
+    .join(', ');
+}

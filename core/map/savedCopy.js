@@ -1,0 +1,33 @@
+/** Android cannot read back a stored value of 2 MB, and a browser holds 5 MB in all. */
+export const SAVED_BYTES = { value: 1_900_000, total: 2_900_000 };
+
+// At most three bytes of UTF-8 for each UTF-16 unit, and one for the comma after it.
+function bytesOf(value) {
+  const text = JSON.stringify(value);
+  return text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0) + 1;
+}
+
+function takeWithin(items, convert, budget) {
+  const taken = [];
+  let bytes = 0;
+  for (const item of items) {
+    const value = convert(item);
+    const more = bytesOf(value);
+    if (bytes + more > budget) break;
+    taken.push(value);
+    bytes += more;
+  }
+  return { taken, bytes };
+}
+
+/**
+ * What can be stored of `reports`, which come newest first, as two values. Comments go first, and
+ * then the oldest reports. `pack` turns a report into its stored row.
+ * @returns {{ rows: unknown[], comments: string[] }} each for the first so many reports
+ */
+export function fitForSaving(reports, pack, budget = SAVED_BYTES) {
+  const rows = takeWithin(reports, (report) => pack({ ...report, comment: '' }), budget.value);
+  if (rows.taken.length < reports.length) return { rows: rows.taken, comments: [] };
+  const room = Math.min(budget.value, budget.total - rows.bytes);
+  return { rows: rows.taken, comments: takeWithin(reports, ({ comment }) => comment, room).taken };
+}
