@@ -43,15 +43,16 @@ async function synced(t) {
   return { ...made, replies: made.standIn.replies };
 }
 
-/** An archive with a clock to move, whose requests give up quickly. */
-async function impatient(t, replies) {
+/** An archive whose clock and request limits a test can move. */
+async function adjustable(t, replies) {
   const dataDir = tempDir();
   const standIn = await startStandIn(replies);
   const time = { now: Date.parse('2024-09-10T18:00Z') };
-  const upstream = createUpstream({ mirror: standIn.url, limits: { timeoutMs: 1000, retries: 0 } });
+  const limits = { retries: 0 };
+  const upstream = createUpstream({ mirror: standIn.url, limits });
   const archive = openArchive({ dataDir, clock: () => time.now, upstream, log: { info() {} } });
   t.after(() => [archive, standIn].forEach((each) => each.close()));
-  return { archive, standIn, time };
+  return { archive, standIn, time, limits };
 }
 
 test("the feed fills from NCEI's last whole storm day, one source a day", async (t) => {
@@ -132,8 +133,9 @@ const FAULTS = [
 ];
 for (const [fault, nceiReply, lsrReply, message] of FAULTS) {
   test(`${fault} from either source leaves the last good data serving`, async (t) => {
-    const { archive, standIn } = await impatient(t, agencies());
+    const { archive, standIn, limits } = await adjustable(t, agencies());
     await archive.sync();
+    if (fault === 'a time-out') limits.timeoutMs = 1000;
     const before = archive.historyJson(NORMAN);
     standIn.replies[NCEI_PATH] = nceiIndex([REISSUE]);
     standIn.replies[NCEI_PATH + REISSUE] = nceiReply;
@@ -147,7 +149,7 @@ for (const [fault, nceiReply, lsrReply, message] of FAULTS) {
 }
 
 test('a week in which the feed was down is a gap, until it is fetched', async (t) => {
-  const { archive, standIn, time } = await impatient(t, agencies());
+  const { archive, standIn, time } = await adjustable(t, agencies());
   await archive.sync();
   standIn.replies[LSR_PATH] = (request, response) => response.writeHead(503).end();
   time.now = Date.parse('2024-09-17T18:00Z');
@@ -161,7 +163,7 @@ test('a week in which the feed was down is a gap, until it is fetched', async (t
 });
 
 test('older days are fetched again daily, and a late report then joins its day', async (t) => {
-  const { archive, standIn, time } = await impatient(t, agencies());
+  const { archive, standIn, time } = await adjustable(t, agencies());
   await archive.sync();
   Object.assign(standIn.replies, lsrReplies([...FEED, hail('09-03T22:00', 1.5)]));
   const late = { from: Date.parse('2024-09-03T22:00Z'), to: Date.parse('2024-09-03T22:00Z') };
