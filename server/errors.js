@@ -23,6 +23,9 @@ export function explain(error) {
   if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) {
     return `${error.file ?? 'A database in the data folder'} is damaged (${error.message}). Move it away and start again: all but alerts.db is downloaded anew, and alerts.db is restored from your backup.`;
   }
+  if (/^SQLITE_IOERR/.test(error.code)) {
+    return `${error.file ?? 'A database in the data folder'} could not be read or written (${error.code}): the disk may be full, over its quota or failing. What was stored before is intact.`;
+  }
   return error.message;
 }
 
