@@ -21,8 +21,10 @@ export function MapViewProvider({ children }) {
   const center = useRef(COVERAGE_CENTRE);
   const [historyDay, setHistoryDay] = useState(null);
 
+  const pinKey = place && placeKey(place);
+
   // A day belongs to its pin, and ends when the pin goes.
-  if (historyDay && placeKey(historyDay.place) !== (place && placeKey(place))) setHistoryDay(null);
+  if (historyDay && placeKey(historyDay.place) !== pinKey) setHistoryDay(null);
 
   const flyTo = (goal) => canvasRef.current?.flyTo(goal);
   const openMap = () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
@@ -34,8 +36,8 @@ export function MapViewProvider({ children }) {
   }
 
   // Outside the filter's states, a pin would stand on an empty map that looks like calm weather.
-  const reachPlace = useEffectEvent(reach);
-  useEffect(() => void (place && reachPlace(place)), [place]);
+  const reachPlace = useEffectEvent(() => reach(place));
+  useEffect(() => void (pinKey && reachPlace()), [pinKey]);
 
   const mapView = {
     canvasRef,

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { reportsMatching, requestFor, shownRange } from '../../core/map/filter.js';
 import { standingOf } from '../../core/map/standing.js';
 import { stormDayOf } from '../../core/stormDay.js';
@@ -23,8 +23,8 @@ function useSavedCopy(key, isNeeded) {
 
 /**
  * The reports that `filter` lets through, from the server or else the saved copy, with the
- * `notices` that must go with them. While a new filter loads, the pins that it shares with the
- * last one stay, and nothing is said of them.
+ * `notices` that must go with them. While they load, the saved ones stand in, or those shared with
+ * the last filter, and nothing is said of them.
  */
 export function useMapReports(filter) {
   const today = useToday();
@@ -37,16 +37,19 @@ export function useMapReports(filter) {
   });
   const { data, dataUpdatedAt, error, isPlaceholderData, isFetching, refetch } = query;
   const fetched = isPlaceholderData ? undefined : data;
-  const saved = useSavedCopy(key, Boolean(error?.isUnreachable) && !fetched);
+  const saved = useSavedCopy(key, Boolean(filter) && !fetched && (!error || error.isUnreachable));
 
   useEffect(() => {
     if (fetched) saveReports(key, fetched, dataUpdatedAt);
   }, [key, fetched, dataUpdatedAt]);
 
-  const source = (data ?? saved)?.reports;
-  const reports = filter && source ? reportsMatching(source, filter, today) : NONE;
+  const source = (fetched ?? saved ?? data)?.reports;
+  const reports = useMemo(
+    () => (filter && source ? reportsMatching(source, filter, today) : NONE),
+    [filter, source, today],
+  );
   const range = filter ? shownRange(filter, today) : { from: today, to: today };
-  const answer = fetched ? { ...fetched, fetchedAt: dataUpdatedAt } : saved;
+  const answer = fetched ? { ...fetched, fetchedAt: dataUpdatedAt } : error && saved;
   return {
     reports,
     range,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { clustersIn, indexReports } from '../../core/map/clusters.js';
 import { ageScale } from '../../core/map/reportPins.js';
 import {
@@ -23,20 +23,16 @@ function withFan(clusters, { center, stack }, zoom, ageOf) {
   return [...clusters.filter((each) => pixelsBetween(each, center, zoom) > reach), ...fanned];
 }
 
-// A hook of its own, so that the index is kept while only the view changes.
-function useIndex(reports, from, to) {
-  'use memo';
-  const ageOf = ageScale({ from, to });
-  return { ageOf, index: indexReports(reports, ageOf) };
-}
-
 /**
  * The pins and clusters to draw in `view`, and what pressing them does. `scope` names what the
  * reports are of: a fan closes when it changes.
  */
 export function useReportPins({ reports, range, scope, view, flyTo, onReport, onStack }) {
   const [opened, setOpened] = useState(null);
-  const { index, ageOf } = useIndex(reports, range.from, range.to);
+  const { from, to } = range;
+  const ageOf = useMemo(() => ageScale({ from, to }), [from, to]);
+  // Up to 50,000 reports, which a pan must not index again.
+  const index = useMemo(() => indexReports(reports, ageOf), [reports, ageOf]);
   const isStale =
     opened && (opened.scope !== scope || Math.abs(opened.zoom - view.zoom) > FAN_ZOOM_SLACK);
   if (isStale) setOpened(null);

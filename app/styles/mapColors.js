@@ -9,12 +9,12 @@ const MAP_COLORS = {
     label: '#5B6570',
   },
   dark: {
-    land: '#1B1D20',
-    water: '#0B0E13',
+    land: '#141619',
+    water: '#05080D',
     road: '#33363B',
-    county: '#2A2D32',
+    county: '#25282D',
     state: '#565C65',
-    label: '#A2A8B0',
+    label: '#959CA6',
   },
 };
 

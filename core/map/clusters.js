@@ -2,9 +2,9 @@
 // Nothing is built ahead for each zoom, so a new filter costs one pass over its reports.
 import { pointAt, worldPixels, worldX, worldY } from '../mercator.js';
 
-const CELL_PX = 44;
+const CELL_PX = 36;
 /** Groups in neighboring cells that lie closer than this would cover each other. */
-const TOUCHING_PX = 34;
+const TOUCHING_PX = 32;
 /** A pin that stands just off the screen may still reach into it. */
 const OVERHANG_CELLS = 1;
 /** A cluster depends on cells up to three away. They are summed too, so panning changes none. */

@@ -13,7 +13,7 @@ export const AGE_COLORS = [
   { ground: '#98C6EE', ink: '#191919' },
   { ground: '#4DA3F0', ink: '#191919' },
   { ground: '#1A6BDB', ink: '#FFFFFF' },
-  { ground: '#4630D6', ink: '#FFFFFF' },
+  { ground: '#5238E8', ink: '#FFFFFF' },
 ];
 const AGE_STEPS = AGE_COLORS.length;
 

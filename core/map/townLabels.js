@@ -1,6 +1,6 @@
 import { worldPixels, worldX, worldY } from '../mercator.js';
 
-const CLEAR_PX = { across: 26, down: 42, perLetter: 3.4 };
+const CLEAR_PX = { across: 44, down: 54, perLetter: 3.4 };
 
 /** `bounds` grown to a coarse grid, so that nearby views ask for the same towns. */
 export function townsBox({ bounds: { south, north, west, east }, zoom }) {

@@ -46,5 +46,5 @@ export function PlaceLinks({ point }) {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  link: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8 },
+  link: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: 8 },
 });

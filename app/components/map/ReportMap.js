@@ -95,7 +95,7 @@ export function ReportMap({ view, onViewChange }) {
       <MapChrome
         controls={<MapControls onFilter={openFilter} />}
         legend={shown.isLoading ? <LoadingPill /> : legend}
-        remarks={<MapNotices shown={shown} view={view} tip={tipNow()} onFilter={openFilter} />}
+        notices={<MapNotices shown={shown} view={view} tip={tipNow()} onFilter={openFilter} />}
         foot={<MapFoot hasBackKey={!sheet} />}
         onPadding={setPadding}
       />

@@ -17,8 +17,10 @@ export function toRegion(view, frame) {
 
 export function toView({ latitude, longitude, latitudeDelta, longitudeDelta }, frame) {
   const [south, north] = [latitude - latitudeDelta / 2, latitude + latitudeDelta / 2];
+  // Android's span is negative across the date line, and nil around the whole world.
+  const span = (longitudeDelta + 360) % 360 || 360;
   return {
     ...centerOf({ south, north, west: longitude, east: longitude }),
-    zoom: Math.log2((360 * frame.width) / (longitudeDelta * worldPixels(0))),
+    zoom: Math.log2((360 * frame.width) / (span * worldPixels(0))),
   };
 }

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   remarks: { flexShrink: 1 },
   actions: { gap: 8 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8 },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', paddingHorizontal: 8 },
 });

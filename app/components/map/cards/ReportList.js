@@ -43,12 +43,13 @@ function Key({ range }) {
 function ReportRow({ report, age, onPress }) {
   const units = useUnits();
   const { localDate, localTimeLabel, county, state, distanceMi } = report;
-  const where = distanceMi === undefined ? `${county}, ${state}` : formatOffset(report);
+  const where =
+    distanceMi === undefined ? [county, state].filter(Boolean).join(', ') : formatOffset(report);
   return (
     <Row
       aria-label={`${pinLabel(report, units)}, ${localTimeLabel}, ${where}`}
       title={reportTitle(report, units)}
-      detail={`${formatDate(localDate, { short: true })}, ${localTimeLabel} · ${where}`}
+      detail={`${formatDate(localDate, { short: true })}, ${localTimeLabel}\n${where}`}
       trailing={<PinShape report={report} age={age} />}
       onPress={onPress}
     />

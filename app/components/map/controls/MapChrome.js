@@ -13,45 +13,56 @@ const LEAST_CLEARING = 90;
 const WIDEST = 440;
 
 /**
- * What floats over the map, as one column in which no part can cover another. `onPadding` gets the
- * `{ top, bottom }` that the controls and the foot take. `remarks` lie between them, and come and
- * go without moving the map.
+ * Returns `measure(part)`, an `onLayout` for the "whole", the "clearing" and the "remarks" in it.
+ * Remarks come and go with each request, so the map makes way for them but does not follow them back.
  */
-export function MapChrome({ controls, legend, remarks, foot, onPadding }) {
+function usePadding(onPadding) {
+  const measured = useRef({ tallest: 0 });
+  return (part) =>
+    ({ nativeEvent: { layout } }) => {
+      // A browser gives no size to a screen that is covered.
+      if (layout.width === 0) return;
+      const tallest = part === 'remarks' ? Math.max(measured.current.tallest, layout.height) : 0;
+      measured.current = { ...measured.current, [part]: layout, tallest };
+      const { whole, clearing, remarks } = measured.current;
+      if (!whole || !clearing) return;
+      const spare = clearing.height - LEAST_CLEARING;
+      onPadding({
+        top: clearing.y + Math.min(spare, Math.max(tallest, remarks?.height ?? 0)),
+        bottom: whole.height - clearing.y - clearing.height,
+      });
+    };
+}
+
+/**
+ * What floats over the map, as one column in which no part can cover another. `onPadding` gets the
+ * `{ top, bottom }` that it takes up.
+ */
+export function MapChrome({ controls, legend, notices, foot, onPadding }) {
   const { isWide, insets, tabBarTop } = useLayout();
   const { isSearching, isMoving } = usePlace();
-  const layouts = useRef({});
+  const measure = usePadding(onPadding);
   const isListOpen = isSearching && !isWide;
   const edges = {
     paddingTop: insets.top + EDGE,
     paddingBottom: isWide ? insets.bottom + EDGE : tabBarTop + GAP,
   };
 
-  function measure(part, { nativeEvent: { layout } }) {
-    // A browser gives no size to a screen that is covered.
-    if (layout.width === 0) return;
-    const { whole, clearing } = Object.assign(layouts.current, { [part]: layout });
-    if (!whole || !clearing) return;
-    onPadding({ top: clearing.y, bottom: whole.height - clearing.y - clearing.height });
-  }
-
   return (
-    <View onLayout={(event) => measure('whole', event)} style={[styles.chrome, edges]}>
+    <View onLayout={measure('whole')} style={[styles.chrome, edges]}>
       {!isListOpen && controls}
       {!isListOpen && (
-        <View
-          testID="map-clearing"
-          onLayout={(event) => measure('clearing', event)}
-          style={styles.clearing}
-        >
-          {!isMoving && (
-            <View style={styles.inside}>
-              {legend}
-              <ScrollView style={styles.remarks} contentContainerStyle={styles.stack}>
-                {remarks}
-              </ScrollView>
+        <View testID="map-clearing" onLayout={measure('clearing')} style={styles.clearing}>
+          <View style={styles.aboveLogo}>
+            <View testID="map-remarks" onLayout={measure('remarks')} style={styles.remarks}>
+              {!isMoving && legend}
+              {!isMoving && (
+                <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
+                  {notices}
+                </ScrollView>
+              )}
             </View>
-          )}
+          </View>
         </View>
       )}
       <View style={[styles.foot, isWide && styles.narrow]}>{foot}</View>
@@ -70,16 +81,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: EDGE,
   },
   clearing: { ...passThrough, flex: 1, minHeight: LEAST_CLEARING },
-  inside: {
+  aboveLogo: {
     ...passThrough,
     position: 'absolute',
     inset: 0,
     top: GAP,
     bottom: LOGO_HEIGHT,
-    gap: GAP,
     maxWidth: WIDEST,
   },
-  remarks: { flexGrow: 0, borderRadius: RADIUS.group },
+  remarks: { ...passThrough, flexShrink: 1, gap: GAP },
+  notices: { flexGrow: 0, borderRadius: RADIUS.group },
   stack: { gap: GAP },
   foot: { ...passThrough, flexShrink: 1, gap: GAP },
   narrow: { maxWidth: WIDEST },
