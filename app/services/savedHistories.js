@@ -1,64 +1,34 @@
 import * as v from 'valibot';
 import { isFuller, latestHail } from '../../core/history/summary.js';
 import { placeKey } from '../../core/place.js';
+import { COVERAGE, DAY, reportPacking } from './packedReports';
 import { recentsRecord } from './recents';
 import { defineRecord } from './records';
 
 /** For all saved histories together; past it the oldest go. Well inside what a browser holds. */
 const MOST_CHARACTERS = 2_000_000;
 
-const day = v.pipe(v.string(), v.isoDate());
 const size = v.nullable(v.number());
-
-// A report is stored as a list in this order, which halves its size.
-const REPORT_FIELDS = {
-  id: v.string(),
-  type: v.string(),
-  occurredAtUtc: v.string(),
-  stormDay: day,
-  localDate: day,
-  localTimeLabel: v.string(),
-  sizeIn: size,
-  windMph: size,
-  lat: v.number(),
-  lon: v.number(),
-  county: v.string(),
-  state: v.string(),
-  comment: v.string(),
-  source: v.string(),
-  preliminary: v.boolean(),
-  recordNumber: v.nullable(v.string()),
-  distanceMi: v.number(),
-  bearingDeg: v.number(),
-};
-const FIELD_NAMES = Object.keys(REPORT_FIELDS);
+const packing = reportPacking({ distanceMi: v.number(), bearingDeg: v.number() });
 
 const withReports = (history, convert) => ({
   ...history,
   rows: history.rows.map((row) => ({ ...row, reports: row.reports.map(convert) })),
 });
-const pack = (history) => withReports(history, (report) => FIELD_NAMES.map((name) => report[name]));
-const unpack = (packed) =>
-  withReports(packed, (values) =>
-    Object.fromEntries(FIELD_NAMES.map((name, at) => [name, values[at]])),
-  );
+const pack = (history) => withReports(history, packing.pack);
+const unpack = (packed) => withReports(packed, packing.unpack);
 
 const PACKED_HISTORY = v.object({
   fetchedAt: v.number(),
-  coverage: v.object({
-    finalThrough: v.nullable(day),
-    preliminaryThrough: v.nullable(day),
-    gaps: v.array(v.object({ from: day, to: day })),
-    sample: v.boolean(),
-  }),
+  coverage: COVERAGE,
   rows: v.array(
     v.object({
-      stormDay: day,
+      stormDay: DAY,
       max1: size,
       max3: size,
       max5: size,
       preliminary: v.boolean(),
-      reports: v.pipe(v.array(v.tuple(Object.values(REPORT_FIELDS))), v.nonEmpty()),
+      reports: v.pipe(v.array(packing.schema), v.nonEmpty()),
     }),
   ),
 });
@@ -82,7 +52,7 @@ export const savedIndexRecord = defineRecord({
       sample: v.boolean(),
       characters: v.number(),
       latest: v.nullable(
-        v.object({ stormDay: day, inches: size, preliminary: v.boolean(), ringMi: v.number() }),
+        v.object({ stormDay: DAY, inches: size, preliminary: v.boolean(), ringMi: v.number() }),
       ),
     }),
   ),
