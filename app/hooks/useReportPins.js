@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { clustersIn, indexReports } from '../../core/map/clusters.js';
+import { clustersIn, indexReports, membersOf } from '../../core/map/clusters.js';
 import { ageScale } from '../../core/map/reportPins.js';
 import {
   MOST_FANNED,
@@ -9,7 +9,7 @@ import {
   tapOutcome,
   underFinger,
 } from '../../core/map/taps.js';
-import { pixelsBetween } from '../../core/mercator.js';
+import { isWithin, pixelsBetween } from '../../core/mercator.js';
 
 const FAN_ZOOM_SLACK = 0.4;
 
@@ -43,7 +43,7 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
   function press(pin) {
     if (pin.isFanned) return onReport(pin.report);
     setOpened(null);
-    const { report, stack, view: closer } = tapOutcome(pin, reports, view.zoom);
+    const { report, stack, view: closer } = tapOutcome(index, pin, view.zoom);
     if (report) return onReport(report);
     if (closer) return flyTo(closer);
     if (stack.length > MOST_FANNED) return onStack(stack);
@@ -56,8 +56,18 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
   /** The storm day of what is under a finger at `point`, if it has just one. */
   function dayAt(point) {
     const pin = underFinger(drawn, point, view.zoom);
-    return pin && soleDayOf(pin.count === 1 ? [pin.report] : pin.members());
+    return pin && soleDayOf(pin.count === 1 ? [pin.report] : membersOf(index, [pin]));
   }
 
-  return { drawn, fan: opened, ageOf, press, dayAt, closeFan: () => setOpened(null) };
+  const inView = clusters.filter((cluster) => isWithin(cluster, view.bounds));
+  return {
+    drawn,
+    fan: opened,
+    countInView: inView.reduce((sum, { count }) => sum + count, 0),
+    listInView: () => membersOf(index, inView),
+    ageOf,
+    press,
+    dayAt,
+    closeFan: () => setOpened(null),
+  };
 }

@@ -96,20 +96,12 @@ const isInView = ({ x, y }, { columns, rows }) =>
 
 /**
  * What to draw in `view`, which is `{ bounds, zoom }`.
- * @returns {{ key: string, lat: number, lon: number, count: number, rank: number, report: object,
- *   members: () => object[] }[]} `report` is one of its members
+ * @returns {{ key: string, lat: number, lon: number, count: number, rank: number, report: object }[]}
+ *   `report` is one of its members; `grid` and `cells` are for `membersOf`
  */
 export function clustersIn(index, view) {
   const grid = gridOver(view);
   const { level, scale, left, top, columns } = grid;
-
-  function membersOf(groups) {
-    const cells = new Set(groups.map(({ cell }) => cell));
-    return index.reports.filter((_, at) => {
-      const [x, y] = [index.xs[at] * scale - left, index.ys[at] * scale - top];
-      return x >= 0 && x < columns && cells.has(Math.floor(y) * columns + Math.floor(x));
-    });
-  }
 
   function toCluster(groups) {
     const [{ x, y, first }] = groups;
@@ -118,10 +110,21 @@ export function clustersIn(index, view) {
     const rank = Math.max(...groups.map((group) => group.rank));
     const { lat, lon } = count === 1 ? report : pointAt((x + left) / scale, (y + top) / scale);
     const key = count === 1 ? report.id : `${report.id} and ${count - 1} at ${level}`;
-    return { key, lat, lon, count, rank, report, members: () => membersOf(groups) };
+    return { key, lat, lon, count, rank, report, grid, cells: groups.map(({ cell }) => cell) };
   }
 
   return joinTouching(sumCells(index, grid), columns)
     .filter(([leader]) => isInView(leader, grid))
     .map(toCluster);
+}
+
+/** The reports in some clusters of one view, in the order of the index. */
+export function membersOf({ reports, xs, ys }, clusters) {
+  if (clusters.length === 0) return [];
+  const { scale, left, top, columns } = clusters[0].grid;
+  const cells = new Set(clusters.flatMap((cluster) => cluster.cells));
+  return reports.filter((_, at) => {
+    const [x, y] = [xs[at] * scale - left, ys[at] * scale - top];
+    return x >= 0 && x < columns && cells.has(Math.floor(y) * columns + Math.floor(x));
+  });
 }

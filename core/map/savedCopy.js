@@ -1,5 +1,5 @@
 /** Android cannot read back a stored value of 2 MB, and a browser holds 5 MB in all. */
-export const SAVED_BYTES = { value: 1_900_000, total: 2_900_000 };
+const SAVED_BYTES = { value: 1_900_000, total: 2_900_000 };
 
 // At most three bytes of UTF-8 for each UTF-16 unit, and one for the comma after it.
 function bytesOf(value) {
@@ -25,9 +25,9 @@ function takeWithin(items, convert, budget) {
  * then the oldest reports. `pack` turns a report into its stored row.
  * @returns {{ rows: unknown[], comments: string[] }} each for the first so many reports
  */
-export function fitForSaving(reports, pack, budget = SAVED_BYTES) {
-  const rows = takeWithin(reports, (report) => pack({ ...report, comment: '' }), budget.value);
+export function fitForSaving(reports, pack) {
+  const rows = takeWithin(reports, (report) => pack({ ...report, comment: '' }), SAVED_BYTES.value);
   if (rows.taken.length < reports.length) return { rows: rows.taken, comments: [] };
-  const room = Math.min(budget.value, budget.total - rows.bytes);
+  const room = Math.min(SAVED_BYTES.value, SAVED_BYTES.total - rows.bytes);
   return { rows: rows.taken, comments: takeWithin(reports, ({ comment }) => comment, room).taken };
 }

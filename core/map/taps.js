@@ -1,6 +1,7 @@
 // What a tap or a long press on the reports means.
 import { KM_PER_MILE, distanceMi } from '../geo.js';
 import { MAX_ZOOM, boundsOf, pixelsBetween, shifted, viewFitting } from '../mercator.js';
+import { membersOf } from './clusters.js';
 
 const SAME_SPOT_MI = 0.005 / KM_PER_MILE;
 const FAN_SPACING_PX = 44;
@@ -16,14 +17,12 @@ const ringsFor = (count) => Math.ceil((Math.sqrt(9 + 12 * count) - 3) / 6);
 
 const isNear = (a) => (b) => distanceMi(a, b) <= SAME_SPOT_MI;
 
-/**
- * One of `{ report }` to open, `{ stack }` of reports to fan out, or `{ view }` to zoom to.
- * `reports` are all that the map holds, since a spot may lie across two clusters.
- */
-export function tapOutcome(cluster, reports, zoom) {
-  const members = cluster.members();
+/** One of `{ report }` to open, `{ stack }` of reports to fan out, or `{ view }` to zoom to. */
+export function tapOutcome(index, cluster, zoom) {
+  const members = membersOf(index, [cluster]);
   if (members.every(isNear(cluster.report))) {
-    const stack = reports.filter(isNear(cluster.report));
+    // A spot may lie across two clusters.
+    const stack = index.reports.filter(isNear(cluster.report));
     return stack.length === 1 ? { report: cluster.report } : { stack };
   }
   if (zoom > MAX_ZOOM - 0.5) return { stack: members };

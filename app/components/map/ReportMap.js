@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { isWithin } from '../../../core/mercator.js';
 import { useLayers } from '../../context/LayersContext';
 import { useMapView } from '../../context/MapViewContext';
 import { usePlace } from '../../context/PlaceContext';
@@ -32,7 +31,6 @@ export function ReportMap({ view, onViewChange }) {
   const shown = useShownReports();
   const { reports, range } = shown;
   const hasDays = range.from !== range.to;
-  const inView = reports.filter((report) => isWithin(report, view.bounds));
   const pins = useReportPins({
     ...shown,
     view,
@@ -71,9 +69,9 @@ export function ReportMap({ view, onViewChange }) {
 
   const legend = reports.length > 0 && (
     <Legend
-      count={inView.length}
+      count={pins.countInView}
       range={range}
-      onPress={() => setSheet({ list: { title: 'Reports in view', reports: inView } })}
+      onPress={() => setSheet({ list: { title: 'Reports in view', reports: pins.listInView() } })}
     />
   );
   const isUnderFilter = sheet?.isFilter && !isWide;
