@@ -12,6 +12,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
+    actionTimeout: 20_000,
     timezoneId: 'America/Chicago',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',

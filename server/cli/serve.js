@@ -6,6 +6,8 @@ import { startJobs } from '../jobs/schedule.js';
 import { weatherJobs } from '../jobs/weather.js';
 import { importFiles } from './importFiles.js';
 
+const STOP_GRACE_MS = 2000;
+
 /** Serves until SIGINT or SIGTERM. */
 export async function serve(services, options) {
   const { log } = services;
@@ -24,6 +26,8 @@ export async function serve(services, options) {
   const stopJobs = startJobs(jobs, log);
   await stopSignal;
   stopJobs();
+  // A browser's spare connection, on which no request ever comes, would hold the stop for minutes.
+  setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
   await app.close();
   log.info('Stopped.');
 }

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { runHailServer, startHailServer } from '../../testing/hailServer.js';
+import { tempDir } from '../../testing/tempDir.js';
+
+test('serve answers on an empty folder, logs no query, and stops cleanly on SIGTERM', async () => {
+  const server = await startHailServer();
+  const history = await fetch(`${server.url}/history?lat=35.2226&lon=-97.4395`);
+  await fetch(`${server.url}/geocode?q=412+Maple+St+Norman+OK`);
+  assert.equal(await server.stop(), 0);
+  assert.equal(history.status, 503);
+  assert.match((await history.json()).message, /npm run demo.*--import|--import.*npm run demo/);
+  assert.doesNotMatch(server.output, /35\.2226|Maple/);
+});
+
+test('a connection that sends nothing does not keep it from stopping', async () => {
+  const server = await startHailServer();
+  await once(connect(new URL(server.url).port, '127.0.0.1'), 'connect');
+  await fetch(`${server.url}/health`);
+  assert.equal(await server.stop(), 0);
+  assert.match(server.output, /Stopped/);
+});
+
+test('an option can be a variable, and "false" leaves a switch off', async () => {
+  const server = await startHailServer([], {
+    env: { HAIL_NOW: '2024-05-21T19:30Z', HAIL_SAMPLE: 'false' },
+  });
+  const { coverage } = await (await fetch(`${server.url}/health`)).json();
+  await server.stop();
+  assert.equal(coverage.sample, false);
+  assert.deepEqual(coverage.gaps, [{ from: '2015-01-01', to: '2024-05-21' }]);
+});
+
+test('bad input ends with a message that names it', async () => {
+  const data = tempDir();
+  const notes = join(tempDir(), 'notes.docx');
+  writeFileSync(notes, 'notes');
+  const cases = [
+    [['serve', '--port', 'eighty'], /--port.*whole number/],
+    [['serve', '--now', 'yesterday'], /--now.*2024-05-21T19:30Z/],
+    [['import', join(data, 'missing')], /missing: no such file or folder/],
+    [['import', notes], /notes.docx: not loaded: not a .csv/],
+    [['import', tempDir()], /Found nothing to load/],
+  ];
+  for (const [args, message] of cases) {
+    const { code, output } = await runHailServer([...args, '--data', data]);
+    assert.match(output, message);
+    assert.equal(code, 1);
+  }
+});
