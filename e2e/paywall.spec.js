@@ -1,0 +1,71 @@
+import { DAY_MS } from '../core/dates.js';
+import { button, expect, expectAccessible, openTab, test } from './support/fixtures.js';
+
+async function askForRoofPitch(page) {
+  await openTab(page, 'Dashboard');
+  await button(page, /Roof Pitch/).click();
+}
+
+const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
+
+test('the trial goes on to what was blocked, and its end returns to free', async ({
+  page,
+  serve,
+  openApp,
+}) => {
+  await page.clock.install();
+  await openApp(await serve());
+  await askForRoofPitch(page);
+  await expect(page.getByText('Nothing is charged')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Start 7-day free trial').click();
+  await expect(heading(page, 'Roof Pitch')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Profile');
+  await expect(button(page, /Pro trial/)).toBeVisible();
+  await page.clock.fastForward(7 * DAY_MS + 60_000);
+  await button(page, /Free plan/).click();
+
+  await page.getByRole('radio', { name: /Monthly/ }).click();
+  await button(page, 'Subscribe for $9.99 a month').click();
+  await page.reload();
+  await openTab(page, 'Profile');
+  await expect(page.getByText('Pro, monthly')).toBeVisible();
+});
+
+test('a failed purchase says so, and Close returns to the free plan', async ({
+  page,
+  serve,
+  openApp,
+}) => {
+  await openApp(await serve(), { records: { 'billing-mode': 'fail' } });
+  await askForRoofPitch(page);
+  await button(page, /free trial/).click();
+  await expect(page.getByText("The store didn't answer")).toBeVisible();
+  await button(page, 'Close').click();
+  await openTab(page, 'Profile');
+  await expect(button(page, /Free plan/)).toBeVisible();
+});
+
+test('closing during a slow purchase grants Pro and opens nothing', async ({
+  page,
+  serve,
+  openApp,
+}) => {
+  await openApp(await serve(), { records: { 'billing-mode': 'slow' } });
+  await askForRoofPitch(page);
+  await button(page, /free trial/).click();
+  await expect(button(page, /free trial/)).toBeDisabled();
+  await button(page, 'Close').click();
+  await openTab(page, 'Profile');
+  await expect(button(page, /Pro trial/)).toBeVisible();
+  await expect(heading(page, 'Profile')).toBeVisible();
+});
+
+test('Restore says when there is nothing to restore', async ({ page, serve, openApp }) => {
+  await openApp(await serve());
+  await openTab(page, 'Profile');
+  await button(page, 'Restore purchase').click();
+  await expect(page.getByText('No active subscription was found.')).toBeVisible();
+});
