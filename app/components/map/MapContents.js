@@ -35,6 +35,16 @@ export function MapContents({ pins, states, zoom }) {
       )}
       {!isMoving && <ReportMarkers pins={pins} />}
       {place && !isMoving && <PlacePin place={place} />}
+      {isMoving && (
+        <Disc
+          point={place}
+          label="Where the pin is now"
+          size={12}
+          fill={colors.muted}
+          edge={colors.page}
+          edgeWidth={2}
+        />
+      )}
     </>
   );
 }

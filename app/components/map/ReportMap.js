@@ -81,7 +81,8 @@ export function ReportMap({ view, onViewChange }) {
       <MapCanvas
         ref={canvasRef}
         initialView={view}
-        mapStyle={mapStyle}
+        // Only a photograph shows where the roof is.
+        mapStyle={isMoving ? 'hybrid' : mapStyle}
         padding={isUnderFilter ? { ...padding, bottom: height / 2 } : padding}
         onViewChange={onViewChange}
         onPress={pressMap}
