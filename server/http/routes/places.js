@@ -1,7 +1,7 @@
+import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
 import { badRequest, notFound } from '../../errors.js';
 import { boolean, listOf, number, object, text } from '../schemas.js';
 
-const MAX_QUERY_LENGTH = 200;
 const NEAR = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
 
 const place = object(
