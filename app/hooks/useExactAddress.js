@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../core/dates.js';
 import { finerThan } from '../../core/pins.js';
 import { formatNear } from '../../core/searchText.js';
 import { ASK_AGAIN_MS, awaitsStreets, geocodeQuery } from '../api/geocode';
+import { usePlace } from '../context/PlaceContext';
 import { useToast } from '../context/ToastContext';
 import { useGoToPlace } from './usePinning';
 
@@ -14,27 +15,28 @@ const lastAnswerAt = (state) => Math.max(state.dataUpdatedAt, state.errorUpdated
 
 /**
  * Asks again for the address that `standIn` stands in for, and moves the pin and its recent search
- * there once search is sure of it. It rests while another screen is on top, so that a history being
- * read never loses its pin.
+ * there once search is sure of it. It rests during another search or screen, so that a history
+ * being read never loses its pin.
  * @returns {{ status: 'coming' | 'late' | 'several' | 'missing', retry: Function }}
  */
 export function useExactAddress(standIn) {
   const goToPlace = useGoToPlace();
   const showToast = useToast();
-  const isFocused = useIsFocused();
+  const { isSearching } = usePlace();
+  const isInView = useIsFocused() && !isSearching;
   const [deadline, setDeadline] = useState(() => Date.now() + WAIT_MS);
 
   const isPending = (places) => (places ? awaitsStreets(places) : standIn.pending);
   const query = useQuery({
     ...geocodeQuery(standIn.typed, formatNear(standIn)),
-    enabled: isFocused,
+    enabled: isInView,
     staleTime: 0,
     refetchInterval: ({ state }) =>
       isPending(state.data) && lastAnswerAt(state) < deadline && ASK_AGAIN_MS,
   });
 
   const finer = finerThan(standIn, query.data ?? []);
-  const found = isFocused && finer.find((place) => place.clear);
+  const found = isInView && finer.find((place) => place.clear);
   const upgrade = useEffectEvent((place) => {
     goToPlace(place, { replacing: standIn });
     showToast({ message: `Moved the pin to ${place.label}` });

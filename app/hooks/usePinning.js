@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { isInCoverageBox } from '../../core/geo.js';
 import { addressKeptAt, devicePin, hasMoved, movedPin } from '../../core/pins.js';
 import { fetchTown } from '../api/geocode';
@@ -7,15 +8,18 @@ import { usePlace } from '../context/PlaceContext';
 import { useToast } from '../context/ToastContext';
 import { useDeviceLocation } from './useDeviceLocation';
 
-/** Near enough to tell roofs apart, or far enough to show that the pin is only a center. */
-const ZOOMS = { address: 17, point: 17, street: 15, zip: 12, city: 11 };
-const CLOSER_TO_MOVE = 1;
 const OUTSIDE = 'That spot is outside the lower 48 states and DC, where we have no reports.';
 
-const viewOf = ({ lat, lon, precision }, closer = 0) => ({
+/** Near enough to tell roofs apart, or far enough to show that the pin is only a center. */
+const ZOOMS = { address: 16, point: 16, street: 15, zip: 12, city: 11 };
+const CLOSER_TO_MOVE = 2;
+/** A browser's map has no streets or roofs, so any closer it would be blank. */
+const CLOSEST_ARRIVAL = Platform.OS === 'web' ? 11 : Infinity;
+
+const viewOf = ({ lat, lon, precision }) => ({
   lat,
   lon,
-  zoom: ZOOMS[precision] + closer,
+  zoom: Math.min(ZOOMS[precision], CLOSEST_ARRIVAL),
 });
 
 /** Returns `(place, { replacing })`, which drops the pin, saves it and flies to it. */
@@ -75,7 +79,7 @@ export function usePinMove() {
 
   function start() {
     startMoving();
-    flyTo(viewOf(place, CLOSER_TO_MOVE));
+    flyTo({ ...viewOf(place), zoom: ZOOMS[place.precision] + CLOSER_TO_MOVE });
   }
 
   function cancel() {

@@ -32,19 +32,9 @@ export function useSearchBox(input) {
     startSearching();
   }
 
-  function letGo(kept) {
-    wish.current = { text: kept };
-    setDraft({ text: kept });
-    input.current?.blur();
-  }
-
-  function close() {
-    letGo(text);
-    rest();
-  }
-
   function choose(place) {
-    letGo('');
+    wish.current = { text: '' };
+    setDraft({ text: '' });
     goToPlace(place);
   }
 
@@ -70,20 +60,25 @@ export function useSearchBox(input) {
     type(typed);
   }
 
-  useBackKey(isSearching && isFocused ? close : null);
-  useEffect(() => () => void (wish.current = { ...wish.current }), [isFocused]);
+  const isOpen = isSearching && isFocused;
+  useBackKey(isOpen ? rest : null);
+  useEffect(() => {
+    if (isOpen) return;
+    wish.current = { ...wish.current };
+    input.current?.blur();
+  }, [isOpen, input]);
 
   return {
     text,
     search,
     rows,
-    activeRow: rows[activeIndex],
+    activeRow: isOpen && rows[activeIndex],
     mustChoose,
     isNewUser: isLoaded && recents.length === 0,
     open: () => type(wish.current.text),
     type,
     fill,
-    close,
+    close: rest,
     choose,
     submit,
     pressKey,

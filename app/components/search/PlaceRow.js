@@ -4,13 +4,21 @@ import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { exactnessOf } from '../../../core/place.js';
 import { matchedRuns, splitLabel } from '../../../core/searchText.js';
 import { useTheme } from '../../context/ThemeContext';
+import { BuildingIcon, HashIcon, HouseIcon, MapPinIcon, RouteIcon } from '../../styles/icons';
 import { RADIUS } from '../../styles/metrics';
 import { Badge } from '../shared/Badge';
 import { IconButton } from '../shared/IconButton';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';
 import { Text } from '../shared/Text';
-import { KIND_ICONS } from './placeKinds';
+
+const KIND_ICONS = {
+  address: HouseIcon,
+  street: RouteIcon,
+  zip: HashIcon,
+  city: BuildingIcon,
+  point: MapPinIcon,
+};
 
 const Matched = ({ text, typed, ...props }) =>
   matchedRuns(text, typed).map((run, index) => (
@@ -27,6 +35,8 @@ export function PlaceRow({ place, typed = '', icon, isActive, action, onPress, c
   const { colors } = useTheme();
   const row = useRef(null);
   const { title, subtitle } = splitLabel(place);
+  // An address speaks for itself; anything else says what it is.
+  const kind = place.precision === 'address' ? '' : exactnessOf(place).title;
 
   // Only a browser's arrow keys make a row active.
   useEffect(() => {
@@ -43,8 +53,8 @@ export function PlaceRow({ place, typed = '', icon, isActive, action, onPress, c
           </Text>
           <Text kind="caption" tone="muted">
             <Matched kind="caption" tone="muted" text={subtitle} typed={typed} />
-            {subtitle && ' · '}
-            {exactnessOf(place).title}
+            {subtitle && kind && ' · '}
+            {kind}
           </Text>
           {place.sample && <Badge title={SAMPLE_LABEL} />}
           {children}

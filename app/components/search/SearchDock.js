@@ -36,8 +36,13 @@ export function SearchDock() {
   // parents, outside which Android loses touches.
   const headroom = isSearching ? keyboard - covered : 0;
   return (
-    <View style={[styles.dock, { paddingTop: headroom }]}>
-      <KeyboardStickyView enabled={isSearching} offset={{ opened: covered }} style={styles.dock}>
+    <View testID="search-dock" style={[styles.dock, { paddingTop: headroom }]}>
+      <KeyboardStickyView
+        testID="search-rider"
+        enabled={isSearching}
+        offset={{ opened: covered }}
+        style={styles.dock}
+      >
         {isSearching && (
           <Panel>
             <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.list}>

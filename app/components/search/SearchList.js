@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { placeKey } from '../../../core/place.js';
+import { usePlace } from '../../context/PlaceContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useRecents } from '../../hooks/useRecents';
 import { ArrowUpLeftIcon, ClockIcon, XIcon } from '../../styles/icons';
@@ -12,10 +14,12 @@ import { SearchStatus } from './SearchStatus';
 /** What goes with the field: ways to start, then recents, then suggestions. */
 export function SearchList({ box }) {
   const { colors } = useTheme();
+  const { place } = usePlace();
   const { typed } = box.search;
   return (
     <>
-      {!typed && <SearchStarters box={box} />}
+      {/* Keyed, so that a slow location fix cannot replace a place chosen meanwhile. */}
+      {!typed && <SearchStarters key={place && placeKey(place)} box={box} />}
       <SearchStatus box={box} />
       {box.rows.map((row, index) => {
         const Row = row.isRecent ? RecentRow : ResultRow;

@@ -64,7 +64,7 @@ export function SearchStatus({ box }) {
         </Text>
       )}
       <Text aria-live="polite" style={styles.unseen}>
-        {activeRow?.place.label}
+        {activeRow && activeRow.place.label}
       </Text>
     </>
   );

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { exactnessOf } from '../../../core/place.js';
+import { useTheme } from '../../context/ThemeContext';
+import { usePinMove } from '../../hooks/usePinning';
+import { useUnits } from '../../hooks/useSettings';
+import { MoveIcon } from '../../styles/icons';
+import { RADIUS } from '../../styles/metrics';
+import { Press } from '../shared/Press';
+import { Text } from '../shared/Text';
+
+/** How exact the pin is, beside the way to make it more so. */
+export function Exactness({ place }) {
+  const { colors } = useTheme();
+  const { start } = usePinMove();
+  const { title, detail } = exactnessOf(place, useUnits());
+  return (
+    <View style={styles.row}>
+      <Text kind="caption" tone="muted" style={styles.words}>
+        <Text kind="caption" bold>
+          {title}.
+        </Text>{' '}
+        {detail}
+      </Text>
+      <Press onPress={start} style={[styles.move, { backgroundColor: colors.tint }]}>
+        <MoveIcon size={18} color={colors.accentText} />
+        <Text kind="caption" tone="accentText" bold centered>
+          Move pin
+        </Text>
+      </Press>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1 },
+  move: { alignItems: 'center', gap: 2, maxWidth: '30%', padding: 8, borderRadius: RADIUS.group },
+});

@@ -1,0 +1,198 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { withRecent } from '../../../core/recents.js';
+import { recentsRecord } from '../../services/recents';
+import { TAB_BAR_HEIGHT } from '../../styles/metrics';
+import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
+
+const town = (label, lat, lon) => ({ label, lat, lon, precision: 'city', state: label.slice(-2) });
+const WICHITA = town('Wichita, KS', 37.69, -97.34);
+const FALLS = town('Wichita Falls, TX', 33.91, -98.49);
+const NORMAN = town('Norman, OK', 35.22, -97.44);
+const TYPED = '412 maple st norman';
+const STAND_IN = { ...NORMAN, standIn: true };
+const HOUSE = { ...town('412 Maple St, Norman, OK', 35.23, -97.45), precision: 'address' };
+
+const clear = (place) => [{ ...place, clear: true }];
+const recentsOf = (...places) => places.reduceRight((all, place) => withRecent(all, place, 0), []);
+const savedLabels = async () => (await recentsRecord.load()).map(({ label }) => label);
+
+const field = () => screen.getByRole('searchbox');
+const type = (text) => fireEvent.changeText(field(), text);
+const row = (title) => ({ name: new RegExp(`^${title}`) });
+const findRow = (title) => screen.findByRole('button', row(title));
+const card = () => screen.queryByLabelText('Chosen place');
+const cardSays = (words) => waitFor(() => within(card()).getByText(words));
+
+/** A /geocode whose replies the test gives, in any order. */
+function heldReplies() {
+  const waiting = {};
+  return {
+    routes: { '/geocode': ({ q }) => new Promise((resolve) => (waiting[q] = resolve)) },
+    asked: (q) => waitFor(() => expect(waiting[q]).toBeDefined()),
+    async answer(q, places) {
+      await this.asked(q);
+      await act(async () => waiting[q](places));
+    },
+  };
+}
+
+test('a late reply never replaces a newer list, whose size is spoken', async () => {
+  const server = heldReplies();
+  await renderApp(server);
+  type('wic');
+  await server.asked('wic');
+  type('wichita f');
+  await server.answer('wichita f', [FALLS]);
+  await server.answer('wic', [WICHITA]);
+  await findRow('Wichita Falls');
+  expect(screen.queryByText(/KS/)).toBeNull();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 result');
+});
+
+test('the Search key chooses only from the reply to the text that it was pressed on', async () => {
+  const server = heldReplies();
+  await renderApp(server);
+  type('wichita');
+  await server.answer('wichita', clear(WICHITA));
+  await findRow('Wichita');
+
+  type('wichita falls');
+  fireEvent(field(), 'submitEditing');
+  await server.asked('wichita falls');
+  type('norman');
+  await server.answer('wichita falls', clear(FALLS));
+  await server.answer('norman', clear(NORMAN));
+  await findRow('Norman');
+  expect(card()).toBeNull();
+
+  fireEvent(field(), 'submitEditing');
+  await cardSays('Norman');
+  expect(await savedLabels()).toEqual([NORMAN.label]);
+});
+
+test('after a failure the old list is gone, also while Retry waits', async () => {
+  await renderApp({ routes: { '/geocode': clear(WICHITA) } });
+  type('wichita');
+  await findRow('Wichita');
+  answerWith({});
+  type('wichita falls');
+  fireEvent(field(), 'submitEditing');
+  await screen.findByText("Couldn't reach the server.");
+
+  const server = heldReplies();
+  answerWith(server.routes);
+  await press('Retry');
+  await server.asked('wichita falls');
+  expect(screen.queryByRole('button', row('Wichita'))).toBeNull();
+  await server.answer('wichita falls', [FALLS]);
+  await findRow('Wichita Falls');
+  expect(card()).toBeNull();
+});
+
+test('a paste is asked as one line, and too long a one is explained and kept', async () => {
+  const geocode = jest.fn(() => [HOUSE]);
+  await renderApp({ routes: { '/geocode': geocode } });
+  type('x'.repeat(201));
+  await screen.findByText(/201 characters/);
+  expect(field()).toHaveDisplayValue('x'.repeat(201));
+  type('412 Maple St\r\nNorman  OK\n');
+  await findRow('412 Maple St');
+  expect(geocode.mock.calls.map(([params]) => params)).toEqual([
+    { q: '412 Maple St, Norman OK', near: expect.stringMatching(/^\d+\.\d,-\d+\.\d$/) },
+  ]);
+});
+
+test('the bar sits on the keyboard, and one tap chooses while it is up', async () => {
+  const keyboard = { isVisible: true, height: 300 };
+  useKeyboardState.mockImplementation((select) => select(keyboard));
+  await renderApp({ routes: { '/geocode': [NORMAN] } });
+  type('norman');
+  const suggestion = await findRow('Norman');
+
+  // The library lifts by the keyboard's height, then lowers by `offset.opened`.
+  const { offset } = screen.getByTestId('search-rider').props;
+  expect(offset.opened).toBeGreaterThan(TAB_BAR_HEIGHT);
+  const { paddingTop } = StyleSheet.flatten(screen.getByTestId('search-dock').props.style);
+  expect(paddingTop).toBe(keyboard.height - offset.opened);
+
+  // Any other setting spends the first tap on dismissing the keyboard.
+  const list = within(screen.getByTestId('search-dock')).UNSAFE_getByType(ScrollView);
+  expect(list.props.keyboardShouldPersistTaps).toBe('always');
+  fireEvent(field(), 'blur');
+  fireEvent.press(suggestion);
+  await cardSays('Norman');
+});
+
+test('recents survive a restart with no server, and a removal can be undone', async () => {
+  await renderApp({
+    routes: { '/geocode': [NORMAN] },
+    records: { recents: recentsOf(WICHITA, FALLS) },
+  });
+  type('norman');
+  fireEvent.press(await findRow('Norman'));
+  await cardSays('Norman');
+  answerWith({});
+  await restartApp();
+
+  fireEvent(field(), 'focus');
+  await press('Remove Wichita, KS');
+  expect(await savedLabels()).toEqual([NORMAN.label, FALLS.label]);
+  await press('Undo');
+  expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label, FALLS.label]);
+  fireEvent.press(await findRow('Wichita Falls'));
+  await cardSays('Wichita Falls');
+});
+
+test('a search made before a damaged store has loaded keeps its good entries', async () => {
+  let load;
+  const loaded = new Promise((resolve) => (load = resolve));
+  const read = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementation((key) =>
+    key === 'hail:recents' ? loaded.then(() => read(key)) : read(key),
+  );
+  const [good, other] = recentsOf(WICHITA, FALLS);
+  await renderApp({
+    routes: { '/geocode': [NORMAN] },
+    records: { recents: [{ ...other, lat: 'north' }, good] },
+  });
+  type('norman');
+  fireEvent.press(await findRow('Norman'));
+  await cardSays('Norman');
+  await act(async () => load());
+  await waitFor(async () => expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label]));
+  AsyncStorage.getItem.mockImplementation(read);
+});
+
+test('a recent that was only a stand-in becomes exact when it is opened later', async () => {
+  await renderApp({ routes: { '/geocode': [STAND_IN] } });
+  type(TYPED);
+  fireEvent.press(await findRow('Norman'));
+  await cardSays(`Couldn't find the house at “${TYPED}”`);
+
+  answerWith({ '/geocode': ({ q }) => (q === TYPED ? clear(HOUSE) : []) });
+  await restartApp();
+  type('412 map');
+  fireEvent.press(await findRow('Norman'));
+  await cardSays('412 Maple St');
+  expect(await savedLabels()).toEqual([HOUSE.label]);
+});
+
+test('the wait for an exact address ends, and an unsure match is left to the user', async () => {
+  await renderApp({ routes: { '/geocode': [{ ...STAND_IN, pending: true }] } });
+  type(TYPED);
+  fireEvent.press(await findRow('Norman'));
+  await cardSays(/on its way/);
+  const now = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 121_000);
+  await cardSays(/Still no exact spot/);
+
+  answerWith({ '/geocode': [HOUSE] });
+  await press('Retry');
+  await press('Show');
+  await findRow('412 Maple St');
+  expect(await savedLabels()).toEqual([NORMAN.label]);
+  clock.mockRestore();
+});
