@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../core/dates.js';
 import { API_URL, request } from './client';
+import { fetchTown } from './geocode';
 
 // These wait for the backend to ask an agency.
 const SLOW_MS = 30_000;
@@ -22,6 +23,13 @@ export const hailRiskQuery = (point) => polled('/hail-risk', roughly(point), 5);
 
 export const forecastQuery = (point) =>
   polled('/forecast', roughly(point), 30, { timeout: SLOW_MS });
+
+export const townQuery = (point) => ({
+  queryKey: ['town', point && roughly(point)],
+  queryFn: () => fetchTown(roughly(point)),
+  enabled: point !== null,
+  staleTime: Infinity,
+});
 
 export const stormDaysQuery = (limit) => polled('/storm-days', { limit }, 5);
 

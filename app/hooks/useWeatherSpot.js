@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { townQuery } from '../api/weather';
 import { useDeviceLocation } from './useDeviceLocation';
 import { useHomeArea } from './useHomeArea';
 
@@ -8,6 +10,7 @@ import { useHomeArea } from './useHomeArea';
 export function useWeatherSpot() {
   const { position, isPending } = useDeviceLocation();
   const home = useHomeArea();
-  if (position) return { ...position, name: 'Your location' };
+  const town = useQuery(townQuery(position)).data;
+  if (position) return { ...position, name: town?.label ?? 'Your location' };
   return home ?? (isPending ? undefined : null);
 }

@@ -15,41 +15,44 @@ import { Section } from './Section';
 
 function captionOf({ status, time }) {
   if (status === 'loading') return 'Loading…';
-  if (status === 'failed') return 'Radar unavailable';
   const clock = deviceClockOf(time);
   return status === 'missing' ? `No radar frame for ${clock}` : clock;
 }
 
-/** The newest frame around `spot`, or over the whole country. A tap opens the Map with radar on. */
-export function RadarPreview({ spot }) {
+function NewestFrame({ spot }) {
   const loop = useRadarLoop();
   const { showRadar } = useLayers();
+  if (loop.status === 'failed') return <RadarFault loop={loop} />;
   const view = spot ? { ...roughly(spot), zoom: 6 } : { ...COVERAGE_CENTRE, zoom: 3 };
   const caption = captionOf(loop);
   return (
-    <Section title="Radar">
-      {loop.status === 'failed' && <RadarFault loop={loop} />}
-      <View style={styles.preview}>
-        <View aria-hidden style={styles.map}>
-          <MapCanvas key={`${view.lat},${view.lon}`} initialView={view} interactive={false}>
-            <RadarTiles loop={loop} />
-          </MapCanvas>
-        </View>
-        <Press
-          aria-label={`Open radar on the map, ${caption}`}
-          onPress={showRadar}
-          style={styles.cover}
-        >
-          <LayerCard style={styles.caption}>
-            <Text kind="caption" bold>
-              {caption}
-            </Text>
-          </LayerCard>
-        </Press>
+    <View style={styles.preview}>
+      <View aria-hidden style={styles.map}>
+        <MapCanvas key={`${view.lat},${view.lon}`} initialView={view} interactive={false}>
+          <RadarTiles loop={loop} />
+        </MapCanvas>
       </View>
-    </Section>
+      <Press
+        aria-label={`Open radar on the map, ${caption}`}
+        onPress={showRadar}
+        style={styles.cover}
+      >
+        <LayerCard style={styles.caption}>
+          <Text kind="caption" bold>
+            {caption}
+          </Text>
+        </LayerCard>
+      </Press>
+    </View>
   );
 }
+
+/** The newest frame around `spot`, or over the whole country. A tap opens the Map with radar on. */
+export const RadarPreview = ({ spot }) => (
+  <Section title="Radar">
+    <NewestFrame spot={spot} />
+  </Section>
+);
 
 const styles = StyleSheet.create({
   preview: { aspectRatio: 1.6, borderRadius: RADIUS.card, overflow: 'hidden' },

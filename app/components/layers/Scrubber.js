@@ -37,8 +37,8 @@ export function Scrubber({ frames, index, valueText, onSeek }) {
 
   const lookOf = ({ available }, at) => [
     { backgroundColor: at <= index ? colors.accent : colors.muted },
-    at === index && styles.current,
     !available && [styles.missing, { backgroundColor: colors.danger }],
+    at === index && styles.current,
   ];
 
   return (
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   slot: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   tick: { width: 2, height: 12, borderRadius: 3 },
   current: { width: 6, height: 26 },
-  missing: { height: 4, minWidth: 4 },
+  missing: { width: 4, height: 4 },
 });

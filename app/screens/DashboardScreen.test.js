@@ -1,0 +1,116 @@
+import { act, screen } from '@testing-library/react-native';
+import { HOUR_MS, addDays, deviceDateOf, formatDate } from '../../core/dates.js';
+import { stormDayOf } from '../../core/stormDay.js';
+import { queryClient } from '../api/queryClient';
+import { device } from '../testing/mocks/location';
+import { COVERAGE, answerWith, press, renderApp } from '../testing/renderApp';
+
+const today = deviceDateOf(Date.now());
+const stormDay = stormDayOf(Date.now());
+const inHours = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
+
+const risk = (probability, expiresAt = inHours(5)) => ({
+  probability,
+  stormDay,
+  issuedAt: inHours(-1),
+  expiresAt,
+});
+
+const HOME = {
+  id: 'OUN',
+  name: 'Home',
+  officeCode: 'OUN',
+  lat: 35.2226,
+  lon: -97.4395,
+  warnings: false,
+  morningOutlook: false,
+  stormReports: false,
+  eveningSummary: false,
+  createdAt: inHours(-9),
+};
+
+const stormDays = (daysAgo, coverage) => ({
+  days: daysAgo.map((ago) => ({
+    date: addDays(today, -ago),
+    reportCount: 12,
+    maxHailIn: 1.75,
+    states: ['KS'],
+  })),
+  coverage: { ...COVERAGE, preliminaryThrough: stormDay, ...coverage },
+});
+
+async function openDashboard(routes, stored = { records: { areas: [HOME] } }) {
+  await renderApp({ routes, ...stored });
+  await press('Dashboard', 'tab');
+}
+
+const findPicture = (name) => screen.findByRole('img', { name });
+const stormCards = () => screen.findAllByRole('button', { name: /12 reports in KS/ });
+
+test('with no location and no area, the gauge asks for an area', async () => {
+  await openDashboard({}, {});
+  await press('Set an area');
+  expect(await screen.findByRole('heading', { name: 'Add Area' })).toBeOnTheScreen();
+});
+
+test('the device comes before the home area, and no contour reads as under 5%', async () => {
+  device.position = { latitude: 39.123456, longitude: -95.654321 };
+  const asked = jest.fn(({ lat }) => risk(lat > 39 ? 0 : 30));
+  await openDashboard({ '/hail-risk': asked, '/locality': { label: 'Topeka, KS', state: 'KS' } });
+  expect(await findPicture(/^Hail risk under 5%, Topeka, KS/)).toBeOnTheScreen();
+  expect(asked).toHaveBeenLastCalledWith({ lat: 39.123, lon: -95.654 }, expect.anything());
+});
+
+test('a risk stands through a failed refresh, marked, but an expired one is never shown', async () => {
+  await openDashboard({ '/hail-risk': risk(15) });
+  await findPicture(/^Hail risk 15%, Home/);
+  answerWith({});
+  await act(() => queryClient.refetchQueries());
+  await screen.findByText(/^Couldn't refresh the risk/);
+  answerWith({ '/hail-risk': risk(15, inHours(-1)) });
+  await act(() => queryClient.refetchQueries());
+  await screen.findByText('Risk unavailable');
+  expect(screen.queryByRole('img', { name: /^Hail risk/ })).toBeNull();
+});
+
+test('the forecast marks model days and days with no data, in the chosen units', async () => {
+  const day = { highF: 86, lowF: 50, precipChance: null, summary: 'Sunny', sky: 'clear' };
+  const nothing = { highF: null, lowF: null, precipChance: null, summary: null, sky: null };
+  const days = [
+    { date: today, source: 'nws', ...day },
+    { date: addDays(today, 1), source: 'model', ...day },
+    { date: addDays(today, 2), source: null, ...nothing },
+  ];
+  await openDashboard(
+    { '/forecast': { days, issuedAt: inHours(-1), modelStation: 'Norman' } },
+    { records: { areas: [HOME] }, settings: { units: 'metric' } },
+  );
+  expect(await findPicture(/: Sunny, high 30°, low 10°$/)).toBeOnTheScreen();
+  expect(await findPicture(/low 10°, model guidance$/)).toBeOnTheScreen();
+  expect(await findPicture(/: unavailable$/)).toBeOnTheScreen();
+  expect(screen.getByText(/Model guidance, near Norman/)).toBeOnTheScreen();
+});
+
+test('a free user sees three storm days, and one over 30 days old opens the Paywall', async () => {
+  await openDashboard({ '/storm-days': stormDays([1, 30, 31, 40, 50]) });
+  expect(await stormCards()).toHaveLength(3);
+  expect(screen.queryByText(/^No data for/)).toBeNull();
+  expect(screen.getAllByRole('button', { name: /inches, Pro$/ })).toHaveLength(1);
+  await press(new RegExp(`^${formatDate(addDays(today, -31))}`));
+  expect(await screen.findByText('Storms older than 30 days need Pro.')).toBeOnTheScreen();
+});
+
+test('Pro sees them all, with a warning for a gap among them and none for an older gap', async () => {
+  const gapOn = (ago) => ({ from: addDays(today, -ago), to: addDays(today, -ago) });
+  const answer = stormDays([1, 2, 3, 4, 9], { gaps: [gapOn(60), gapOn(6)] });
+  await openDashboard({ '/storm-days': answer }, { pro: true });
+  expect(await stormCards()).toHaveLength(5);
+  const gapDay = formatDate(gapOn(6).from, { short: true });
+  expect(screen.getByText(new RegExp(`^No data for ${gapDay}\\.`))).toBeOnTheScreen();
+});
+
+test('Roof Pitch opens the Paywall for a free user', async () => {
+  await openDashboard({});
+  await press(/^Roof Pitch/);
+  expect(await screen.findByText('Measuring roof pitch needs Pro.')).toBeOnTheScreen();
+});
