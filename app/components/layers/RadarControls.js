@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2, paddingVertical: 4 },
   scrubber: { flex: 1 },
   // A steady width, so that the scrubber does not shift under a finger.
-  words: { width: '34%', paddingLeft: 4 },
+  words: { width: 104, paddingLeft: 4 },
   clock: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
