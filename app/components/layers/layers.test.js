@@ -62,7 +62,10 @@ test('map style, outlook and radar reach the map, and survive a restart', async 
   await screen.findByText('Hail probability, May 22', { includeHiddenElements: true });
 
   await restartApp();
-  const { props } = await screen.findByTestId('map-polygon');
+  await screen.findByText('Slight');
+  const { props } = screen
+    .getAllByTestId('map-polygon')
+    .find((each) => each.props.strokeColor === '#DDAA00');
   expect(props.coordinates[1]).toEqual({ latitude: 35, longitude: -97 });
   expect(outlook).toHaveBeenLastCalledWith({ kind: 'hail', day: 2 }, expect.anything());
   expect(screen.getByTestId('map-view').props.mapType).toBe('hybrid');
