@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { RADIUS } from '../../styles/metrics';
+import { textWidth } from '../../styles/type';
 import { Text } from './Text';
 
 /** Facts side by side. @param {{ details: { label: string, value: string, note?: string }[] }} props */
@@ -11,10 +11,10 @@ export function DetailCard({ details }) {
   const fading = [`${colors.muted}00`, `${colors.muted}88`, `${colors.muted}00`];
   return (
     <View style={[styles.card, { backgroundColor: colors.card }]}>
-      {details.map(({ label, value, note }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <LinearGradient colors={fading} style={styles.divider} />}
-          <View accessible style={styles.detail}>
+      <View style={styles.details}>
+        {details.map(({ label, value, note }) => (
+          <View key={label} accessible style={styles.detail}>
+            <LinearGradient colors={fading} style={styles.divider} />
             <Text kind="label" tone="muted" centered>
               {label}
             </Text>
@@ -27,19 +27,16 @@ export function DetailCard({ details }) {
               </Text>
             )}
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    paddingHorizontal: 4,
-    paddingVertical: 20,
-    borderRadius: RADIUS.card,
-  },
-  detail: { flex: 1, gap: 4, paddingHorizontal: 4 },
-  divider: { width: 1 },
+  card: { paddingHorizontal: 4, paddingVertical: 20, borderRadius: RADIUS.card },
+  // Large text wraps the facts, and the divider that starts a line is clipped.
+  details: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 20, overflow: 'hidden' },
+  detail: { flexGrow: 1, flexBasis: textWidth(84), gap: 4, paddingHorizontal: 4 },
+  divider: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 1 },
 });
