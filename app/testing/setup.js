@@ -45,3 +45,6 @@ beforeEach(async () => {
   keychain.clear();
   await AsyncStorage.clear();
 });
+
+// A query that sets its own gcTime still has a timer.
+afterAll(() => queryClient.clear());
