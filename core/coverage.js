@@ -39,7 +39,7 @@ const shortDate = (date) => formatDate(date, { short: true });
 export const formatRange = ({ from, to }) =>
   from === to ? shortDate(from) : `${shortDate(from)} to ${shortDate(to)}`;
 
-export const GAP_MEANING = 'Reports from those days would be missing here.';
+export const GAP_MEANING = 'Any reports from then are missing here.';
 
 const MOST_GAPS_NAMED = 2;
 
@@ -51,7 +51,7 @@ export function gapWarning(gaps) {
     gaps.length > MOST_GAPS_NAMED
       ? `${total.toLocaleString('en-US')} days in ${gaps.length} gaps`
       : gaps.map(formatRange).join(' or ');
-  return `No data for ${when}. ${total === 1 ? GAP_MEANING.replace('those days', 'that day') : GAP_MEANING}`;
+  return `No data for ${when}. ${GAP_MEANING}`;
 }
 
 /** What the data covers, a sentence for each source and for each gap. */

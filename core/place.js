@@ -29,6 +29,9 @@ export const placeKeyPoint = ({ lat, lon }) => ({
 
 export const formatPoint = ({ lat, lon }) => `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
 
+/** Whether the pin marks one spot, and not the middle of a street, a ZIP code or a town. */
+export const isSpot = ({ precision }) => precision === 'address' || precision === 'point';
+
 /** How exact a pin is, in the words of the card, the history and the PDF. */
 export const PRECISION_WORDS = {
   address: {

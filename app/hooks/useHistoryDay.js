@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FREE_DAYS, isDayFree } from '../../core/plan.js';
 import { useVisit } from '../context/HistoryContext';
 import { useMapView } from '../context/MapViewContext';
@@ -18,7 +18,11 @@ export function useHistoryDay({ coverage }, rows, scrollTo) {
   const [returnTo] = useState(visit.leftAt);
   const scrollY = useRef(null);
 
-  function openDay(row) {
+  // The way back is taken once. The next opening is a new visit.
+  const arrive = useEffectEvent(() => returnTo && changeVisit({ leftAt: null }));
+  useEffect(() => void arrive(), []);
+
+  function open(row) {
     const leftAt = { scrollY: scrollY.current ?? 0, rowCount: rows.indexOf(row) + ROWS_A_SCREEN };
     const show = () => {
       changeVisit({ leftAt: { ...leftAt, time: Date.now() } });
@@ -29,11 +33,11 @@ export function useHistoryDay({ coverage }, rows, scrollTo) {
   }
 
   return {
-    openDay,
+    open,
     rowsAtFirst: returnTo?.rowCount ?? FIRST_ROWS,
     noteScroll: (y) => void (scrollY.current = y),
     restoreScroll() {
-      if (returnTo && scrollY.current === null) scrollTo(returnTo.scrollY, false);
+      if (returnTo && scrollY.current === null) scrollTo(returnTo.scrollY);
     },
   };
 }

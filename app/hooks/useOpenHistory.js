@@ -34,7 +34,7 @@ export function useOpenHistory() {
     if (!anew && last?.leftAt && Date.now() - last.leftAt.time < RETURN_WITHIN_MS) {
       return showVisit();
     }
-    const start = () => startVisit(place, anew || last?.leftAt ? last.dateText : '');
+    const start = () => startVisit(place, last?.dateText ?? '');
     if (isPro || mayLookUp(await quotaRecord.load(), place, deviceDateOf(Date.now()))) {
       return start();
     }

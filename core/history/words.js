@@ -1,13 +1,19 @@
 import { formatDate } from '../dates.js';
 import { everydayName } from '../hailSizes.js';
 import { countOf } from '../units.js';
-import { OUTER_RING_MI, formatOffset, largestReportOf, localDatesOf } from './rows.js';
+import { OUTER_RING_MI, formatOffset, largestReportOf, localDatesOf, ringsOf } from './rows.js';
 
 export const NO_REPORT_LINE =
-  'No report does not mean no hail, and a report nearby does not show that hail fell here.';
+  'No report does not mean no hail. A report nearby does not show that hail fell on the property.';
 
-export const DASH_LINE =
-  'A dash means no report within that distance, or, if marked "no size", a report without a size.';
+/** What a dash means in a table of `rows`. */
+export function dashWords(rows) {
+  const isUnsized = ({ inches, hasReport }) => hasReport && inches === null;
+  const exception = rows.flatMap(ringsOf).some(isUnsized)
+    ? ', unless marked "no size": then hail was reported without one'
+    : '';
+  return `A dash means no report within that distance${exception}.`;
+}
 
 export const withinWords = (ringMi) => `within ${countOf(ringMi, 'mile')}`;
 

@@ -40,7 +40,12 @@ function ringDetail({ ringMi, inches, row, dayCount }, units) {
   const label = `within ${ringMi} mi`;
   if (!row) return { label, value: '—', note: dayCount > 0 ? 'reported, no size' : 'no report' };
   const day = formatDate(row.stormDay, { short: true });
-  const note = [everydayName(inches), day, row.preliminary && 'preliminary'];
+  const note = [
+    everydayName(inches),
+    day,
+    nightWords(row) && 'overnight',
+    row.preliminary && 'preliminary',
+  ];
   return { label, value: formatSize(inches, units), note: note.filter(Boolean).join('\n') };
 }
 

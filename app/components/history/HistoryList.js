@@ -3,7 +3,6 @@ import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 import { findDate } from '../../../core/history/findDate.js';
 import { yearsOf } from '../../../core/history/summary.js';
 import { readTypedDate } from '../../../core/history/typedDate.js';
-import { DASH_LINE } from '../../../core/history/words.js';
 import { isDayFree } from '../../../core/plan.js';
 import { countOf } from '../../../core/units.js';
 import { useVisit } from '../../context/HistoryContext';
@@ -11,16 +10,13 @@ import { usePlan } from '../../context/PlanContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useHistoryDay } from '../../hooks/useHistoryDay';
-import { useUnits } from '../../hooks/useSettings';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Button } from '../shared/Button';
-import { Text } from '../shared/Text';
-import { Tip } from '../shared/Tip';
 import { CoverageNotes } from './CoverageNotes';
 import { DateFinder } from './DateFinder';
 import { HistoryOverview } from './HistoryOverview';
 import { HistoryRow } from './HistoryRow';
-import { YearHeader } from './YearHeader';
+import { TableKey, YearHeader } from './TableHeadings';
 
 const ADDRESS_HEIGHT = 44;
 
@@ -34,6 +30,13 @@ const sectionsOf = (years, shownRows) =>
     .filter(({ data }) => data.length > 0)
     .reverse();
 
+// The list counts each year's header and footer as items.
+const itemsHolding = (rows) =>
+  rows.length + 2 * new Set(rows.map((row) => row.stormDay.slice(0, 4))).size;
+
+const keyOf = (row) => row.stormDay;
+const yearHeader = ({ section }) => <YearHeader year={section.key} hasGap={section.hasGap} />;
+
 /** A history as one scrolling list. A date that has rows narrows the table to them. */
 export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const { history, stormDay, refresh } = lookup;
@@ -42,27 +45,21 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const { isPro } = usePlan();
   const today = useToday();
   const now = useNow();
-  const units = useUnits();
   const list = useRef(null);
-  const finderY = useRef(0);
+  const overview = useRef(null);
   const [isPulled, setPulled] = useState(false);
 
   const { date, fault } = readTypedDate(visit.dateText);
   const found = date && findDate(history, date, now);
   const rows = found?.rows.length > 0 ? found.rows : history.rows;
   const years = yearsOf(history, stormDay);
-  const sections = sectionsOf(years, rows);
 
-  const scrollTo = (y, animated) => list.current.getScrollResponder().scrollTo({ y, animated });
-  const { openDay, noteScroll, rowsAtFirst, restoreScroll } = useHistoryDay(
-    history,
-    rows,
-    scrollTo,
-  );
+  const scrollTo = (y) => list.current.getScrollResponder().scrollTo({ y, animated: false });
+  const day = useHistoryDay(history, rows, scrollTo);
   const setDateText = (dateText) => changeVisit({ dateText });
 
   function scrolled({ nativeEvent: { contentOffset } }) {
-    noteScroll(contentOffset.y);
+    day.noteScroll(contentOffset.y);
     onPastAddress(contentOffset.y > ADDRESS_HEIGHT);
   }
 
@@ -72,34 +69,27 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   }
 
   const header = (
-    <View style={styles.around}>
-      <HistoryOverview place={visit.place} lookup={lookup} years={years} askedDate={date} />
-      <View
-        style={styles.finder}
-        onLayout={(event) => (finderY.current = event.nativeEvent.layout.y)}
-      >
+    <>
+      <View ref={overview} collapsable={false} style={styles.part}>
+        <HistoryOverview place={visit.place} lookup={lookup} years={years} askedDate={date} />
+      </View>
+      <View style={[styles.part, styles.finder]}>
         <DateFinder
           ref={dateField}
           text={visit.dateText}
           found={found}
           fault={fault}
           onChange={setDateText}
-          onFocus={() => scrollTo(finderY.current - 8, true)}
+          // At the top, the answer and its rows have room above the keyboard.
+          onFocus={() => overview.current.measure((x, y, width, height) => scrollTo(height))}
         />
-        {rows.length > 0 && (
-          <>
-            <Tip name="historyDay" />
-            <Text kind="caption" tone="muted">
-              Largest size each day, in {units === 'metric' ? 'millimeters' : 'inches'}. {DASH_LINE}
-            </Text>
-          </>
-        )}
+        {rows.length > 0 && <TableKey rows={rows} />}
       </View>
-    </View>
+    </>
   );
 
   const footer = (
-    <View style={[styles.around, { paddingBottom: bottomInset + 32 }]}>
+    <View style={[styles.part, { paddingBottom: bottomInset + 32 }]}>
       {rows.length < history.rows.length && (
         <Button
           title={`Show all ${countOf(history.rows.length, 'storm day')}`}
@@ -111,33 +101,26 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
     </View>
   );
 
+  const historyRow = ({ item }) => (
+    <HistoryRow row={item} locked={!isPro && !isDayFree(item.stormDay, today)} onOpen={day.open} />
+  );
+
   return (
     <SectionList
       ref={list}
-      sections={sections}
-      keyExtractor={(row) => row.stormDay}
-      renderSectionHeader={({ section }) => (
-        <YearHeader year={section.key} hasGap={section.hasGap} />
-      )}
-      renderItem={({ item }) => (
-        <HistoryRow
-          row={item}
-          locked={!isPro && !isDayFree(item.stormDay, today)}
-          onOpen={openDay}
-        />
-      )}
+      sections={sectionsOf(years, rows)}
+      keyExtractor={keyOf}
+      renderSectionHeader={yearHeader}
+      renderItem={historyRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      // The list counts each year's header and footer as items.
-      initialNumToRender={
-        rowsAtFirst + 2 * sections.filter(({ data }) => rows.indexOf(data[0]) < rowsAtFirst).length
-      }
+      initialNumToRender={itemsHolding(rows.slice(0, day.rowsAtFirst))}
       stickySectionHeadersEnabled
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       scrollEventThrottle={32}
       onScroll={scrolled}
-      onContentSizeChange={restoreScroll}
+      onContentSizeChange={day.restoreScroll}
       refreshControl={
         <RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={colors.accent} />
       }
@@ -146,6 +129,6 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
 }
 
 const styles = StyleSheet.create({
-  around: { gap: 24, paddingHorizontal: PAGE_PADDING, paddingVertical: 12 },
+  part: { gap: 24, paddingHorizontal: PAGE_PADDING, paddingVertical: 12 },
   finder: { gap: 8 },
 });

@@ -18,24 +18,28 @@ import { SizeBadge } from '../shared/SizeBadge';
 import { Text } from '../shared/Text';
 import { Columns } from './Columns';
 
-function spokenRing({ ringMi, inches, hasReport }, units) {
-  const none = hasReport ? 'a report with no size' : 'no report';
-  return `${inches === null ? none : spokenSize(inches, units)} ${withinWords(ringMi)}`;
-}
-
-function RingCell({ inches, hasReport }) {
-  if (inches !== null) return <SizeBadge inches={inches} bare />;
-  return (
-    <>
-      <Text kind="label" tone="muted" centered>
-        —
+const Dash = ({ hasReport }) => (
+  <>
+    <Text kind="label" tone="muted" centered>
+      —
+    </Text>
+    {hasReport && (
+      <Text kind="tiny" tone="muted" centered>
+        no size
       </Text>
-      {hasReport && (
-        <Text kind="tiny" tone="muted" centered>
-          no size
-        </Text>
-      )}
-    </>
+    )}
+  </>
+);
+
+/** A screen reader gets the unit and the ring, which the eye takes from the heading. */
+function RingCell({ ringMi, inches, hasReport }) {
+  const units = useUnits();
+  const none = hasReport ? 'a report with no size' : 'no report';
+  const spoken = `${inches === null ? none : spokenSize(inches, units)} ${withinWords(ringMi)}`;
+  return (
+    <View role="img" aria-label={spoken}>
+      {inches === null ? <Dash hasReport={hasReport} /> : <SizeBadge inches={inches} bare />}
+    </View>
   );
 }
 
@@ -50,40 +54,26 @@ export const RowMarks = ({ night, preliminary }) =>
 /** One storm day. `locked` means that its map needs Pro. */
 export function HistoryRow({ row, locked, onOpen }) {
   const { colors } = useTheme();
-  const units = useUnits();
-  const rings = ringsOf(row);
-  const night = nightWords(row);
-  const details = [largestWords(row), nearestWords(row)];
-  const spoken = [
-    formatDate(row.stormDay),
-    night,
-    rings.map((ring) => spokenRing(ring, units)).join(', '),
-    ...details,
-    row.preliminary && 'Preliminary',
-    locked && 'Its map needs Pro',
-  ];
   const lead = (
     <>
-      <Text kind="row">{formatDate(row.stormDay, { short: true, year: false })}</Text>
+      <Text kind="row" aria-label={formatDate(row.stormDay)}>
+        {formatDate(row.stormDay, { short: true, year: false })}
+      </Text>
       {locked && <ProBadge />}
     </>
   );
   return (
-    <Press
-      aria-label={spoken.filter(Boolean).join('. ')}
-      onPress={() => onOpen(row)}
-      style={[styles.row, { borderColor: colors.divider }]}
-    >
+    <Press onPress={() => onOpen(row)} style={[styles.row, { borderColor: colors.divider }]}>
       <Columns
         lead={lead}
-        cells={rings.map((ring) => (
+        cells={ringsOf(row).map((ring) => (
           <RingCell key={ring.ringMi} {...ring} />
         ))}
       />
       <Text kind="caption" tone="muted">
-        {details.join('\n')}
+        {`${largestWords(row)}\n${nearestWords(row)}`}
       </Text>
-      <RowMarks night={night} preliminary={row.preliminary} />
+      <RowMarks night={nightWords(row)} preliminary={row.preliminary} />
     </Press>
   );
 }

@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { exactnessOf } from '../../../core/place.js';
+import { exactnessOf, isSpot } from '../../../core/place.js';
 import { useUnits } from '../../hooks/useSettings';
 import { Heading, Text } from '../shared/Text';
-
-const EXACT = ['address', 'point'];
 
 /** The address, and how exact its pin is. */
 export function PlaceHeading({ place }) {
   const { title, detail } = exactnessOf(place, useUnits());
-  const tone = EXACT.includes(place.precision) ? 'muted' : 'caution';
+  const tone = isSpot(place) ? 'muted' : 'caution';
   return (
     <View style={styles.heading}>
       <Heading centered style={styles.label}>
-        {place.label}
+        {place.precision === 'address' ? place.label.replace(', ', ',\n') : place.label}
       </Heading>
       <Text kind="caption" tone={tone} centered>
         <Text kind="caption" tone={tone} bold>

@@ -1,10 +1,9 @@
-import { GAP_MEANING, coverageLines } from '../../coverage.js';
-import { formatDate, utcDateOf } from '../../dates.js';
+import { utcDateOf } from '../../dates.js';
 import { DISCLAIMER, PRODUCT_NAME, SAMPLE_LABEL } from '../../notices.js';
 import { countOf } from '../../units.js';
 import { findDate } from '../findDate.js';
-import { DASH_LINE, emptyWords } from '../words.js';
-import { factBlocks, summaryBlock, titleBlock, utcStamp } from './frontPage.js';
+import { dashWords, emptyWords } from '../words.js';
+import { askedBlocks, factBlocks, summaryBlock, titleBlock, utcStamp } from './frontPage.js';
 import { EM, LINE, PAGE_PIXELS, heading, linesFor, paginate, paragraph } from './layout.js';
 import { markup } from './markup.js';
 import { METHOD } from './method.js';
@@ -21,24 +20,9 @@ const SLACK = 20;
 const clipped = (text) =>
   text?.length > LONGEST_LABEL ? `${text.slice(0, LONGEST_LABEL - 1)}…` : text;
 
-function askedBlocks(found, sizeColors) {
-  if (!found) return [];
-  return [
-    heading(`Date asked about: ${formatDate(found.date)}`),
-    paragraph(found.sentences.join(' ')),
-    ...rowBlocks(found.rows, sizeColors),
-  ];
-}
-
-const coverageBlocks = (coverage) => [
-  heading('Coverage'),
-  ...coverageLines(coverage).map((line) => paragraph(line)),
-  ...(coverage.gaps.length > 0 ? [paragraph(GAP_MEANING)] : []),
-];
-
 function tableBlocks({ rows, coverage }, sizeColors) {
   if (rows.length === 0) return [heading('Storm days'), paragraph(emptyWords(coverage))];
-  const note = `Newest first, with the largest size in inches and then each report. ${DASH_LINE}`;
+  const note = `Newest first, with the largest size in inches and then each report. ${dashWords(rows)}`;
   const blocks = rowBlocks(rows, sizeColors);
   const opening = heading(`${countOf(rows.length, 'storm day')} with hail reported within 5 miles`);
   return [opening, { ...paragraph(note), keepsNext: true }, ...blocks];
@@ -91,13 +75,12 @@ export function historyDocument({ place, history, askedDate, now, sizeColors, ma
   const blocks = [
     titleBlock(label),
     ...factBlocks({ ...place, typed: clipped(place.typed) }, history, now),
-    ...askedBlocks(found, sizeColors),
+    ...(found ? askedBlocks(found) : []),
     heading('Summary'),
     summaryBlock(history.rows, found?.rows ?? [], sizeColors),
-    ...coverageBlocks(history.coverage),
     ...tableBlocks(history, sizeColors),
     heading('Method'),
-    ...METHOD.map(([name, text]) => paragraph(text, name)),
+    ...METHOD.map(([name, text]) => ({ ...paragraph(text, name), keepsNext: true })),
     heading('Disclaimer'),
     paragraph(DISCLAIMER),
   ];

@@ -36,7 +36,7 @@ test('it gives both times in UTC, the date asked about and every gap, and no ver
   const { html } = documentOf({ history: historyOf([], { gaps }), askedDate: '2016-02-01' });
   assert.match(
     html,
-    /Data fetched<\/dt><dd>2025-06-01 18:00 UTC.*Generated<\/dt><dd>2025-06-01 19:00 UTC/s,
+    /Data fetched<\/dt><dd[^>]*>2025-06-01 18:00 UTC.*Generated<\/dt><dd[^>]*>2025-06-01 19:00 UTC/s,
   );
   assert.match(html, /Date asked about: February 1, 2016.*falls in a gap/s);
   assert.equal(html.match(/No data for \w+ 1, 2016/g).length, 3);

@@ -1,10 +1,18 @@
+import { GAP_MEANING, coverageLines } from '../../coverage.js';
 import { formatDate } from '../../dates.js';
-import { exactnessOf, formatPoint } from '../../place.js';
+import { exactnessOf, formatPoint, isSpot } from '../../place.js';
 import { countOf } from '../../units.js';
-import { largestReportOf, ringOf } from '../rows.js';
+import { largestReportOf, ringOf, ringsOf } from '../rows.js';
 import { largestByRing } from '../summary.js';
-import { NO_REPORT_LINE, largestWords, nightWords, sizeWords, withinWords } from '../words.js';
-import { EM, LINE, PAGE_PIXELS, linesFor } from './layout.js';
+import {
+  NO_REPORT_LINE,
+  largestWords,
+  nearestWords,
+  nightWords,
+  sizeWords,
+  withinWords,
+} from '../words.js';
+import { EM, FIGURE_HEIGHT, LINE, PAGE_PIXELS, heading, linesFor, paragraph } from './layout.js';
 import { markup } from './markup.js';
 import { DRAWING_HEIGHT, ringDrawing } from './ringDrawing.js';
 
@@ -24,9 +32,9 @@ export function titleBlock(label) {
   };
 }
 
-const fact = (name, value, em) => ({
+const fact = (name, value, { em, isCaution } = {}) => ({
   height: linesFor(value, { width: FACT_WIDTH, em }) * LINE + 3,
-  content: markup`<dl><dt>${name}</dt><dd>${value}</dd></dl>`,
+  content: markup`<dl><dt>${name}</dt><dd class="${isCaution && 'caution'}">${value}</dd></dl>`,
 });
 
 export function factBlocks(place, { coverage, fetchedAt }, now) {
@@ -36,19 +44,25 @@ export function factBlocks(place, { coverage, fetchedAt }, now) {
     : 'NOAA NCEI Storm Events Database (final) and NWS Local Storm Reports (preliminary)';
   return [
     fact('Coordinates', formatPoint(place)),
-    fact('Pin precision', `${title}. ${detail}`),
-    place.typed && fact('Searched for', `${place.typed} (the house was not found)`, EM.widest),
+    fact('Pin precision', `${title}. ${detail}`, { isCaution: !isSpot(place) }),
+    place.typed &&
+      fact('Searched for', `${place.typed} (the house was not found)`, { em: EM.widest }),
     fact('Data source', source),
     fact('Data fetched', utcStamp(fetchedAt)),
     fact('Generated', utcStamp(now)),
+    ...coverageLines(coverage).map((line, index) => fact(index === 0 && 'Coverage', line)),
+    coverage.gaps.length > 0 && fact('', GAP_MEANING, { isCaution: true }),
   ].filter(Boolean);
 }
 
+const largeSize = (inches) =>
+  inches === null ? '—' : markup`${inches.toFixed(2)} <small>in</small>`;
+
+const caption = (title, notes) =>
+  markup`<div><b>${title}</b>${notes.map((note) => markup`<div class="muted">${note}</div>`)}</div>`;
+
 function figure(inches, title, ...notes) {
-  const size = inches === null ? '—' : markup`${inches.toFixed(2)} <small>in</small>`;
-  return markup`<div class="figure"><b>${size}</b><div><b>${title}</b>${notes.map(
-    (note) => markup`<div class="muted">${note}</div>`,
-  )}</div></div>`;
+  return markup`<div class="figure"><b>${largeSize(inches)}</b>${caption(title, notes)}</div>`;
 }
 
 const dayWords = (row) =>
@@ -65,9 +79,25 @@ function latestFigure(row) {
 function largestFigure({ ringMi, inches, row, dayCount }) {
   const title = `Largest ${withinWords(ringMi)}`;
   if (dayCount === 0) return figure(null, title, 'No report on record');
-  const days = `${countOf(dayCount, 'storm day')} in this ring`;
-  return figure(inches, title, row && dayWords(row), `${sizeWords(inches)}; ${days}`);
+  const days = `Hail of any size on ${countOf(dayCount, 'storm day')}`;
+  return figure(inches, title, row && dayWords(row), `${sizeWords(inches)}. ${days}`);
 }
+
+function askedRow(row) {
+  const sizes = ringsOf(row).map(
+    ({ ringMi, inches, hasReport }) =>
+      markup`<b>${largeSize(inches)}<span class="muted">${inches === null && hasReport && 'no size, '}within ${ringMi} mi</span></b>`,
+  );
+  const words = caption(dayWords(row), [largestWords(row), nearestWords(row)]);
+  return { height: FIGURE_HEIGHT, content: markup`<div class="figure">${sizes}${words}</div>` };
+}
+
+/** @param {object} found from findDate */
+export const askedBlocks = ({ date, sentences, rows }) => [
+  heading(`Date asked about: ${formatDate(date)}`),
+  paragraph(sentences.join(' ')),
+  ...rows.map(askedRow),
+];
 
 export const summaryBlock = (rows, markedRows, sizeColors) => ({
   height: DRAWING_HEIGHT,

@@ -10,6 +10,7 @@ export const PAGE_PIXELS = { width: 675, height: 900 };
 
 export const LINE = 14;
 export const HEADING_HEIGHT = 36;
+export const FIGURE_HEIGHT = 54;
 export const ROW_PADDING = 9;
 export const TABLE_HEAD_HEIGHT = 38;
 

@@ -1,4 +1,4 @@
-import { HEADING_HEIGHT, LINE, ROW_PADDING, TABLE_HEAD_HEIGHT } from './layout.js';
+import { FIGURE_HEIGHT, HEADING_HEIGHT, LINE, ROW_PADDING, TABLE_HEAD_HEIGHT } from './layout.js';
 import { markup } from './markup.js';
 
 export const INK = { text: '#191919', muted: '#5c5c5c', accent: '#1B6DC1', rule: '#d5d9de' };
@@ -24,14 +24,16 @@ dd { flex: 1; min-width: 0; }
 .muted { color: ${INK.muted}; }
 .caution { color: #7A4B00; font-weight: bold; }
 .sample { height: 24px; margin-top: 6px; border: 2px solid; line-height: 20px; text-align: center; }
-.kicker { padding-top: 18px; color: ${INK.accent}; font-weight: bold; letter-spacing: 1.2px; }
+.kicker { padding-top: 18px; color: ${INK.accent}; font-weight: bold; letter-spacing: 0.5px; }
 .summary { display: flex; gap: 24px; }
 .figures { flex: 1; min-width: 0; }
-.figure { display: flex; align-items: center; height: 54px; border-top: 1px solid ${INK.rule}; }
+.figure { display: flex; align-items: center; height: ${FIGURE_HEIGHT}px; border-top: 1px solid ${INK.rule}; }
 .figure > b { flex: none; width: 104px; font-size: 22px; line-height: 26px; }
+.figure > b span { display: block; font-size: 10px; font-weight: normal; line-height: ${LINE}px; }
 .figure small { font-size: 11px; font-weight: normal; }
 .figures p { padding-top: 8px; border-top: 1px solid ${INK.rule}; font-weight: bold; }
 svg { flex: none; font-size: 9px; }
+text { stroke: #fff; stroke-width: 2px; paint-order: stroke; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 tr { page-break-inside: avoid; }
 th, td { text-align: left; white-space: nowrap; }
