@@ -5,7 +5,7 @@ import { EARTH_RADIUS_MI, RADIANS } from './geo.js';
 export const MIN_ZOOM = 2.5;
 export const MAX_ZOOM = 19;
 
-const FIT_MARGIN_PX = 24;
+const FIT_MARGIN_PX = 16;
 const SMALLEST_FIT_PX = 80;
 
 export const worldPixels = (zoom) => 256 * 2 ** zoom;

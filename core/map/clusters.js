@@ -7,8 +7,9 @@ const CELL_PX = 36;
 const TOUCHING_PX = 32;
 /** A pin that stands just off the screen may still reach into it. */
 const OVERHANG_CELLS = 1;
-/** A cluster depends on cells up to three away. They are summed too, so panning changes none. */
-const RIM_CELLS = OVERHANG_CELLS + 3;
+const JOINING_ROUNDS = 2;
+/** Each round looks up to three cells away. Those are summed too, so panning changes no cluster. */
+const RIM_CELLS = OVERHANG_CELLS + 3 * JOINING_ROUNDS;
 
 /** `rankOf(report)` gives 0 to 255, and a cluster takes the highest rank in it. */
 export function indexReports(reports, rankOf) {
@@ -59,7 +60,7 @@ function sumCells({ xs, ys, ranks }, { scale, left, top, columns, rows }) {
   counts.forEach((count, cell) => {
     if (count === 0) return;
     const [x, y] = [sumsX[cell] / count, sumsY[cell] / count];
-    groups.set(cell, { cell, count, x, y, rank: topRanks[cell], first: firsts[cell] });
+    groups.set(cell, { cell, count, x, y, rank: topRanks[cell], first: firsts[cell], joined: [] });
   });
   return groups;
 }
@@ -78,17 +79,16 @@ function largerNear(group, groups, columns) {
   return larger;
 }
 
-/** Lists of groups, each led by one that the others would lie under. */
+/** Gives each group to a larger one that covers it, unless that one is covered itself. */
 function joinTouching(groups, columns) {
   const covering = new Map();
   for (const group of groups.values()) covering.set(group, largerNear(group, groups, columns));
-  const joined = new Map();
   for (const [group, larger] of covering) {
-    const leader = larger.find((other) => covering.get(other).length === 0) ?? group;
-    if (!joined.has(leader)) joined.set(leader, [leader]);
-    if (leader !== group) joined.get(leader).push(group);
+    const leader = larger.find((other) => covering.get(other).length === 0);
+    if (!leader) continue;
+    leader.joined.push(group, ...group.joined);
+    groups.delete(group.cell);
   }
-  return [...joined.values()];
 }
 
 const isInView = ({ x, y }, { columns, rows }) =>
@@ -103,8 +103,9 @@ export function clustersIn(index, view) {
   const grid = gridOver(view);
   const { level, scale, left, top, columns } = grid;
 
-  function toCluster(groups) {
-    const [{ x, y, first }] = groups;
+  function toCluster(leader) {
+    const { x, y, first, joined } = leader;
+    const groups = [leader, ...joined];
     const report = index.reports[first];
     const count = groups.reduce((sum, group) => sum + group.count, 0);
     const rank = Math.max(...groups.map((group) => group.rank));
@@ -113,9 +114,9 @@ export function clustersIn(index, view) {
     return { key, lat, lon, count, rank, report, grid, cells: groups.map(({ cell }) => cell) };
   }
 
-  return joinTouching(sumCells(index, grid), columns)
-    .filter(([leader]) => isInView(leader, grid))
-    .map(toCluster);
+  const leaders = sumCells(index, grid);
+  for (let round = 0; round < JOINING_ROUNDS; round += 1) joinTouching(leaders, columns);
+  return [...leaders.values()].filter((leader) => isInView(leader, grid)).map(toCluster);
 }
 
 /** The reports in some clusters of one view, in the order of the index. */

@@ -22,7 +22,7 @@ export function MapContents({ pins, states, zoom }) {
     <>
       <WeatherOverlays />
       {states && zoom < OUTLINE_MAX_ZOOM && <StatesOutline states={states} />}
-      {historyDay && <Rings place={historyDay.place} />}
+      {historyDay && <Rings day={historyDay} />}
       {position && (
         <Disc
           point={position}

@@ -19,8 +19,8 @@ export function HistoryDayCard({ day: { place, row, coverage }, hasBackKey }) {
   useBackKey(useIsFocused() && hasBackKey ? goBack : null);
   const facts = [
     coverage.sample && SAMPLE_LABEL,
-    countOf(row.reports.length, row.preliminary ? 'preliminary report' : 'report'),
-    largestWords(row),
+    countOf(row.reports.length, `${row.preliminary ? 'preliminary ' : ''}hail report`),
+    row.max5 !== null && `Largest: ${largestWords(row)}`,
   ];
   return (
     <ScrollView

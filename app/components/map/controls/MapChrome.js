@@ -1,22 +1,24 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePlace } from '../../../context/PlaceContext';
 import { useLayout } from '../../../hooks/useLayout';
-import { RADIUS } from '../../../styles/metrics';
+import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
 
 const EDGE = 12;
 const GAP = 8;
 /** Google draws its logo just above the map's bottom padding, and it must stay in sight. */
 const LOGO_HEIGHT = 30;
-/** Room for the legend and the logo. Past it the foot gives way. */
+/** Room for the pin and the logo. Past it the foot gives way. */
 const LEAST_CLEARING = 90;
+/** In less than this the legend would cover the pin, and steps aside. */
+const ROOMY_CLEARING = 160;
 const WIDEST = 440;
 
 /**
  * Returns `measure(part)`, an `onLayout` for the "whole", the "clearing" and the "remarks" in it.
  * Remarks come and go with each request, so the map makes way for them but does not follow them back.
  */
-function usePadding(onPadding) {
+function usePadding(onPadding, onClearing) {
   const measured = useRef({ tallest: 0 });
   return (part) =>
     ({ nativeEvent: { layout } }) => {
@@ -26,6 +28,7 @@ function usePadding(onPadding) {
       measured.current = { ...measured.current, [part]: layout, tallest };
       const { whole, clearing, remarks } = measured.current;
       if (!whole || !clearing) return;
+      onClearing(clearing.height);
       const spare = clearing.height - LEAST_CLEARING;
       onPadding({
         top: clearing.y + Math.min(spare, Math.max(tallest, remarks?.height ?? 0)),
@@ -41,7 +44,8 @@ function usePadding(onPadding) {
 export function MapChrome({ controls, legend, notices, foot, onPadding }) {
   const { isWide, insets, tabBarTop } = useLayout();
   const { isSearching, isMoving } = usePlace();
-  const measure = usePadding(onPadding);
+  const [isRoomy, setRoomy] = useState(true);
+  const measure = usePadding(onPadding, (height) => setRoomy(height >= ROOMY_CLEARING));
   const isListOpen = isSearching && !isWide;
   const edges = {
     paddingTop: insets.top + EDGE,
@@ -55,12 +59,8 @@ export function MapChrome({ controls, legend, notices, foot, onPadding }) {
         <View testID="map-clearing" onLayout={measure('clearing')} style={styles.clearing}>
           <View style={styles.aboveLogo}>
             <View testID="map-remarks" onLayout={measure('remarks')} style={styles.remarks}>
-              {!isMoving && legend}
-              {!isMoving && (
-                <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
-                  {notices}
-                </ScrollView>
-              )}
+              {!isMoving && isRoomy && legend}
+              {!isMoving && <ScrollView style={styles.notices}>{notices}</ScrollView>}
             </View>
           </View>
         </View>
@@ -90,8 +90,7 @@ const styles = StyleSheet.create({
     maxWidth: WIDEST,
   },
   remarks: { ...passThrough, flexShrink: 1, gap: GAP },
-  notices: { flexGrow: 0, borderRadius: RADIUS.group },
-  stack: { gap: GAP },
+  notices: { ...FLOATING_SHADOW, flexGrow: 0, borderRadius: RADIUS.group },
   foot: { ...passThrough, flexShrink: 1, gap: GAP },
   narrow: { maxWidth: WIDEST },
 });

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { OUTER_RING_MI } from '../../../../core/history/rows.js';
-import { withinWords } from '../../../../core/history/words.js';
 import { narrowingLabel, periodLabel, statesLabel } from '../../../../core/map/filter.js';
 import { useMapView } from '../../../context/MapViewContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -21,15 +20,15 @@ export function MapControls({ onFilter }) {
   const { historyDay } = useMapView();
   const isOneDay = Boolean(historyDay ?? filter?.singleDay);
   return (
-    <View style={styles.row}>
-      <View style={styles.subject}>
-        {isOneDay ? <DayChip /> : filter && <FilterPill filter={filter} onPress={onFilter} />}
+    <View style={[styles.row, isOneDay && styles.wrapping]}>
+      {isOneDay ? <DayChip /> : filter && <FilterPill filter={filter} onPress={onFilter} />}
+      <View style={styles.buttons}>
+        {isOneDay && (
+          <IconButton floating icon={SlidersHorizontalIcon} label="Filter" onPress={onFilter} />
+        )}
+        <LayersButton />
+        <LocateButton />
       </View>
-      {isOneDay && (
-        <IconButton floating icon={SlidersHorizontalIcon} label="Filter" onPress={onFilter} />
-      )}
-      <LayersButton />
-      <LocateButton />
     </View>
   );
 }
@@ -54,7 +53,7 @@ function DayChip() {
   const { historyDay, closeHistoryDay } = useMapView();
   const day = historyDay?.row.stormDay ?? filter.singleDay;
   const detail = historyDay
-    ? `Hail ${withinWords(OUTER_RING_MI)}`
+    ? `Within ${OUTER_RING_MI} miles`
     : joined(statesLabel(filter.states), narrowingLabel(filter, units));
   return (
     <Pill style={styles.day}>
@@ -62,6 +61,7 @@ function DayChip() {
       <IconButton
         icon={XIcon}
         label="Show all days"
+        style={styles.close}
         onPress={historyDay ? closeHistoryDay : () => changeFilter({ singleDay: null })}
       />
     </Pill>
@@ -94,8 +94,11 @@ function LocateButton() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
-  subject: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  // With large text the buttons take a line of their own, so that the date is never cut.
+  wrapping: { flexWrap: 'wrap' },
+  buttons: { flexDirection: 'row', gap: 6, marginLeft: 'auto' },
   filter: { paddingRight: 18 },
   icon: { flexShrink: 0 },
-  day: { gap: 0, paddingRight: 0 },
+  day: { gap: 0, maxWidth: '100%', paddingRight: 0 },
+  close: { marginLeft: -6 },
 });

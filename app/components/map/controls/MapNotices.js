@@ -1,8 +1,8 @@
 import { isWithin } from '../../../../core/mercator.js';
 import { STATE_BY_CODE } from '../../../../core/states.js';
 import { useMapView } from '../../../context/MapViewContext';
+import { useTheme } from '../../../context/ThemeContext';
 import { boundsOfStates, stateAt } from '../../../services/stateShapes';
-import { FLOATING_SHADOW } from '../../../styles/metrics';
 import { Notice, retryAction } from '../../shared/Notice';
 import { Tip } from '../../shared/Tip';
 
@@ -21,6 +21,9 @@ function strayedInto(view, states) {
 /** Whatever must be said about the reports or, when nothing must, the `tip`. */
 export function MapNotices({ shown: { notices, query, states }, view, tip, onFilter }) {
   const { reach } = useMapView();
+  // Together they make one card.
+  const square = { borderRadius: 0 };
+  const plain = { ...square, backgroundColor: useTheme().colors.raised };
   const strayed = states && strayedInto(view, states);
   const actions = {
     fault: query && retryAction(query),
@@ -28,15 +31,12 @@ export function MapNotices({ shown: { notices, query, states }, view, tip, onFil
   };
 
   if (!strayed && notices.length === 0) {
-    return tip && <Tip key={tip} name={tip} style={FLOATING_SHADOW} />;
+    return tip && <Tip key={tip} name={tip} style={plain} />;
   }
   return (
     <>
       {strayed && (
-        <Notice
-          action={{ title: 'Show', onPress: () => reach({ state: strayed }) }}
-          style={FLOATING_SHADOW}
-        >
+        <Notice action={{ title: 'Show', onPress: () => reach({ state: strayed }) }} style={plain}>
           Reports in {STATE_BY_CODE.get(strayed).name} are not shown.
         </Notice>
       )}
@@ -45,7 +45,7 @@ export function MapNotices({ shown: { notices, query, states }, view, tip, onFil
           key={kind}
           caution={kind !== 'quiet'}
           action={actions[kind]}
-          style={FLOATING_SHADOW}
+          style={kind === 'quiet' ? plain : square}
         >
           {text}
         </Notice>

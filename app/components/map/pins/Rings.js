@@ -1,14 +1,14 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RINGS_MI } from '../../../../core/geo.js';
-import { boundsWithinMiles } from '../../../../core/mercator.js';
+import { ringLabelPoint } from '../../../../core/map/ringLabels.js';
 import { placeKeyPoint } from '../../../../core/place.js';
 import { useTheme } from '../../../context/ThemeContext';
 import { Text } from '../../shared/Text';
 import { MapCircle, MapMarker } from '../overlays';
 
-/** A history's three rings. Their names are at the bottom, since the pin covers the top of one. */
-export function Rings({ place }) {
+/** A history's three rings, with their names. */
+export function Rings({ day: { place, row } }) {
   const { colors, isDark } = useTheme();
   const center = placeKeyPoint(place);
   return RINGS_MI.map((miles) => (
@@ -20,7 +20,7 @@ export function Rings({ place }) {
         fill={`${colors.accent}0F`}
       />
       <MapMarker
-        point={{ lat: boundsWithinMiles(center, miles).south, lon: center.lon }}
+        point={ringLabelPoint(center, miles, row.reports)}
         height={20}
         label={`${miles}-mile ring`}
       >
