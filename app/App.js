@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -54,9 +54,9 @@ const PROVIDERS = [
 export function App() {
   const content = (
     <>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Screens />
-      </BottomSheetModalProvider>
+      </PortalProvider>
       <Toast />
     </>
   );

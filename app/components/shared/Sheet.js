@@ -1,14 +1,15 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useBackKey } from '../../hooks/useBackKey';
+import { useHeldFocus } from '../../hooks/useHeldFocus';
 import { useLayout } from '../../hooks/useLayout';
 import { XIcon } from '../../styles/icons';
 import { PAGE_PADDING, RADIUS } from '../../styles/metrics';
@@ -23,30 +24,31 @@ export const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInp
  * while another screen, such as the Paywall, is on top. Its children see only app-wide contexts.
  */
 export function Sheet(props) {
-  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+  // Not the library's modal, which stays on screen for good if it is unmounted while it opens.
+  return useIsFocused() ? (
+    <Portal>
+      <ShownSheet {...props} />
+    </Portal>
+  ) : null;
 }
 
-function PresentedSheet({ title, half, onClose, children }) {
-  const { colors } = useTheme();
+function ShownSheet({ title, half, onClose, children }) {
   const { height, width, paneWidth, insets } = useLayout();
-  const modal = useRef(null);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    modal.current.present();
-    return () => void (isMounted.current = false);
-  }, []);
-  useBackKey(onClose);
+  const sheet = useRef(null);
+  const hasOpened = useRef(false);
+  // Until it has opened, the library ignores a request to slide away.
+  const close = () => (hasOpened.current ? sheet.current.close() : onClose());
+  useBackKey(close);
 
   return (
-    <BottomSheetModal
-      ref={modal}
+    <BottomSheet
+      ref={sheet}
+      enablePanDownToClose
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
       enableDynamicSizing={!half}
-      snapPoints={half ? ['50%', '90%'] : undefined}
+      snapPoints={half ? ['50%'] : undefined}
       maxDynamicContentSize={height * 0.85}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
@@ -54,20 +56,34 @@ function PresentedSheet({ title, half, onClose, children }) {
       backdropComponent={half ? FaintScrim : Scrim}
       backgroundComponent={Ground}
       handleComponent={Handle}
-      onDismiss={() => isMounted.current && onClose()}
+      onChange={() => (hasOpened.current = true)}
+      onClose={onClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-        <View style={{ backgroundColor: colors.page }}>
-          <View style={styles.top}>
-            <Heading kind="value" style={styles.title}>
-              {title}
-            </Heading>
-            <IconButton icon={XIcon} label={`Close ${title}`} onPress={onClose} />
-          </View>
+      <BottomSheetScrollView
+        role="dialog"
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+      >
+        <View>
+          <Top title={title} onClose={close} />
         </View>
         <View style={[styles.content, { paddingBottom: insets.bottom + 24 }]}>{children}</View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </BottomSheet>
+  );
+}
+
+function Top({ title, onClose }) {
+  const { colors } = useTheme();
+  const ref = useHeldFocus();
+  return (
+    <View ref={ref} style={[styles.top, { backgroundColor: colors.page }]}>
+      <Heading kind="value" style={styles.title}>
+        {title}
+      </Heading>
+      <IconButton icon={XIcon} label={`Close ${title}`} onPress={onClose} />
+    </View>
   );
 }
 
@@ -88,7 +104,8 @@ const FaintScrim = (props) => <Scrim {...props} opacity={0.08} />;
 // The library's own ground and handle announce themselves as sliders.
 function Ground({ style }) {
   const { colors } = useTheme();
-  return <View style={[style, styles.ground, { backgroundColor: colors.page }]} />;
+  const paint = { backgroundColor: colors.page, boxShadow: `0 -1px 0 ${colors.divider}` };
+  return <View style={[style, styles.ground, paint]} />;
 }
 
 function Handle() {
@@ -103,7 +120,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   handle: { alignSelf: 'center', width: 35, height: 5, marginVertical: 10, borderRadius: 3 },
-  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: PAGE_PADDING, paddingRight: 6 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: PAGE_PADDING,
+    paddingRight: 6,
+    outlineWidth: 0,
+  },
   title: { flex: 1 },
   content: { gap: 16, paddingHorizontal: PAGE_PADDING, paddingTop: 6 },
 });
