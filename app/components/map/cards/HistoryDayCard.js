@@ -20,7 +20,6 @@ export function HistoryDayCard({ day: { place, row, coverage }, hasBackKey }) {
   const facts = [
     coverage.sample && SAMPLE_LABEL,
     countOf(row.reports.length, `${row.preliminary ? 'preliminary ' : ''}hail report`),
-    row.max5 !== null && `Largest: ${largestWords(row)}`,
   ];
   return (
     <ScrollView
@@ -33,6 +32,11 @@ export function HistoryDayCard({ day: { place, row, coverage }, hasBackKey }) {
       <Text kind="caption" tone="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
+      {row.max5 !== null && (
+        <Text kind="caption" tone="muted">
+          Largest: {largestWords(row)}
+        </Text>
+      )}
       <Button
         title="Back to hail history"
         icon={ChevronLeftIcon}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { formatOffset } from '../../../../core/history/rows.js';
-import { pinLabel, reportTitle } from '../../../../core/map/reportPins.js';
+import { reportTitle } from '../../../../core/map/reportPins.js';
 import { useUnits } from '../../../hooks/useSettings';
 import { Button } from '../../shared/Button';
 import { Group } from '../../shared/Group';
@@ -47,7 +47,6 @@ function ReportRow({ report, age, onPress }) {
     distanceMi === undefined ? [county, state].filter(Boolean).join(', ') : formatOffset(report);
   return (
     <Row
-      aria-label={`${pinLabel(report, units)}, ${localTimeLabel}, ${where}`}
       title={reportTitle(report, units)}
       detail={`${formatDate(localDate, { short: true })}, ${localTimeLabel}\n${where}`}
       trailing={<PinShape report={report} age={age} />}

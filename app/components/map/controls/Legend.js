@@ -19,12 +19,11 @@ export function LoadingPill() {
 /** The count in view and the color scale. It opens the list of reports, with the full key. */
 export function Legend({ count, range, onPress }) {
   const { colors } = useTheme();
-  const words = `${countOf(count, 'report')} in view`;
   return (
-    <Pill aria-label={`List and legend: ${words}`} onPress={onPress} style={styles.pill}>
+    <Pill accessibilityHint="Opens the list and the legend" onPress={onPress} style={styles.pill}>
       <ListIcon size={20} color={colors.text} />
       <View style={styles.words}>
-        <Text kind="caption">{words}</Text>
+        <Text kind="caption">{countOf(count, 'report')} in view</Text>
         {range.from !== range.to && <AgeScale range={range} />}
       </View>
     </Pill>

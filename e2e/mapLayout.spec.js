@@ -1,0 +1,70 @@
+import { button, expect, expectAccessible, test } from './support/fixtures.js';
+import { filterOf } from './support/map.js';
+import { placeCard, searchField, searchFor } from './support/search.js';
+import { serveFeeds, stormyFeeds } from './support/weather.js';
+import { writeNceiFolder } from '../testing/stormFiles.js';
+
+const LOGO = { width: 80, height: 30 };
+
+const overlap = (a, b) =>
+  Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > 0.5 &&
+  Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > 0.5;
+
+/** Each pair of parts that overlap, and each part that is cut off by the window. */
+async function clashes(page, parts) {
+  const boxes = [];
+  for (const [name, locator] of Object.entries(parts)) {
+    boxes.push({ name, ...(await locator.boundingBox()) });
+  }
+  // Google's logo is drawn in the bottom left corner of the part of the map that is left clear.
+  const { x, y, height } = await page.getByTestId('map-clearing').boundingBox();
+  boxes.push({ name: 'logo', ...LOGO, x, y: y + height - LOGO.height });
+  const window = page.viewportSize();
+  const isCut = (box) =>
+    box.x < 0 ||
+    box.y < 0 ||
+    box.x + box.width > window.width ||
+    box.y + box.height > window.height;
+  return boxes.flatMap((box, at) => [
+    ...(isCut(box) ? [`${box.name} is cut off`] : []),
+    ...boxes
+      .slice(at + 1)
+      .flatMap((other) => (overlap(box, other) ? `${box.name} / ${other.name}` : [])),
+  ]);
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  const viewport =
+    colorScheme === 'light' ? { width: 320, height: 568 } : { width: 390, height: 844 };
+
+  test.describe(`${viewport.width} by ${viewport.height}, ${colorScheme}`, () => {
+    test.use({ viewport, colorScheme });
+
+    test('nothing over the map covers anything else', async ({ page, serve, standIn, openApp }) => {
+      const storms = writeNceiFolder([{ time: '2024-05-10T22:00Z' }], { firstYear: 2024 });
+      const server = await serveFeeds({ page, serve, standIn }, stormyFeeds(), [
+        '--import',
+        storms,
+      ]);
+      const layers = { mapStyle: 'standard', outlook: { kind: 'hail', day: 1 }, radar: true };
+      await openApp(server, { records: { layers, filter: filterOf({ singleDay: '2024-05-10' }) } });
+      const parts = {
+        chip: button(page, 'Show all days').locator('..'),
+        filter: button(page, 'Filter'),
+        layers: button(page, 'Layers'),
+        locate: button(page, 'Locate'),
+        legend: page.getByTestId('map-remarks'),
+        scrubber: page.getByRole('slider', { name: 'Radar time' }),
+        search: searchField(page),
+        tabs: page.getByRole('tablist'),
+      };
+      await expect(button(page, '1 report in view')).toBeVisible();
+      await expect.poll(() => clashes(page, parts)).toEqual([]);
+      await expectAccessible(page);
+
+      await searchFor(page, 'norman ok');
+      const withPlace = { ...parts, card: placeCard(page), pin: button(page, /^Pin at/) };
+      await expect.poll(() => clashes(page, withPlace)).toEqual([]);
+    });
+  });
+}
