@@ -47,12 +47,12 @@ function areaResults({ zip, towns }) {
   return !town || townFits(town, zip) ? [zipResult(zip, town)] : [zipResult(zip), townResult(town)];
 }
 
-/** The street if it is known, then the ZIP or town, then streets that share only its core. */
+/** The street if it is known, then the ZIP or town, then streets with a name like it. */
 function fallbacks(candidates, where, number) {
   const streets = rankStreets(candidates, number);
-  const [others, named] = [true, false].map((conflicts) =>
-    streets.filter((each) => each.conflicts === conflicts).map(streetResult),
-  );
+  const differs = ({ conflicts, corrected }) => conflicts || corrected;
+  const named = streets.filter((each) => !differs(each)).map(streetResult);
+  const others = streets.filter(differs).map(streetResult);
   const areas = named.length > 0 && !where.whole ? [] : areaResults(where);
   return distinct([
     ...named.slice(0, MAX_RESULTS - Math.min(1, areas.length)),
@@ -67,9 +67,7 @@ function fallbacks(candidates, where, number) {
  */
 export function searchStreets(tables, query, near, { asTyped, looksLikeStreet }) {
   const { readings, typedZip } = readingsOf(tables.gazetteer, query, 0, near);
-  const bare = readings.filter(
-    ({ street, towns, zip }) => street.length === 0 && (zip || towns.length > 0),
-  );
+  const bare = typedZip ? readings.filter(({ street }) => street.length === 0) : [];
   if (bare.length > 0 && !asTyped) {
     const results = areaResults(whereabouts(bare, typedZip, { hasStreet: false }));
     return clearIf(results.length === 1 && !bare[0].doubtful, results);

@@ -1,9 +1,9 @@
 import { searchAddress, searchStreets } from './addressSearch.js';
-import { readEndings } from './query/ending.js';
+import { readEndings, stateCodeOf, zipOf } from './query/ending.js';
 import { findHouse } from './query/house.js';
 import { readPoint } from './query/point.js';
 import { isPlainSuffix } from './query/streetName.js';
-import { splitWords } from './query/words.js';
+import { DIRECTIONS, splitWords } from './query/words.js';
 import { MAX_RESULTS, clearIf, pointResult } from './results.js';
 import { searchTowns, searchZips } from './townSearch.js';
 
@@ -21,6 +21,11 @@ const COUNTY_PART = /,[^,\d]+ (county|parish)\s*(?=,)/i;
 
 const CLOSING_REMARK = /(?<=\w) \([^()]*\) *$/;
 
+const ZIP_THEN_STATE = /(?<=[a-z],? )(\d{5}),? ([a-z]{2})$/i;
+
+const isStateOnly = (word) =>
+  stateCodeOf(word.toLowerCase()) && !DIRECTIONS.has(word.toLowerCase());
+
 function searchWithoutHouse(tables, query, near) {
   const { words } = query;
   const endings = readEndings(words);
@@ -33,16 +38,31 @@ function searchWithoutHouse(tables, query, near) {
   return [...streets, ...towns].slice(0, MAX_RESULTS);
 }
 
+/** "73069 Norman": the ZIP, unless a house there has that number. */
+function searchZipFirst(tables, { words: [zip, ...rest] }) {
+  const results = searchStreets(tables, { words: [...rest, zip], breaks: [] }, undefined, {});
+  return results[0]?.clear && results[0].precision === 'zip' ? results : [];
+}
+
 function searchWords(tables, text, near) {
-  const query = splitWords(text);
+  const query = splitWords(
+    text.replace(ZIP_THEN_STATE, (all, zip, state) =>
+      isStateOnly(state) ? `${state} ${zip}` : all,
+    ),
+  );
   const { words } = query;
   if (words.length === 0) return [];
   if (words.length === 1 && /^\d{1,5}$/.test(words[0]))
     return searchZips(tables.gazetteer, words[0], near);
   const house = findHouse(query);
-  const addresses = house ? searchAddress(tables, query, house, near) : [];
-  return addresses.length > 0 || (house && house.next === 1 && /^\d{1,4}$/.test(words[0]))
-    ? addresses
+  if (!house) return searchWithoutHouse(tables, query, near);
+  const results = searchAddress(tables, query, house, near);
+  const zips =
+    zipOf(words[0]) && results[0]?.precision !== 'address' ? searchZipFirst(tables, query) : [];
+  if (zips.length > 0) return zips;
+  // What looked like a house may be a part of a name, as in "One Loudoun" or "A1A".
+  return results.length > 0 || /^\d+$/.test(words[0])
+    ? results
     : searchWithoutHouse(tables, query, near);
 }
 

@@ -4,6 +4,7 @@ import { keyOf } from './query/words.js';
 import { MAX_RESULTS, clearIf, townResult, zipResult } from './results.js';
 
 const MIN_TYPO_LETTERS = 4;
+const LIKELY_WEIGHT = 10_000;
 
 /** The keys that some words may stand for: "st" at the end may be Saint, or start Stillwater. */
 function keysOf(words, open) {
@@ -33,13 +34,16 @@ export function matchTowns({ townIndex }, readings, near) {
   return shortlist.matches;
 }
 
+/** Whether a town is large enough, or near enough to the map, to be meant without its state. */
+export const isLikelyTown = ({ weight }) => weight >= LIKELY_WEIGHT;
+
 /** Whether the first match is the town that anyone would mean. */
 export function isClearTown([first, ...others], hasState) {
   const outranks = ({ place, quality }) =>
     quality === EXACT
       ? first.place.population >= DOMINANCE * place.population
       : hasState || quality !== STARTED || first.place.population >= place.population;
-  return first?.quality === EXACT && others.every(outranks);
+  return first?.quality === EXACT && (hasState || isLikelyTown(first)) && others.every(outranks);
 }
 
 /** Results for a query that is a town, with or without its state. */

@@ -13,5 +13,8 @@ function toDegrees([degrees, minutes = 0, seconds = 0, side = '']) {
 export function readPoint(text) {
   if (!/^[\s(@+−-]*\d+(\.\d|\s*°|[\s,]+[−-]\d)/.test(text)) return null;
   const found = POINT.exec(text.trim().replace(/\s+/g, ' ').replace(/[−–]/g, '-'));
-  return found && { lat: toDegrees(found.slice(1, 5)), lon: toDegrees(found.slice(5, 9)) };
+  if (!found) return null;
+  const [first, second] = [found.slice(1, 5), found.slice(5, 9)].map(toDegrees);
+  // GIS programs put the longitude first. Here it is always the negative one.
+  return first < 0 && second > 0 ? { lat: second, lon: first } : { lat: first, lon: second };
 }

@@ -5,7 +5,7 @@ import { radiusMi } from '../gazetteer/townNames.js';
 import { matchTowns } from '../townSearch.js';
 import { readEndings } from './ending.js';
 import { routeKind } from './routes.js';
-import { looksComplete } from './streetName.js';
+import { isPlainSuffix, looksComplete } from './streetName.js';
 import { isUnit, isUnitWord } from './unit.js';
 import { DIRECTIONS, SUFFIXES } from './words.js';
 
@@ -93,7 +93,9 @@ function townsBefore(
       ({ quality, weight }) =>
         quality === matches[0].quality || (open && weight > matches[0].weight),
     );
-    if (towns.length > 0) found.unshift({ start, towns, letters });
+    // The St of "123 Main St" is not the start of Saint Louis.
+    const isSuffix = typed.length === 1 && isPlainSuffix(typed[0]) && !breaks.includes(start) && !looksComplete(words.slice(from, start));
+    if (towns.length > 0 && !(isSuffix && !states)) found.unshift({ start, towns, letters });
     if (breaks.includes(start)) return found[0]?.start === start ? [found[0]] : found;
   }
   return found;

@@ -65,7 +65,8 @@ export function routeKind(words) {
 /** The kinds that half-typed words may turn out to name. */
 export function startedRouteKinds(words) {
   const key = keyOf(words.slice(0, -1)) + words.at(-1);
-  const started = [...KINDS].filter(([name]) => key.length > 1 && name.startsWith(key));
+  if (key.length < 2) return [];
+  const started = [...KINDS].filter(([name]) => name.startsWith(key));
   return [...new Set([KINDS.get(keyOf(words)), ...started.map(([, kind]) => kind)])].filter(
     Boolean,
   );

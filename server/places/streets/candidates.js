@@ -3,7 +3,7 @@ import { EXACT } from '../gazetteer/nameIndex.js';
 import { ROUTE_MARK } from '../query/routes.js';
 import { findCorrected, findNamed, findStarted } from './findStreets.js';
 import { CONFLICT, UNCONFIRMED } from './nameMatch.js';
-import { middleOf } from './ranges.js';
+import { locateNumber, middleOf } from './ranges.js';
 
 /**
  * A street that a query may mean.
@@ -13,6 +13,7 @@ import { middleOf } from './ranges.js';
  * @property {object} [town] the typed town that led to it
  * @property {import('../query/readings.js').Reading} reading
  * @property {boolean} conflicts it has another suffix or direction than the one typed
+ * @property {boolean} [corrected] its name is a slip away from the one typed
  * @property {boolean} sure its name and place were typed, and nothing was guessed
  * @property {number} cost
  */
@@ -100,11 +101,12 @@ export function findCandidates(tables, readings, { number, near, asTyped }) {
       reading,
       area: reading.states ? areas.ofState(reading.states[0]) : areas.everywhere,
     }));
-  const mayHoldHouse = ({ street, conflicts }) =>
-    !conflicts && !(number < street.low || number > street.high);
-  return [
-    ...found,
-    ...run(searches.slice(0, MOST_CORRECTIONS), corrected),
-    ...run(unplaced, named).filter(mayHoldHouse),
-  ];
+  const holdsHouse = ({ street, conflicts }) =>
+    !conflicts &&
+    (number === undefined || locateNumber(street.ranges, number).some(({ gap }) => gap === 0));
+  const corrections = run(searches.slice(0, MOST_CORRECTIONS), corrected).map((each) => ({
+    ...each,
+    corrected: true,
+  }));
+  return [...found, ...corrections, ...run(unplaced, named).filter(holdsHouse)];
 }

@@ -70,7 +70,7 @@ export function createDownloadQueue({ store, fetchCounty, clock, log, limits, si
       (fips) => !store.county(fips) && !(restingUntil.get(fips) > clock()),
     );
     if (missing.length === 0 || !hasRoom()) return false;
-    missing.forEach((fips, rank) => fips !== running && enqueue(fips, rank));
+    for (const fips of missing) if (fips !== running) enqueue(fips, counties.indexOf(fips));
     if (!running) work();
     return missing.some((fips) => fips === running || waiting.has(fips));
   };

@@ -1,5 +1,6 @@
 import { distanceMi } from '../../../core/geo.js';
 import { isWithinTown, remoteness } from '../gazetteer/townNames.js';
+import { ROUTE_MARK } from '../query/routes.js';
 import { REACH, locateNumber } from './ranges.js';
 
 /**
@@ -10,6 +11,7 @@ import { REACH, locateNumber } from './ranges.js';
 const COST = { pastTheEnd: 2.5, across: 1, outOfTown: 2, edgeOfTown: 0.1, stray: 3.7 };
 /** Placings closer than this are one house, known by two names or two ranges. */
 const SAME_HOUSE_MI = 0.15;
+const SAME_ROAD_MI = 2;
 const BLOCK_MI = 0.3;
 const NEXT_DOOR = 10;
 /** A rival is ruled out when it costs this much more. */
@@ -53,12 +55,18 @@ function placingsOf(candidate, { numbers }) {
   });
 }
 
+const roadOf = ({ before, core, suffix, after }) =>
+  `${before}${after} ${core} ${core.startsWith(ROUTE_MARK) ? '' : suffix}`;
+
 /** The end of a range says little once the same road has a better place for the number. */
 function addsNothing(placing, better) {
   if (distanceMi(placing, better) < SAME_HOUSE_MI) return true;
-  const sameRoad = placing.street.name === better.street.name && placing.town === better.town;
+  const sameArea = placing.zip === better.zip || placing.town === better.town;
+  const sameRoad = sameArea && roadOf(placing.street) === roadOf(better.street);
   return (
-    sameRoad && fitCost(placing) > 0 && (fitCost(better) === 0 || distanceMi(placing, better) < 2)
+    sameRoad &&
+    fitCost(placing) > 0 &&
+    (fitCost(better) === 0 || distanceMi(placing, better) < SAME_ROAD_MI)
   );
 }
 
