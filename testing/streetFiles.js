@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
-import { countyUrl } from '../server/places/streets/census.js';
+import { TIGER_YEAR, countyUrl } from '../server/places/streets/census.js';
 import { tempDir } from './tempDir.js';
 
 const WIDTHS = {
@@ -97,16 +97,16 @@ export function shapefileParts(rows, columns = Object.keys(WIDTHS)) {
 export const zipOfFiles = (files) => Buffer.from(zipSync(files));
 
 /** A county's zip as the Census serves it. */
-export function addrfeatZip(fips = '40027', rows = NORMAN_BLOCKS) {
+export function addrfeatZip(fips = '40027', rows = NORMAN_BLOCKS, year = TIGER_YEAR) {
   const parts = shapefileParts(rows);
-  const name = `tl_2026_${fips}_addrfeat`;
+  const name = `tl_${year}_${fips}_addrfeat`;
   return zipOfFiles({ [`${name}.shp`]: parts.shp, [`${name}.dbf`]: parts.dbf });
 }
 
 /** Writes a county's zip into a new folder, and returns its path. */
-export function writeAddrfeatZip(fips = '40027', rows = NORMAN_BLOCKS) {
-  const file = join(tempDir(), `tl_2026_${fips}_addrfeat.zip`);
-  writeFileSync(file, addrfeatZip(fips, rows));
+export function writeAddrfeatZip(fips = '40027', rows = NORMAN_BLOCKS, year = TIGER_YEAR) {
+  const file = join(tempDir(), `tl_${year}_${fips}_addrfeat.zip`);
+  writeFileSync(file, addrfeatZip(fips, rows, year));
   return file;
 }
 

@@ -1,4 +1,5 @@
 import { EXACT } from './gazetteer/nameIndex.js';
+import { isInAnotherTown } from './gazetteer/townNames.js';
 import { townFits, readingsOf } from './query/readings.js';
 import {
   MAX_RESULTS,
@@ -12,6 +13,7 @@ import {
 import { whereabouts } from './standIns.js';
 import { findCandidates } from './streets/candidates.js';
 import { placeHouse, standsAlone } from './streets/placeHouse.js';
+import { middleOf } from './streets/ranges.js';
 import { isClearTown } from './townSearch.js';
 
 const distinct = (results) =>
@@ -47,10 +49,15 @@ function areaResults({ zip, towns }) {
   return !town || townFits(town, zip) ? [zipResult(zip, town)] : [zipResult(zip), townResult(town)];
 }
 
+const differs = ({ conflicts, corrected, town, zip, street, reading }) =>
+  conflicts ||
+  corrected ||
+  (town && !reading.zip && isInAnotherTown(town, zip, middleOf(street.ranges)));
+
 /** The street if it is known, then the ZIP or town, then streets with a name like it. */
 function fallbacks(candidates, where, number) {
   const streets = rankStreets(candidates, number);
-  const differs = ({ conflicts, corrected }) => conflicts || corrected;
+
   const named = streets.filter((each) => !differs(each)).map(streetResult);
   const others = streets.filter(differs).map(streetResult);
   const areas = named.length > 0 && !where.whole ? [] : areaResults(where);
@@ -74,7 +81,8 @@ export function searchStreets(tables, query, near, { asTyped, looksLikeStreet })
   }
   const candidates = findCandidates(tables, readings, { near, asTyped });
   const ranked = rankStreets(candidates.filter(({ conflicts }) => !conflicts));
-  if (ranked.length > 0) return clearIf(isClear(ranked), ranked.map(streetResult));
+  if (ranked.length > 0)
+    return clearIf(isClear(ranked) && !differs(ranked[0]), ranked.map(streetResult));
   if (asTyped) return [];
   // Words that we don't know, before a town that we do: a landmark, or a street with no table.
   const inState = readings.filter(

@@ -1,3 +1,4 @@
+import { isInCoverageBox } from '../../core/geo.js';
 import { searchAddress, searchStreets } from './addressSearch.js';
 import { readEndings, stateCodeOf, zipOf } from './query/ending.js';
 import { findHouse } from './query/house.js';
@@ -91,5 +92,6 @@ export function search(tables, text, near) {
     const locality = tables.gazetteer.localityAt(point);
     return clearIf(true, locality ? [pointResult(point, locality)] : []);
   }
-  return withLabelFirst(searchText(tables, text.replace(CLOSING_REMARK, ''), near), text.trim());
+  const center = near && isInCoverageBox(near) ? near : undefined;
+  return withLabelFirst(searchText(tables, text.replace(CLOSING_REMARK, ''), center), text.trim());
 }

@@ -39,6 +39,9 @@ export function isWithinTown(town, zip, point) {
   return town === zip.postalTown || distanceMi(town, point) < 2 * radiusMi(town) + 2;
 }
 
+export const isInAnotherTown = (town, zip, point) =>
+  !isWithinTown(town, zip, point) && zip.towns.some((other) => remoteness(other, point) < 1);
+
 /** The typed town where it fits, except a big city's name on the mail of its suburbs. */
 export function townToShow(zip, point, typed) {
   if (typed?.state !== zip.state) return localTown(zip, point);

@@ -94,7 +94,11 @@ function townsBefore(
         quality === matches[0].quality || (open && weight > matches[0].weight),
     );
     // The St of "123 Main St" is not the start of Saint Louis.
-    const isSuffix = typed.length === 1 && isPlainSuffix(typed[0]) && !breaks.includes(start) && !looksComplete(words.slice(from, start));
+    const isSuffix =
+      typed.length === 1 &&
+      isPlainSuffix(typed[0]) &&
+      !breaks.includes(start) &&
+      !looksComplete(words.slice(from, start));
     if (towns.length > 0 && !(isSuffix && !states)) found.unshift({ start, towns, letters });
     if (breaks.includes(start)) return found[0]?.start === start ? [found[0]] : found;
   }

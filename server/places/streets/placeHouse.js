@@ -1,5 +1,5 @@
 import { distanceMi } from '../../../core/geo.js';
-import { isWithinTown, remoteness } from '../gazetteer/townNames.js';
+import { isInAnotherTown, isWithinTown, remoteness } from '../gazetteer/townNames.js';
 import { ROUTE_MARK } from '../query/routes.js';
 import { REACH, locateNumber } from './ranges.js';
 
@@ -37,9 +37,10 @@ function placingsOf(candidate, { numbers }) {
   const house = numbers.find(({ series }) => series === street.series);
   if (!house || candidate.conflicts) return [];
   const spots = locateNumber(street.ranges, house.number);
-  return spots.map((spot) => {
+  const byTown = town && !reading.zip;
+  const inTown = spots.filter((spot) => !byTown || !isInAnotherTown(town, zip, spot));
+  return inTown.map((spot) => {
     const stray = fitCost(spot) === 0 && isStray(spot, spots);
-    const byTown = town && !reading.zip;
     const outOfTown = byTown && !isWithinTown(town, zip, spot);
     const townCost = byTown ? Math.min(1, COST.edgeOfTown * remoteness(town, spots[0])) : 0;
     return {
