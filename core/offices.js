@@ -1,3 +1,4 @@
+import { distanceMi } from './geo.js';
 import { ARIZONA, CENTRAL, EASTERN, MOUNTAIN, PACIFIC, STATE_BY_CODE } from './states.js';
 
 /**
@@ -128,6 +129,10 @@ export const OFFICES = [
 export const OFFICE_BY_CODE = new Map(OFFICES.map((office) => [office.code, office]));
 
 export const officeLabel = ({ name, state }) => `${name}, ${state}`;
+
+/** By the middle of their areas, so the first need not be the one that serves the point. */
+export const officesNear = (point, count) =>
+  [...OFFICES].sort((a, b) => distanceMi(a, point) - distanceMi(b, point)).slice(0, count);
 
 const wordsOf = (text) => text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
 

@@ -10,7 +10,7 @@ export const AlertAreasScreen = ({ navigation }) => (
   <Page title="Alert Areas" onBack={navigation.goBack}>
     <NotificationsOffNotice />
     <UnsentChangesNotice />
-    <AreaList />
     <LateAlertsNotice />
+    <AreaList />
   </Page>
 );

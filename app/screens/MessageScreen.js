@@ -9,7 +9,7 @@ export function MessageScreen({ navigation, route }) {
   const { items, isLoaded } = useInbox();
   const item = items.find(({ id }) => id === route.params.id);
   return (
-    <Page title={item?.title ?? 'Message'} onBack={navigation.goBack}>
+    <Page title="Message" onBack={navigation.goBack}>
       {item && <MessageDetail item={item} />}
       {!item && isLoaded && (
         <EmptyState icon={InboxIcon} title="This message is gone">

@@ -1,4 +1,4 @@
-import { OFFICE_BY_CODE, findOffices } from '../../../core/offices.js';
+import { OFFICE_BY_CODE, findOffices, officesNear } from '../../../core/offices.js';
 import { useAddArea } from '../../hooks/useAddArea';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { MapPinIcon } from '../../styles/icons';
@@ -31,22 +31,21 @@ function Places({ search: { status, places, query }, onPick }) {
 function Lookup({ adding }) {
   const { variables: place, data: codes, error, isPending } = adding.lookup;
   if (isPending) return <Skeleton heights={[54]} label="Finding the forecast office" />;
-  if (error) {
-    return (
-      <Notice caution action={{ title: 'Retry', onPress: () => adding.addPlace(place) }}>
-        Couldn&apos;t find the office for {place.label}. {error.message} You can pick one from the
-        list.
-      </Notice>
-    );
-  }
-  if (!(codes?.length > 1)) return null;
+  if (!error && codes.length === 1) return null;
   return (
-    <OfficeGroup
-      title={`Which office serves ${place.label}?`}
-      footnote="Its county is split between these offices. weather.gov names the office for any town."
-      offices={codes.map((code) => OFFICE_BY_CODE.get(code))}
-      onPick={(code) => adding.addOffice(code, place)}
-    />
+    <>
+      {error && (
+        <Notice caution action={{ title: 'Retry', onPress: () => adding.addPlace(place) }}>
+          Couldn&apos;t find the office for {place.label}. {error.message}
+        </Notice>
+      )}
+      <OfficeGroup
+        title={`Which office serves ${place.label}?`}
+        footnote={`${error ? 'These are the nearest.' : 'These share its county.'} weather.gov names the office for any town.`}
+        offices={error ? officesNear(place, 4) : codes.map((code) => OFFICE_BY_CODE.get(code))}
+        onPick={(code) => adding.addOffice(code, place)}
+      />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { everydayName } from '../../../core/hailSizes.js';
-import { momentLabel } from '../../../core/inbox.js';
 import { formatSize } from '../../../core/units.js';
 import { useToday } from '../../hooks/useClock';
 import { useDeleteMessage } from '../../hooks/useInbox';
@@ -10,8 +10,8 @@ import { changeItem } from '../../services/inbox';
 import { TrashIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
 import { DetailCard } from '../shared/DetailCard';
-import { Text } from '../shared/Text';
-import { KINDS } from './kinds';
+import { Heading, Text } from '../shared/Text';
+import { sourceLine } from './kinds';
 
 const figuresOf = ({ kind, reportCount, maxHailIn }, units) =>
   [
@@ -41,9 +41,14 @@ export function MessageDetail({ item }) {
 
   return (
     <>
-      <Text kind="label" tone="muted">
-        {item.areaName ?? KINDS[item.kind].title} · {momentLabel(item.sentAt, today)}
-      </Text>
+      <View>
+        <Heading kind="value" bold>
+          {item.title}
+        </Heading>
+        <Text kind="label" tone="muted">
+          {sourceLine(item, today)}
+        </Text>
+      </View>
       {figures.length > 0 && <DetailCard details={figures} />}
       <Text selectable>{item.body}</Text>
       <Button title="Delete message" icon={TrashIcon} look="danger" onPress={remove} />

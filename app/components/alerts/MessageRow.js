@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { figuresLine, momentLabel } from '../../../core/inbox.js';
+import { figuresLine } from '../../../core/inbox.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useDeleteMessage } from '../../hooks/useInbox';
 import { useUnits } from '../../hooks/useSettings';
@@ -10,7 +10,7 @@ import { TrashIcon } from '../../styles/icons';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';
 import { Text } from '../shared/Text';
-import { KINDS } from './kinds';
+import { KINDS, sourceLine } from './kinds';
 
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
@@ -19,7 +19,7 @@ export function MessageRow({ item, today }) {
   const { colors } = useTheme();
   const deleteMessage = useDeleteMessage();
   const figures = figuresLine(item, useUnits());
-  const source = `${item.areaName ?? KINDS[item.kind].title} · ${momentLabel(item.sentAt, today)}`;
+  const source = sourceLine(item, today);
   // In a browser, the end of a drag is also a click.
   const isDragged = useRef(false);
 

@@ -1,5 +1,6 @@
 import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT, SUMMARY_HOUR } from '../../../core/areas.js';
 import { formatClock } from '../../../core/dates.js';
+import { momentLabel } from '../../../core/inbox.js';
 import {
   CloudHailIcon,
   CloudSunIcon,
@@ -28,3 +29,7 @@ export const KINDS = {
   },
   news: { icon: MegaphoneIcon, title: 'App news' },
 };
+
+/** "Home · 5:00 PM" */
+export const sourceLine = (item, today) =>
+  `${item.areaName ?? KINDS[item.kind].title} · ${momentLabel(item.sentAt, today)}`;
