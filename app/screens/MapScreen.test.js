@@ -1,0 +1,121 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { deviceDateOf, addDays, formatDate } from '../../core/dates.js';
+import { FIRST_FILTER } from '../../core/map/filter.js';
+import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+
+const today = deviceDateOf(Date.now());
+const coverage = { ...COVERAGE, preliminaryThrough: addDays(today, 1) };
+
+function hail(id, daysAgo, more) {
+  const day = addDays(today, -daysAgo);
+  return {
+    id,
+    type: 'hail',
+    occurredAtUtc: `${day}T22:00:00.000Z`,
+    stormDay: day,
+    localDate: day,
+    localTimeLabel: '5:00 PM CDT',
+    sizeIn: 1,
+    windMph: null,
+    lat: 36.15,
+    lon: -95.99,
+    county: 'Tulsa',
+    state: 'OK',
+    comment: `Comment ${id}`,
+    source: 'LSR',
+    preliminary: true,
+    recordNumber: null,
+    ...more,
+  };
+}
+
+const lone = hail('lone', 9, { lat: 36.43, lon: -99.39, sizeIn: 1.75 });
+const stacked = [hail('a', 2), hail('b', 2, { sizeIn: 2.5 })];
+const labelOf = ({ sizeIn, localDate }) =>
+  `Hail ${sizeIn.toFixed(2)} inches, ${formatDate(localDate)}`;
+
+const open = (reply = { reports: [...stacked, lone], coverage }) =>
+  renderApp({
+    routes: { '/reports': reply, '/health': { ok: true, coverage: reply.coverage } },
+    records: { filter: { ...FIRST_FILTER, states: ['OK'] } },
+  });
+
+const mapView = () => screen.getByTestId('map-view');
+const touch = (type, { lat, lon }, action) =>
+  fireEvent(mapView(), type, {
+    nativeEvent: { action, coordinate: { latitude: lat, longitude: lon } },
+  });
+const expectMarkers = (titles) =>
+  waitFor(() => {
+    const drawn = screen.queryAllByTestId('map-marker').map(({ props }) => props.title);
+    expect(drawn.filter(Boolean).sort()).toEqual([...titles].sort());
+  });
+
+function setKey(hasKey) {
+  Constants.expoConfig.extra.hasGoogleMapsKey = { ios: hasKey, android: hasKey };
+}
+
+describe('with a Google key', () => {
+  beforeEach(() => setKey(true));
+
+  test('pins are pictures that open a card, and a stack fans out and folds', async () => {
+    await open();
+    await expectMarkers(['2 reports', labelOf(lone)]);
+    expect(mapView().props.provider).toBe('google');
+    const { image, tracksViewChanges } = screen.getByLabelText(labelOf(lone)).props;
+    expect([image.testUri, tracksViewChanges]).toEqual([expect.stringMatching(/hail_13_3/), false]);
+
+    await press('2 reports');
+    // iOS tells the map of a marker's press too.
+    touch('press', stacked[0], 'marker-press');
+    await press(labelOf(stacked[1]));
+    expect(await screen.findByText('Comment b')).toBeOnTheScreen();
+    await press('Close Hail report');
+    touch('press', { lat: 35, lon: -98 });
+    await expectMarkers(['2 reports', labelOf(lone)]);
+  });
+
+  test('a long press near a pin isolates its day, and a pan draws what is in view', async () => {
+    await open();
+    await expectMarkers(['2 reports', labelOf(lone)]);
+    touch('longPress', { lat: 34, lon: -97 });
+    expect(screen.queryByLabelText('Show all days')).toBeNull();
+    touch('longPress', { lat: lone.lat + 0.05, lon: lone.lon });
+    await expectMarkers([labelOf(lone)]);
+    await press('Show all days');
+
+    const tulsa = { latitude: 36.15, longitude: -95.99, latitudeDelta: 0.4, longitudeDelta: 0.3 };
+    fireEvent(mapView(), 'regionChangeComplete', tulsa);
+    await expectMarkers(['2 reports']);
+  });
+
+  test('saved sample reports show offline, and never once the server is real', async () => {
+    await open({ reports: [lone], coverage: { ...coverage, sample: true } });
+    await expectMarkers([labelOf(lone)]);
+    answerWith({ '/health': null });
+    await restartApp();
+    await screen.findByText(/^Offline – showing saved data/);
+    await expectMarkers([labelOf(lone)]);
+
+    answerWith({});
+    await restartApp();
+    await screen.findByText(/^Reports didn't load/);
+    await expectMarkers([]);
+  });
+});
+
+test("without a key, iOS has Apple's map, Android has none, and the list works", async () => {
+  setKey(false);
+  await open();
+  await press(/^3 reports in view/);
+  await press(/^Hail 1.75 in\b/);
+  expect(await screen.findByText('Comment lone')).toBeOnTheScreen();
+  expect(screen.queryAllByTestId('map-view').map(({ props }) => props.provider)).toEqual(
+    Platform.OS === 'ios' ? [undefined] : [],
+  );
+  expect(screen.queryAllByText(/no Google Maps key/)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+});
