@@ -1,6 +1,6 @@
 import { EXACT } from './gazetteer/nameIndex.js';
-import { isInAnotherTown } from './gazetteer/townNames.js';
-import { townFits, readingsOf } from './query/readings.js';
+import { isInAnotherTown, townFits } from './gazetteer/townNames.js';
+import { readingsOf } from './query/readings.js';
 import {
   MAX_RESULTS,
   addressResult,
@@ -11,6 +11,7 @@ import {
   zipResult,
 } from './results.js';
 import { whereabouts } from './standIns.js';
+import { placeOnBorder } from './streets/borders.js';
 import { findCandidates } from './streets/candidates.js';
 import { placeHouse, standsAlone } from './streets/placeHouse.js';
 import { middleOf } from './streets/ranges.js';
@@ -57,7 +58,6 @@ const differs = ({ conflicts, corrected, town, zip, street, reading }) =>
 /** The street if it is known, then the ZIP or town, then streets with a name like it. */
 function fallbacks(candidates, where, number) {
   const streets = rankStreets(candidates, number);
-
   const named = streets.filter((each) => !differs(each)).map(streetResult);
   const others = streets.filter(differs).map(streetResult);
   const areas = named.length > 0 && !where.whole ? [] : areaResults(where);
@@ -98,7 +98,8 @@ export function searchAddress(tables, query, house, near) {
   const hasStreet = house.numbers.length > 0;
   const number = house.numbers[0]?.number;
   const candidates = hasStreet ? findCandidates(tables, readings, { number, near }) : [];
-  const placings = placeHouse(candidates, house, MAX_RESULTS);
+  const inside = placeHouse(candidates, house, MAX_RESULTS);
+  const placings = inside.length > 0 ? inside : placeOnBorder(tables, candidates, house);
   const [best] = placings;
   const where = whereabouts(readings, typedZip, { hasStreet });
 

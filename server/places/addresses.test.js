@@ -262,6 +262,25 @@ test('a range filed on the wrong block gives way to its neighbors', async (t) =>
   );
 });
 
+test('a street between two ZIPs is offered from the other one, but only along the border', async (t) => {
+  const across = { ...NORMAN, name: 'Maple St', zip: '73071' };
+  const border = await placesWithStreets({
+    40027: [
+      block({ ...NORMAN, name: 'Maple St', lon: NORMAN.lon - 0.02, first: 0 }),
+      block({ ...NORMAN, name: 'Elm St', lat: NORMAN.lat + 0.001 }),
+      block(across),
+      block({ ...across, lon: NORMAN.lon + 0.02, first: 900 }),
+    ],
+  });
+  t.after(() => border.close());
+  const [{ label, precision, clear }] = border.search(MAPLE);
+  assert.deepEqual(
+    [label, precision, clear],
+    ['412 Maple St, Norman, OK 73071', 'address', undefined],
+  );
+  assert.equal(border.search(inNorman('912 Maple St'))[0].precision, 'street');
+});
+
 test('a street without a house is a street, and stands in for nothing', () => {
   for (const [text, street] of [
     ['maple street norman ok', 'Maple St'],

@@ -1,10 +1,10 @@
 import { isInCoverageBox } from '../../core/geo.js';
 import { searchAddress, searchStreets } from './addressSearch.js';
-import { readEndings, stateCodeOf, zipOf } from './query/ending.js';
+import { readEndings, zipOf } from './query/ending.js';
 import { findHouse } from './query/house.js';
 import { readPoint } from './query/point.js';
 import { isPlainSuffix } from './query/streetName.js';
-import { DIRECTIONS, splitWords } from './query/words.js';
+import { splitWords } from './query/words.js';
 import { MAX_RESULTS, clearIf, pointResult } from './results.js';
 import { searchTowns, searchZips } from './townSearch.js';
 
@@ -19,13 +19,15 @@ import { searchTowns, searchZips } from './townSearch.js';
 
 // As map sites write it: "Norman, Cleveland County, Oklahoma".
 const COUNTY_PART = /,[^,\d]+ (county|parish)\s*(?=,)/i;
-
+// As a twin's label ends: "(another block, 0.4 mi NE)".
 const CLOSING_REMARK = /(?<=\w) \([^()]*\) *$/;
-
 const ZIP_THEN_STATE = /(?<=[a-z],? )(\d{5}),? ([a-z]{2})$/i;
 
-const isStateOnly = (word) =>
-  stateCodeOf(word.toLowerCase()) && !DIRECTIONS.has(word.toLowerCase());
+/** "Norman 73069 OK" in the usual order. */
+const withZipLast = ({ zipWithCode }, text) =>
+  text.replace(ZIP_THEN_STATE, (typed, zip, state) =>
+    zipWithCode(zip)?.state === state.toUpperCase() ? `${state} ${zip}` : typed,
+  );
 
 function searchWithoutHouse(tables, query, near) {
   const { words } = query;
@@ -46,11 +48,7 @@ function searchZipFirst(tables, { words: [zip, ...rest] }) {
 }
 
 function searchWords(tables, text, near) {
-  const query = splitWords(
-    text.replace(ZIP_THEN_STATE, (all, zip, state) =>
-      isStateOnly(state) ? `${state} ${zip}` : all,
-    ),
-  );
+  const query = splitWords(withZipLast(tables.gazetteer, text));
   const { words } = query;
   if (words.length === 0) return [];
   if (words.length === 1 && /^\d{1,5}$/.test(words[0]))

@@ -46,7 +46,7 @@ function open(dataDir) {
     counties,
     townIndex: new NameIndex(names),
     zipIndex,
-    zipWithCode: (code) => zipIndex.first(code),
+    zipWithCode: (code) => zipIndex.first(String(code).padStart(5, '0')),
     zipsAround: indexByLocation(zips.filter(({ hasArea }) => hasArea)),
     localityAt,
   };

@@ -2,6 +2,7 @@ import { distanceMi } from '../../../core/geo.js';
 import { leastBy } from './grid.js';
 
 const PEOPLE_PER_SQUARE_MILE = 2500;
+const MAILING_REACH_MI = 10;
 const WELL_KNOWN = 5000;
 const BIG_CITY = 50_000;
 
@@ -38,6 +39,10 @@ function localTown(zip, point) {
 export function isWithinTown(town, zip, point) {
   return town === zip.postalTown || distanceMi(town, point) < 2 * radiusMi(town) + 2;
 }
+
+/** Whether someone in this ZIP might write this town on a letter. */
+export const townFits = (town, zip) =>
+  town.zips.includes(zip) || distanceMi(town, zip) < MAILING_REACH_MI + radiusMi(town);
 
 export const isInAnotherTown = (town, zip, point) =>
   !isWithinTown(town, zip, point) && zip.towns.some((other) => remoteness(other, point) < 1);

@@ -47,7 +47,7 @@ function withoutStolenDirections(found) {
 }
 
 function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) {
-  const zip = gazetteer.zipWithCode(String(street.zip).padStart(5, '0'));
+  const zip = gazetteer.zipWithCode(street.zip);
   if (!zip) return [];
   const town = match?.place;
   if (reading.states && !town && !reading.states.includes(zip.state)) return [];

@@ -92,3 +92,16 @@ export function middleOf(bytes) {
   const ranges = rangesIn(bytes).sort((a, b) => a.from + a.to - b.from - b.to);
   return pointAlong(bytes, ranges[ranges.length >> 1], 0.5);
 }
+
+/** Whether any of the ranges' points lies within about `miles` of `point`. */
+export function comesNear(bytes, point, miles) {
+  const height = (miles / MILES_PER_DEGREE) * SCALE;
+  const width = height / Math.cos(point.lat * RADIANS);
+  const isNear = (at) =>
+    Math.abs(bytes.readInt32LE(at * 4) - point.lat * SCALE) < height &&
+    Math.abs(bytes.readInt32LE(at * 4 + 4) - point.lon * SCALE) < width;
+  return rangesIn(bytes).some(({ at, count }) => {
+    for (let index = 0; index < count; index += 1) if (isNear(at + HEAD + 2 * index)) return true;
+    return false;
+  });
+}

@@ -57,6 +57,7 @@ export function openStreetStore(file) {
       )
       .pluck();
   const [starting, ending] = [spellings('core', 'byStart'), spellings('reversed', 'byEnd')];
+  const rangesInZip = db.prepare('SELECT ranges FROM streets WHERE zip = ?').pluck();
   const county = db.prepare('SELECT * FROM counties WHERE fips = ?');
   const insert = db.prepare(`INSERT INTO streets VALUES (NULL, :county, :zip, :name, :before, :core,
     :suffix, :after, :reversed, :series, :low, :high, :ranges)`);
@@ -81,6 +82,7 @@ export function openStreetStore(file) {
     coresEnding: (end, { zips }, lengths) =>
       ending.all({ start: reverse(end), zips, ...lengths }).map(reverse),
 
+    rangesInZip: (code) => rangesInZip.all(Number(code)),
     county: (fips) => county.get(fips),
     replaceCounty: replaceCounty.immediate,
     sizeInBytes: () =>

@@ -1,0 +1,38 @@
+import { routeKind } from './routes.js';
+import { looksComplete } from './streetName.js';
+import { isUnit, isUnitWord } from './unit.js';
+import { DIRECTIONS, SUFFIXES } from './words.js';
+
+const MOST_WORDS = 12;
+const COST = { unit: 0.2, bareUnit: 1, leftOut: 3 };
+
+export const isStreetWord = (word) => SUFFIXES.has(word) || DIRECTIONS.has(word);
+
+/** What it costs to end the street before `rest`; undefined if it cannot end there. */
+function costOfEnding(street, rest, atComma, mayLeaveOut) {
+  const numbersTheRoad = /^(#|no)$/.test(rest[0]) && routeKind(street);
+  if (isUnitWord(rest[0]) && isUnit(rest) && !numbersTheRoad) return COST.unit;
+  if (!atComma && (!looksComplete(street) || routeKind(street.slice(-2)))) return undefined;
+  if (isUnit(rest)) return COST.bareUnit;
+  return !isStreetWord(rest[0]) && mayLeaveOut(atComma) ? COST.leftOut : undefined;
+}
+
+/**
+ * The street among the words `from` to `to`: all of them, or those before a unit or other text.
+ * @param {(atComma: boolean) => boolean} mayLeaveOut whether text that is no unit may be ignored
+ * @returns {{ street: string[], cost: number, leftOut: boolean }[]}
+ */
+export function streetsIn({ words, breaks }, from, to, mayLeaveOut) {
+  const found = [];
+  const comma = breaks.find((at) => at > from && at < to);
+  const strayComma = comma === from + 1 || (comma === to - 1 && DIRECTIONS.has(words[comma]));
+  if (to - from <= MOST_WORDS && (!comma || strayComma)) {
+    found.push({ street: words.slice(from, to), cost: 0, leftOut: false });
+  }
+  for (let end = from + 1; end < to && end <= Math.min(comma ?? to, from + MOST_WORDS); end += 1) {
+    const street = words.slice(from, end);
+    const cost = costOfEnding(street, words.slice(end, to), end === comma, mayLeaveOut);
+    if (cost) found.push({ street, cost, leftOut: cost === COST.leftOut });
+  }
+  return found;
+}
