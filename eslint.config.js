@@ -89,7 +89,13 @@ export default [
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], ...globals.commonjs, process: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        ...globals.commonjs,
+        process: 'readonly',
+        requestAnimationFrame: 'readonly',
+        cancelAnimationFrame: 'readonly',
+      },
     },
     rules: {
       ...reactHooks.configs.flat.recommended.rules,

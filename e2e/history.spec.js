@@ -1,7 +1,7 @@
 import { DAY_MS } from '../core/dates.js';
 import { DISCLAIMER } from '../core/notices.js';
 import { startHailServer } from '../testing/hailServer.js';
-import { HOUSE } from '../testing/histories.js';
+import { HOUSE, historyOf, manyRows } from '../testing/histories.js';
 import { sharedData, withoutSharedData } from '../testing/sharedData.js';
 import { milesNorthOf, writeNceiFolder } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, test as base } from './support/fixtures.js';
@@ -207,6 +207,23 @@ test('an old day needs Pro, and the way back keeps the date and the place in the
   await button(page, 'Back to hail history').click();
   await expect(dateField(page)).toHaveValue('4/28/21');
   await expect(historyRows(page, 'April 28, 2021')).toBeInViewport();
+});
+
+test('the last of 200 rows can be reached, and is in view again after its day', async ({
+  page,
+  start,
+}) => {
+  await page.route('**/history?*', (route) => route.fulfill({ json: historyOf(manyRows(200)) }));
+  await start({ pro: true });
+  await openHistoryOf(page, HOUSE);
+  const last = historyRows(page, 'April 13, 2015');
+  await expect(async () => {
+    await page.getByRole('heading', { name: 'Coverage' }).scrollIntoViewIfNeeded();
+    expect(await last.count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await last.click();
+  await button(page, 'Back to hail history').click();
+  await expect(last).toBeInViewport();
 });
 
 test('a failure or going back uses no lookup', async ({ page, start }) => {

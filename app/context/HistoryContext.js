@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState } from 'react';
 import { deviceDateOf } from '../../core/dates.js';
+import { placeKey } from '../../core/place.js';
 import { useLayout } from '../hooks/useLayout';
 import { useSavedHistoryCleanup } from '../hooks/useSavedHistoryCleanup';
+import { usePlace } from './PlaceContext';
 
 /**
  * One reading of a place's history. It outlives the screen, so that coming back from a day on the
@@ -13,8 +15,7 @@ import { useSavedHistoryCleanup } from '../hooks/useSavedHistoryCleanup';
  * @property {boolean} isAnswered its lookup is settled, so nothing more is counted
  * @property {string} dateText what is typed in Find a date
  * @property {boolean} prefersSaved the user chose the saved copy over an answer with gaps
- * @property {{ time: number, scrollY: number, rowCount: number } | null} leftAt set on leaving
- *   for a day on the map
+ * @property {{ time: number, stormDay: string } | null} leftAt set on leaving for a day on the map
  */
 
 const HistoryContext = createContext(null);
@@ -24,7 +25,11 @@ export function HistoryProvider({ children }) {
   const { isWide } = useLayout();
   const [visit, setVisit] = useState(null);
   const [isPaneOpen, setPaneOpen] = useState(false);
+  const pin = usePlace().place;
   useSavedHistoryCleanup();
+
+  // Beside the map, a history of anywhere but the pin would be misread.
+  if (isPaneOpen && !(pin && placeKey(pin) === placeKey(visit.place))) setPaneOpen(false);
 
   function showVisit() {
     setPaneOpen(isWide);

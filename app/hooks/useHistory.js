@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { coverageOn } from '../../core/coverage.js';
 import { deviceDateOf } from '../../core/dates.js';
 import { isFuller } from '../../core/history/summary.js';
@@ -15,6 +15,12 @@ import { useClock } from './useClock';
 import { useOpenHistory } from './useOpenHistory';
 import { useQuota } from './useQuota';
 import { useSampleMode } from './useSampleMode';
+
+/** Keeps `work` from delaying the frame that is being drawn. Returns the way to call it off. */
+function afterPaint(work) {
+  const frame = requestAnimationFrame(() => setTimeout(work));
+  return () => cancelAnimationFrame(frame);
+}
 
 function useSavedHistory(place) {
   const isSample = useSampleMode();
@@ -42,15 +48,12 @@ function useLookup() {
   const fresh = mayAsk ? query.data : undefined;
   const isDue = Boolean(fresh) && query.isSuccess && !query.isFetching && isFocused && !isAnswered;
 
-  useEffect(() => {
-    if (!isDue) return;
+  const settle = useEffectEvent(() => {
     changeVisit({ isAnswered: true });
     if (!isPro) quotaRecord.update((quota) => afterLookup(quota, place, deviceDateOf(Date.now())));
-  }, [isDue, isPro, place, changeVisit]);
-
-  useEffect(() => {
-    if (fresh) saveHistory(placeKey(place), fresh);
-  }, [fresh, place]);
+  });
+  useEffect(() => (isDue ? afterPaint(() => settle()) : undefined), [isDue]);
+  useEffect(() => fresh && afterPaint(() => saveHistory(placeKey(place), fresh)), [fresh, place]);
 
   // A query forgets its error while it tries again, and the saved copy must stay up meanwhile.
   const hasFailed = mayAsk ? query.isError || (!fresh && query.isFetchedAfterMount) : isLoaded;

@@ -11,10 +11,12 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import { deviceDateOf } from '../../core/dates.js';
+import { placeKey } from '../../core/place.js';
 import { withRecent } from '../../core/recents.js';
 import { HOUSE, historyOf, historyRow } from '../../testing/histories.js';
 import { quotaRecord } from '../services/quota';
-import { loadSavedHistory, savedIndexRecord } from '../services/savedHistories';
+import { recentsRecord } from '../services/recents';
+import { loadSavedHistory, saveHistory, savedIndexRecord } from '../services/savedHistories';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
 
 jest.mock('expo-print', () => ({
@@ -127,4 +129,15 @@ test('a damaged saved history is dropped whole', async () => {
   );
   await reopenWith(OFFLINE);
   await screen.findByText("Couldn't get this history");
+});
+
+test('past the limit on saved histories, the oldest goes', async () => {
+  const places = [35, 36, 37].map((lat) => ({ ...HOUSE, lat }));
+  const large = historyOf([historyRow('2024-05-03', [{ comment: 'x'.repeat(900_000) }])]);
+  for (const place of places) {
+    await recentsRecord.update((recents) => withRecent(recents, place, 0));
+    await saveHistory(placeKey(place), large);
+  }
+  const kept = await Promise.all(places.map((place) => loadSavedHistory(place, false)));
+  expect(kept.map(Boolean)).toEqual([false, true, true]);
 });

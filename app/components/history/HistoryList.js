@@ -3,13 +3,12 @@ import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 import { findDate } from '../../../core/history/findDate.js';
 import { yearsOf } from '../../../core/history/summary.js';
 import { readTypedDate } from '../../../core/history/typedDate.js';
-import { isDayFree } from '../../../core/plan.js';
 import { countOf } from '../../../core/units.js';
 import { useVisit } from '../../context/HistoryContext';
-import { usePlan } from '../../context/PlanContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useNow, useToday } from '../../hooks/useClock';
+import { useNow } from '../../hooks/useClock';
 import { useHistoryDay } from '../../hooks/useHistoryDay';
+import { useStartingRow } from '../../hooks/useStartingRow';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Button } from '../shared/Button';
 import { CoverageNotes } from './CoverageNotes';
@@ -30,10 +29,6 @@ const sectionsOf = (years, shownRows) =>
     .filter(({ data }) => data.length > 0)
     .reverse();
 
-// The list counts each year's header and footer as items.
-const itemsHolding = (rows) =>
-  rows.length + 2 * new Set(rows.map((row) => row.stormDay.slice(0, 4))).size;
-
 const keyOf = (row) => row.stormDay;
 const yearHeader = ({ section }) => <YearHeader year={section.key} hasGap={section.hasGap} />;
 
@@ -42,8 +37,6 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const { history, stormDay, refresh } = lookup;
   const { visit, changeVisit } = useVisit();
   const { colors } = useTheme();
-  const { isPro } = usePlan();
-  const today = useToday();
   const now = useNow();
   const list = useRef(null);
   const overview = useRef(null);
@@ -53,15 +46,12 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const found = date && findDate(history, date, now);
   const rows = found?.rows.length > 0 ? found.rows : history.rows;
   const years = yearsOf(history, stormDay);
+  const sections = sectionsOf(years, rows);
+  const day = useHistoryDay(history);
+  const start = useStartingRow(list, sections, day.returnedFrom);
 
   const scrollTo = (y) => list.current.getScrollResponder().scrollTo({ y, animated: false });
-  const day = useHistoryDay(history, rows, scrollTo);
   const setDateText = (dateText) => changeVisit({ dateText });
-
-  function scrolled({ nativeEvent: { contentOffset } }) {
-    day.noteScroll(contentOffset.y);
-    onPastAddress(contentOffset.y > ADDRESS_HEIGHT);
-  }
 
   function pull() {
     setPulled(true);
@@ -102,25 +92,27 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   );
 
   const historyRow = ({ item }) => (
-    <HistoryRow row={item} locked={!isPro && !isDayFree(item.stormDay, today)} onOpen={day.open} />
+    <HistoryRow row={item} locked={day.isLocked(item)} onOpen={day.open} />
   );
 
   return (
     <SectionList
       ref={list}
-      sections={sectionsOf(years, rows)}
+      sections={sections}
       keyExtractor={keyOf}
       renderSectionHeader={yearHeader}
       renderItem={historyRow}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      initialNumToRender={itemsHolding(rows.slice(0, day.rowsAtFirst))}
+      {...start}
+      // Small batches keep a slow phone's frames short while the list fills.
+      maxToRenderPerBatch={4}
+      windowSize={9}
       stickySectionHeadersEnabled
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       scrollEventThrottle={32}
-      onScroll={scrolled}
-      onContentSizeChange={day.restoreScroll}
+      onScroll={(event) => onPastAddress(event.nativeEvent.contentOffset.y > ADDRESS_HEIGHT)}
       refreshControl={
         <RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={colors.accent} />
       }

@@ -23,7 +23,11 @@ export function HistoryNotices({ lookup }) {
           {fetchTimeWords(history)}. Anything since is not covered.
         </Notice>
       )}
-      {gaps && <Notice caution>{gaps}</Notice>}
+      {gaps && (
+        <Notice caution action={!hasFailed && { ...retry, title: 'Refresh' }}>
+          {gaps}
+        </Notice>
+      )}
       {fuller && !isSavedChosen && (
         <Notice action={{ title: 'Show it', onPress: () => chooseSaved(true) }}>
           Your copy saved {savedOn} covers days that the server lacks now, so it was kept.

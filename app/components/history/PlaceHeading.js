@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { exactnessOf, isSpot } from '../../../core/place.js';
 import { useUnits } from '../../hooks/useSettings';
+import { Badge } from '../shared/Badge';
 import { Heading, Text } from '../shared/Text';
 
 /** The address, and how exact its pin is. */
@@ -12,6 +14,7 @@ export function PlaceHeading({ place }) {
       <Heading centered style={styles.label}>
         {place.precision === 'address' ? place.label.replace(', ', ',\n') : place.label}
       </Heading>
+      {place.sample && <Badge title={`${SAMPLE_LABEL}: a made-up address`} />}
       <Text kind="caption" tone={tone} centered>
         <Text kind="caption" tone={tone} bold>
           {title}.
@@ -23,6 +26,6 @@ export function PlaceHeading({ place }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 4, paddingHorizontal: 8 },
+  heading: { alignItems: 'center', gap: 4, paddingHorizontal: 8 },
   label: { textTransform: 'uppercase', letterSpacing: 0.5 },
 });

@@ -48,6 +48,7 @@ test('each page of sample data says so', () => {
   const history = historyOf(manyRows(71), { sample: true });
   assert.ok(pagesOf({ history }).every((page) => page.includes('Sample data')));
   assert.match(documentOf({ history }).name, /^Sample data/);
+  assert.match(documentOf({ place: { ...HOUSE, sample: true } }).html, /address is made up/);
   assert.doesNotMatch(documentOf().html, /Sample data/);
 });
 

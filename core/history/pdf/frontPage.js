@@ -1,5 +1,6 @@
 import { GAP_MEANING, coverageLines } from '../../coverage.js';
 import { formatDate } from '../../dates.js';
+import { SAMPLE_LABEL } from '../../notices.js';
 import { exactnessOf, formatPoint, isSpot } from '../../place.js';
 import { countOf } from '../../units.js';
 import { largestReportOf, ringOf, ringsOf } from '../rows.js';
@@ -43,6 +44,7 @@ export function factBlocks(place, { coverage, fetchedAt }, now) {
     ? 'Generated sample storms. None of them happened.'
     : 'NOAA NCEI Storm Events Database (final) and NWS Local Storm Reports (preliminary)';
   return [
+    place.sample && fact(SAMPLE_LABEL, 'This address is made up.', { isCaution: true }),
     fact('Coordinates', formatPoint(place)),
     fact('Pin precision', `${title}. ${detail}`, { isCaution: !isSpot(place) }),
     place.typed &&
