@@ -1,13 +1,13 @@
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { FONTS, TYPE } from '../../styles/type';
+import { FONTS, TYPE, mostGrowth } from '../../styles/type';
 
 /** `kind` names an entry of TYPE, and `tone` one of the palette. */
 export function Text({ kind = 'body', tone = 'text', bold, centered, style, ...props }) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={kind === 'hero' ? 1 : 2}
+      maxFontSizeMultiplier={mostGrowth(kind)}
       style={[
         TYPE[kind],
         { color: colors[tone] },
