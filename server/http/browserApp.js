@@ -11,8 +11,9 @@ export async function browserApp(app) {
     route.config = { ...route.config, rateLimit: false };
   });
   app.addHook('onSend', async (request, reply) => {
+    if (reply.statusCode >= 400) return;
     // These files carry a hash of their content in their names.
-    const hashed = reply.statusCode < 400 && /^\/(_expo|assets)\//.test(request.url);
+    const hashed = /^\/(_expo|assets)\//.test(request.url);
     reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
   await app.register(fastifyStatic, { root: BUILD, cacheControl: false });
