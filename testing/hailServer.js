@@ -15,6 +15,13 @@ export function spawnHailServer(args, { env, nodeArgs = [] } = {}) {
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => (run.output += chunk));
   }
+  run.waitFor = (pattern) =>
+    new Promise((resolve, reject) => {
+      const look = () => pattern.test(run.output) && resolve(pattern.exec(run.output));
+      look();
+      child.stdout.on('data', look);
+      run.exited.then(() => reject(new Error(`hail-server ended early:\n${run.output}`)));
+    });
   return run;
 }
 
@@ -30,13 +37,7 @@ export async function startHailServer(args = [], { data = tempDir(), ...options 
     ['serve', '--data', data, '--port', '0', '--rate-limit', '0', ...args],
     options,
   );
-  const url = await new Promise((resolve, reject) => {
-    run.child.stdout.on('data', () => {
-      const found = /Serving at (\S+)\n/.exec(run.output);
-      if (found) resolve(found[1]);
-    });
-    run.exited.then(() => reject(new Error(`hail-server ended early:\n${run.output}`)));
-  });
+  const [, url] = await run.waitFor(/Serving at (\S+)\n/);
   const stop = () => {
     run.child.kill('SIGTERM');
     return run.exited;
