@@ -2,7 +2,7 @@ import { RADIANS } from '../geo.js';
 import { boundsWithinMiles } from '../mercator.js';
 
 // Not north, where the pin stands.
-const BEARINGS = [180, 135, 225, 90, 270, 45, 315];
+const BEARINGS = [180, 135, 225, 90, 270, 60, 300];
 const CROWDING_DEG = 40;
 
 /** Where a ring's name goes: in the direction with the fewest of a history's `reports`. */

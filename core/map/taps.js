@@ -8,7 +8,7 @@ const FAN_SPACING_PX = 44;
 const FINGER_PX = 24;
 const SPREAD_PX = { width: 280, height: 280 };
 // A longer leap would lose the user's place.
-const ZOOM_STEP = { least: 1, most: 4 };
+const ZOOM_STEP = { least: 1, most: 2.5 };
 /** Three rings, which is all that fits across a narrow phone. A taller stack opens as a list. */
 export const MOST_FANNED = 36;
 
