@@ -6,16 +6,14 @@ import { SearchDock } from '../search/SearchDock';
 import { HistoryDayCard } from './cards/HistoryDayCard';
 
 /** The column above the tab bar. A wide window has search and history in its side pane. */
-export function MapFoot({ hasBackKey }) {
+export function MapFoot() {
   const { isWide } = useLayout();
   const { historyDay } = useMapView();
   const isHistoryBeside = Boolean(useHistoryPane().place) && isWide;
   return (
     <>
       <LayersBar />
-      {historyDay && !isHistoryBeside && (
-        <HistoryDayCard day={historyDay} hasBackKey={hasBackKey} />
-      )}
+      {historyDay && !isHistoryBeside && <HistoryDayCard day={historyDay} />}
       {!historyDay && !isWide && <SearchDock />}
     </>
   );

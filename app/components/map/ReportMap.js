@@ -95,7 +95,7 @@ export function ReportMap({ view, onViewChange }) {
         controls={<MapControls onFilter={openFilter} />}
         legend={shown.isLoading ? <LoadingPill /> : legend}
         notices={<MapNotices shown={shown} view={view} tip={tipNow()} onFilter={openFilter} />}
-        foot={<MapFoot hasBackKey={!sheet} />}
+        foot={<MapFoot />}
         onPadding={setPadding}
       />
       <MapSheets

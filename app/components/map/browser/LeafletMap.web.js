@@ -9,6 +9,7 @@ import { mapColorsFor } from '../../../styles/mapColors';
 import { useFollow } from '../canvas/useFollow';
 import { watchLongPress } from './longPress';
 import { Outlines } from './Outlines';
+import { ScaleBar } from './ScaleBar';
 import { TownNames } from './TownNames';
 import { LeafletContext } from './useLayer';
 
@@ -101,6 +102,7 @@ export function LeafletMap(props) {
         <LeafletContext value={context}>
           <Outlines />
           <TownNames />
+          {interactive && <ScaleBar bottom={frame.bottom} />}
           {props.children}
         </LeafletContext>
       )}

@@ -24,3 +24,12 @@
   transform: translate(-50%, -50%);
   white-space: nowrap;
 }
+
+.leaflet-control-scale .leaflet-control-scale-line {
+  border: solid;
+  border-width: 0 0 1.5px;
+  padding: 0 0 2px;
+  color: inherit;
+  background: none;
+  text-shadow: none;
+}

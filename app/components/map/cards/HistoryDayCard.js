@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { largestWords } from '../../../../core/history/words.js';
 import { SAMPLE_LABEL } from '../../../../core/notices.js';
 import { countOf } from '../../../../core/units.js';
@@ -12,11 +12,12 @@ import { Button } from '../../shared/Button';
 import { Heading, Text } from '../../shared/Text';
 
 /** Takes the search bar's place while the map shows one day of a history. */
-export function HistoryDayCard({ day: { place, row, coverage }, hasBackKey }) {
+export function HistoryDayCard({ day: { place, row, coverage } }) {
   const { colors } = useTheme();
   const openHistory = useOpenHistory();
   const goBack = () => openHistory(place);
-  useBackKey(useIsFocused() && hasBackKey ? goBack : null);
+  // In a browser that key is Escape, which would fire for an open sheet as well.
+  useBackKey(useIsFocused() && Platform.OS === 'android' ? goBack : null);
   const facts = [
     coverage.sample && SAMPLE_LABEL,
     countOf(row.reports.length, `${row.preliminary ? 'preliminary ' : ''}hail report`),

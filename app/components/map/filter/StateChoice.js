@@ -18,6 +18,7 @@ export function StateChoice({ states, picking, onPicking }) {
   const { flyTo } = useMapView();
   const isSeveral = picking === 'several' && isPro;
   const hasAll = states.length === ALL.length;
+  const moreTitle = states.length > 1 ? 'Add or remove' : 'Add a state';
   const toggle = (mode) => onPicking(picking === mode ? null : mode);
 
   function choose(chosen) {
@@ -39,7 +40,7 @@ export function StateChoice({ states, picking, onPicking }) {
           onPress={() => toggle('one')}
         />
         <Button
-          title={isSeveral ? 'Done' : 'Add a state'}
+          title={isSeveral ? 'Done' : moreTitle}
           icon={isPro && !isSeveral ? PlusIcon : undefined}
           look="secondary"
           small

@@ -1,0 +1,22 @@
+import { use, useEffect } from 'react';
+import { useTheme } from '../../../context/ThemeContext';
+import { mapColorsFor } from '../../../styles/mapColors';
+import { FONTS } from '../../../styles/type';
+import { LeafletContext } from './useLayer';
+
+/** Close in, a map with no roads has nothing else to judge distance by. */
+export function ScaleBar({ bottom }) {
+  const { leaflet, map } = use(LeafletContext);
+  const { label } = mapColorsFor(useTheme().isDark);
+  useEffect(() => {
+    const scale = leaflet.control.scale({ metric: false, maxWidth: 80 }).addTo(map);
+    const look = {
+      margin: `0 0 ${bottom + 8}px 24px`,
+      color: label,
+      font: `11px ${FONTS.regular}`,
+    };
+    Object.assign(scale.getContainer().style, look);
+    return () => void scale.remove();
+  }, [leaflet, map, bottom, label]);
+  return null;
+}
