@@ -12,6 +12,10 @@ export const mostGrowth = (kind) => ({ hero: 1, figure: 1.5, title: 1.4 })[kind]
 const scalable = (points, kind) =>
   Platform.OS === 'web' ? `min(${points / 16}rem, ${points * mostGrowth(kind)}px)` : points;
 
+/** A width that grows with the user's text size, as far as Text does. */
+export const textWidth = (points) =>
+  scalable(Platform.OS === 'web' ? points : points * Math.min(2, PixelRatio.getFontScale()));
+
 const sized = (size, lineHeight, kind) => ({
   fontFamily: FONTS.regular,
   fontSize: scalable(size, kind),
