@@ -10,7 +10,7 @@ const GAP = 8;
 const LOGO_HEIGHT = 30;
 /** Room for the pin and the logo. Past it the foot gives way. */
 const LEAST_CLEARING = 90;
-/** In less than this the legend would cover the pin, and steps aside. */
+/** In less than this the remarks would cover the pin, and step aside. */
 const ROOMY_CLEARING = 160;
 const WIDEST = 440;
 
@@ -43,7 +43,7 @@ function usePadding(onPadding, onClearing) {
  */
 export function MapChrome({ controls, legend, notices, foot, onPadding }) {
   const { isWide, insets, tabBarTop } = useLayout();
-  const { isSearching, isMoving } = usePlace();
+  const { place, isSearching, isMoving } = usePlace();
   const [isRoomy, setRoomy] = useState(true);
   const measure = usePadding(onPadding, (height) => setRoomy(height >= ROOMY_CLEARING));
   const isListOpen = isSearching && !isWide;
@@ -57,10 +57,12 @@ export function MapChrome({ controls, legend, notices, foot, onPadding }) {
       {!isListOpen && controls}
       {!isListOpen && (
         <View testID="map-clearing" onLayout={measure('clearing')} style={styles.clearing}>
-          <View style={styles.aboveLogo}>
+          <View style={[styles.aboveLogo, place && styles.abovePin]}>
             <View testID="map-remarks" onLayout={measure('remarks')} style={styles.remarks}>
               {!isMoving && isRoomy && legend}
-              {!isMoving && <ScrollView style={styles.notices}>{notices}</ScrollView>}
+              {!isMoving && (isRoomy || !place) && (
+                <ScrollView style={styles.notices}>{notices}</ScrollView>
+              )}
             </View>
           </View>
         </View>
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     bottom: LOGO_HEIGHT,
     maxWidth: WIDEST,
   },
+  abovePin: { bottom: LEAST_CLEARING },
   remarks: { ...passThrough, flexShrink: 1, gap: GAP },
   notices: { ...FLOATING_SHADOW, flexGrow: 0, borderRadius: RADIUS.group },
   foot: { ...passThrough, flexShrink: 1, gap: GAP },
