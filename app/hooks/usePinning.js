@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { isInCoverageBox } from '../../core/geo.js';
 import { addressKeptAt, devicePin, hasMoved, movedPin } from '../../core/pins.js';
+import { exactnessOf } from '../../core/place.js';
 import { fetchTown } from '../api/geocode';
 import { useMapView } from '../context/MapViewContext';
 import { usePlace } from '../context/PlaceContext';
@@ -29,6 +30,9 @@ export function useGoToPlace() {
   return (place, options) => {
     choosePlace(place, options);
     flyTo(viewOf(place));
+    AccessibilityInfo.announceForAccessibility(
+      `Pin at ${place.label}. ${exactnessOf(place).title}.`,
+    );
   };
 }
 

@@ -1,9 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useBackKey } from '../../hooks/useBackKey';
 import { usePinMove } from '../../hooks/usePinning';
 import { Button } from '../shared/Button';
 import { Heading, Text } from '../shared/Text';
+
+const HOW_TO = Platform.select({
+  web: "Drag or tap the map to aim the crosshair. A browser's map shows no roofs, so for an exact spot, search for its coordinates.",
+  default: 'Drag or tap the map until the crosshair is on the roof.',
+});
 
 /** Takes the card's place while the map moves under the crosshair. */
 export function MovePanel() {
@@ -13,7 +18,7 @@ export function MovePanel() {
     <ScrollView contentContainerStyle={styles.panel}>
       <Heading kind="value">Move pin</Heading>
       <Text kind="label" tone="muted">
-        Drag or tap the map until the crosshair is on the roof.
+        {HOW_TO}
       </Text>
       <View style={styles.buttons}>
         <Button title="Cancel" look="secondary" onPress={cancel} style={styles.button} />

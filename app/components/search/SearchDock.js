@@ -12,12 +12,10 @@ import { PlaceCard } from './PlaceCard';
 import { SearchField } from './SearchField';
 import { SearchList } from './SearchList';
 
-const CARD_SHARE_OF_WINDOW = 0.5;
-
 /** Search on a phone: the field, with its list or the pin's card above it. */
 export function SearchDock() {
   const { place, isSearching, isMoving } = usePlace();
-  const { height, tabBarTop } = useLayout();
+  const { tabBarTop } = useLayout();
   const input = useRef(null);
   const box = useSearchBox(input);
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -51,7 +49,7 @@ export function SearchDock() {
           </Panel>
         )}
         {!isSearching && place && (
-          <Panel style={{ maxHeight: height * CARD_SHARE_OF_WINDOW }}>
+          <Panel>
             <PlaceCard place={place} onSearch={box.fill} />
           </Panel>
         )}
@@ -61,10 +59,10 @@ export function SearchDock() {
   );
 }
 
-function Panel({ style, children }) {
+function Panel({ children }) {
   const { colors } = useTheme();
   return (
-    <Appear style={[styles.panel, FLOATING_SHADOW, { backgroundColor: colors.raised }, style]}>
+    <Appear style={[styles.panel, FLOATING_SHADOW, { backgroundColor: colors.raised }]}>
       <View style={[styles.panel, styles.clipped]}>{children}</View>
     </Appear>
   );

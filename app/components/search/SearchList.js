@@ -47,7 +47,7 @@ function RecentRow({ place, ...props }) {
   const action = { icon: XIcon, label: `Remove ${place.label}`, onPress: () => remove(place) };
   return (
     <PlaceRow place={place} icon={ClockIcon} action={action} {...props}>
-      {place.typed && <Caution numberOfLines={2}>In place of “{place.typed}”</Caution>}
+      {place.typed && <Caution>In place of “{place.typed}”</Caution>}
       <LatestHail place={place} />
     </PlaceRow>
   );

@@ -14,7 +14,8 @@ function summaryOf({ search, rows, mustChoose }) {
   if (search.status !== 'answered') return rows.length > 0 ? 'Recent' : '';
   if (rows.length === 0) return 'No match';
   const count = countOf(rows.length, 'result');
-  return mustChoose ? `${count}. Choose the one you mean.` : count;
+  if (!mustChoose) return count;
+  return `${count}. ${rows.length === 1 ? 'Choose it if it is right.' : 'Choose the one you mean.'}`;
 }
 
 function troubleOf({ status, typed, query }) {
@@ -30,6 +31,7 @@ export function SearchStatus({ box }) {
   const summary = summaryOf(box);
   const trouble = troubleOf(search);
   const isEmpty = search.status === 'answered' && rows.length === 0;
+  const isAsking = mustChoose && search.status === 'answered' && !isEmpty;
 
   // A browser speaks the roles below by itself, and a phone must be told.
   const spoken = trouble || (search.status === 'answered' ? summary : '');
@@ -52,8 +54,8 @@ export function SearchStatus({ box }) {
       <Text
         role="status"
         kind={isEmpty ? 'row' : 'caption'}
-        tone={isEmpty || mustChoose ? 'text' : 'muted'}
-        bold={mustChoose && !isEmpty}
+        tone={isEmpty || isAsking ? 'text' : 'muted'}
+        bold={isAsking}
         style={summary ? styles.line : styles.unseen}
       >
         {summary}

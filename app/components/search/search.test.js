@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { withRecent } from '../../../core/recents.js';
 import { recentsRecord } from '../../services/recents';
 import { TAB_BAR_HEIGHT } from '../../styles/metrics';
 import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
+
+// No Google key unless a test gives one: search must work without the map.
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
+afterEach(() => void delete Constants.expoConfig.extra.hasGoogleMapsKey);
 
 const town = (label, lat, lon) => ({ label, lat, lon, precision: 'city', state: label.slice(-2) });
 const WICHITA = town('Wichita, KS', 37.69, -97.34);
@@ -23,6 +28,8 @@ const field = () => screen.getByRole('searchbox');
 const type = (text) => fireEvent.changeText(field(), text);
 const row = (title) => ({ name: new RegExp(`^${title}`) });
 const findRow = (title) => screen.findByRole('button', row(title));
+const dock = () => within(screen.getByTestId('search-dock'));
+const retry = async () => fireEvent.press(await dock().findByRole('button', { name: 'Retry' }));
 const card = () => screen.queryByLabelText('Chosen place');
 const cardSays = (words) => waitFor(() => within(card()).getByText(words));
 
@@ -80,11 +87,11 @@ test('after a failure the old list is gone, also while Retry waits', async () =>
   answerWith({});
   type('wichita falls');
   fireEvent(field(), 'submitEditing');
-  await screen.findByText("Couldn't reach the server.");
+  await dock().findByText("Couldn't reach the server.");
 
   const server = heldReplies();
   answerWith(server.routes);
-  await press('Retry');
+  await retry();
   await server.asked('wichita falls');
   expect(screen.queryByRole('button', row('Wichita'))).toBeNull();
   await server.answer('wichita falls', [FALLS]);
@@ -119,11 +126,34 @@ test('the bar sits on the keyboard, and one tap chooses while it is up', async (
   expect(paddingTop).toBe(keyboard.height - offset.opened);
 
   // Any other setting spends the first tap on dismissing the keyboard.
-  const list = within(screen.getByTestId('search-dock')).UNSAFE_getByType(ScrollView);
+  const list = dock().UNSAFE_getByType(ScrollView);
   expect(list.props.keyboardShouldPersistTaps).toBe('always');
   fireEvent(field(), 'blur');
   fireEvent.press(suggestion);
   await cardSays('Norman');
+});
+
+test('a pin moved far gives up its address, and one outside coverage is refused', async () => {
+  Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true, android: true };
+  const locality = ({ lat }) => {
+    if (lat < 30) throw { status: 404, data: { message: 'Outside.' } };
+    return { label: 'Moore, OK', state: 'OK' };
+  };
+  await renderApp({ routes: { '/locality': locality }, records: { recents: recentsOf(HOUSE) } });
+  fireEvent(field(), 'focus');
+  fireEvent.press(await findRow('412 Maple St'));
+  await press('Move pin');
+
+  async function setPinAt(latitude, longitude) {
+    const coordinate = { latitude, longitude };
+    fireEvent.press(screen.getByTestId('map-view'), { nativeEvent: { coordinate } });
+    await press('Set pin');
+  }
+  await setPinAt(27, -102);
+  await screen.findByText(/outside the lower 48/);
+  await setPinAt(35.34, -97.49);
+  await cardSays('Pin near Moore');
+  expect(await savedLabels()).toEqual(['Pin near Moore, OK', HOUSE.label]);
 });
 
 test('recents survive a restart with no server, and a removal can be undone', async () => {
@@ -190,7 +220,7 @@ test('the wait for an exact address ends, and an unsure match is left to the use
   await cardSays(/Still no exact spot/);
 
   answerWith({ '/geocode': [HOUSE] });
-  await press('Retry');
+  await retry();
   await press('Show');
   await findRow('412 Maple St');
   expect(await savedLabels()).toEqual([NORMAN.label]);
