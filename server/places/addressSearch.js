@@ -97,7 +97,9 @@ export function searchAddress(tables, query, house, near) {
   const { readings, typedZip } = readingsOf(tables.gazetteer, query, house.next, near);
   const hasStreet = house.numbers.length > 0;
   const number = house.numbers[0]?.number;
-  const candidates = hasStreet ? findCandidates(tables, readings, { number, near }) : [];
+  const candidates = hasStreet
+    ? findCandidates(tables, readings, { numbers: house.numbers, near })
+    : [];
   const inside = placeHouse(candidates, house, MAX_RESULTS);
   const placings = inside.length > 0 ? inside : placeOnBorder(tables, candidates, house);
   const [best] = placings;

@@ -281,6 +281,25 @@ test('a street between two ZIPs is offered from the other one, but only along th
   assert.equal(border.search(inNorman('912 Maple St'))[0].precision, 'street');
 });
 
+test('a house is found among hundreds of stretches of one name', async (t) => {
+  const rows = Array.from({ length: 250 }, (_, at) =>
+    block({
+      name: 'Northern Blvd',
+      zip: '11354',
+      lat: 40.76,
+      lon: -73.9 + at / 2000,
+      LFROMHN: `${at + 1}-00`,
+      LTOHN: `${at + 1}-98`,
+      ...ONE_SIDE,
+    }),
+  );
+  const queens = await placesWithStreets({ 36081: rows });
+  t.after(() => queens.close());
+  for (const house of ['1-10', '130-10', '250-10', '25010']) {
+    assert.equal(queens.search(`${house} Northern Blvd, Flushing NY`)[0].precision, 'address');
+  }
+});
+
 test('a street without a house is a street, and stands in for nothing', () => {
   for (const [text, street] of [
     ['maple street norman ok', 'Maple St'],

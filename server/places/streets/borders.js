@@ -36,7 +36,7 @@ export function placeOnBorder(tables, candidates, house) {
   if (!typed) return [];
   const { store, areas, gazetteer } = tables;
   const nextDoor = store
-    .named([typed.street.core], areas.around(typed.zip))
+    .named([typed.street.core], { ...areas.around(typed.zip), numbers: house.numbers })
     .filter((street) =>
       ['before', 'suffix', 'after'].every((part) => street[part] === typed.street[part]),
     )

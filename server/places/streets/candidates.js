@@ -67,29 +67,29 @@ function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) 
 /**
  * The streets that the readings may mean. A name is corrected, or looked for far from the map,
  * only when no street has it as typed.
- * @param {{ number?: number, near?: object, asTyped?: boolean }} options
+ * @param {{ numbers?: object[], near?: object, asTyped?: boolean }} options
  * @returns {Candidate[]}
  */
-export function findCandidates(tables, readings, { number, near, asTyped }) {
+export function findCandidates(tables, readings, { numbers = [], near, asTyped }) {
   const { store, areas } = tables;
+  const number = numbers[0]?.number;
   const searches = searchesFor(tables, readings, near);
   const run = (list, find) =>
     list.flatMap((search) => {
-      const found = find(search.area, search.reading);
+      const found = find({ ...search.area, numbers }, search.reading);
       const kept = search.reading.overlaps ? withoutStolenDirections(found) : found;
       return kept.flatMap((each) => toCandidate(tables, search, each, near));
     });
   const named = (area, { street }) => findNamed(store, area, street);
-  const started =
-    (house) =>
-    (area, { street, open }) =>
-      open ? findStarted(store, area, street, house) : [];
+  const started = (area, { street, open }) => (open ? findStarted(store, area, street) : []);
+  const startedWithAnyNumber = (area, reading) => started({ ...area, numbers: [] }, reading);
   const corrected = (area, { street, open }) => findCorrected(store, area, street, open);
 
   const found = run(searches, named);
   if (asTyped) return found;
-  found.push(...run(searches, started(number)));
-  if (found.length === 0 && number !== undefined) found.push(...run(searches, started()));
+  found.push(...run(searches, started));
+  if (found.length === 0 && number !== undefined)
+    found.push(...run(searches, startedWithAnyNumber));
   if (found.some(({ conflicts }) => !conflicts)) return found;
 
   const unplaced = readings

@@ -70,13 +70,13 @@ function startsOf(words) {
 }
 
 /** Names that the last word is the beginning of: in the core, the suffix or the direction. */
-export function findStarted(store, area, words, number) {
+export function findStarted(store, area, words) {
   const last = words.at(-1);
   if (isOrdinal(last)) return [];
   const starts = startsOf(words);
   const inCore = [...new Set(starts.map(({ core }) => core))].flatMap((start) => {
     const splits = starts.filter(({ core }) => core === start);
-    return store.started(start, area, number).map((street) => costed(street, splits, STARTED));
+    return store.started(start, area).map((street) => costed(street, splits, STARTED));
   });
 
   const earlier = splitsOf(words.slice(0, -1));

@@ -18,7 +18,7 @@ const MIGRATIONS = [
    CREATE INDEX byCounty ON streets (county);`,
 ];
 
-const MOST_NAMED = 120;
+const MOST_NAMED = 60;
 const MOST_STARTED = 40;
 const MOST_SPELLINGS = 400;
 const COLUMNS = 'streets.id, zip, name, "before", core, suffix, "after", series, low, high, ranges';
@@ -26,6 +26,10 @@ const COLUMNS = 'streets.id, zip, name, "before", core, suffix, "after", series,
 const IN_EACH_ZIP = (index) =>
   `FROM json_each(:zips) AS wanted CROSS JOIN streets INDEXED BY ${index} WHERE zip = wanted.value`;
 const STARTS = (column) => `${column} >= :start AND ${column} < :start || '~'`;
+
+// A city can have hundreds of stretches of one name. Those nearest to the house's number are kept.
+const LIKELIEST = `ORDER BY CASE series WHEN :series THEN max(low - :number, :number - high, 0)
+  WHEN :otherSeries THEN 0 ELSE 1e9 END LIMIT ${MOST_NAMED}`;
 
 const reverse = (text) => [...text].reverse().join('');
 
@@ -44,9 +48,9 @@ export function openStreetStore(file) {
   const withCores = `SELECT ${COLUMNS} FROM streets INDEXED BY byCore
     WHERE core IN (SELECT value FROM json_each(:cores))`;
   const named = db.prepare(`${withCores} AND zip BETWEEN :first AND :last
-    AND +zip IN (SELECT value FROM json_each(:zips)) LIMIT ${MOST_NAMED}`);
+    AND +zip IN (SELECT value FROM json_each(:zips)) ${LIKELIEST}`);
   const covering = `low - ${REACH} <= :high AND high + ${REACH} >= :low`;
-  const anywhere = db.prepare(`${withCores} AND zip BETWEEN :first AND :last LIMIT ${MOST_NAMED}`);
+  const anywhere = db.prepare(`${withCores} AND zip BETWEEN :first AND :last ${LIKELIEST}`);
   const started = db.prepare(`SELECT ${COLUMNS} ${IN_EACH_ZIP('byStart')}
     AND ${STARTS('core')} AND ${covering} LIMIT ${MOST_STARTED}`);
   const spellings = (column, index) =>
@@ -71,12 +75,31 @@ export function openStreetStore(file) {
 
   return {
     /** The streets with any of these cores in an Area. */
-    named: (cores, { zips, first, last }) =>
-      (zips ? named : anywhere).all({ cores: JSON.stringify(cores), zips, first, last }),
+    named(cores, { zips, first, last, numbers: [house, other] = [] }) {
+      const wanted = {
+        series: house?.series ?? '',
+        number: house?.number ?? null,
+        otherSeries: other?.series ?? null,
+      };
+      return (zips ? named : anywhere).all({
+        cores: JSON.stringify(cores),
+        zips,
+        first,
+        last,
+        ...wanted,
+      });
+    },
 
-    /** The streets whose cores begin with `start`, and that may hold `number` if it is given. */
-    started: (start, { zips }, number) =>
-      started.all({ start, zips, low: number ?? 0, high: number ?? Number.MAX_SAFE_INTEGER }),
+    /** The streets whose cores begin with `start`, and that may hold the Area's house number. */
+    started(start, { zips, numbers: [house] = [] }) {
+      const number = house?.number;
+      return started.all({
+        start,
+        zips,
+        low: number ?? 0,
+        high: number ?? Number.MAX_SAFE_INTEGER,
+      });
+    },
 
     coresStarting: (start, { zips }, lengths) => starting.all({ start, zips, ...lengths }),
     coresEnding: (end, { zips }, lengths) =>
