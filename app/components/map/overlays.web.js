@@ -55,6 +55,8 @@ export function MapMarker({
   }, [marker, lat, lon, zIndex, label]);
 
   useLayerEvent(marker, 'click', () => onPress());
+  // Leaflet hands the map whatever a marker does not listen for, and two quick taps would zoom it.
+  useLayerEvent(marker, 'dblclick');
   useLayerEvent(marker, 'keydown', ({ originalEvent }) => {
     if (originalEvent.key === 'Enter' || originalEvent.key === ' ') onPress();
   });
