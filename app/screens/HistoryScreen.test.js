@@ -93,7 +93,7 @@ test('with no lookups left, a saved history opens offline and needs Pro online',
   await act(() => quotaRecord.update(() => spent));
   await reopenWith(OFFLINE);
   await screen.findByText(/^Offline – showing saved data from/);
-  expect(screen.getByRole('button', { name: ROW_NAME })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: ROW_NAME });
 
   answerWith({ '/history': WHOLE });
   await press('Retry');

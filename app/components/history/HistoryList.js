@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 import { findDate } from '../../../core/history/findDate.js';
 import { yearsOf } from '../../../core/history/summary.js';
@@ -16,6 +16,7 @@ import { DateFinder } from './DateFinder';
 import { HistoryOverview } from './HistoryOverview';
 import { HistoryRow } from './HistoryRow';
 import { TableKey, YearHeader } from './TableHeadings';
+import { YearChart } from './YearChart';
 
 const ADDRESS_HEIGHT = 44;
 
@@ -49,6 +50,8 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const sections = sectionsOf(years, rows);
   const day = useHistoryDay(history);
   const start = useStartingRow(list, sections, day.returnedFrom);
+  // The first screenful is drawn alone, and what lies under it a moment later.
+  const isWhole = useDeferredValue(true, Boolean(day.returnedFrom));
 
   const scrollTo = (y) => list.current.getScrollResponder().scrollTo({ y, animated: false });
   const setDateText = (dateText) => changeVisit({ dateText });
@@ -61,20 +64,23 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const header = (
     <>
       <View ref={overview} collapsable={false} style={styles.part}>
-        <HistoryOverview place={visit.place} lookup={lookup} years={years} askedDate={date} />
+        <HistoryOverview place={visit.place} lookup={lookup} askedDate={date} />
+        {isWhole && <YearChart years={years} />}
       </View>
-      <View style={[styles.part, styles.finder]}>
-        <DateFinder
-          ref={dateField}
-          text={visit.dateText}
-          found={found}
-          fault={fault}
-          onChange={setDateText}
-          // At the top, the answer and its rows have room above the keyboard.
-          onFocus={() => overview.current.measure((x, y, width, height) => scrollTo(height))}
-        />
-        {rows.length > 0 && <TableKey rows={rows} />}
-      </View>
+      {isWhole && (
+        <View style={[styles.part, styles.finder]}>
+          <DateFinder
+            ref={dateField}
+            text={visit.dateText}
+            found={found}
+            fault={fault}
+            onChange={setDateText}
+            // At the top, the answer and its rows have room above the keyboard.
+            onFocus={() => overview.current.measure((x, y, width, height) => scrollTo(height))}
+          />
+          {rows.length > 0 && <TableKey rows={rows} />}
+        </View>
+      )}
     </>
   );
 
@@ -98,12 +104,12 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   return (
     <SectionList
       ref={list}
-      sections={sections}
+      sections={isWhole ? sections : []}
       keyExtractor={keyOf}
       renderSectionHeader={yearHeader}
       renderItem={historyRow}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={isWhole ? footer : null}
       {...start}
       // Small batches keep a slow phone's frames short while the list fills.
       maxToRenderPerBatch={4}

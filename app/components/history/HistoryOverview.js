@@ -10,15 +10,13 @@ import { Notice } from '../shared/Notice';
 import { LargestCard, LatestHero } from './HailSummary';
 import { HistoryNotices } from './HistoryNotices';
 import { PlaceHeading } from './PlaceHeading';
-import { YearChart } from './YearChart';
 
-/** All that stands above Find a date and the table. */
-export function HistoryOverview({ place, lookup, years, askedDate }) {
+/** The first screenful: the address, the summary and the actions. */
+export function HistoryOverview({ place, lookup, askedDate }) {
   const { isPro } = usePlan();
   const { share, isSharing } = useSharePdf();
   const { history } = lookup;
   const [latest] = history.rows;
-  const hasGaps = history.coverage.gaps.length > 0;
   return (
     <>
       <View style={styles.group}>
@@ -44,7 +42,6 @@ export function HistoryOverview({ place, lookup, years, askedDate }) {
         />
         <PlaceLinks point={place} />
       </View>
-      {(latest || hasGaps) && <YearChart years={years} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function HistoryView({ onBack, bottomInset }) {
         place={visit.place}
         showsAddress={isPastAddress}
         onBack={leave}
-        onFindDate={lookup.history && (() => dateField.current.focus())}
+        onFindDate={lookup.history && (() => dateField.current?.focus())}
       />
       {lookup.history ? (
         <HistoryList

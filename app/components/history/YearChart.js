@@ -37,6 +37,7 @@ function Column({ year, rows, hasGap, most }) {
 /** Storm days in each of `years`. A year with a gap is hollow, so that it never looks calm. */
 export function YearChart({ years }) {
   const { colors } = useTheme();
+  if (!years.some(({ rows, hasGap }) => rows.length > 0 || hasGap)) return null;
   const most = Math.max(4, ...years.map(({ rows }) => rows.length));
   return (
     <View style={styles.section}>
