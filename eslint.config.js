@@ -61,7 +61,11 @@ export default [
   {
     files: ['app/**', 'core/**', 'server/**'],
     ignores: TESTS,
-    rules: { 'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      // A packed server has only its own dependencies, whatever the workspace holds.
+      'import/no-extraneous-dependencies': ['error', { devDependencies: ['app/*.config.js'] }],
+    },
   },
   { ignores: ['app/**', 'core/**'], languageOptions: { globals: globals.node } },
   {

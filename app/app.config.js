@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 const { version } = require('../package.json');
 
 const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, HAIL_API_URL, HAIL_BILLING } = process.env;
@@ -13,11 +13,19 @@ const withRoomierStorage = (config) =>
     return { ...gradle, modResults: [...others, { type: 'property', key, value: '32' }] };
   });
 
-module.exports = withRoomierStorage({
+// expo-notifications asks for remote push, and every notification of ours is local.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (plist) => {
+    delete plist.modResults['aps-environment'];
+    return plist;
+  });
+
+const config = {
   name: NAME,
   slug: 'hail-report-map',
   version,
   icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
@@ -28,6 +36,7 @@ module.exports = withRoomierStorage({
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
@@ -70,4 +79,6 @@ module.exports = withRoomierStorage({
       android: Boolean(GOOGLE_MAPS_ANDROID_KEY),
     },
   },
-});
+};
+
+module.exports = withoutRemotePush(withRoomierStorage(config));
