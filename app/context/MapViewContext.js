@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { COVERAGE_CENTRE } from '../../core/geo.js';
 import { OUTER_RING_MI } from '../../core/history/rows.js';
 import { FIRST_FILTER, filterForDay, statesReaching } from '../../core/map/filter.js';
 import { boundsWithinMiles } from '../../core/mercator.js';
@@ -18,7 +17,6 @@ export function MapViewProvider({ children }) {
   const { place, showPlace } = usePlace();
   const filter = useMapFilter();
   const canvasRef = useRef(null);
-  const center = useRef(COVERAGE_CENTRE);
   const [historyDay, setHistoryDay] = useState(null);
 
   const pinKey = place && placeKey(place);
@@ -42,8 +40,7 @@ export function MapViewProvider({ children }) {
   const mapView = {
     canvasRef,
     historyDay,
-    noteCenter: ({ lat, lon }) => void (center.current = { lat, lon }),
-    getCenter: () => center.current,
+    getCenter: () => canvasRef.current.getCenter(),
     flyTo,
     reach,
     closeHistoryDay: () => setHistoryDay(null),

@@ -5,7 +5,6 @@ import { ReportMap } from '../components/map/ReportMap';
 import { SearchPane } from '../components/search/SearchPane';
 import { Panes } from '../components/shared/Panes';
 import { useHistoryPane } from '../context/HistoryContext';
-import { useMapView } from '../context/MapViewContext';
 import { useFirstView } from '../hooks/useFirstView';
 import { useLayout } from '../hooks/useLayout';
 
@@ -13,17 +12,11 @@ const WHOLE_COUNTRY = { ...COVERAGE_CENTRE, zoom: 3, bounds: COVERAGE_BOX };
 
 export function MapScreen() {
   const { isWide } = useLayout();
-  const { noteCenter } = useMapView();
   const hasHistory = Boolean(useHistoryPane().place);
   const [view, setView] = useState(WHOLE_COUNTRY);
   useFirstView();
 
-  function followView(next) {
-    noteCenter(next);
-    setView(next);
-  }
-
-  const map = <ReportMap view={view} onViewChange={followView} />;
+  const map = <ReportMap view={view} onViewChange={setView} />;
   if (!isWide) return map;
   return <Panes aside={map}>{hasHistory ? <HistoryPane /> : <SearchPane />}</Panes>;
 }

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { boundsAround, shifted, viewFitting } from '../../../core/mercator.js';
 import { MapSurface } from './canvas/MapSurface';
@@ -11,7 +11,8 @@ const NO_PADDING = { top: 0, bottom: 0 };
  * `initialView` and `ref.flyTo` take `{ lat, lon, zoom }` or `{ bounds }`. That goal stays
  * in the middle of the part that `padding` (`{ top, bottom }`) leaves clear, until the user moves
  * the map. `onViewChange` gets that middle as `{ lat, lon, zoom }`, with the `bounds` of the whole
- * map. `onPress` and `onLongPress` get `{ lat, lon }`.
+ * map, once it rests; `ref.getCenter()` has it during a glide too. `onPress` and `onLongPress` get
+ * `{ lat, lon }`.
  */
 export function MapCanvas({
   ref,
@@ -25,12 +26,17 @@ export function MapCanvas({
   const [size, setSize] = useState(useWindowDimensions());
   const [goal, setGoal] = useState(initialView);
   const [isHeld, setHeld] = useState(true);
+  const center = useRef(initialView);
   const { top = 0, bottom = 0 } = padding;
 
   useImperativeHandle(ref, () => ({
     flyTo(next) {
       setGoal({ ...next });
       setHeld(true);
+    },
+    getCenter() {
+      const { lat, lon } = isHeld && goal.zoom ? goal : center.current;
+      return { lat, lon };
     },
   }));
 
@@ -40,6 +46,7 @@ export function MapCanvas({
   }
 
   function report(view) {
+    center.current = view;
     const middle = shifted(view, 0, (bottom - top) / 2, view.zoom);
     onViewChange?.({ ...view, bounds: boundsAround({ ...view, ...middle }, size) });
   }
@@ -53,6 +60,7 @@ export function MapCanvas({
         frame={{ ...clear, top, bottom }}
         interactive={interactive}
         onGesture={() => setHeld(false)}
+        onMove={(view) => (center.current = view)}
         onViewChange={report}
         {...props}
       />

@@ -156,6 +156,23 @@ test('a pin moved far gives up its address, and one outside coverage is refused'
   expect(await savedLabels()).toEqual(['Pin near Moore, OK', HOUSE.label]);
 });
 
+test('Set pin during a glide takes the point under the crosshair', async () => {
+  Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true, android: true };
+  const locality = { label: 'Norman, OK', state: 'OK' };
+  await renderApp({ routes: { '/locality': locality }, records: { recents: recentsOf(HOUSE) } });
+  fireEvent(field(), 'focus');
+  fireEvent.press(await findRow('412 Maple St'));
+  await press('Move pin');
+
+  const map = screen.getByTestId('map-view');
+  const spans = { latitudeDelta: 0.001, longitudeDelta: 0.001 };
+  fireEvent(map, 'touchStart');
+  fireEvent(map, 'regionChange', { latitude: 35.231, longitude: -97.452, ...spans });
+  await press('Set pin');
+  await cardSays('Placed by hand.');
+  expect(await recentsRecord.load()).toMatchObject([{ lat: 35.231, lon: -97.452 }]);
+});
+
 test('recents survive a restart with no server, and a removal can be undone', async () => {
   await renderApp({
     routes: { '/geocode': [NORMAN] },

@@ -41,7 +41,7 @@ function createMap(element, { view, interactive, isStill }) {
 }
 
 export function LeafletMap(props) {
-  const { view, frame, interactive, onGesture, onViewChange, onPress, onLongPress } = props;
+  const { view, frame, interactive, onGesture, onMove, onViewChange, onPress, onLongPress } = props;
   const { isDark } = useTheme();
   const isStill = useReducedMotion();
   const element = useRef(null);
@@ -49,10 +49,13 @@ export function LeafletMap(props) {
   const map = context?.map;
   const sunkBy = (frame.bottom - frame.top) / 2;
 
-  const report = useEffectEvent((moved) => {
+  function viewOf(moved) {
     const zoom = moved.getZoom();
-    onViewChange({ ...shifted(toPoint(moved.getCenter()), 0, -sunkBy, zoom), zoom });
-  });
+    return { ...shifted(toPoint(moved.getCenter()), 0, -sunkBy, zoom), zoom };
+  }
+
+  const move = useEffectEvent((moved) => onMove(viewOf(moved)));
+  const report = useEffectEvent((moved) => onViewChange(viewOf(moved)));
   const gesture = useEffectEvent(() => onGesture());
   const press = useEffectEvent((latLng) => onPress?.(toPoint(latLng)));
   const longPress = useEffectEvent((latLng) => onLongPress?.(toPoint(latLng)));
@@ -62,7 +65,11 @@ export function LeafletMap(props) {
     const created = create();
     const listening = new AbortController();
     const { signal } = listening;
-    created.on({ moveend: () => report(created), click: ({ latlng }) => press(latlng) });
+    created.on({
+      move: () => move(created),
+      moveend: () => report(created),
+      click: ({ latlng }) => press(latlng),
+    });
     for (const type of GESTURES) {
       element.current.addEventListener(type, () => gesture(), { signal, passive: true });
     }

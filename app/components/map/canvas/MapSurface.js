@@ -27,7 +27,7 @@ export function MapSurface(props) {
 
 function PhoneMap(props) {
   const { view, frame, isGoogle, mapStyle = 'standard', interactive, children } = props;
-  const { onGesture, onViewChange, onPress, onLongPress } = props;
+  const { onGesture, onMove, onViewChange, onPress, onLongPress } = props;
   const { isDark } = useTheme();
   const isStill = useReducedMotion();
   const map = useRef(null);
@@ -64,6 +64,7 @@ function PhoneMap(props) {
         showsIndoors={false}
         showsPointsOfInterests={false}
         onMapReady={() => setReady(true)}
+        onRegionChange={(region) => onMove(toView(region, frame))}
         onRegionChangeComplete={(region) => onViewChange(toView(region, frame))}
         onPress={press}
         onLongPress={({ nativeEvent }) => onLongPress?.(toPoint(nativeEvent.coordinate))}
