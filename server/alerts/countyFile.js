@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import Papa from 'papaparse';
 import { dateFromParts } from '../../core/dates.js';
 import { OFFICE_BY_CODE } from '../../core/offices.js';
 import { STATE_BY_CODE } from '../../core/states.js';
@@ -30,12 +30,12 @@ export function editionInEffect(page, today) {
 // The agency writes bars; a spreadsheet saves the same table with one of the others.
 const DELIMITED_ROW = /^[\s"]*[a-z]{2}[ "]*([|\t;,])[ "]*\d{1,3}[ "]*\1[ "]*[a-z]{3}[ "]*\1/im;
 
-function readRow({ record, info }) {
+function readRow(record, line) {
   const [state, , office, , , , fips = ''] = record.map((cell) => cell.trim().toUpperCase());
   const whole =
     record.length >= COLUMN_COUNT && /^[A-Z]{3}$/.test(office) && /^\d{4,5}$/.test(fips);
   // A spreadsheet drops the leading zero.
-  return { line: info.lines, whole, state, office, fips: fips.padStart(5, '0') };
+  return { line, whole, state, office, fips: fips.padStart(5, '0') };
 }
 
 /**
@@ -45,14 +45,10 @@ function readRow({ record, info }) {
 export function readCountyFile(text) {
   const [, delimiter] = DELIMITED_ROW.exec(text) ?? [];
   if (!delimiter) throw unknownFormat(`not a county-to-office file: no UTF-8 row of ${COLUMNS}`);
-  const rows = parse(text, {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    info: true,
-    relax_quotes: true,
-    relax_column_count: true,
-    skip_records_with_empty_values: true,
-  }).map(readRow);
+  // Line by line, so that a stray quote cannot swallow the rows below it.
+  const rows = text
+    .split(/\r\n?|\n/)
+    .map((line, at) => readRow(Papa.parse(line, { delimiter }).data[0] ?? [], at + 1));
 
   // The other rows are titles, headers, footers, and places that we do not cover.
   const counties = rows.filter(

@@ -11,12 +11,15 @@ const STATE_CODES = new Map(
 );
 
 /** From a name or a code; undefined outside the lower 48 and DC. */
-export const stateIn = (cell) => STATE_CODES.get(columnName(cell));
+export const stateIn = (cell) => STATE_CODES.get(cell) ?? STATE_CODES.get(columnName(cell));
+
+const PLAIN_NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 
 /** NaN for anything but a plain number. No measurement reaches 1,000, so a comma is a decimal one. */
 export function numberIn(cell) {
+  if (PLAIN_NUMBER.test(cell)) return Number(cell);
   const text = cell.trim().replace(',', '.').replace('−', '-');
-  return /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i.test(text) ? Number(text) : NaN;
+  return PLAIN_NUMBER.test(text) ? Number(text) : NaN;
 }
 
 /** NaN for a time that does not exist, which Date.UTC would roll over into another day. */

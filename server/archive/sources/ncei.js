@@ -1,14 +1,12 @@
-import { pipeline } from 'node:stream/promises';
-import { CsvError, parse } from 'csv-parse';
 import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
 import { columnName, numberIn, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
+import { eachCsvRow } from './csvRows.js';
 import { FIRST_YEAR } from './nceiFiles.js';
 import { flawOf, skippedRows } from './skippedRows.js';
 import { columnsOf } from './stormFile.js';
 
 const MPH_PER_KNOT = 1.150779;
-const MAX_ROW_BYTES = 1024 * 1024;
 const MAX_REPORTS = 500_000;
 const TYPES = new Map([
   ['HAIL', 'hail'],
@@ -35,8 +33,12 @@ function beginningOf(cell) {
 function rowOf(cell) {
   const type = TYPES.get(columnName(cell('EVENT_TYPE')));
   const magnitude = numberIn(cell('MAGNITUDE'));
+  const { year, month, day, time } = beginningOf(cell);
   return {
-    ...beginningOf(cell),
+    year,
+    month,
+    day,
+    time,
     type,
     sizeIn: type === 'hail' && magnitude > 0 ? magnitude : null,
     windMph: type === 'wind' && magnitude > 0 ? Math.round(magnitude * MPH_PER_KNOT) : null,
@@ -46,44 +48,32 @@ function rowOf(cell) {
   };
 }
 
-const reportOf = (row, cell) => ({
-  ...row,
-  id: `ncei-${row.year}-${cell('EVENT_ID')}`,
-  county: countyName(cell('CZ_NAME'), row.state),
-  comment: cell('EVENT_NARRATIVE'),
-  source: 'NCEI',
-  preliminary: false,
-  recordNumber: cell('EVENT_ID'),
-});
+// Object.assign, because a spread is several times slower here.
+const reportOf = (row, cell) =>
+  Object.assign(row, {
+    id: `ncei-${row.year}-${cell('EVENT_ID')}`,
+    county: countyName(cell('CZ_NAME'), row.state),
+    // A copy: a cell is a slice of the file's text, and would keep all of that in memory.
+    comment: Buffer.from(cell('EVENT_NARRATIVE')).toString(),
+    source: 'NCEI',
+    preliminary: false,
+    recordNumber: cell('EVENT_ID'),
+  });
 
 /** Calls `onRow(cell, line)` for each data row. A row of the wrong length fails the whole file. */
-async function eachRow(file, onRow) {
+function eachRow(file, onRow) {
   const column = columnsOf(file, COLUMNS);
   const width = file.names.findLastIndex(Boolean) + 1;
-  const parser = parse({
-    bom: true,
-    delimiter: file.delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: file.headerLine + 1,
-    max_record_size: MAX_ROW_BYTES,
-    relax_column_count: true,
-    relax_quotes: true,
-    on_record(cells, { lines }) {
-      if (!cells.some((cell) => cell.trim())) return;
-      if (cells.length < width || cells.slice(width).some((cell) => cell.trim())) {
-        throw new Error(
-          `line ${lines} has ${cells.length} of ${width} columns: the file is cut off or damaged`,
-        );
-      }
-      // Files that were joined end to end repeat the header.
-      if (columnName(cells[column.EVENT_ID]) === 'EVENT_ID') return;
-      onRow((name) => cells[column[name]].trim(), lines);
-    },
-  });
-  await pipeline(file.bytes(), parser.resume()).catch((error) => {
-    throw error instanceof CsvError
-      ? new Error(`the file is cut off or damaged (${error.message})`)
-      : error;
+  return eachCsvRow(file, (cells, line) => {
+    if (!cells.some((cell) => cell.trim())) return;
+    if (cells.length < width || cells.slice(width).some((cell) => cell.trim())) {
+      throw new Error(
+        `line ${line} has ${cells.length} of ${width} columns: the file is cut off or damaged`,
+      );
+    }
+    // Files that were joined end to end repeat the header.
+    if (/event.id/i.test(cells[column.EVENT_ID])) return;
+    onRow((name) => cells[column[name]].trim(), line);
   });
 }
 

@@ -99,3 +99,20 @@ const REFUSED = [
 for (const [how, content, message] of REFUSED) {
   test(`refuses a file ${how}`, () => assert.rejects(read(content), message));
 }
+
+test('a bare inch mark is text, and lines are counted through a comment', async () => {
+  const csv = nceiCsv([
+    { comment: 'One,\ntwo' },
+    { comment: 'MARK' },
+    { cells: { BEGIN_DAY: 32 } },
+  ]);
+  const { reports, skipped } = await read(csv.replace('MARK', '2" hail'));
+  assert.equal(reports[1].comment, '2" hail');
+  assert.match(skipped, /line 5/);
+});
+
+test('a quote that is left open does not swallow the rows below it', async () => {
+  const csv = nceiCsv([{ comment: 'MARK' }, { comment: 'Big, loud' }]).replace('MARK', '"Big');
+  await assert.rejects(read(csv), /line 2 has a quote that is not closed/);
+  await assert.rejects(read(`${CLEAN}"${'x'.repeat(2 ** 21)}`), /line 4 runs on for over 1 MB/);
+});

@@ -6,6 +6,7 @@ import { unknownFormat } from '../../errors.js';
 import { columnName } from './cells.js';
 
 const HEAD_BYTES = 64 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 const MAX_TEXT_BYTES = 2 * 1024 ** 3;
 const GZIP_MAGIC = Buffer.from([0x1f, 0x8b]);
 const MARKS_BY_KIND = { ncei: ['EVENT_TYPE', 'EVENT_ID'], lsr: ['TYPETEXT', 'VALID'] };
@@ -14,7 +15,9 @@ async function* bytesOf(file, gzipped) {
   const stored = createReadStream(file);
   let size = 0;
   try {
-    for await (const chunk of gzipped ? pipeline(stored, createGunzip(), () => {}) : stored) {
+    for await (const chunk of gzipped
+      ? pipeline(stored, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
+      : stored) {
       size += chunk.length;
       if (size > MAX_TEXT_BYTES) throw new Error('it holds over 2 GB of text: split it by year');
       yield chunk;

@@ -5,13 +5,13 @@ import { buildHailIndex, packHailIndex } from '../hailIndex.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
 /** A report as it is served: the StormReport of the API. */
-function recordOf(report) {
+function recordOf(report, stormDay) {
   const { date, label } = clockInState(report.time, report.state);
   return JSON.stringify({
     id: report.id,
     type: report.type,
     occurredAtUtc: new Date(report.time).toISOString(),
-    stormDay: stormDayOf(report.time),
+    stormDay,
     localDate: date,
     localTimeLabel: label,
     sizeIn: report.sizeIn,
@@ -39,7 +39,8 @@ function reportEditor(db, changedDays) {
   function add(reports) {
     for (const report of reports.toSorted((a, b) => a.time - b.time)) {
       const { id, preliminary, time, type, state, sizeIn, lat, lon } = report;
-      const [held, record, stormDay] = [find.get(id), recordOf(report), stormDayOf(time)];
+      const stormDay = stormDayOf(time);
+      const [held, record] = [find.get(id), recordOf(report, stormDay)];
       if (held?.record === record) continue;
       insert.run(id, Number(preliminary), stormDay, time, type, state, sizeIn, lat, lon, record);
       changedDays.add(stormDay).add(held?.stormDay ?? stormDay);
