@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { distanceMi, isInCoverageBox } from '../../../core/geo.js';
 import { countiesAround } from './counties.js';
 import { indexByLocation, leastBy } from './grid.js';
@@ -10,8 +9,8 @@ import { radiusMi } from './townNames.js';
 const SHORE_MI = 3;
 const TOWN_REACH_MI = [20, 150];
 
-function open(dataDir) {
-  const { counties, towns, zips, names } = loadTables(join(dataDir, 'towns.json'));
+function open() {
+  const { counties, towns, zips, names } = loadTables();
 
   const zipIndex = new NameIndex({
     keys: zips.map(({ code }) => code),
@@ -55,4 +54,4 @@ function open(dataDir) {
 let gazetteer;
 
 /** Towns, ZIPs and counties. They never change, so a process loads them once. */
-export const loadGazetteer = (dataDir) => (gazetteer ??= open(dataDir));
+export const loadGazetteer = () => (gazetteer ??= open());

@@ -1,13 +1,12 @@
-// Joining the sources takes a second and over 100 MB, which a process never gives back. So another
-// process does it, once, and the result is kept in the data folder.
+// Joining the sources takes seconds and over 100 MB, which a process never gives back. So another
+// process does it, at install or packing, and the result is kept beside this file.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 const pathTo = (name) => fileURLToPath(new URL(name, import.meta.url));
 const BUILDER = './printSnapshot.js';
-// package.json pins the versions of the sources.
 const MADE_FROM = [
   BUILDER,
   './tables.js',
@@ -15,11 +14,12 @@ const MADE_FROM = [
   './counties.js',
   './townNames.js',
   '../query/words.js',
-  '../../../package.json',
 ];
 
 function fingerprint() {
-  const hash = createHash('sha256');
+  // package.json pins the versions of the sources.
+  const { dependencies } = JSON.parse(readFileSync(pathTo('../../../package.json')));
+  const hash = createHash('sha256').update(JSON.stringify(dependencies));
   for (const name of MADE_FROM) hash.update(readFileSync(pathTo(name)));
   return hash.digest('hex');
 }
@@ -38,10 +38,13 @@ function rebuild(file, version) {
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
+  const partial = `${file}.${process.pid}`;
   try {
-    writeFileSync(file, text);
+    writeFileSync(partial, text);
+    renameSync(partial, file);
   } catch {
-    // On a full disk search still works, and the next start builds the tables again.
+    // On a full or read-only disk search still works, and the next start builds the tables again.
+    rmSync(partial, { force: true });
   }
   return JSON.parse(text);
 }
@@ -80,7 +83,7 @@ function inflate({ counties, towns: t, zips: z, names }) {
 }
 
 /** What buildTables gives, from `file`, which is made anew if it is missing, old or damaged. */
-export function loadTables(file) {
+export function loadTables(file = pathTo('./towns.json')) {
   const version = fingerprint();
   return inflate(readIfCurrent(file, version) ?? rebuild(file, version));
 }
