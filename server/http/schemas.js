@@ -15,6 +15,9 @@ export const number = { type: 'number' };
 export const integer = { type: 'integer' };
 export const boolean = { type: 'boolean' };
 
+export const latitude = { ...number, minimum: -90, maximum: 90 };
+export const longitude = { ...number, minimum: -180, maximum: 180 };
+
 export const pointQuery = {
   lat: { type: 'number', minimum: COVERAGE_BOX.south, maximum: COVERAGE_BOX.north },
   lon: { type: 'number', minimum: COVERAGE_BOX.west, maximum: COVERAGE_BOX.east },

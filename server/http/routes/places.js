@@ -1,6 +1,6 @@
 import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
 import { badRequest, notFound } from '../../errors.js';
-import { boolean, listOf, number, object, text } from '../schemas.js';
+import { boolean, latitude, listOf, longitude, number, object, text } from '../schemas.js';
 
 const NEAR = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
 
@@ -52,10 +52,7 @@ export async function placesRoutes(app, { services: { places } }) {
     {
       schema: {
         summary: 'The nearest town, and the state and county, at a point',
-        querystring: object({
-          lat: { ...number, minimum: -90, maximum: 90 },
-          lon: { ...number, minimum: -180, maximum: 180 },
-        }),
+        querystring: object({ lat: latitude, lon: longitude }),
         response: { 200: object({ label: text, state: text, countyFips: text }) },
       },
       config: { cache: 'private, max-age=86400' },

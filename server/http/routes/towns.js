@@ -1,9 +1,6 @@
 import { badRequest } from '../../errors.js';
 import { MOST_TOWNS } from '../../places/largestTowns.js';
-import { integer, listOf, number, object, text } from '../schemas.js';
-
-const latitude = { ...number, minimum: -90, maximum: 90 };
-const longitude = { ...number, minimum: -180, maximum: 180 };
+import { integer, latitude, listOf, longitude, number, object, text } from '../schemas.js';
 
 export async function townsRoutes(app, { services: { places } }) {
   app.get(

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '../../../core/dates.js';
 import { explain, isStorageFault } from '../../errors.js';
 import { leastBy } from '../gazetteer/grid.js';
 import { TIGER_YEAR } from './census.js';
 
-const MINUTE_MS = 60_000;
 export const DOWNLOAD_LIMITS = {
   paceMs: 1500,
   mostQueued: 30,
