@@ -1,6 +1,7 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
+import { isDamage } from './errors.js';
 
 /**
  * Opens a SQLite file and brings it to the newest format.
@@ -9,18 +10,47 @@ import Database from 'better-sqlite3';
  */
 export function openDatabase(file, migrations) {
   mkdirSync(dirname(file), { recursive: true });
-  const db = new Database(file, { timeout: 30_000 });
+  let db;
   try {
+    db = new Database(file, { timeout: 30_000 });
     // Readers then see the last whole import while the next is being written.
     db.pragma('journal_mode = WAL');
     db.pragma('foreign_keys = ON');
     migrate(db, migrations);
     return db;
   } catch (error) {
-    db.close();
+    db?.close();
     throw Object.assign(error, { file });
   }
 }
+
+/**
+ * Calls `open(file)`, for a database whose contents are downloaded again as they are needed. A
+ * damaged one is set aside, so that it does not keep the storm archive from being served.
+ */
+export function openReplaceable(file, open, log) {
+  try {
+    return open(file);
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    for (const ending of ['-shm', '-wal', '']) {
+      if (existsSync(file + ending)) renameSync(file + ending, `${file}.damaged${ending}`);
+    }
+    log.warn(`${file} was damaged, and is now ${file}.damaged. An empty one takes its place.`);
+    return open(file);
+  }
+}
+
+/** SQLite's errors don't say which file they are about. Those of the returned function do. */
+export const namingFile =
+  (file, work) =>
+  (...input) => {
+    try {
+      return work(...input);
+    } catch (error) {
+      throw Object.assign(error, { file });
+    }
+  };
 
 function migrate(db, migrations) {
   const version = () => db.pragma('user_version', { simple: true });

@@ -15,19 +15,27 @@ export const unavailable = (message, details) => new Refusal(503, message, detai
 export const unknownFormat = (message) =>
   Object.assign(new Error(message), { code: 'UNKNOWN_FORMAT' });
 
+export const isDamage = (error) => /^SQLITE_(CORRUPT|NOTADB)/.test(error.code);
+
 /** The message to print for an error, with the remedy for a full disk or a damaged database. */
 export function explain(error) {
-  if (error.code === 'ENOSPC' || error.code === 'SQLITE_FULL') {
+  if (/^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL)/.test(error.code)) {
     return 'The disk is full. What was stored before is intact: free some space and try again.';
   }
-  if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) {
+  if (isDamage(error)) {
     return `${error.file ?? 'A database in the data folder'} is damaged (${error.message}). Move it away and start again: all but alerts.db is downloaded anew, and alerts.db is restored from your backup.`;
   }
   if (/^SQLITE_IOERR/.test(error.code)) {
     return `${error.file ?? 'A database in the data folder'} could not be read or written (${error.code}): the disk may be full, over its quota or failing. What was stored before is intact.`;
   }
+  if (/^SQLITE_(CANTOPEN|READONLY)/.test(error.code)) {
+    return `${error.file ?? 'A database in the data folder'} can't be written to. Check its folder's permissions, or choose another with --data.`;
+  }
+  if (error.code === 'EADDRINUSE') {
+    return `Port ${error.port} is in use. Stop what has it, or choose another with --port.`;
+  }
   return error.message;
 }
 
 export const isStorageFault = (error) =>
-  /^(ENOSPC|SQLITE_(FULL|CORRUPT|NOTADB|IOERR))/.test(error.code);
+  /^(ENOSPC|EDQUOT|EFBIG|SQLITE_(FULL|CORRUPT|NOTADB|IOERR|CANTOPEN|READONLY))/.test(error.code);

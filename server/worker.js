@@ -1,10 +1,11 @@
 import { Worker, isMainThread, parentPort, workerData } from 'node:worker_threads';
+import fastq from 'fastq';
 
 /**
- * Calls `task(input, onProgress)`, an export of the module at `moduleUrl`, on a thread of its own,
- * so that requests are not held up. The thread ends with the task and gives its memory back.
+ * Calls `task(input)`, an export of the module at `moduleUrl`, on a thread of its own, so that
+ * requests are not held up. The thread ends with the task and gives its memory back.
  */
-export function runInWorker(moduleUrl, task, input, onProgress) {
+export function runInWorker(moduleUrl, task, input) {
   return new Promise((resolve, reject) => {
     const job = { moduleUrl: String(moduleUrl), task, input };
     const worker = new Worker(new URL(import.meta.url), {
@@ -14,7 +15,6 @@ export function runInWorker(moduleUrl, task, input, onProgress) {
     });
     let outcome;
     worker.on('message', (message) => {
-      if ('progress' in message) return onProgress?.(message.progress);
       outcome = message;
       worker.terminate();
     });
@@ -28,11 +28,19 @@ export function runInWorker(moduleUrl, task, input, onProgress) {
   });
 }
 
+const turns = fastq.promise((job) => runInWorker(...job), 1);
+
+/**
+ * Like runInWorker, for a task that holds a whole file: these run one at a time, so that their
+ * memory does not add up. An `urgent` one, for which a user waits, goes next.
+ */
+export const runInTurn = (moduleUrl, task, input, { urgent = false } = {}) =>
+  turns[urgent ? 'unshift' : 'push']([moduleUrl, task, input]);
+
 async function work({ moduleUrl, task, input }) {
   try {
     const module = await import(moduleUrl);
-    const result = await module[task](input, (progress) => parentPort.postMessage({ progress }));
-    parentPort.postMessage({ result });
+    parentPort.postMessage({ result: await module[task](input) });
   } catch ({ message, code, file, stack }) {
     // A thrown error loses its code on the way between threads.
     parentPort.postMessage({ failure: { message, code, file, stack } });

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { utcDateOf } from '../../core/dates.js';
-import { openDatabase } from '../database.js';
+import { namingFile, openDatabase, openReplaceable } from '../database.js';
 import { runInWorker } from '../worker.js';
 import { EDITIONS_URL, MAX_COUNTY_FILE_BYTES, editionInEffect } from './countyFile.js';
 
@@ -17,7 +17,8 @@ const READER = new URL('./countyFile.js', import.meta.url);
 
 /** Which forecast offices serve each county. */
 export function openCountyTable({ dataDir, clock, upstream, log }) {
-  const db = openDatabase(join(dataDir, 'offices.db'), MIGRATIONS);
+  const open = (file) => openDatabase(file, MIGRATIONS);
+  const db = openReplaceable(join(dataDir, 'offices.db'), open, log);
   const officesOf = db.prepare('SELECT office FROM counties WHERE fips = ?').pluck();
   const knownOffices = db.prepare('SELECT DISTINCT office FROM counties').pluck();
   const countyCount = db.prepare('SELECT count(DISTINCT fips) FROM counties').pluck();
@@ -58,8 +59,8 @@ export function openCountyTable({ dataDir, clock, upstream, log }) {
   return {
     importFile,
     download,
-    officesOf: (fips) => officesOf.all(fips),
-    knownOffices: () => new Set(knownOffices.all()),
+    officesOf: namingFile(db.name, (fips) => officesOf.all(fips)),
+    knownOffices: namingFile(db.name, () => new Set(knownOffices.all())),
     close: () => db.close(),
   };
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { archiveTest, nationwideReports } from '../../testing/archiveTest.js';
+import { testServices } from '../../testing/services.js';
 import { lsrCsv, nceiCsv, nceiFileName } from '../../testing/stormFiles.js';
 
 const hail = (time, sizeIn = 1) => ({ time, sizeIn });
@@ -16,6 +18,25 @@ test('loading a file twice changes nothing', async (t) => {
   assert.equal(first.coverage.finalThrough, '2023-06-29');
   await load(FILE_2023, csv);
   assert.deepEqual(await history(), first);
+});
+
+test("NCEI's own file is not read again once it is in, unless forced", async (t) => {
+  const { load } = await archiveTest(t);
+  const file = [FILE_2023, gzipSync(nceiCsv(nationwideReports(2023, 300, 6)))];
+  const summary = await load(...file);
+  assert.match(await load(...file), /loaded already/);
+  assert.equal(await load(...file, FORCE), summary);
+});
+
+test('storm days after the clock are not listed', async (t) => {
+  const { load, services } = await archiveTest(t);
+  await load(FILE_2023, nceiCsv([hail('2023-05-03T22:00Z'), hail('2023-05-04T22:00Z')]));
+  const now = Date.parse('2023-05-04T11:00Z');
+  const { days } = testServices(t, { data: services.dataDir, now }).archive.stormDays(10);
+  assert.deepEqual(
+    days.map(({ date }) => date),
+    ['2023-05-03'],
+  );
 });
 
 test('a storm day that straddles two files is a gap until both are in', async (t) => {

@@ -1,7 +1,9 @@
+import { basename } from 'node:path';
 import { DAY_MS } from '../../core/dates.js';
 import { placeKeyPoint } from '../../core/place.js';
 import { unavailable } from '../errors.js';
-import { runInWorker } from '../worker.js';
+import { runInTurn } from '../worker.js';
+import { nceiFilesIn } from './sources/nceiFiles.js';
 import { openReader } from './store/reader.js';
 import { createReportSearch } from './store/reportSearch.js';
 import { createSync } from './sync.js';
@@ -17,17 +19,11 @@ export function openArchive(surroundings) {
   const { dataDir, clock, upstream } = surroundings;
   const reader = openReader(dataDir, clock);
   const search = createReportSearch(surroundings);
-  let lastTask = Promise.resolve();
   let nceiFailed = false;
   let nceiCheckedAt = -Infinity;
 
-  /** One task at a time, so that memory holds one file at most. */
-  function inWorker(module, task, input) {
-    const run = lastTask.then(() => runInWorker(module, task, { ...input, dataDir, now: clock() }));
-    lastTask = run.catch(() => {});
-    return run;
-  }
-
+  const inWorker = (module, task, input) =>
+    runInTurn(module, task, { ...input, dataDir, now: clock() });
   const load = (task, input) => inWorker(LOAD_FILE, task, input);
   const sources = createSync(surroundings, reader.ledger, load);
   const isSample = () => surroundings.sample || reader.ledger().sample;
@@ -39,6 +35,13 @@ export function openArchive(surroundings) {
     throw new Error(
       `${dataDir} is for sample data, and takes no real reports. Use another --data.`,
     );
+  }
+
+  /** NCEI gives a file a new name whenever it changes, so a sync does not fetch this one either. */
+  function holdsEdition(fileName) {
+    const [{ name, year, edition } = {}] = nceiFilesIn(fileName);
+    const held = reader.ledger().years.get(year);
+    return name === fileName && held?.intact && held.edition === edition;
   }
 
   function whyEmpty() {
@@ -99,6 +102,9 @@ export function openArchive(surroundings) {
 
     async importFile(file, { force } = {}) {
       refuseIfSample();
+      if (!force && holdsEdition(basename(file))) {
+        return 'this edition is loaded already (--force reads it again)';
+      }
       return load('importFile', { file, force });
     },
 

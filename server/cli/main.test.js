@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { runHailServer, startHailServer } from '../../testing/hailServer.js';
+import { startStandIn } from '../../testing/standIn.js';
 import { tempDir } from '../../testing/tempDir.js';
 
 test('serve answers on an empty folder, logs no query, and stops cleanly on SIGTERM', async () => {
@@ -33,6 +34,30 @@ test('an option can be a variable, and "false" leaves a switch off', async () =>
   await server.stop();
   assert.equal(coverage.sample, false);
   assert.deepEqual(coverage.gaps, [{ from: '2015-01-01', to: '2024-05-21' }]);
+});
+
+test('a damaged file that can be downloaded again is set aside, and the rest is served', async () => {
+  const data = tempDir();
+  const names = ['streets.db', 'offices.db', 'guidance.db'];
+  const rubbish = 'scrambled'.repeat(1000);
+  for (const name of names) writeFileSync(join(data, name), rubbish);
+  const server = await startHailServer([], { data });
+  const [place] = await (await fetch(`${server.url}/geocode?q=412+Maple+St+Norman+OK`)).json();
+  await server.stop();
+  assert.equal(place.standIn, true);
+  for (const name of names) {
+    assert.ok(server.output.includes(`${name} was damaged`));
+    assert.equal(readFileSync(join(data, `${name}.damaged`), 'utf8'), rubbish);
+  }
+});
+
+test('a port that is taken is named', async (t) => {
+  const standIn = await startStandIn();
+  t.after(standIn.close);
+  const { port } = new URL(standIn.url);
+  const { code, output } = await runHailServer(['serve', '--port', port, '--data', tempDir()]);
+  assert.match(output, new RegExp(`Port ${port} is in use.*--port`));
+  assert.equal(code, 1);
 });
 
 test('bad input ends with a message that names it', async () => {

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { runInWorker } from '../worker.js';
+import { namingFile, openReplaceable } from '../database.js';
+import { runInTurn } from '../worker.js';
 import { loadGazetteer } from './gazetteer/index.js';
 import { largestTownsWithin } from './largestTowns.js';
 import { search } from './search.js';
@@ -27,8 +28,8 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   const limits = { ...DOWNLOAD_LIMITS, ...otherLimits };
   // A file of their own, so that made-up streets are never served as real from any folder.
   const database = join(dataDir, sample ? 'streets-sample.db' : 'streets.db');
-  const store = openStreetStore(database);
-  const gazetteer = loadGazetteer(dataDir);
+  const store = openReplaceable(database, openStreetStore, log);
+  const gazetteer = loadGazetteer();
   const areas = createAreas(gazetteer);
   const countyLists = createCountyLists(gazetteer, areas);
   const closing = new AbortController();
@@ -36,7 +37,7 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
 
   function load(job) {
     const knownZips = new Set(gazetteer.zips.map(({ code }) => Number(code)));
-    return runInWorker(IMPORTER, 'importCounty', { database, knownZips, ...job });
+    return runInTurn(IMPORTER, 'importCounty', { database, knownZips, ...job }, { urgent: true });
   }
 
   const fetchCounty = createCountyFetcher({ upstream, load, paceMs: limits.paceMs, signal });
@@ -45,10 +46,10 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   const tables = { gazetteer, store, areas, fetchStreetsAround };
 
   return {
-    search(text, near) {
+    search: namingFile(database, (text, near) => {
       const places = search(tables, text, near);
       return sample ? places.map(markSample) : places;
-    },
+    }),
 
     localityAt: gazetteer.localityAt,
 

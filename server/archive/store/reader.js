@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../../core/dates.js';
 import { stormDayOf } from '../../../core/stormDay.js';
+import { namingFile } from '../../database.js';
 import { coverageOf } from '../coverage.js';
 import { buildHailIndex, unpackHailIndex } from '../hailIndex.js';
 import { historyRowsJson } from '../history.js';
@@ -26,7 +27,7 @@ export function openReader(dataDir, clock) {
   const recordsOf = recordReader(db);
   const newestDays = db.prepare(`
     SELECT storm_day AS date, report_count AS reportCount, max_hail_in AS maxHailIn, states
-    FROM storm_days ORDER BY storm_day DESC LIMIT ?`);
+    FROM storm_days WHERE storm_day <= ? ORDER BY storm_day DESC LIMIT ?`);
   const recordsBetween = db.prepare(`
     SELECT record FROM reports
     WHERE storm_day BETWEEN ? AND ? AND served AND time BETWEEN ? AND ? ORDER BY storm_day, time`);
@@ -58,20 +59,11 @@ export function openReader(dataDir, clock) {
   }
 
   /** The index, the reports and the coverage in one reply are all of the same commit. */
-  function inOneView(read) {
-    const transaction = db.transaction(read);
-    return (input) => {
-      try {
-        return transaction(input);
-      } catch (error) {
-        throw Object.assign(error, { file: db.name });
-      }
-    };
-  }
+  const inOneView = (read) => namingFile(db.name, db.transaction(read));
 
   return {
-    ledger,
-    coverage,
+    ledger: namingFile(db.name, ledger),
+    coverage: namingFile(db.name, coverage),
 
     history: inOneView((point) => ({
       rowsJson: historyRowsJson(hailIndex(), point, recordsOf),
@@ -79,7 +71,9 @@ export function openReader(dataDir, clock) {
     })),
 
     stormDays: inOneView((limit) => ({
-      days: newestDays.all(limit).map((day) => ({ ...day, states: day.states.split(',') })),
+      days: newestDays
+        .all(stormDayOf(clock()), limit)
+        .map((day) => ({ ...day, states: day.states.split(',') })),
       coverage: coverage(),
     })),
 

@@ -1,4 +1,4 @@
-import { openDatabase } from '../../database.js';
+import { namingFile, openDatabase } from '../../database.js';
 import { REACH } from './ranges.js';
 
 // The name's parts are stored as splitsOf gave them: changing its first split takes a migration.
@@ -107,7 +107,7 @@ export function openStreetStore(file) {
 
     rangesInZip: (code) => rangesInZip.all(Number(code)),
     county: (fips) => county.get(fips),
-    replaceCounty: replaceCounty.immediate,
+    replaceCounty: namingFile(file, replaceCounty.immediate),
     sizeInBytes: () =>
       db.pragma('page_count', { simple: true }) * db.pragma('page_size', { simple: true }),
     close: () => db.close(),

@@ -1,7 +1,9 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HOUR_MS, utcDateOf } from '../../../core/dates.js';
-import { runInWorker } from '../../worker.js';
+import { openReplaceable } from '../../database.js';
+import { explain, isStorageFault } from '../../errors.js';
+import { runInTurn } from '../../worker.js';
 import { openGuidanceStore } from './guidanceStore.js';
 
 const STORE = new URL('./guidanceStore.js', import.meta.url);
@@ -23,9 +25,9 @@ function bulletinUrl(source, cycle, bulletin) {
 }
 
 /** NOAA's model blend, which carries the forecast past the forecasters' seven days. */
-export function openGuidance({ dataDir, upstream, clock }) {
+export function openGuidance({ dataDir, upstream, clock, log }) {
   const dbFile = join(dataDir, 'guidance.db');
-  const store = openGuidanceStore(dbFile);
+  const store = openReplaceable(dbFile, openGuidanceStore, log);
   const files = BULLETINS.map((bulletin) => join(dataDir, `guidance-${bulletin}.txt`));
 
   async function load(source, cycle) {
@@ -34,7 +36,7 @@ export function openGuidance({ dataDir, upstream, clock }) {
         const url = bulletinUrl(source, cycle, bulletin);
         await upstream.download(url, files[at], { maxBytes: MAX_BULLETIN_BYTES });
       }
-      await runInWorker(STORE, 'storeBulletins', { dbFile, files, cycle });
+      await runInTurn(STORE, 'storeBulletins', { dbFile, files, cycle });
     } finally {
       await Promise.all(files.map((file) => rm(file, { force: true })));
     }
@@ -57,10 +59,21 @@ export function openGuidance({ dataDir, upstream, clock }) {
     throw failure;
   }
 
+  /** The forecasters' own seven days need nothing from this file, so its loss is only a gap. */
+  function periodsAt(station) {
+    try {
+      return store.periodsAt(station, clock() - MAX_AGE_MS);
+    } catch (error) {
+      if (!isStorageFault(error)) throw error;
+      log.warn(explain(Object.assign(error, { file: dbFile })));
+      return [];
+    }
+  }
+
   /** The periods of the first of these stations that has recent guidance. */
   function nearest(stations) {
     for (const { id, name } of stations) {
-      const periods = store.periodsAt(id, clock() - MAX_AGE_MS);
+      const periods = periodsAt(id);
       if (periods.length > 0) return { station: name, periods };
     }
     return null;
