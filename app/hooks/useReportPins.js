@@ -13,12 +13,12 @@ import { isWithin, pixelsBetween } from '../../core/mercator.js';
 
 const FAN_ZOOM_SLACK = 0.4;
 
-function withFan(clusters, { center, stack }, zoom, ageOf) {
+function withFan(clusters, { center, stack }, zoom) {
   const reach = fanReach(stack.length);
   const fanned = fanPoints(center, stack.length, zoom).map((point, at) => {
     const report = stack[at];
     const key = `fanned ${report.id}`;
-    return { ...point, key, report, count: 1, rank: ageOf(report), isFanned: true };
+    return { ...point, key, report, count: 1, isFanned: true };
   });
   return [...clusters.filter((each) => pixelsBetween(each, center, zoom) > reach), ...fanned];
 }
@@ -32,13 +32,13 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
   const { from, to } = range;
   const ageOf = useMemo(() => ageScale({ from, to }), [from, to]);
   // Up to 50,000 reports, which a pan must not index again.
-  const index = useMemo(() => indexReports(reports, ageOf), [reports, ageOf]);
+  const index = useMemo(() => indexReports(reports), [reports]);
   const isStale =
     opened && (opened.scope !== scope || Math.abs(opened.zoom - view.zoom) > FAN_ZOOM_SLACK);
   if (isStale) setOpened(null);
 
   const clusters = clustersIn(index, view);
-  const drawn = opened ? withFan(clusters, opened, view.zoom, ageOf) : clusters;
+  const drawn = opened ? withFan(clusters, opened, view.zoom) : clusters;
 
   function press(pin) {
     if (pin.isFanned) return onReport(pin.report);

@@ -10,19 +10,19 @@ const OVERHANG_CELLS = 1;
 const JOINING_ROUNDS = 2;
 /** Each round looks up to three cells away. Those are summed too, so panning changes no cluster. */
 const RIM_CELLS = OVERHANG_CELLS + 3 * JOINING_ROUNDS;
+/** A cell's group stands at the mean of its first so many reports. The rest are only counted. */
+const AVERAGED = 16;
 
-/** `rankOf(report)` gives 0 to 255, and a cluster takes the highest rank in it. */
-export function indexReports(reports, rankOf) {
+/** A cluster is known by its first report, so `reports` should come newest first. */
+export function indexReports(reports) {
   const xs = new Float64Array(reports.length);
   const ys = new Float64Array(reports.length);
-  const ranks = new Uint8Array(reports.length);
   for (let at = 0; at < reports.length; at += 1) {
     const report = reports[at];
     xs[at] = worldX(report.lon);
     ys[at] = worldY(report.lat);
-    ranks[at] = rankOf(report);
   }
-  return { reports, xs, ys, ranks };
+  return { reports, xs, ys };
 }
 
 function gridOver({ bounds, zoom }) {
@@ -36,31 +36,32 @@ function gridOver({ bounds, zoom }) {
 }
 
 // The one loop over every report, so it makes no calls. Sums are in cells from the grid's corner.
-function sumCells({ xs, ys, ranks }, { scale, left, top, columns, rows }) {
+function sumCells({ xs, ys }, { scale, left, top, columns, rows }) {
   const size = columns * rows;
   const counts = new Uint32Array(size);
   const sumsX = new Float64Array(size);
   const sumsY = new Float64Array(size);
-  const topRanks = new Uint8Array(size);
   const firsts = new Uint32Array(size);
-  for (let at = xs.length - 1; at >= 0; at -= 1) {
+  for (let at = 0, end = xs.length; at < end; at += 1) {
     const x = xs[at] * scale - left;
     if (x < 0 || x >= columns) continue;
     const y = ys[at] * scale - top;
     if (y < 0 || y >= rows) continue;
     const cell = (y | 0) * columns + (x | 0);
-    counts[cell] += 1;
+    const before = counts[cell];
+    counts[cell] = before + 1;
+    if (before >= AVERAGED) continue;
+    if (before === 0) firsts[cell] = at;
     sumsX[cell] += x;
     sumsY[cell] += y;
-    firsts[cell] = at;
-    if (ranks[at] > topRanks[cell]) topRanks[cell] = ranks[at];
   }
 
   const groups = new Map();
   counts.forEach((count, cell) => {
     if (count === 0) return;
-    const [x, y] = [sumsX[cell] / count, sumsY[cell] / count];
-    groups.set(cell, { cell, count, x, y, rank: topRanks[cell], first: firsts[cell], joined: [] });
+    const averaged = Math.min(count, AVERAGED);
+    const [x, y] = [sumsX[cell] / averaged, sumsY[cell] / averaged];
+    groups.set(cell, { cell, count, x, y, first: firsts[cell], joined: [] });
   });
   return groups;
 }
@@ -96,22 +97,21 @@ const isInView = ({ x, y }, { columns, rows }) =>
 
 /**
  * What to draw in `view`, which is `{ bounds, zoom }`.
- * @returns {{ key: string, lat: number, lon: number, count: number, rank: number, report: object }[]}
- *   `report` is one of its members; `grid` and `cells` are for `membersOf`
+ * @returns {{ key: string, lat: number, lon: number, count: number, report: object }[]}
+ *   `report` is its first member; `grid` and `cells` are for `membersOf`
  */
 export function clustersIn(index, view) {
   const grid = gridOver(view);
   const { level, scale, left, top, columns } = grid;
 
   function toCluster(leader) {
-    const { x, y, first, joined } = leader;
+    const { x, y, joined } = leader;
     const groups = [leader, ...joined];
-    const report = index.reports[first];
+    const report = index.reports[Math.min(...groups.map(({ first }) => first))];
     const count = groups.reduce((sum, group) => sum + group.count, 0);
-    const rank = Math.max(...groups.map((group) => group.rank));
     const { lat, lon } = count === 1 ? report : pointAt((x + left) / scale, (y + top) / scale);
     const key = count === 1 ? report.id : `${report.id} and ${count - 1} at ${level}`;
-    return { key, lat, lon, count, rank, report, grid, cells: groups.map(({ cell }) => cell) };
+    return { key, lat, lon, count, report, grid, cells: groups.map(({ cell }) => cell) };
   }
 
   const leaders = sumCells(index, grid);

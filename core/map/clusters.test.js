@@ -15,25 +15,28 @@ const viewAt = ({ lat, lon }, zoom) => {
 };
 const numbered = (points) => points.map((point, at) => ({ id: `r${at}`, ...point }));
 const north = (point, meters) => ({ ...point, lat: point.lat + meters * DEGREES_A_METER });
-const indexOf = (reports) => indexReports(reports, ({ rank = 0 }) => rank);
-const clustersOf = (reports, view) => clustersIn(indexOf(reports), view);
+const clustersOf = (reports, view) => clustersIn(indexReports(reports), view);
 
 function scattered(count, zoom) {
   const random = seededRandom(count);
   const offset = () => (random() - 0.5) * 900;
-  const point = () => ({ ...shifted(NORMAN, offset(), offset(), zoom), rank: (random() * 5) | 0 });
+  const point = () => shifted(NORMAN, offset(), offset(), zoom);
   return numbered(Array.from({ length: count }, point));
 }
 
-test('each report in view is in exactly one cluster, which has its highest rank', () => {
+test('each report in view is in exactly one cluster, which is known by its first member', () => {
   for (const zoom of ZOOMS) {
-    for (const reports of [scattered(150, zoom), scattered(3000, zoom)]) {
+    for (const reports of [
+      scattered(150, zoom),
+      scattered(3000, zoom),
+      scattered(1000, zoom + 4),
+    ]) {
       const view = viewAt(NORMAN, zoom);
-      const index = indexOf(reports);
+      const index = indexReports(reports);
       const seen = clustersIn(index, view).flatMap((cluster) => {
         const members = membersOf(index, [cluster]);
         assert.equal(members.length, cluster.count);
-        assert.equal(Math.max(...members.map((report) => report.rank)), cluster.rank);
+        assert.equal(cluster.report, members[0]);
         return members;
       });
       const unique = new Set(seen);
@@ -64,7 +67,7 @@ test('reports within 5 m fan out at any zoom, wherever the cells divide', () => 
       const spot = shifted(NORMAN, 0, down, zoom);
       const reports = numbered([spot, spot, north(spot, 4.9)]);
       for (const cluster of clustersOf(reports, viewAt(spot, zoom))) {
-        assert.deepEqual(tapOutcome(indexOf(reports), cluster, zoom), { stack: reports });
+        assert.deepEqual(tapOutcome(indexReports(reports), cluster, zoom), { stack: reports });
       }
     }
   }
@@ -77,7 +80,7 @@ test('tapping on leads to every report, however close the next one is', () => {
     for (let taps = 0; outcome.view; taps += 1) {
       assert.ok(taps < 8, `stuck at ${meters} m`);
       const view = viewAt(outcome.view, outcome.view.zoom);
-      outcome = tapOutcome(indexOf(reports), clustersOf(reports, view)[0], view.zoom);
+      outcome = tapOutcome(indexReports(reports), clustersOf(reports, view)[0], view.zoom);
     }
     assert.ok(outcome.report ?? outcome.stack.length === 2);
   }

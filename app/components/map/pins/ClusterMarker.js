@@ -9,19 +9,19 @@ import { MapMarker } from '../overlays';
 const shortCount = (count) => (count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`);
 
 /** Hollow, so that its size is not read as a hailstone's. Its ring has its newest report's color. */
-export function ClusterMarker({ cluster, onPress }) {
+export function ClusterMarker({ cluster, age, onPress }) {
   const { colors, isDark } = useTheme();
   const figure = shortCount(cluster.count);
   const size = 22 + 4 * figure.length;
   const disc = {
     width: size,
     height: size,
-    borderColor: AGE_COLORS[cluster.rank].ground,
+    borderColor: AGE_COLORS[age].ground,
     backgroundColor: colors.raised,
   };
   return (
     <MapMarker
-      key={`${cluster.rank} ${isDark}`}
+      key={`${age} ${isDark}`}
       point={cluster}
       label={countOf(cluster.count, 'report')}
       zIndex={1}

@@ -7,7 +7,7 @@ import { Disc } from './Disc';
 import { PinMarker } from './PinMarker';
 
 /** Draws what `useReportPins` gives. */
-export function ReportMarkers({ pins: { drawn, fan, press } }) {
+export function ReportMarkers({ pins: { drawn, fan, ageOf, press } }) {
   const { colors } = useTheme();
   const units = useUnits();
   return (
@@ -26,13 +26,18 @@ export function ReportMarkers({ pins: { drawn, fan, press } }) {
       )}
       {drawn.map((pin) =>
         pin.count > 1 ? (
-          <ClusterMarker key={pin.key} cluster={pin} onPress={() => press(pin)} />
+          <ClusterMarker
+            key={pin.key}
+            cluster={pin}
+            age={ageOf(pin.report)}
+            onPress={() => press(pin)}
+          />
         ) : (
           <PinMarker
             key={pin.key}
             point={pin}
             report={pin.report}
-            age={pin.rank}
+            age={ageOf(pin.report)}
             label={pinLabel(pin.report, units)}
             zIndex={pin.isFanned ? 12 : 2}
             onPress={() => press(pin)}
