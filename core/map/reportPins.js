@@ -70,6 +70,9 @@ export const reportTitle = (report, units, options) =>
 export const pinLabel = (report, units) =>
   `${reportTitle(report, units, { spoken: true })}, ${formatDate(report.localDate)}`;
 
+/** NCEI marks a paragraph's end with one bar or more. */
+export const commentText = (comment) => comment.replace(/\s*\|[|\s]*/g, '\n\n').trim();
+
 const SOURCES = {
   NCEI: "Final report from NOAA's Storm Events Database",
   LSR: 'Preliminary report from the National Weather Service, which can still change',

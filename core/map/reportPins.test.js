@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ageScale, pinLabel, pinRadius, pinSvg } from './reportPins.js';
+import { ageScale, commentText, pinLabel, pinRadius, pinSvg } from './reportPins.js';
 
 test('hail is 6 px plus 4 an inch, up to 22, and the other types are 8', () => {
   const hail = [null, 0.75, 1.75, 4, 7].map((sizeIn) => pinRadius({ type: 'hail', sizeIn }));
@@ -30,4 +30,11 @@ test('a label has the local date, and a figure only where the report has one', (
   assert.equal(label({ type: 'hail', sizeIn: null }), 'Hail, May 3, 2024');
   assert.equal(label({ type: 'wind', windMph: 60 }), 'Wind 60 mph, May 3, 2024');
   assert.equal(label({ type: 'tornado' }), 'Tornado, May 3, 2024');
+});
+
+test("a comment's bars become paragraph breaks", () => {
+  assert.equal(
+    commentText('Hail fell.||Cars dented. | Roofs too.|'),
+    'Hail fell.\n\nCars dented.\n\nRoofs too.',
+  );
 });

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { formatOffset } from '../../../../core/history/rows.js';
 import { sizeWords } from '../../../../core/history/words.js';
-import { TYPE_NAMES, magnitudeOf, sourceWords } from '../../../../core/map/reportPins.js';
+import {
+  TYPE_NAMES,
+  commentText,
+  magnitudeOf,
+  sourceWords,
+} from '../../../../core/map/reportPins.js';
 import { usePlan } from '../../../context/PlanContext';
 import { useUnits } from '../../../hooks/useSettings';
 import { CalendarIcon, RadarIcon } from '../../../styles/icons';
@@ -47,7 +52,7 @@ function Figure({ report }) {
 }
 
 function Comment({ comment }) {
-  if (comment) return <Text selectable>{comment}</Text>;
+  if (comment) return <Text selectable>{commentText(comment)}</Text>;
   return (
     <Text kind="label" tone="muted">
       {comment === null ? 'Any comment was left out of the saved copy.' : 'No comment was filed.'}
