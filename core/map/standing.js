@@ -1,4 +1,4 @@
-import { coverageOn, gapWarning, gapsWithin } from '../coverage.js';
+import { coverageOn, gapWarning, gapsWithin, lastCoveredDay } from '../coverage.js';
 import { deviceClockOf, deviceDateOf, formatDate } from '../dates.js';
 import { countOf } from '../units.js';
 import { isNarrowed, periodLabel, statesLabel } from './filter.js';
@@ -24,6 +24,14 @@ function faultWords(error, answer) {
   return `${opening} ${savedWords(answer)}`;
 }
 
+function gapWords(coverage, range, stormDay) {
+  const warning = gapWarning(gapsWithin(coverageOn(coverage, stormDay), range));
+  const last = lastCoveredDay(coverage);
+  if (!warning || !last || last >= range.from) return warning;
+  const end = formatDate(last, { short: true });
+  return `No data after ${end}, so these days can't be shown. Search an address for its hail history up to then.`;
+}
+
 function quietWords(filter) {
   const where = statesLabel(filter.states).replace('All states', 'any state');
   const when = filter.singleDay
@@ -40,7 +48,7 @@ function quietWords(filter) {
  * @returns {{ kind: 'tooMany' | 'fault' | 'gap' | 'quiet', text: string }[]}
  */
 export function standingOf({ answer, error, shownCount, filter, range, stormDay }) {
-  const gap = answer && gapWarning(gapsWithin(coverageOn(answer.coverage, stormDay), range));
+  const gap = answer && gapWords(answer.coverage, range, stormDay);
   const isQuiet = answer && !error && !gap && shownCount === 0;
   return [
     error && { kind: error.status === 422 ? 'tooMany' : 'fault', text: faultWords(error, answer) },

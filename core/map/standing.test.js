@@ -58,3 +58,8 @@ test('too many reports ask for a narrower filter', () => {
   const error = { status: 422, data: { count: 61_000 } };
   assert.match(said({ error }), /^tooMany: 61,000 reports are too many/);
 });
+
+test('a period after the end of the data says where that is, and what still works', () => {
+  const answer = answerWith({ preliminaryThrough: null });
+  assert.match(said({ answer }), /^gap: No data after Jan 30, 2024,.* hail history up to then\.$/);
+});

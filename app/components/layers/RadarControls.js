@@ -10,7 +10,7 @@ const STATUS_WORDS = { shown: 'Radar', loading: 'Loading…', missing: 'No radar
 
 export const RadarFault = ({ loop }) => (
   <Notice caution action={retryAction(loop)}>
-    {loop.error?.status === 429 ? loop.error.message : "Couldn't load the radar."}
+    {[429, 503].includes(loop.error?.status) ? loop.error.message : "Couldn't load the radar."}
   </Notice>
 );
 
