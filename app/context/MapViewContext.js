@@ -7,13 +7,11 @@ import { placeKey } from '../../core/place.js';
 import { changeFilter, useMapFilter } from '../hooks/useMapFilter';
 import { boundsOfStates, nearestState } from '../services/stateShapes';
 import { usePlace } from './PlaceContext';
-import { usePlan } from './PlanContext';
 
 const MapViewContext = createContext(null);
 
 export function MapViewProvider({ children }) {
   const navigation = useNavigation();
-  const { isPro } = usePlan();
   const { place, showPlace } = usePlace();
   const filter = useMapFilter();
   const canvasRef = useRef(null);
@@ -45,7 +43,7 @@ export function MapViewProvider({ children }) {
     reach,
     closeHistoryDay: () => setHistoryDay(null),
 
-    showDay(day) {
+    showDay(day, isPro) {
       const chosen = filterForDay(filter ?? FIRST_FILTER, day, isPro);
       changeFilter(chosen);
       showPlace(null);
@@ -64,7 +62,7 @@ export function MapViewProvider({ children }) {
 }
 
 /**
- * `showDay({ stormDay, states })` and `showHistoryDay({ place, row, coverage })` open the Map on a
+ * `showDay({ stormDay, states }, isPro)` and `showHistoryDay({ place, row, coverage })` open the Map on a
  * day. `flyTo` moves it, and `reach(point)` brings the state at a point into its filter.
  */
 export const useMapView = () => use(MapViewContext);

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { AlertsTile } from '../components/alerts/AlertsTile';
 import { Forecast } from '../components/dashboard/Forecast';
 import { LatestStorms } from '../components/dashboard/LatestStorms';
@@ -6,6 +7,7 @@ import { RadarPreview } from '../components/dashboard/RadarPreview';
 import { RiskGauge } from '../components/dashboard/RiskGauge';
 import { RoofPitchButton } from '../components/dashboard/RoofPitchButton';
 import { Page } from '../components/shared/Page';
+import { Tip } from '../components/shared/Tip';
 import { useWeatherSpot } from '../hooks/useWeatherSpot';
 
 export function DashboardScreen() {
@@ -13,6 +15,8 @@ export function DashboardScreen() {
   const spot = useWeatherSpot();
   return (
     <Page title="Dashboard" onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS !== 'web' && <Tip name="pullToRefresh" />}
       <RiskGauge spot={spot} />
       <AlertsTile />
       {spot && <Forecast spot={spot} />}

@@ -114,3 +114,18 @@ test('Roof Pitch opens the Paywall for a free user', async () => {
   await press(/^Roof Pitch/);
   expect(await screen.findByText('Measuring roof pitch needs Pro.')).toBeOnTheScreen();
 });
+
+test('an old day opens with all its states once Pro is bought for it', async () => {
+  const answer = stormDays([40]);
+  Object.assign(answer.days[0], { states: ['KS', 'NE'], maxHailIn: null });
+  await openDashboard({ '/storm-days': answer });
+  await screen.findByText('None with a hail size');
+  await press(/12 reports in KS/);
+  await press(/free trial/);
+  expect(await screen.findByText(/^(KS, NE|NE, KS)$/)).toBeOnTheScreen();
+});
+
+test('a phone is told of pull to refresh', async () => {
+  await openDashboard({}, { settings: { seenTips: [] } });
+  expect(await screen.findByText(/^Pull the Dashboard/)).toBeOnTheScreen();
+});

@@ -24,9 +24,9 @@ function StormDays({ days, coverage }) {
   const warning = gapWarning(gapsWithin(coverageOn(coverage, stormDay), span));
 
   function open({ date, states }) {
-    const show = () => showDay({ stormDay: date, states });
-    if (isDayFree(date, today)) show();
-    else requirePro(`Storms older than ${FREE_DAYS} days need Pro.`, show);
+    const show = (hasPro) => showDay({ stormDay: date, states }, hasPro);
+    if (isDayFree(date, today)) show(isPro);
+    else requirePro(`Storms older than ${FREE_DAYS} days need Pro.`, () => show(true));
   }
 
   return (

@@ -9,6 +9,7 @@ import { ProBadge } from '../shared/ProBadge';
 import { Text } from '../shared/Text';
 
 const STATES_NAMED = 3;
+const NO_SIZE = 'None with a hail size';
 
 function statesLine(states) {
   const others = states.length - STATES_NAMED;
@@ -20,9 +21,7 @@ export function StormDayCard({ day: { date, reportCount, maxHailIn, states }, lo
   const units = useUnits();
   const reports = countOf(reportCount, 'report');
   const size = maxHailIn === null ? null : sizeParts(maxHailIn, units);
-  const spokenHail = size
-    ? `largest hail ${spokenSize(maxHailIn, units)}`
-    : 'none with a hail size';
+  const spokenHail = size ? `largest hail ${spokenSize(maxHailIn, units)}` : NO_SIZE;
   return (
     <Press
       aria-label={[
@@ -43,10 +42,16 @@ export function StormDayCard({ day: { date, reportCount, maxHailIn, states }, lo
         </View>
         <Text kind="caption" tone="muted">{`${reports} · ${statesLine(states)}`}</Text>
       </View>
-      <Text kind="figure" tone={size ? 'text' : 'muted'}>
-        {size?.value ?? '—'}
-        {size && <Text kind="label" tone="accentText">{` ${size.unit}`}</Text>}
-      </Text>
+      {size ? (
+        <Text kind="figure">
+          {size.value}
+          <Text kind="label" tone="accentText">{` ${size.unit}`}</Text>
+        </Text>
+      ) : (
+        <Text kind="caption" tone="muted">
+          {NO_SIZE}
+        </Text>
+      )}
     </Press>
   );
 }
