@@ -79,7 +79,9 @@ export function LeafletMap(props) {
     created.whenReady(() => setContext({ leaflet, map: created }));
     return () => {
       listening.abort();
-      created.remove();
+      created.off('moveend');
+      // Leaflet can lose track of a redraw that it has asked for, which throws on a removed map.
+      requestAnimationFrame(() => created.remove());
     };
   }, []);
 

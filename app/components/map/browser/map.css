@@ -19,9 +19,10 @@
   opacity: 0.6;
 }
 
+/* Below its point, where a pin stands. */
 .town-name > div {
   position: absolute;
-  transform: translate(-50%, -50%);
+  transform: translate(-50%, 8px);
   white-space: nowrap;
 }
 
