@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceDateOf, addDays, formatDate } from '../../core/dates.js';
 import { FIRST_FILTER } from '../../core/map/filter.js';
+import { queryClient } from '../api/queryClient';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
@@ -55,7 +56,8 @@ const expectMarkers = (titles) =>
     expect(drawn.filter(Boolean).sort()).toEqual([...titles].sort());
   });
 
-function setKey(hasKey) {
+function setKey(hasKey, environment = 'standalone') {
+  Constants.executionEnvironment = environment;
   Constants.expoConfig.extra.hasGoogleMapsKey = { ios: hasKey, android: hasKey };
 }
 
@@ -106,16 +108,37 @@ describe('with a Google key', () => {
     await screen.findByText(/^Reports didn't load/);
     await expectMarkers([]);
   });
+
+  test('the demo opens on its own state, and its reports go when a real server takes over', async () => {
+    const sample = { ...coverage, sample: true };
+    await renderApp({
+      routes: {
+        '/reports': { reports: [lone], coverage: sample },
+        '/health': { coverage: sample },
+      },
+    });
+    await expectMarkers([labelOf(lone)]);
+    answerWith({});
+    await act(() => queryClient.refetchQueries());
+    await screen.findByText(/^Reports didn't load/);
+    await expectMarkers([]);
+  });
 });
 
-test("without a key, iOS has Apple's map, Android has none, and the list works", async () => {
-  setKey(false);
-  await open();
-  await press(/^3 reports in view/);
-  await press(/^Hail 1.75 in\b/);
-  expect(await screen.findByText('Comment lone')).toBeOnTheScreen();
-  expect(screen.queryAllByTestId('map-view').map(({ props }) => props.provider)).toEqual(
-    Platform.OS === 'ios' ? [undefined] : [],
-  );
-  expect(screen.queryAllByText(/no Google Maps key/)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
-});
+test.each([
+  ['without a key', false, 'standalone'],
+  ['in Expo Go', true, 'storeClient'],
+])(
+  "%s, iOS has Apple's map, Android has none, and the list works",
+  async (_, hasKey, environment) => {
+    setKey(hasKey, environment);
+    await open();
+    await press(/^3 reports in view/);
+    await press(/^Hail 1.75 in\b/);
+    expect(await screen.findByText('Comment lone')).toBeOnTheScreen();
+    expect(screen.queryAllByTestId('map-view').map(({ props }) => props.provider)).toEqual(
+      Platform.OS === 'ios' ? [undefined] : [],
+    );
+    expect(screen.queryAllByText(/no Google Maps key/)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  },
+);

@@ -14,7 +14,9 @@ const FLIGHT_MS = 450;
 
 /** Without Google's key, iOS has Apple's map to show, and Android's would crash the app. */
 export function MapSurface(props) {
-  const isGoogle = Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]);
+  const hasKey = Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]);
+  // A key is built into the app, so Expo Go never has ours.
+  const isGoogle = hasKey && Constants.executionEnvironment !== 'storeClient';
   if (!isGoogle && Platform.OS === 'android') {
     return (
       <NoMap {...props}>
