@@ -31,7 +31,8 @@ test('outlooks draw with a legend, a quiet day says so, and layers survive a res
 }) => {
   await openApp(await serveFeeds({ page, serve, standIn }, stormyFeeds()));
   await button(page, 'Layers').click();
-  await button(page, 'Satellite').click();
+  await page.getByRole('radio', { name: 'Satellite' }).click();
+  await expect(page.getByRole('radio', { name: 'Satellite' })).toBeChecked();
   await expect(page.getByText('Satellite and hybrid need the phone app.')).toBeVisible();
   await page.getByRole('radio', { name: 'Hail' }).click();
   await expect(page.getByRole('radio', { name: 'Day 3' })).toBeHidden();

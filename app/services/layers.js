@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { OUTLOOK_DAYS } from '../../core/outlook.js';
 import { defineRecord } from './records';
 
-export const MAP_STYLES = ['standard', 'satellite', 'hybrid'];
+export const MAP_STYLE_TITLES = { standard: 'Standard', satellite: 'Satellite', hybrid: 'Hybrid' };
+export const MAP_STYLES = Object.keys(MAP_STYLE_TITLES);
 
 const outlookOf = ([kind, days]) =>
   v.object({

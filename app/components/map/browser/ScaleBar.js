@@ -1,5 +1,6 @@
 import { use, useEffect } from 'react';
 import { useTheme } from '../../../context/ThemeContext';
+import { useUnits } from '../../../hooks/useSettings';
 import { mapColorsFor } from '../../../styles/mapColors';
 import { FONTS } from '../../../styles/type';
 import { LeafletContext } from './useLayer';
@@ -8,8 +9,9 @@ import { LeafletContext } from './useLayer';
 export function ScaleBar({ bottom }) {
   const { leaflet, map } = use(LeafletContext);
   const { label } = mapColorsFor(useTheme().isDark);
+  const metric = useUnits() === 'metric';
   useEffect(() => {
-    const scale = leaflet.control.scale({ metric: false, maxWidth: 80 }).addTo(map);
+    const scale = leaflet.control.scale({ metric, imperial: !metric, maxWidth: 80 }).addTo(map);
     const look = {
       margin: `0 0 ${bottom + 8}px 24px`,
       color: label,
@@ -17,6 +19,6 @@ export function ScaleBar({ bottom }) {
     };
     Object.assign(scale.getContainer().style, look);
     return () => void scale.remove();
-  }, [leaflet, map, bottom, label]);
+  }, [leaflet, map, bottom, label, metric]);
   return null;
 }
