@@ -1,4 +1,5 @@
 import { formatPoint } from './place.js';
+import { STATE_BY_CODE } from './states.js';
 
 export const MAX_QUERY_LENGTH = 200;
 
@@ -20,12 +21,16 @@ export const cleanQuery = (text) =>
 /** Rounded to about 7 miles: enough to rank by, and too coarse to name a home. */
 export const formatNear = ({ lat, lon }) => `${lat.toFixed(1)},${lon.toFixed(1)}`;
 
-/** A place's label as a title and what follows its first comma. Coordinates stay whole. */
+/**
+ * A place's label as a title and what follows its first comma. Coordinates stay whole. A state that
+ * would stand alone is spelled out, since a bare "OK" reads like a button.
+ */
 export function splitLabel(place) {
   const { label } = place;
   const comma = label === formatPoint(place) ? -1 : label.indexOf(',');
   if (comma < 0) return { title: label, subtitle: '' };
-  return { title: label.slice(0, comma), subtitle: label.slice(comma + 1).trim() };
+  const rest = label.slice(comma + 1).trim();
+  return { title: label.slice(0, comma), subtitle: STATE_BY_CODE.get(rest)?.name ?? rest };
 }
 
 // Letter by letter, so that a folded word is as long as the word on screen.

@@ -31,6 +31,7 @@ test('a label splits at its first comma, and coordinates do not', () => {
     title: '412 Maple St',
     subtitle: 'Norman, OK 73069',
   });
+  assert.equal(splitLabel({ ...at, label: 'Norman, OK' }).subtitle, 'Oklahoma');
   for (const label of ['35.2226, -97.4395', '412 maple st norman']) {
     assert.deepEqual(splitLabel({ ...at, label }), { title: label, subtitle: '' });
   }

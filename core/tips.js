@@ -8,10 +8,6 @@ export const TIPS = {
     title: 'Open stacked reports',
     text: 'Tap a numbered circle to zoom in. Reports at one spot fan out.',
   },
-  movePin: {
-    title: 'Put the pin on the roof',
-    text: 'Use Move pin when the pin is not on the house. Distances are measured from it.',
-  },
   historyDay: {
     title: 'See a day on the map',
     text: 'Tap a row of a hail history to see where each report was.',

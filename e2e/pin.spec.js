@@ -44,7 +44,7 @@ async function chooseStandIn(page) {
   await searchField(page).fill(ADDRESS);
   await button(page, /Still looking for the house/).tap();
   await expect(placeCard(page)).toContainText('Center of the ZIP code');
-  await expect(placeCard(page)).toContainText('The exact address is on its way');
+  await expect(placeCard(page)).toContainText('Looking for the house');
 }
 
 test('a stand-in and its recent become the address once its streets arrive', async ({

@@ -58,7 +58,7 @@ test('the newest text wins, and the Search key waits for its own reply', async (
   await expect(row(page, 'Wichita Falls')).toBeVisible();
   slow.release();
   await expectAccessible(page);
-  await expect(row(page, 'Wichita KS')).toHaveCount(0);
+  await expect(row(page, 'Wichita Kansas')).toHaveCount(0);
 
   await searchField(page).fill('wichita falls tx');
   await expect(status(page)).toHaveText(/^\d results?$/);
@@ -83,7 +83,7 @@ test('a failure keeps the text and offers Retry, unlike no match', async ({
   await searchField(page).fill('zzqqxx');
   await expect(status(page)).toHaveText('No match');
   await searchField(page).fill('norman');
-  await expect(row(page, 'Norman OK')).toBeVisible();
+  await expect(row(page, 'Norman Oklahoma')).toBeVisible();
 
   await context.setOffline(true);
   await searchField(page).fill('moore ok');
@@ -107,7 +107,7 @@ test('a silent server gets 8 seconds, then Retry works', async ({ page, serve, o
   await expect(page.getByText("Couldn't reach the server.")).toBeVisible();
   slow.release();
   await button(page, 'Retry').tap();
-  await expect(row(page, 'Moore OK')).toBeVisible();
+  await expect(row(page, 'Moore Oklahoma')).toBeVisible();
 });
 
 test('the demo offers an address, and its recent is marked as sample', async ({
@@ -146,19 +146,19 @@ test.describe('in a wide window', () => {
     await searchField(page).fill('springfield');
     await searchField(page).press('Enter');
     await expect(status(page)).toHaveText('6 results. Choose the one you mean.');
-    const second = await row(page, 'Springfield').nth(1).innerText();
+    const second = await row(page, 'Springfield').nth(1).textContent();
     for (const key of ['ArrowDown', 'ArrowDown', 'ArrowDown', 'ArrowUp']) {
       await page.keyboard.press(key);
     }
     await expectAccessible(page);
     await page.keyboard.press('Enter');
-    await expect(placeCard(page)).toContainText(`Springfield${/\b[A-Z]{2}\b/.exec(second)}`);
+    await expect(placeCard(page)).toContainText(second.split(' · ')[0]);
 
     await searchField(page).focus();
     await page.keyboard.insertText('Moore\nOklahoma\n');
-    await expect(row(page, 'Moore OK')).toBeVisible();
+    await expect(row(page, 'Moore Oklahoma')).toBeVisible();
     await page.keyboard.press('Escape');
-    await expect(row(page, 'Moore OK')).toHaveCount(0);
+    await expect(row(page, 'Moore Oklahoma')).toHaveCount(0);
     await expect(placeCard(page)).toContainText('Springfield');
     await expectAccessible(page);
   });

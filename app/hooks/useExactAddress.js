@@ -17,7 +17,7 @@ const lastAnswerAt = (state) => Math.max(state.dataUpdatedAt, state.errorUpdated
  * Asks again for the address that `standIn` stands in for, and moves the pin and its recent search
  * there once search is sure of it. It rests during another search or screen, so that a history
  * being read never loses its pin.
- * @returns {{ status: 'coming' | 'late' | 'several' | 'missing', retry: Function }}
+ * @returns {{ status: 'looking' | 'late' | 'several' | 'missing', retry: Function }}
  */
 export function useExactAddress(standIn) {
   const goToPlace = useGoToPlace();
@@ -49,7 +49,7 @@ export function useExactAddress(standIn) {
   }
 
   if (found || isPending(query.data)) {
-    return { status: found || lastAnswerAt(query) < deadline ? 'coming' : 'late', retry };
+    return { status: found || lastAnswerAt(query) < deadline ? 'looking' : 'late', retry };
   }
   return { status: finer.length > 0 ? 'several' : 'missing', retry };
 }

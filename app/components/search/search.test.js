@@ -55,7 +55,7 @@ test('a late reply never replaces a newer list, whose size is spoken', async () 
   await server.answer('wichita f', [FALLS]);
   await server.answer('wic', [WICHITA]);
   await findRow('Wichita Falls');
-  expect(screen.queryByText(/KS/)).toBeNull();
+  expect(screen.queryByText(/Kansas/)).toBeNull();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 result');
 });
 
@@ -231,7 +231,7 @@ test('the wait for an exact address ends, and an unsure match is left to the use
   await renderApp({ routes: { '/geocode': [{ ...STAND_IN, pending: true }] } });
   type(TYPED);
   fireEvent.press(await findRow('Norman'));
-  await cardSays(/on its way/);
+  await cardSays(/^Looking for the house/);
   const now = Date.now;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 121_000);
   await cardSays(/Still no exact spot/);
