@@ -242,6 +242,52 @@ test('a failure or going back uses no lookup', async ({ page, start }) => {
   await expect(shown(page, '2 lookups left today')).toBeVisible();
 });
 
+test('past midnight, a refresh and the way back from a day use no lookup', async ({
+  page,
+  start,
+}) => {
+  await start();
+  await openHistoryOf(page, HOUSE);
+  await expect(shown(page, '2 lookups left today')).toBeVisible();
+  await page.clock.fastForward(DAY_MS);
+  await Promise.all([page.waitForResponse('**/history?*'), button(page, 'Refresh').click()]);
+  await historyRows(page, 'May 3, 2024').click();
+  await page.clock.fastForward(DAY_MS);
+  await button(page, 'Back to hail history').click();
+  await expect(historyRows(page)).toHaveCount(2);
+  await goBack(page);
+  await button(page, 'Back to hail history').click();
+  await expect(historyRows(page)).toHaveCount(2);
+  await expect(shown(page, '3 lookups left today')).toBeVisible();
+});
+
+test('a saved history opened with none left waits for Retry, which names its cost', async ({
+  page,
+  context,
+  start,
+}) => {
+  await start();
+  await openHistoryOf(page, HOUSE);
+  await expect(shown(page, '2 lookups left today')).toBeVisible();
+  await goBack(page);
+  await page.clock.fastForward(DAY_MS);
+  for (const [index, left] of ['2 lookups', '1 lookup', '0 lookups'].entries()) {
+    await openHistoryOf(page, OTHERS[index]);
+    await expect(shown(page, `${left} left today`)).toBeVisible();
+    await goBack(page);
+  }
+  await context.setOffline(true);
+  await openHistoryOf(page, HOUSE);
+  await expect(historyRows(page)).toHaveCount(2);
+
+  await context.setOffline(false);
+  await page.clock.fastForward(DAY_MS);
+  await expect(button(page, 'Retry Uses 1 lookup')).toBeEnabled();
+  await expect(shown(page, '3 lookups left today')).toBeVisible();
+  await button(page, 'Retry Uses 1 lookup').click();
+  await expect(shown(page, '2 lookups left today')).toBeVisible();
+});
+
 test('a saved history follows its recent, and opens offline with its PDF', async ({
   page,
   context,

@@ -2,9 +2,6 @@ import { HOUR_MS } from '../../core/dates.js';
 import { placeKey, placeKeyPoint } from '../../core/place.js';
 import { request } from './client';
 
-/** How long an answer is held for a user who has left it to see a day on the map. */
-export const RETURN_WITHIN_MS = HOUR_MS;
-
 /** `day` is the local date of the lookup, so that one day's answer never stands in for the next's. */
 export const historyQuery = (place, day) => ({
   queryKey: ['history', placeKey(place), day],
@@ -17,7 +14,8 @@ export const historyQuery = (place, day) => ({
     });
     return { rows, coverage, fetchedAt: Date.now() };
   },
-  gcTime: RETURN_WITHIN_MS,
+  // Held for a user who has left it to see a day on the map.
+  gcTime: HOUR_MS,
   // Rows must not change under a reader who has only switched apps.
   refetchOnWindowFocus: false,
   refetchOnReconnect: false,

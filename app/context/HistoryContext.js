@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState } from 'react';
-import { deviceDateOf } from '../../core/dates.js';
 import { placeKey } from '../../core/place.js';
 import { useLayout } from '../hooks/useLayout';
 import { useSavedHistoryCleanup } from '../hooks/useSavedHistoryCleanup';
@@ -11,11 +10,12 @@ import { usePlace } from './PlaceContext';
  * map finds everything as it was left.
  * @typedef {object} Visit
  * @property {Place} place
- * @property {string} day the local date on which it began
+ * @property {string} day the local date on which it began, which its lookup is counted against
+ * @property {boolean} mayAsk false when it began offline with no lookups left, on the saved copy
  * @property {boolean} isAnswered its lookup is settled, so nothing more is counted
  * @property {string} dateText what is typed in Find a date
  * @property {boolean} prefersSaved the user chose the saved copy over an answer with gaps
- * @property {{ time: number, stormDay: string } | null} leftAt set on leaving for a day on the map
+ * @property {string | null} leftFor the storm day that the user left to see on the map
  */
 
 const HistoryContext = createContext(null);
@@ -36,9 +36,8 @@ export function HistoryProvider({ children }) {
     if (!isWide) navigation.navigate('History');
   }
 
-  function startVisit(place, dateText) {
-    const day = deviceDateOf(Date.now());
-    setVisit({ place, day, dateText, isAnswered: false, prefersSaved: false, leftAt: null });
+  function startVisit(start) {
+    setVisit({ ...start, isAnswered: false, prefersSaved: false, leftFor: null });
     showVisit();
   }
 

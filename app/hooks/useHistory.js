@@ -9,10 +9,11 @@ import { afterLookup } from '../../core/quota.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { historyQuery } from '../api/history';
 import { useVisit } from '../context/HistoryContext';
+import { usePlan } from '../context/PlanContext';
 import { quotaRecord } from '../services/quota';
 import { loadSavedHistory, saveHistory } from '../services/savedHistories';
 import { useClock } from './useClock';
-import { useOpenHistory } from './useOpenHistory';
+import { useStartHistory } from './useOpenHistory';
 import { useQuota } from './useQuota';
 import { useSampleMode } from './useSampleMode';
 
@@ -35,47 +36,49 @@ function useSavedHistory(place) {
 /** Asks the server, and uses a lookup once its answer is in front of the user. */
 function useLookup() {
   const { visit, changeVisit } = useVisit();
-  const { place, day, isAnswered, leftAt } = visit;
-  const { isPro, isLoaded, isAllowed } = useQuota(place);
+  const { place, day, mayAsk, isAnswered, leftFor } = visit;
+  const { isPro } = usePlan();
   const isFocused = useIsFocused();
-  const mayAsk = isAnswered || isAllowed;
   const query = useQuery({
     ...historyQuery(place, day),
     enabled: mayAsk,
-    refetchOnMount: !leftAt,
-    retryOnMount: !leftAt,
+    refetchOnMount: !leftFor,
+    retryOnMount: !leftFor,
   });
   const fresh = mayAsk ? query.data : undefined;
   const isDue = Boolean(fresh) && query.isSuccess && !query.isFetching && isFocused && !isAnswered;
 
   const settle = useEffectEvent(() => {
     changeVisit({ isAnswered: true });
-    if (!isPro) quotaRecord.update((quota) => afterLookup(quota, place, deviceDateOf(Date.now())));
+    if (!isPro) quotaRecord.update((quota) => afterLookup(quota, place, day));
   });
   useEffect(() => (isDue ? afterPaint(() => settle()) : undefined), [isDue]);
   useEffect(() => fresh && afterPaint(() => saveHistory(placeKey(place), fresh)), [fresh, place]);
 
   // A query forgets its error while it tries again, and the saved copy must stay up meanwhile.
-  const hasFailed = mayAsk ? query.isError || (!fresh && query.isFetchedAfterMount) : isLoaded;
-  return { query, fresh, mayAsk, hasFailed };
+  const hasFailed = !mayAsk || query.isError || (!fresh && query.isFetchedAfterMount);
+  return { query, fresh, hasFailed };
 }
 
 /**
  * The history of the current visit: the server's answer or, when that fails, the saved copy.
- * `fuller` is set when the saved copy covers days that the answer lacks.
+ * `fuller` is set when the saved copy covers days that the answer lacks. `retry` holds a Button's props.
  */
 export function useHistory() {
   const { visit, changeVisit } = useVisit();
-  const { query, fresh, mayAsk, hasFailed } = useLookup();
+  const { query, fresh, hasFailed } = useLookup();
   const { data: saved, isPending } = useSavedHistory(visit.place);
-  const openHistory = useOpenHistory();
+  const { isFree, left } = useQuota(visit.place);
+  const startHistory = useStartHistory();
   const stormDay = useClock(stormDayOf);
   const [isReopening, setReopening] = useState(false);
 
   async function refresh() {
-    if (mayAsk && visit.day === deviceDateOf(Date.now())) return query.refetch();
+    // A lookup that is still to be used belongs to today. One that was used covers any refresh.
+    const isToday = visit.day === deviceDateOf(Date.now());
+    if (visit.isAnswered || (visit.mayAsk && isToday)) return query.refetch();
     setReopening(true);
-    await openHistory(visit.place, { anew: true });
+    await startHistory(visit.place);
     return setReopening(false);
   }
 
@@ -91,7 +94,12 @@ export function useHistory() {
     fuller,
     isSavedChosen,
     chooseSaved: (prefersSaved) => changeVisit({ prefersSaved }),
-    isRefreshing: query.isFetching || isReopening,
     refresh,
+    retry: {
+      title: 'Retry',
+      note: hasFailed && !visit.isAnswered && !isFree && left > 0 ? 'Uses 1 lookup' : undefined,
+      busy: query.isFetching || isReopening,
+      onPress: refresh,
+    },
   };
 }

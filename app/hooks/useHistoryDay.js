@@ -11,17 +11,16 @@ export function useHistoryDay({ coverage }) {
   const { showHistoryDay } = useMapView();
   const { isPro, openPaywall } = usePlan();
   const today = useToday();
-  const [returnedFrom] = useState(visit.leftAt?.stormDay);
+  const [returnedFrom] = useState(visit.leftFor);
 
-  // The way back is taken once. The next opening is a new visit.
-  const arrive = useEffectEvent(() => returnedFrom && changeVisit({ leftAt: null }));
+  const arrive = useEffectEvent(() => returnedFrom && changeVisit({ leftFor: null }));
   useEffect(() => void arrive(), []);
 
   const isLocked = (row) => !isPro && !isDayFree(row.stormDay, today);
 
   function open(row) {
     const show = () => {
-      changeVisit({ leftAt: { time: Date.now(), stormDay: row.stormDay } });
+      changeVisit({ leftFor: row.stormDay });
       showHistoryDay({ place: visit.place, row, coverage });
     };
     if (!isLocked(row)) return show();

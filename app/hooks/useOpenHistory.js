@@ -4,8 +4,8 @@ import { placeKey } from '../../core/place.js';
 import { FREE_LOOKUPS_A_DAY } from '../../core/plan.js';
 import { lookupsLeftWords, mayLookUp } from '../../core/quota.js';
 import { healthQuery } from '../api/health';
-import { RETURN_WITHIN_MS } from '../api/history';
 import { useVisit } from '../context/HistoryContext';
+import { useMapView } from '../context/MapViewContext';
 import { usePlan } from '../context/PlanContext';
 import { quotaRecord } from '../services/quota';
 import { loadSavedHistory } from '../services/savedHistories';
@@ -13,14 +13,13 @@ import { useSampleMode } from './useSampleMode';
 
 const NO_LOOKUPS_REASON = `${lookupsLeftWords(0)}. The free ${FREE_LOOKUPS_A_DAY} come back at midnight, and Pro has no limit.`;
 
-/**
- * Returns `openHistory(place)`, which shows the history or, with no lookups left, the Paywall.
- * Coming back from a day on the map resumes the visit, unless `anew` is set.
- */
-export function useOpenHistory() {
+const isAt = (place, other) => other?.place && placeKey(other.place) === placeKey(place);
+
+/** Returns `(place)`, which starts a visit or, with no lookups left, opens the Paywall. */
+export function useStartHistory() {
   const queryClient = useQueryClient();
   const { isPro, openPaywall } = usePlan();
-  const { visit, startVisit, showVisit } = useVisit();
+  const { visit, startVisit } = useVisit();
   const isSample = useSampleMode();
 
   const isOffline = () =>
@@ -29,17 +28,25 @@ export function useOpenHistory() {
       () => true,
     );
 
-  return async function openHistory(place, { anew = false } = {}) {
-    const last = visit && placeKey(visit.place) === placeKey(place) ? visit : null;
-    if (!anew && last?.leftAt && Date.now() - last.leftAt.time < RETURN_WITHIN_MS) {
-      return showVisit();
-    }
-    const start = () => startVisit(place, last?.dateText ?? '');
-    if (isPro || mayLookUp(await quotaRecord.load(), place, deviceDateOf(Date.now()))) {
-      return start();
-    }
+  return async function startHistory(place) {
+    const day = deviceDateOf(Date.now());
+    const dateText = isAt(place, visit) ? visit.dateText : '';
+    const start = (mayAsk) => startVisit({ place, day, mayAsk, dateText });
+    if (isPro || mayLookUp(await quotaRecord.load(), place, day)) return start(true);
     // Offline, a saved history is no lookup, so it opens with none left.
-    if ((await loadSavedHistory(place, isSample)) && (await isOffline())) return start();
-    return openPaywall(NO_LOOKUPS_REASON, start);
+    if ((await loadSavedHistory(place, isSample)) && (await isOffline())) return start(false);
+    return openPaywall(NO_LOOKUPS_REASON, () => start(true));
   };
+}
+
+/**
+ * Returns `(place)` for the map's pin and cards. While the place's history or one of its days is
+ * showing, nothing on screen says what a lookup costs, so its visit goes on for free.
+ */
+export function useOpenHistory() {
+  const { showVisit, pane } = useVisit();
+  const { historyDay } = useMapView();
+  const startHistory = useStartHistory();
+  return (place) =>
+    isAt(place, historyDay) || isAt(place, pane) ? showVisit() : startHistory(place);
 }

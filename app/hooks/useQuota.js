@@ -4,12 +4,12 @@ import { quotaRecord } from '../services/quota';
 import { useToday } from './useClock';
 import { useRecord } from './useRecord';
 
-/** What a lookup of `place` costs today. Nothing is allowed until the count has loaded. */
+/** What a lookup of `place` costs today. */
 export function useQuota(place) {
   const { isPro } = usePlan();
   const { value: quota, isLoaded } = useRecord(quotaRecord);
   const today = useToday();
   const left = lookupsLeft(quota, today);
   const isFree = isPro || wasLookedUp(quota, place, today);
-  return { isLoaded, isPro, left, isFree, isAllowed: isPro || (isLoaded && (isFree || left > 0)) };
+  return { isLoaded, isPro, left, isFree, isAllowed: isFree || left > 0 };
 }

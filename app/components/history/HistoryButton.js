@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { lookupsLeftWords } from '../../../core/quota.js';
-import { useOpenHistory } from '../../hooks/useOpenHistory';
+import { useStartHistory } from '../../hooks/useOpenHistory';
 import { useQuota } from '../../hooks/useQuota';
 import { CloudHailIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
@@ -14,14 +14,14 @@ function costWords({ isLoaded, isPro, isFree, left }) {
 
 /** Opens the history of `place`, and says beforehand what that will use. */
 export function HistoryButton({ place, style }) {
-  const openHistory = useOpenHistory();
+  const startHistory = useStartHistory();
   const quota = useQuota(place);
   const [isOpening, setOpening] = useState(false);
 
   function open() {
     // Only with no lookups left can opening wait on the network.
     setOpening(!quota.isAllowed);
-    openHistory(place).finally(() => setOpening(false));
+    startHistory(place).finally(() => setOpening(false));
   }
 
   return (
@@ -30,7 +30,7 @@ export function HistoryButton({ place, style }) {
       note={costWords(quota)}
       icon={CloudHailIcon}
       busy={isOpening}
-      locked={quota.isLoaded && !quota.isAllowed}
+      locked={!quota.isAllowed}
       onPress={open}
       style={style}
     />

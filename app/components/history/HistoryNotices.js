@@ -7,10 +7,9 @@ import { fetchTimeWords } from './CoverageNotes';
 
 /** What must be known before reading the rows: that they are made up, old or incomplete. */
 export function HistoryNotices({ lookup }) {
-  const { history, hasFailed, refusal, fuller, isSavedChosen, chooseSaved } = lookup;
+  const { history, hasFailed, refusal, retry, fuller, isSavedChosen, chooseSaved } = lookup;
   const isFrameMarked = useSampleMode();
   const gaps = gapWarning(history.coverage.gaps);
-  const retry = { title: 'Retry', busy: lookup.isRefreshing, onPress: lookup.refresh };
   const savedOn = fetchTimeWords(fuller ?? history);
   return (
     <>

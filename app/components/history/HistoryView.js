@@ -15,23 +15,18 @@ const SKELETON_HEIGHTS = [190, 130, 50, 150];
 
 /** The current visit's history, for the screen and for the wide pane. */
 export function HistoryView({ onBack, bottomInset }) {
-  const { visit, changeVisit } = useVisit();
+  const { visit } = useVisit();
   const { insets } = useLayout();
   const lookup = useHistory();
   const dateField = useRef(null);
   const [isPastAddress, setPastAddress] = useState(false);
-
-  function leave() {
-    changeVisit({ leftAt: null });
-    onBack();
-  }
 
   return (
     <View style={styles.view}>
       <HistoryBar
         place={visit.place}
         showsAddress={isPastAddress}
-        onBack={leave}
+        onBack={onBack}
         onFindDate={lookup.history && (() => dateField.current?.focus())}
       />
       {lookup.history ? (
@@ -55,12 +50,12 @@ export function HistoryView({ onBack, bottomInset }) {
   );
 }
 
-const Failure = ({ lookup: { refusal, refresh, isRefreshing } }) => (
+const Failure = ({ lookup: { refusal, retry } }) => (
   <View role="alert">
     <EmptyState
       icon={refusal ? CircleAlertIcon : WifiOffIcon}
       title="Couldn't get this history"
-      action={{ title: 'Retry', busy: isRefreshing, onPress: refresh }}
+      action={retry}
     >
       {refusal ?? "Couldn't reach the server. Check your connection."} No lookup was used.
     </EmptyState>
