@@ -36,6 +36,8 @@ export function formatShortDistance(meters, units) {
 export const formatTemperature = (fahrenheit, units) =>
   `${Math.round(units === 'metric' ? ((fahrenheit - 32) * 5) / 9 : fahrenheit)}°`;
 
+// Intl is slow to start, and on Hermes slow at every call.
+const withCommas = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** "1 report", "1,200 reports". */
-export const countOf = (count, noun) =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+export const countOf = (count, noun) => `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -114,7 +114,7 @@ test('acceptance 3: 2.00 at 0.8 mile and 2.50 at 4 read 2.00, 2.00, 2.50', async
   await expect(historyRows(page, 'May 3, 2024')).toContainText(
     '2 reports, nearest 0.8 mi N, 5:00 PM CDT',
   );
-  await expect(page.getByText(/^Latest hail reported/).locator('../..')).toContainText(
+  await expect(page.getByText(/^Latest .* · May 3, 2024/).locator('../..')).toContainText(
     /2\.50 in\s*within 5 miles.*4\.0 mi N\s*Closer: 2\.00 in within 1 mile/s,
   );
   await expect(historyRows(page, 'April 28, 2021')).toContainText(/—\s*no size\s*1\.25\s*1\.25/);

@@ -72,6 +72,18 @@ test('2.00 at 0.8 mile and 2.50 at 4 read 2.00, 2.00, 2.50, and use one lookup',
   await screen.findByText('2 lookups left today');
 });
 
+test('the first screenful tells of a later gap, and of the house that a town stands in for', async () => {
+  const gaps = [{ from: '2024-07-01', to: '2024-07-31' }];
+  const standIn = { ...HOUSE, precision: 'city', typed: '9 elm st' };
+  await start({
+    routes: { '/history': historyOf([ROW], { gaps }), '/geocode': [] },
+    records: { recents: withRecent([], standIn, 0) },
+  });
+  await openHistory();
+  await screen.findByText('Latest in incomplete data · May 3, 2024');
+  await screen.findByText('In place of “9 elm st”');
+});
+
 test('Share PDF gives the margins once, and a readable name', async () => {
   await start({ pro: true });
   await openHistory();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { queryClient } from '../api/queryClient';
 import { forgetRecords } from '../services/records';
@@ -30,6 +31,9 @@ jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('expo-sensors', () => require('./mocks/sensors'));
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// A query can settle between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // A timer that collects old queries would keep Jest from ending.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -47,6 +47,12 @@ export function nightWords(row) {
   return `Local ${dates.length === 1 ? 'date' : 'dates'} ${dates.map(monthAndDay).join(' and ')}`;
 }
 
+/** Hail after the newest row could lie in a gap, and then that row is not known to be the latest. */
+export const latestWords = ({ rows, coverage }) =>
+  coverage.gaps.some((gap) => gap.to > rows[0].stormDay)
+    ? 'Latest in incomplete data'
+    : 'Latest hail reported';
+
 /** What a history with no rows does and does not say. */
 export function emptyWords({ gaps }) {
   const when = gaps.length > 0 ? 'on the days that the data covers' : 'since 2015';

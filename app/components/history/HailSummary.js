@@ -3,7 +3,7 @@ import { formatDate } from '../../../core/dates.js';
 import { everydayName } from '../../../core/hailSizes.js';
 import { largestReportOf, ringOf, ringsOf } from '../../../core/history/rows.js';
 import { largestByRing } from '../../../core/history/summary.js';
-import { largestWords, nightWords, withinWords } from '../../../core/history/words.js';
+import { largestWords, latestWords, nightWords, withinWords } from '../../../core/history/words.js';
 import { formatSize, sizeParts } from '../../../core/units.js';
 import { useUnits } from '../../hooks/useSettings';
 import { DetailCard } from '../shared/DetailCard';
@@ -12,7 +12,8 @@ import { Heading, Text } from '../shared/Text';
 import { RowMarks } from './HistoryRow';
 
 /** The newest storm day: its largest report with its ring, and any smaller hail that was closer. */
-export function LatestHero({ row }) {
+export function LatestHero({ history }) {
+  const [row] = history.rows;
   const units = useUnits();
   const report = largestReportOf(row);
   const closer = ringsOf(row).find(({ inches }) => inches !== null && inches < row.max5);
@@ -20,7 +21,7 @@ export function LatestHero({ row }) {
   return (
     <View accessible style={styles.latest}>
       <Hero
-        overline={`Latest hail reported · ${formatDate(row.stormDay)}`}
+        overline={`${latestWords(history)} · ${formatDate(row.stormDay)}`}
         figure={value}
         unit={unit && ` ${unit}`}
       />

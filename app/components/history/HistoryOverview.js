@@ -23,7 +23,7 @@ export function HistoryOverview({ place, lookup, askedDate }) {
         <PlaceHeading place={place} />
         <HistoryNotices lookup={lookup} />
         {latest ? (
-          <LatestHero row={latest} />
+          <LatestHero history={history} />
         ) : (
           <EmptyState icon={RadarIcon} title="No reports on record">
             {emptyWords(history.coverage)}

@@ -14,6 +14,11 @@ export function PlaceHeading({ place }) {
       <Heading centered style={styles.label}>
         {place.precision === 'address' ? place.label.replace(', ', ',\n') : place.label}
       </Heading>
+      {place.typed && (
+        <Text kind="caption" tone="caution" centered>
+          In place of “{place.typed}”
+        </Text>
+      )}
       {place.sample && <Badge title={`${SAMPLE_LABEL}: a made-up address`} />}
       <Text kind="caption" tone={tone} centered>
         <Text kind="caption" tone={tone} bold>
