@@ -1,5 +1,5 @@
 import { useDeferredValue, useRef, useState } from 'react';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { findDate } from '../../../core/history/findDate.js';
 import { yearsOf } from '../../../core/history/summary.js';
 import { readTypedDate } from '../../../core/history/typedDate.js';
@@ -8,30 +8,16 @@ import { useVisit } from '../../context/HistoryContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useNow } from '../../hooks/useClock';
 import { useHistoryDay } from '../../hooks/useHistoryDay';
-import { useStartingRow } from '../../hooks/useStartingRow';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Button } from '../shared/Button';
 import { CoverageNotes } from './CoverageNotes';
 import { DateFinder } from './DateFinder';
 import { HistoryOverview } from './HistoryOverview';
-import { HistoryRow } from './HistoryRow';
-import { TableKey, YearHeader } from './TableHeadings';
+import { HistoryTable } from './HistoryTable';
+import { TableKey } from './TableHeadings';
 import { YearChart } from './YearChart';
 
 const ADDRESS_HEIGHT = 44;
-
-const sectionsOf = (years, shownRows) =>
-  years
-    .map(({ year, hasGap, rows }) => ({
-      key: String(year),
-      hasGap,
-      data: rows.filter((row) => shownRows.includes(row)),
-    }))
-    .filter(({ data }) => data.length > 0)
-    .reverse();
-
-const keyOf = (row) => row.stormDay;
-const yearHeader = ({ section }) => <YearHeader year={section.key} hasGap={section.hasGap} />;
 
 /** A history as one scrolling list. A date that has rows narrows the table to them. */
 export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
@@ -47,13 +33,11 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
   const found = date && findDate(history, date, now);
   const rows = found?.rows.length > 0 ? found.rows : history.rows;
   const years = yearsOf(history, stormDay);
-  const sections = sectionsOf(years, rows);
   const day = useHistoryDay(history);
-  const start = useStartingRow(list, sections, day.returnedFrom);
   // The first screenful is drawn alone, and what lies under it a moment later.
   const isWhole = useDeferredValue(true, Boolean(day.returnedFrom));
 
-  const scrollTo = (y) => list.current.getScrollResponder().scrollTo({ y, animated: false });
+  const scrollTo = (y) => list.current.scrollTo({ y, animated: false });
   const setDateText = (dateText) => changeVisit({ dateText });
 
   function pull() {
@@ -97,24 +81,17 @@ export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
     </View>
   );
 
-  const historyRow = ({ item }) => (
-    <HistoryRow row={item} locked={day.isLocked(item)} onOpen={day.open} />
-  );
-
   return (
-    <SectionList
+    <HistoryTable
       ref={list}
-      sections={isWhole ? sections : []}
-      keyExtractor={keyOf}
-      renderSectionHeader={yearHeader}
-      renderItem={historyRow}
-      ListHeaderComponent={header}
-      ListFooterComponent={isWhole ? footer : null}
-      {...start}
-      // Small batches keep a slow phone's frames short while the list fills.
-      maxToRenderPerBatch={4}
-      windowSize={9}
-      stickySectionHeadersEnabled
+      rows={rows}
+      years={years}
+      day={day}
+      header={header}
+      footer={footer}
+      isWaiting={!isWhole}
+      // Android keeps a field focused under a closed keyboard, and "Go to a date" would do nothing.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       scrollEventThrottle={32}
