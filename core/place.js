@@ -10,7 +10,7 @@ import { formatShortDistance } from './units.js';
  * @property {string} [state] its two-letter code; search results have it
  * @property {boolean} [clear] the one thing that the query can mean, which the Search key may choose
  * @property {boolean} [standIn] a house was asked for, and this street, ZIP or town stands in for it
- * @property {boolean} [pending] a stand-in while the streets around it download
+ * @property {boolean} [pending] streets that may hold a better match are downloading
  * @property {boolean} [sample] from the generated street table
  * @property {string} [typed] the address that a stand-in stands in for, as the user typed it
  * @property {'hand' | 'device'} [placedBy] how a point that no search gave was placed

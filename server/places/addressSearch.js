@@ -110,7 +110,8 @@ export function searchAddress(tables, query, house, near) {
   const pending = hasStreet && where.whole && !certain && tables.fetchStreetsAround(where);
   if (best) {
     const results = tellTwinsApart(placings.map((placing) => addressResult(house, placing)));
-    return clearIf(!pending && isClear(placings), results);
+    if (pending) return results.map((result) => ({ ...result, pending }));
+    return clearIf(isClear(placings), results);
   }
 
   // The number may belong to the street's name, as in "8 Mile Rd".

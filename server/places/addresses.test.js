@@ -125,13 +125,22 @@ const CLEAR = [
   [inNorman('412 Cañon Ct'), '412 canon court norman ok'],
   [inNorman('412 8 Mile Rd'), '412 Eight Mile Road Norman OK'],
   [inNorman('412 Acres St'), '412 Acres St Norman OK'],
+  [
+    MAPLE,
+    '412 Maple St, Norman, OK 73069 (405) 555-0100',
+    '412 Maple St, Norman, OK 73069, Cleveland County',
+    '412 Maple St, City of Norman, OK',
+    '#412 Maple St Norman OK',
+    'PO Box 7, 412 Maple St, Norman OK',
+    '412 Maple St in Norman OK',
+  ],
   [inNorman('598 Maple St'), '598 Maple St Norman OK'],
   [
     '412 Quinn St NW, Coon Rapids, MN 55433',
     '412 Quinn St NW Coon Rapids MN',
     '412 Quinn St NW, Minneapolis, MN 55433',
   ],
-  ['10250 Co Rd 31200, Paris, TX 75462', '10250 CR 31200, Paris TX'],
+  ['10250 Co Rd 31200, Paris, TX 75462', '10250 CR 31200, Paris TX', '10,250 CR 31200, Paris TX'],
   ['412 FM 195, Paris, TX 75462', '412 Farm to Market Road 195 Paris TX'],
   ['900 E St, Lincoln, NE 68508', '900 E St, Lincoln NE'],
   ['20 Elm St, Saint Louis, MO 63102', '20 Elm St St Louis MO', '20 Elm St Louis MO'],
@@ -169,6 +178,10 @@ const UNSURE = [
     '412 N Maple St Norman OK',
     '412 Maple St, Tulsa OK 73069',
     '412 Maple St, Norman OK 00000',
+    '412 Maple St, Summit Hill, Norman OK',
+    '412 Maple St, Norman Township, OK',
+    '412 & 414 Maple St Norman OK',
+    '412 Maple St Nowheresville Oklahoma',
   ],
   [inNorman('412 US Hwy 77'), '412 us highw', '412 hihgway 77 norman ok'],
   [inNorman('413 Boyd St'), '413 Boyd St Norman OK'],
@@ -224,6 +237,12 @@ for (const [text, label] of STAND_INS) {
     }
   });
 }
+
+test('a town that the tables lack gives no house far from the map, or in another state', () => {
+  const wichita = { lat: 37.7, lon: -97.3 };
+  assert.deepEqual(places.search('412 Maple St, Nowheresville, OK', wichita), []);
+  assert.deepEqual(places.search('412 Quinn St NW, Nowheresville, MI'), []);
+});
 
 test('a house lies its share of the way along its own side of the block', () => {
   const at = (text) => places.search(inNorman(text))[0];

@@ -3,6 +3,7 @@ import { searchAddress, searchStreets } from './addressSearch.js';
 import { readEndings, zipOf } from './query/ending.js';
 import { findHouse } from './query/house.js';
 import { readPoint } from './query/point.js';
+import { reworded, withoutClutter } from './query/rewordings.js';
 import { isPlainSuffix } from './query/streetName.js';
 import { splitWords } from './query/words.js';
 import { MAX_RESULTS, clearIf, pointResult } from './results.js';
@@ -17,10 +18,6 @@ import { searchTowns, searchZips } from './townSearch.js';
  * @property {(where: object) => boolean} fetchStreetsAround says whether any are on their way
  */
 
-// As map sites write it: "Norman, Cleveland County, Oklahoma".
-const COUNTY_PART = /,[^,\d]+ (county|parish)\s*(?=,)/i;
-// As a twin's label ends: "(another block, 0.4 mi NE)".
-const CLOSING_REMARK = /(?<=\w) \([^()]*\) *$/;
 const ZIP_THEN_STATE = /(?<=[a-z],? )(\d{5}),? ([a-z]{2})$/i;
 
 /** "Norman 73069 OK" in the usual order. */
@@ -65,18 +62,24 @@ function searchWords(tables, text, near) {
     : searchWithoutHouse(tables, query, near);
 }
 
+const unconfirmed = (results) => results.map(({ clear, ...result }) => result);
+
+const exactness = ([first]) => (first ? 1 + ['street', 'address'].indexOf(first.precision) : -1);
+
 function searchText(tables, text, near) {
   const results = searchWords(tables, text, near);
-  if (results[0]?.clear || !COUNTY_PART.test(text)) return results;
-  const withoutCounty = searchWords(tables, text.replace(COUNTY_PART, ''), near);
-  return withoutCounty.length > 0 ? withoutCounty : results;
+  const other = !results[0]?.clear && reworded(text);
+  if (!other) return results;
+  const others = searchWords(tables, other.text, near);
+  if (exactness(others) < exactness(results) + Number(other.guess)) return results;
+  return other.guess ? unconfirmed(others) : others;
 }
 
 /** A result's own label finds that result, even among equals. */
 function withLabelFirst(results, text) {
   const at = results.findIndex(({ label }) => label === text);
   if (at <= 0) return results;
-  return [results[at], ...results.toSpliced(at, 1)].map(({ clear, ...result }) => result);
+  return unconfirmed([results[at], ...results.toSpliced(at, 1)]);
 }
 
 /**
@@ -91,5 +94,5 @@ export function search(tables, text, near) {
     return clearIf(true, locality ? [pointResult(point, locality)] : []);
   }
   const center = near && isInCoverageBox(near) ? near : undefined;
-  return withLabelFirst(searchText(tables, text.replace(CLOSING_REMARK, ''), center), text.trim());
+  return withLabelFirst(searchText(tables, withoutClutter(text), center), text.trim());
 }

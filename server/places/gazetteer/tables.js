@@ -39,7 +39,11 @@ const SHORT_NAMES = {
   'New York City, NY': ['New York', 'NYC'],
   'Boise City, ID': ['Boise'],
   'Lexington-Fayette, KY': ['Lexington'],
-  'Oklahoma City, OK': ['Oklahoma City', 'OKC'],
+  'Oklahoma City, OK': ['Oklahoma City', 'OKC', 'Okla City'],
+  'Colorado Springs, CO': ['Colorado Springs', 'Colo Springs'],
+  'Kansas City, MO': ['Kansas City', 'KC'],
+  'Las Vegas, NV': ['Las Vegas', 'Vegas'],
+  'Philadelphia, PA': ['Philadelphia', 'Philly'],
 };
 
 const nameKey = (name) => keyOf(splitWords(name).words);

@@ -18,6 +18,7 @@ import { townsBefore } from './townPart.js';
  * @property {object} [zip]
  * @property {string[]} [states]
  * @property {boolean} doubtful a part of the query was left out, or disagrees with the rest
+ * @property {boolean} leftOut words after the street were ignored
  * @property {boolean} zipDisagrees the typed ZIP is in another state than the typed one
  * @property {boolean} overlaps its street takes a word from a longer town name
  * @property {number} cost lower is likelier
@@ -52,14 +53,16 @@ function townChoices({ gazetteer, query, from, near, stateDisagrees }, ending, z
       doubtful,
       overlaps: start > longest.start && longest.start > from && longest.towns[0].quality === EXACT,
       cost: townCost(towns, end - start, wholeState || zip) + (doubtful ? COST.farFromZip : 0),
-      mayLeaveOut: (atComma) => atComma && query.breaks.includes(start),
+      // The MI of "Canton Township, MI" is not the start of Minneapolis.
+      mayLeaveOut: (atComma) => atComma && query.breaks.includes(start) && !ending.endsInState,
     };
   });
 
   // With no town before it, "Ct" or "NE" belongs to the street.
   const couldBeStreet = isStreetWord(query.words[end]) && !query.breaks.includes(end);
   if (states && (!wholeState || (couldBeStreet && !zip))) return choices;
-  const mayLeaveOut = () => Boolean(zip) && !stateDisagrees;
+  // What is left out before a state may be a town that our tables lack.
+  const mayLeaveOut = () => (zip ? !stateDisagrees : Boolean(states) && !longest);
   return [
     ...choices,
     {
@@ -89,6 +92,7 @@ function readingsWith(context, ending) {
       zip,
       states,
       doubtful: town.doubtful || leftOut || zipIgnored,
+      leftOut,
       zipDisagrees: zipIgnored && Boolean(typedZip),
       overlaps: town.overlaps,
       cost: town.cost + cost,

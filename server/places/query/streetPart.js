@@ -14,7 +14,10 @@ function costOfEnding(street, rest, atComma, mayLeaveOut) {
   if (isUnitWord(rest[0]) && isUnit(rest) && !numbersTheRoad) return COST.unit;
   if (!atComma && (!looksComplete(street) || routeKind(street.slice(-2)))) return undefined;
   if (isUnit(rest)) return COST.bareUnit;
-  return !isStreetWord(rest[0]) && mayLeaveOut(atComma) ? COST.leftOut : undefined;
+  // A neighborhood can start like a suffix: "412 Maple St, Summit Hill, Saint Paul".
+  const standsApart =
+    atComma && looksComplete(street) && !DIRECTIONS.has(rest[0]) && rest.length > 1;
+  return (standsApart || !isStreetWord(rest[0])) && mayLeaveOut(atComma) ? COST.leftOut : undefined;
 }
 
 /**

@@ -94,8 +94,8 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped }
 
   const unplaced = readings
     .filter(
-      ({ street, zip, towns, zipDisagrees }) =>
-        street.length > 0 && !zip && towns.length === 0 && !zipDisagrees,
+      ({ street, zip, towns, zipDisagrees, leftOut }) =>
+        street.length > 0 && !zip && towns.length === 0 && !zipDisagrees && !leftOut,
     )
     .map((reading) => ({
       reading,

@@ -63,6 +63,15 @@ test('an address over the county line is found in the next county', async (t) =>
   assert.equal((await settled(places, MAPLE)).precision, 'address');
 });
 
+test('a near miss is pending while the next county may hold the house', async (t) => {
+  const { places } = await online(t, { [addrfeatPath('40087')]: addrfeatZip('40087') });
+  const nextBlock = block({ name: 'Maple St', zip: '73069', lat: 35.2, lon: -97.4, first: 300 });
+  await places.importFile(writeAddrfeatZip('40027', [nextBlock]));
+  const [near] = places.search(MAPLE);
+  assert.deepEqual([near.precision, near.pending, near.clear], ['address', true, undefined]);
+  assert.notEqual((await settled(places, MAPLE)).lat, near.lat);
+});
+
 test('nothing is fetched for a town, a street, a PO box or a half-typed town', async (t) => {
   const { places, asked } = await online(t, {});
   for (const text of [
