@@ -1,6 +1,7 @@
 // The Census Bureau's TIGER/Line address range features: a zipped shapefile for each county.
 import { unzipSync } from 'fflate';
-import { open as openShapefile } from 'shapefile';
+// The browser build decodes text natively. The Node one brings a decoder that doubles a county's time.
+import shapefile from 'shapefile/dist/shapefile.js';
 import { unknownFormat } from '../../errors.js';
 import { MAX_ZIP_BYTES } from './census.js';
 
@@ -96,7 +97,7 @@ export async function readAddrfeat(bytes, onSegment) {
   const damaged = (error) => {
     throw new Error(`the shapefile inside is damaged (${error.message})`);
   };
-  const source = await openShapefile(shp, dbf, { encoding: 'utf-8' }).catch(damaged);
+  const source = await shapefile.open(shp, dbf, { encoding: 'utf-8' }).catch(damaged);
   let columns;
   for (let row; !(row = await source.read().catch(damaged)).done;) {
     columns ??= findColumns(row.value.properties);
