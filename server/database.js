@@ -9,9 +9,9 @@ import { isDamage } from './errors.js';
  *   of them that it has had
  */
 export function openDatabase(file, migrations) {
-  mkdirSync(dirname(file), { recursive: true });
   let db;
   try {
+    mkdirSync(dirname(file), { recursive: true });
     db = new Database(file, { timeout: 30_000 });
     // Readers then see the last whole import while the next is being written.
     db.pragma('journal_mode = WAL');
@@ -42,15 +42,20 @@ export function openReplaceable(file, open, log) {
 }
 
 /** SQLite's errors don't say which file they are about. Those of the returned function do. */
-export const namingFile =
-  (file, work) =>
-  (...input) => {
+export function namingFile(file, work) {
+  const rethrow = (error) => {
+    error.file ??= file;
+    throw error;
+  };
+  return (...input) => {
     try {
-      return work(...input);
+      const result = work(...input);
+      return result instanceof Promise ? result.catch(rethrow) : result;
     } catch (error) {
-      throw Object.assign(error, { file });
+      return rethrow(error);
     }
   };
+}
 
 function migrate(db, migrations) {
   const version = () => db.pragma('user_version', { simple: true });

@@ -28,8 +28,8 @@ export function explain(error) {
   if (/^SQLITE_IOERR/.test(error.code)) {
     return `${error.file ?? 'A database in the data folder'} could not be read or written (${error.code}): the disk may be full, over its quota or failing. What was stored before is intact.`;
   }
-  if (/^SQLITE_(CANTOPEN|READONLY)/.test(error.code)) {
-    return `${error.file ?? 'A database in the data folder'} can't be written to. Check its folder's permissions, or choose another with --data.`;
+  if (/^SQLITE_(CANTOPEN|READONLY)/.test(error.code) || error.syscall === 'mkdir') {
+    return `${error.file ?? 'The data folder'} can't be written to (${error.code}). Check the folder's permissions, or choose another with --data.`;
   }
   if (error.code === 'EADDRINUSE') {
     return `Port ${error.port} is in use. Stop what has it, or choose another with --port.`;

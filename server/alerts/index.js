@@ -1,3 +1,4 @@
+import { namingFile } from '../database.js';
 import { notFound, unavailable } from '../errors.js';
 import { openCountyTable } from './countyTable.js';
 import { createInstalls } from './installs.js';
@@ -14,8 +15,12 @@ export function openAlerts(surroundings, services) {
   const { dataDir, clock } = surroundings;
   const db = openAlertsStore(dataDir);
   const countyTable = openCountyTable(surroundings);
-  const installs = createInstalls(db, clock);
-  const mailbox = createMailbox(db, clock);
+  const named = (methods) =>
+    Object.fromEntries(
+      Object.entries(methods).map(([name, work]) => [name, namingFile(db.name, work)]),
+    );
+  const installs = named(createInstalls(db, clock));
+  const mailbox = named(createMailbox(db, clock));
   const warnings = createWarnings(surroundings, mailbox);
   const finder = createOfficeFinder(services, countyTable);
   const parts = { clock, openedAt: clock(), services, finder, mailbox };

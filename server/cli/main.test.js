@@ -69,10 +69,11 @@ test('bad input ends with a message that names it', async () => {
     [['serve', '--now', 'yesterday'], /--now.*2024-05-21T19:30Z/],
     [['import', join(data, 'missing')], /missing: no such file or folder/],
     [['import', notes], /notes.docx: not loaded: not a .csv/],
+    [['serve'], /notes.docx.*can't be written to.*--data/, notes],
     [['import', tempDir()], /Found nothing to load/],
   ];
-  for (const [args, message] of cases) {
-    const { code, output } = await runHailServer([...args, '--data', data]);
+  for (const [args, message, folder = data] of cases) {
+    const { code, output } = await runHailServer([...args, '--data', folder]);
     assert.match(output, message);
     assert.equal(code, 1);
   }

@@ -18,11 +18,11 @@ export async function serve(services, options) {
   }
 
   const app = await buildApp(services, options);
+  const jobs = [archiveJobs, weatherJobs, alertsJobs].flatMap((list) => list(services));
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await app.listen({ port: options.port, host: options.host });
   log.info(`Serving at ${app.listeningOrigin}`);
 
-  const jobs = [archiveJobs, weatherJobs, alertsJobs].flatMap((list) => list(services));
   const stopJobs = startJobs(jobs, log);
   await stopSignal;
   stopJobs();

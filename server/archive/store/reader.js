@@ -77,10 +77,11 @@ export function openReader(dataDir, clock) {
       coverage: coverage(),
     })),
 
-    reportsBetween: ({ from, to }) =>
+    reportsBetween: inOneView(({ from, to }) =>
       recordsBetween
         .all(stormDayOf(from), stormDayOf(to), from, to)
         .map(({ record }) => JSON.parse(record)),
+    ),
 
     close: () => db.close(),
   };
