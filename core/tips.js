@@ -18,6 +18,6 @@ export const TIPS = {
   },
   pullToRefresh: {
     title: 'Check again',
-    text: 'Pull the Dashboard or the Inbox down to refresh it.',
+    text: 'On a phone, pull the Dashboard or the Inbox down to refresh it.',
   },
 };

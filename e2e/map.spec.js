@@ -15,7 +15,7 @@ import { searchFor } from './support/search.js';
 const MONTH = [PINS.woodward, PINS.wind, PINS.tulsa, PINS.norman];
 const inOklahoma = { records: { filter: filterOf() } };
 
-test('check 5: a long press shows only that day, and the X brings all back', async ({
+test('acceptance 5: a long press shows only that day, and the X brings all back', async ({
   page,
   serve,
   openApp,
@@ -35,7 +35,7 @@ test('check 5: a long press shows only that day, and the X brings all back', asy
   await expectPins(page, MONTH);
 });
 
-test('check 10: reports at one spot fan out, and each card opens', async ({
+test('acceptance 10: reports at one spot fan out, and each card opens', async ({
   page,
   serve,
   openApp,

@@ -8,7 +8,7 @@ const OFFLINE = 'Offline – showing saved data';
 const radio = (page, name) => page.getByRole('radio', { name });
 const checkbox = (page, name) => page.getByRole('checkbox', { name });
 
-test('check 4: a second state or an older date opens the Paywall, and changes nothing', async ({
+test('acceptance 4: a second state or an older date opens the Paywall, and changes nothing', async ({
   page,
   serve,
   openApp,

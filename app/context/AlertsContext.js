@@ -18,6 +18,7 @@ export function AlertsProvider({ children }) {
     const onOpen = (id) => navigation.navigate('Message', { id });
     const onShow = ({ id, title, body }) =>
       showToast({
+        mostLines: 3,
         message: `${title}\n${body}`,
         action: { title: 'Open', onPress: () => onOpen(id) },
       });

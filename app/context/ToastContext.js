@@ -26,7 +26,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns `showToast({ message, action?: { title, onPress } })`; null hides the one shown. */
+/** Returns `showToast({ message, mostLines?, action?: { title, onPress } })`; null hides the one shown. */
 export const useToast = () => use(ShowToastContext);
 
 export const useShownToast = () => use(ShownToastContext);

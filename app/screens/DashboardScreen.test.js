@@ -127,5 +127,5 @@ test('an old day opens with all its states once Pro is bought for it', async () 
 
 test('a phone is told of pull to refresh', async () => {
   await openDashboard({}, { settings: { seenTips: [] } });
-  expect(await screen.findByText(/^Pull the Dashboard/)).toBeOnTheScreen();
+  expect(await screen.findByText(/pull the Dashboard/)).toBeOnTheScreen();
 });

@@ -7,13 +7,13 @@ import { Mark } from './Mark';
 import { Text } from './Text';
 
 /** The children fill a phone. In a wide window they take the side pane, with `aside` beside them. */
-export function Panes({ aside = <Backdrop />, children }) {
+export function Panes({ aside, children }) {
   const { colors } = useTheme();
   const { isWide, paneWidth } = useLayout();
   return (
     <View style={[styles.panes, { backgroundColor: colors.page }]}>
       <View style={{ width: paneWidth }}>{children}</View>
-      {isWide && <View style={styles.aside}>{aside}</View>}
+      {isWide && <View style={styles.aside}>{aside ?? <Backdrop />}</View>}
     </View>
   );
 }

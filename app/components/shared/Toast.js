@@ -25,7 +25,13 @@ export function Toast() {
   return (
     <View style={[styles.strip, { top: insets.top + 8 }]}>
       <Appear style={[styles.toast, FLOATING_SHADOW, { backgroundColor: colors.text }]}>
-        <Text kind="label" tone="page" role="alert" style={styles.message}>
+        <Text
+          kind="label"
+          tone="page"
+          role="alert"
+          numberOfLines={toast.mostLines}
+          style={styles.message}
+        >
           {toast.message}
         </Text>
         {toast.action && (
