@@ -1,7 +1,7 @@
 import { STATES } from '../../../core/states.js';
 
 export const columnName = (cell) =>
-  cell.replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
+  cell.normalize('NFKC').replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
 
 const STATE_CODES = new Map(
   STATES.flatMap(({ code, name }) => [
@@ -18,7 +18,7 @@ const PLAIN_NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 /** NaN for anything but a plain number. No measurement reaches 1,000, so a comma is a decimal one. */
 export function numberIn(cell) {
   if (PLAIN_NUMBER.test(cell)) return Number(cell);
-  const text = cell.trim().replace(',', '.').replace('−', '-');
+  const text = cell.normalize('NFKC').trim().replace(',', '.').replace('−', '-');
   return PLAIN_NUMBER.test(text) ? Number(text) : NaN;
 }
 

@@ -18,6 +18,12 @@ test('reads standard time and knots', async () => {
   assert.deepEqual([time, windMph, sizeIn], [Date.parse('2024-05-04T06:30Z'), 60, null]);
 });
 
+test('full-width letters and digits read as plain ones', async () => {
+  const cells = { EVENT_TYPE: 'Ｈａｉｌ', MAGNITUDE: '１.７５' };
+  const [{ type, sizeIn }] = (await read(nceiCsv([{ cells }]))).reports;
+  assert.deepEqual([type, sizeIn], ['hail', 1.75]);
+});
+
 test('keeps the text of comments, and spells counties as the Census Bureau does', async () => {
   const comment = 'Hail of 2", "like eggs",\nfell at Café Olé <b>& beyond</b>.';
   const counties = [

@@ -6,7 +6,6 @@ import { PrefixTree } from './prefixTree.js';
 export const EXACT = 0;
 export const STARTED = 1;
 export const TYPO = 2;
-export const STARTED_TYPO = 3;
 
 // A place at the map's center counts as this many times its size, and half that NEAR_MI away.
 const NEAR_BOOST = 300;
