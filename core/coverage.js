@@ -1,5 +1,6 @@
 import { addDays, daysBetween, formatDate } from './dates.js';
 import { FIRST_STORM_DAY } from './stormDay.js';
+import { withCommas } from './units.js';
 
 /** @typedef {{ from: string, to: string }} Range storm days, both ends included */
 
@@ -49,7 +50,7 @@ export function gapWarning(gaps) {
   const total = daysIn(gaps);
   const when =
     gaps.length > MOST_GAPS_NAMED
-      ? `${total.toLocaleString('en-US')} days in ${gaps.length} gaps`
+      ? `${withCommas(total)} days in ${gaps.length} gaps`
       : gaps.map(formatRange).join(' or ');
   return `No data for ${when}. ${GAP_MEANING}`;
 }

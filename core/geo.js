@@ -1,6 +1,7 @@
 export const KM_PER_MILE = 1.609344;
 export const EARTH_RADIUS_MI = 6371.0088 / KM_PER_MILE;
 export const RADIANS = Math.PI / 180;
+export const MILES_PER_DEGREE = EARTH_RADIUS_MI * RADIANS;
 
 /** Inclusive, and each holds the ones inside it. */
 export const RINGS_MI = [1, 3, 5];

@@ -1,6 +1,6 @@
 // Web Mercator. "World" coordinates run from 0 to 1, east and south; at a zoom, the world is
 // `worldPixels(zoom)` wide. Bounds are `{ south, north, west, east }` in degrees.
-import { EARTH_RADIUS_MI, RADIANS } from './geo.js';
+import { MILES_PER_DEGREE, RADIANS } from './geo.js';
 
 export const MIN_ZOOM = 2.5;
 export const MAX_ZOOM = 19;
@@ -41,7 +41,7 @@ export function boundsOf(points) {
 }
 
 export function boundsWithinMiles({ lat, lon }, miles) {
-  const tall = miles / EARTH_RADIUS_MI / RADIANS;
+  const tall = miles / MILES_PER_DEGREE;
   const wide = tall / Math.cos(lat * RADIANS);
   return { south: lat - tall, north: lat + tall, west: lon - wide, east: lon + wide };
 }

@@ -61,3 +61,8 @@ export const STATES = [
 ].map(([code, fips, name, zone]) => ({ code, fips, name, zone }));
 
 export const STATE_BY_CODE = new Map(STATES.map((state) => [state.code, state]));
+
+const CODE_BY_FIPS = new Map(STATES.map(({ fips, code }) => [fips, code]));
+
+/** The state's code; undefined outside the lower 48 and DC. */
+export const stateOfCounty = (fips) => CODE_BY_FIPS.get(fips.slice(0, 2));

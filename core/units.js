@@ -37,7 +37,7 @@ export const formatTemperature = (fahrenheit, units) =>
   `${Math.round(units === 'metric' ? ((fahrenheit - 32) * 5) / 9 : fahrenheit)}°`;
 
 // Intl is slow to start, and on Hermes slow at every call.
-const withCommas = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+export const withCommas = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** "1 report", "1,200 reports". */
 export const countOf = (count, noun) => `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;

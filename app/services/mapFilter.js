@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { isDate } from '../../core/dates.js';
-import { FIRST_FILTER, MIN_SIZES_IN, RECENT_DAYS, REPORT_TYPES } from '../../core/map/filter.js';
+import { FIRST_FILTER, MIN_SIZES_IN, RECENT_DAYS } from '../../core/map/filter.js';
+import { REPORT_TYPES } from '../../core/reportTypes.js';
 import { STATE_BY_CODE } from '../../core/states.js';
 import { defineRecord } from './records';
 

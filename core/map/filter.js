@@ -2,10 +2,10 @@ import { formatRange } from '../coverage.js';
 import { addDays, formatDate } from '../dates.js';
 import { readTypedDate } from '../history/typedDate.js';
 import { FREE_DAYS, FREE_STATES, isDayFree } from '../plan.js';
+import { REPORT_TYPES, TYPE_NAMES } from '../reportTypes.js';
 import { STATES, STATE_BY_CODE } from '../states.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
 import { formatSize } from '../units.js';
-import { TYPE_NAMES } from './reportPins.js';
 
 /**
  * What the map shows. A preset is kept as a preset, so that "last 30 days" rolls on.
@@ -18,7 +18,6 @@ import { TYPE_NAMES } from './reportPins.js';
  * @property {string | null} singleDay a storm day, shown in place of the period
  */
 
-export const REPORT_TYPES = Object.keys(TYPE_NAMES);
 export const RECENT_DAYS = [7, FREE_DAYS];
 export const MIN_SIZES_IN = [0, 1, 1.5, 2, 2.75];
 

@@ -1,8 +1,7 @@
 import { daysBetween, formatDate } from '../dates.js';
 import { SAMPLE_LABEL } from '../notices.js';
+import { TYPE_NAMES } from '../reportTypes.js';
 import { formatSize, formatSpeed, spokenSize } from '../units.js';
-
-export const TYPE_NAMES = { hail: 'Hail', wind: 'Wind', tornado: 'Tornado' };
 
 export const HAIL_RADIUS_PX = { least: 6, perInch: 4, most: 22 };
 export const FIXED_RADIUS_PX = 8;

@@ -1,6 +1,6 @@
 import { coverageOn, gapWarning, gapsWithin, lastCoveredDay } from '../coverage.js';
 import { deviceClockOf, deviceDateOf, formatDate } from '../dates.js';
-import { countOf } from '../units.js';
+import { countOf, withCommas } from '../units.js';
 import { isNarrowed, periodLabel, statesLabel } from './filter.js';
 
 const OFFLINE = 'Offline – showing saved data';
@@ -9,7 +9,7 @@ function savedWords({ fetchedAt, reports, total = reports.length, lacksComments 
   const day = formatDate(deviceDateOf(fetchedAt), { short: true, year: false });
   const when = `from ${day}, ${deviceClockOf(fetchedAt)}.`;
   if (reports.length < total) {
-    const kept = `${reports.length.toLocaleString('en-US')} of ${countOf(total, 'report')}`;
+    const kept = `${withCommas(reports.length)} of ${countOf(total, 'report')}`;
     return `${when} Partial: only the newest ${kept}, without comments.`;
   }
   return lacksComments ? `${when} Partial: some comments were left out.` : when;

@@ -1,4 +1,4 @@
-import { COVERAGE_BOX, EARTH_RADIUS_MI, RADIANS, RINGS_MI, haversineMi } from '../../core/geo.js';
+import { COVERAGE_BOX, MILES_PER_DEGREE, RADIANS, RINGS_MI, haversineMi } from '../../core/geo.js';
 import { createRingTally } from './ringTally.js';
 
 // A grid over the country. Points are stored by cell, so a row of cells is one run of memory.
@@ -8,8 +8,7 @@ const ROWS = Math.ceil((north - south) * CELLS_A_DEGREE) + 1;
 const COLUMNS = Math.ceil((east - west) * CELLS_A_DEGREE) + 1;
 const CELLS = ROWS * COLUMNS;
 
-const MILES_A_DEGREE = EARTH_RADIUS_MI * RADIANS;
-const REACH_DEG = (RINGS_MI.at(-1) / MILES_A_DEGREE) * 1.001;
+const REACH_DEG = (RINGS_MI.at(-1) / MILES_PER_DEGREE) * 1.001;
 const [NEAR_MI, MIDDLE_MI, FAR_MI] = RINGS_MI;
 /** Over 5 miles a flat map errs by far less than this. */
 const DOUBT_MI = 0.001;
@@ -87,7 +86,7 @@ export function hailDaysAround({ cellStarts, lats, lons, tally }, lat, lon) {
       const eastward = (lons[slot] - lon) * (cos - shrink * northward);
       const squared = northward * northward + eastward * eastward;
       if (squared > REACH_DEG * REACH_DEG) continue;
-      const flat = Math.sqrt(squared) * MILES_A_DEGREE;
+      const flat = Math.sqrt(squared) * MILES_PER_DEGREE;
       const miles = isOnARing(flat) ? haversineMi(lat, lon, lats[slot], lons[slot]) : flat;
       tally.add(slot, miles);
     }

@@ -1,5 +1,6 @@
 // What the worker thread runs: each task reads one file and lands it whole or not at all.
 import { basename } from 'node:path';
+import { withCommas } from '../../core/units.js';
 import { readLsr } from './sources/lsr.js';
 import { readNcei } from './sources/ncei.js';
 import { nceiFilesIn } from './sources/nceiFiles.js';
@@ -10,7 +11,7 @@ import { changeArchive } from './store/writer.js';
 
 function summaryOf(reports, skipped, notes = []) {
   const [hail, wind, tornado] = ['hail', 'wind', 'tornado'].map((type) =>
-    reports.filter((report) => report.type === type).length.toLocaleString('en-US'),
+    withCommas(reports.filter((report) => report.type === type).length),
   );
   const left = skipped.describe();
   const counts = `${hail} hail, ${wind} wind and ${tornado} tornado reports`;

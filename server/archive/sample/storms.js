@@ -5,7 +5,7 @@ import { RADIANS } from '../../../core/geo.js';
 import { everydayName } from '../../../core/hailSizes.js';
 import { polygonsContain, polygonsOf } from '../../../core/polygons.js';
 import { seededRandom } from '../../../core/random.js';
-import { STATES } from '../../../core/states.js';
+import { stateOfCounty } from '../../../core/states.js';
 import { FIRST_STORM_DAY, stormDayStart } from '../../../core/stormDay.js';
 
 const NORMAN = { lat: 35.2226, lon: -97.4395 };
@@ -37,11 +37,10 @@ const DAMAGE = [
 const MILES_A_DEGREE = 69;
 
 const atlas = createRequire(import.meta.url)('us-atlas/counties-10m.json');
-const STATE_BY_FIPS = new Map(STATES.map(({ fips, code }) => [fips, code]));
 const COUNTIES = feature(atlas, atlas.objects.counties)
   .features.map(({ id, properties, geometry }) => ({
     county: properties.name,
-    state: STATE_BY_FIPS.get(id.slice(0, 2)),
+    state: stateOfCounty(id),
     polygons: polygonsOf(geometry),
   }))
   .filter(({ state, polygons }) => state && polygons.length);

@@ -1,5 +1,6 @@
 import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 import { isInCoverageBox } from '../../../core/geo.js';
+import { withCommas } from '../../../core/units.js';
 import { numberIn } from './cells.js';
 
 const MAX_HAIL_IN = 10;
@@ -58,6 +59,6 @@ export function skippedRows() {
     },
 
     describe: () =>
-      [...counts].map(([reason, count]) => `${count.toLocaleString('en-US')} ${reason}`).join('; '),
+      [...counts].map(([reason, count]) => `${withCommas(count)} ${reason}`).join('; '),
   };
 }

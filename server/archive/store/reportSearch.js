@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE_MS } from '../../../core/dates.js';
+import { withCommas } from '../../../core/units.js';
 import { Refusal, explain, isStorageFault, unavailable } from '../../errors.js';
 import { coverageOf } from '../coverage.js';
 import { recordReader } from './reader.js';
@@ -47,7 +48,7 @@ async function refuseIfTooMany(db, slices) {
     await nextTurn();
   }
   if (count <= MAX_REPORTS) return;
-  const [matched, most] = [count, MAX_REPORTS].map((number) => number.toLocaleString('en-US'));
+  const [matched, most] = [count, MAX_REPORTS].map(withCommas);
   const message = `${matched} reports match, and the most for one request is ${most}. Choose fewer states, days or types.`;
   throw new Refusal(422, message, { count });
 }

@@ -1,5 +1,6 @@
 import { clockInState } from '../../../core/localTime.js';
 import { stormDayOf } from '../../../core/stormDay.js';
+import { withCommas } from '../../../core/units.js';
 import { stormDayEnd } from '../coverage.js';
 import { buildHailIndex, packHailIndex } from '../hailIndex.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
@@ -141,7 +142,7 @@ export const markUpdated = (db, now) => db.prepare('UPDATE archive SET updated_a
 
 export function refuseIfShrunk(period, heldCount, newCount) {
   if (newCount * 2 >= heldCount) return;
-  const [held, offered] = [heldCount, newCount].map((count) => count.toLocaleString('en-US'));
+  const [held, offered] = [heldCount, newCount].map(withCommas);
   throw new Error(
     `it would replace the ${held} reports of ${period} with ${offered}, under half as many. If that is right, use --force`,
   );

@@ -1,9 +1,9 @@
 import { isDate } from '../../../core/dates.js';
+import { REPORT_TYPES } from '../../../core/reportTypes.js';
 import { STATE_BY_CODE } from '../../../core/states.js';
 import { badRequest } from '../../errors.js';
 import { object, pointQuery } from '../schemas.js';
 import {
-  REPORT_TYPES,
   healthReply,
   historyReply,
   reportsQuery,

@@ -1,6 +1,5 @@
+import { REPORT_TYPES } from '../../../core/reportTypes.js';
 import { boolean, integer, listOf, nullable, number, object, text } from '../schemas.js';
-
-export const REPORT_TYPES = ['hail', 'wind', 'tornado'];
 
 const date = { type: 'string', format: 'date' };
 

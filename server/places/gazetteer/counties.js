@@ -1,13 +1,8 @@
 import { feature } from 'topojson-client';
-import { RADIANS } from '../../../core/geo.js';
+import { MILES_PER_DEGREE, RADIANS } from '../../../core/geo.js';
 import { polygonsContain, polygonsOf } from '../../../core/polygons.js';
-import { STATES } from '../../../core/states.js';
-import { MILES_PER_DEGREE } from './grid.js';
+import { stateOfCounty } from '../../../core/states.js';
 import { loadOnce } from './sources.js';
-
-const STATE_BY_FIPS = new Map(STATES.map((state) => [state.fips, state.code]));
-
-export const stateOfCounty = (fips) => STATE_BY_FIPS.get(fips.slice(0, 2));
 
 function toCounty({ id, properties, geometry }) {
   const polygons = polygonsOf(geometry);

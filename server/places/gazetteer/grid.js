@@ -1,6 +1,4 @@
-import { EARTH_RADIUS_MI, RADIANS, distanceMi } from '../../../core/geo.js';
-
-export const MILES_PER_DEGREE = EARTH_RADIUS_MI * RADIANS;
+import { MILES_PER_DEGREE, RADIANS, distanceMi } from '../../../core/geo.js';
 
 const CELL_DEGREES = 0.25;
 const step = (degrees) => Math.floor(degrees / CELL_DEGREES);

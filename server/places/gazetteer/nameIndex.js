@@ -1,5 +1,4 @@
-import { MILES_PER_DEGREE } from './grid.js';
-import { RADIANS } from '../../../core/geo.js';
+import { MILES_PER_DEGREE, RADIANS } from '../../../core/geo.js';
 import { PrefixTree } from './prefixTree.js';
 
 /** How well a name was matched; lower is better. */

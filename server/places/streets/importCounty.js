@@ -1,6 +1,7 @@
 // Runs in a worker.
+import { stateOfCounty } from '../../../core/states.js';
 import { countOf } from '../../../core/units.js';
-import { countiesAround, readCounties, stateOfCounty } from '../gazetteer/counties.js';
+import { countiesAround, readCounties } from '../gazetteer/counties.js';
 import { leastBy } from '../gazetteer/grid.js';
 import { readAddrfeat } from './addrfeat.js';
 import { readFileName } from './census.js';

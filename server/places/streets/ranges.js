@@ -1,7 +1,6 @@
 // A street's address ranges, packed as 32-bit numbers. Each range is its first house, its last,
 // its step (2 for one parity, else 1), a count of points, and the points, evenly spaced along it.
-import { RADIANS, distanceMi } from '../../../core/geo.js';
-import { MILES_PER_DEGREE } from '../gazetteer/grid.js';
+import { MILES_PER_DEGREE, RADIANS, distanceMi } from '../../../core/geo.js';
 
 /** A number this far past a range's end is placed at that end. */
 export const REACH = 100;

@@ -3,12 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { formatOffset } from '../../../../core/history/rows.js';
 import { sizeWords } from '../../../../core/history/words.js';
-import {
-  TYPE_NAMES,
-  commentText,
-  magnitudeOf,
-  sourceWords,
-} from '../../../../core/map/reportPins.js';
+import { commentText, magnitudeOf, sourceWords } from '../../../../core/map/reportPins.js';
+import { TYPE_NAMES } from '../../../../core/reportTypes.js';
 import { usePlan } from '../../../context/PlanContext';
 import { useUnits } from '../../../hooks/useSettings';
 import { CalendarIcon, RadarIcon } from '../../../styles/icons';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { formatOffset } from '../../../../core/history/rows.js';
 import { reportTitle } from '../../../../core/map/reportPins.js';
+import { withCommas } from '../../../../core/units.js';
 import { useUnits } from '../../../hooks/useSettings';
 import { Button } from '../../shared/Button';
 import { Group } from '../../shared/Group';
@@ -78,7 +79,7 @@ export function ReportList({ title, reports, range, ageOf, onReport, onClose }) 
       )}
       {left > 0 && (
         <Button
-          title={`Show more (${left.toLocaleString('en-US')} left)`}
+          title={`Show more (${withCommas(left)} left)`}
           look="secondary"
           onPress={() => setCount(count + PAGE)}
         />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { MIN_SIZES_IN, REPORT_TYPES, toggled } from '../../../../core/map/filter.js';
-import { TYPE_NAMES } from '../../../../core/map/reportPins.js';
+import { MIN_SIZES_IN, toggled } from '../../../../core/map/filter.js';
+import { REPORT_TYPES, TYPE_NAMES } from '../../../../core/reportTypes.js';
 import { formatSize } from '../../../../core/units.js';
 import { changeFilter } from '../../../hooks/useMapFilter';
 import { useUnits } from '../../../hooks/useSettings';
