@@ -31,6 +31,17 @@ export function run(command, args, { cwd = ROOT, env, stdio = 'inherit' } = {}) 
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/** Those of `known` that the command line names, or all of them if it names none. */
+export function chosenNames(known, kind) {
+  const named = process.argv.slice(2);
+  const unknown = named.find((name) => !known.includes(name));
+  if (unknown !== undefined) {
+    console.error(`No ${kind} is called "${unknown}". There are: ${known.join(', ')}.`);
+    process.exit(2);
+  }
+  return named.length > 0 ? named : known;
+}
+
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 // Expo's progress goes to standard error, so that `npm pack` prints only its file's name.

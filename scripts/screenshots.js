@@ -3,11 +3,11 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { SAMPLE_ADDRESS } from '../core/notices.js';
+import { seedDevice } from '../e2e/support/fixtures.js';
 import { historyButton, historyRows } from '../e2e/support/history.js';
 import { searchField } from '../e2e/support/search.js';
 import config from '../playwright.config.js';
 import { startHailServer } from '../testing/hailServer.js';
-import { storedRecords } from '../testing/storedRecords.js';
 import { ensureBrowserBuild } from './browserBuild.js';
 import { ROOT } from './run.js';
 
@@ -27,10 +27,7 @@ async function shoot(colorScheme) {
 }
 
 try {
-  await page.addInitScript(
-    (pairs) => pairs.forEach((pair) => localStorage.setItem(...pair)),
-    storedRecords(),
-  );
+  await seedDevice(page);
   await page.goto(server.url);
   await searchField(page).fill(SAMPLE_ADDRESS);
   await searchField(page).press('Enter');

@@ -2,7 +2,7 @@ import { tempDir } from '../testing/tempDir.js';
 import { ensureBrowserBuild } from './browserBuild.js';
 import { ensureChromium } from './chromium.js';
 import { ensureInstalled } from './install.js';
-import { APP, exportApp, run, sourceFiles } from './run.js';
+import { APP, chosenNames, exportApp, run, sourceFiles } from './run.js';
 
 const STEPS = {
   lint: () => run('npm', ['run', '--silent', 'lint']),
@@ -32,12 +32,7 @@ const STEPS = {
   },
 };
 
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
-const unknown = names.find((name) => !Object.hasOwn(STEPS, name));
-if (unknown) {
-  console.error(`No step is called "${unknown}". The steps: ${Object.keys(STEPS).join(', ')}.`);
-  process.exit(2);
-}
+const names = chosenNames(Object.keys(STEPS), 'step');
 
 ensureInstalled();
 for (const name of names) {

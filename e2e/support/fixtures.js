@@ -11,6 +11,9 @@ function seedOnce(pairs) {
   for (const [key, text] of [...pairs, ['seeded', 'yes']]) localStorage.setItem(key, text);
 }
 
+/** Gives a page the device of `storedRecords(stored)`; a reload keeps what changed. */
+export const seedDevice = (page, stored) => page.addInitScript(seedOnce, storedRecords(stored));
+
 // Playwright reads a fixture's needs from its first parameter, so that must be a pattern.
 /* eslint no-empty-pattern: off */
 const stoppedAfterwards =
@@ -36,7 +39,7 @@ export const test = base.extend({
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
     await use(async (server, stored) => {
-      await page.addInitScript(seedOnce, storedRecords(stored));
+      await seedDevice(page, stored);
       await page.goto(server.url);
     });
     expect(errors).toEqual([]);
