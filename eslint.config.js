@@ -11,10 +11,20 @@ const APP_RANKS = inFolder('app', [
   ['navigation'],
   ['screens'],
   ['components'],
-  ['hooks', 'context'],
+  ['hooks'],
+  ['context'],
   ['api', 'services'],
   ['styles'],
 ]);
+const SUBJECT_RANKS = [
+  ['dashboard', 'profile'],
+  ['map', 'alerts', 'paywall', 'pitch'],
+  ['search', 'layers'],
+  ['history'],
+  ['pdf', 'canvas'],
+  ['shared'],
+];
+const subjectsOf = (folder) => inFolder(folder, SUBJECT_RANKS);
 const SERVER_RANKS = inFolder('server', [
   ['cli'],
   ['http', 'jobs'],
@@ -26,11 +36,16 @@ const SERVER_RANKS = inFolder('server', [
 const oneWay = (ranks) =>
   ranks.slice(1).map((rank, above) => ({ target: rank, from: ranks.slice(0, above + 1).flat() }));
 const apart = (folders) =>
-  folders.map((target) => ({ target, from: folders.filter((other) => other !== target) }));
+  folders.flatMap((target) =>
+    folders.filter((other) => other !== target).map((from) => ({ target, from })),
+  );
 
 const zones = [
   ...oneWay(APP_RANKS),
   ...oneWay(SERVER_RANKS),
+  ...['app/components', 'app/hooks']
+    .map(subjectsOf)
+    .flatMap((ranks) => [...oneWay(ranks), ...ranks.flatMap(apart)]),
   ...apart(['app', 'server']),
   ...apart(SERVER_RANKS[1]),
   ...apart(SERVER_RANKS[3]),
@@ -56,6 +71,13 @@ export default [
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/named': 'error',
       'import/no-duplicates': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   {

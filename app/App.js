@@ -6,17 +6,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
+import { AlertsProvider } from './components/alerts/AlertsProvider';
+import { LiveRadarProvider } from './components/layers/LiveRadarProvider';
 import { SampleFrame } from './components/shared/SampleFrame';
 import { Toast } from './components/shared/Toast';
-import { AlertsProvider } from './context/AlertsContext';
 import { HistoryProvider } from './context/HistoryContext';
-import { LayersProvider } from './context/LayersContext';
 import { MapViewProvider } from './context/MapViewContext';
 import { PlaceProvider } from './context/PlaceContext';
 import { PlanProvider } from './context/PlanContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
-import { useRecord } from './hooks/useRecord';
+import { useRecord } from './context/useRecord';
 import { Screens } from './navigation/Screens';
 import { ThemedNavigation } from './navigation/ThemedNavigation';
 import { settingsRecord } from './services/settings';
@@ -45,7 +45,7 @@ const PROVIDERS = [
   ThemedNavigation,
   PlanProvider,
   PlaceProvider,
-  LayersProvider,
+  LiveRadarProvider,
   MapViewProvider,
   HistoryProvider,
   AlertsProvider,

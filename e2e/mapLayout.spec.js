@@ -1,8 +1,8 @@
+import { writeNceiFolder } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, test } from './support/fixtures.js';
 import { filterOf } from './support/map.js';
 import { placeCard, searchField, searchFor } from './support/search.js';
 import { serveFeeds, stormyFeeds } from './support/weather.js';
-import { writeNceiFolder } from '../testing/stormFiles.js';
 
 const LOGO = { width: 80, height: 30 };
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState } from 'react';
 import { placeKey } from '../../core/place.js';
-import { useLayout } from '../hooks/useLayout';
-import { useSavedHistoryCleanup } from '../hooks/useSavedHistoryCleanup';
 import { usePlace } from './PlaceContext';
+import { useLayout } from './useLayout';
+import { useSavedHistoryCleanup } from './useSavedHistoryCleanup';
 
 /**
  * One reading of a place's history. It outlives the screen, so that coming back from a day on the

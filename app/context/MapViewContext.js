@@ -4,9 +4,9 @@ import { OUTER_RING_MI } from '../../core/history/rows.js';
 import { FIRST_FILTER, filterForDay, statesReaching } from '../../core/map/filter.js';
 import { boundsWithinMiles } from '../../core/mercator.js';
 import { placeKey } from '../../core/place.js';
-import { changeFilter, useMapFilter } from '../hooks/useMapFilter';
 import { boundsOfStates, nearestState } from '../services/stateShapes';
 import { usePlace } from './PlaceContext';
+import { changeFilter, useMapFilter } from './useMapFilter';
 
 const MapViewContext = createContext(null);
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useRef } from 'react';
 import { isInForce } from '../../core/subscription.js';
-import { useClock } from '../hooks/useClock';
 import { Billing } from '../services/billing';
+import { useClock } from './useClock';
 
 const queryKey = ['entitlement'];
 

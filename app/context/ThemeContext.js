@@ -1,8 +1,8 @@
 import * as SystemUI from 'expo-system-ui';
 import { createContext, use, useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
-import { useSettings } from '../hooks/useSettings';
 import { PALETTES } from '../styles/colors';
+import { useSettings } from './useSettings';
 
 const THEMES = {
   light: { colors: PALETTES.light, isDark: false },

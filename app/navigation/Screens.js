@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSettings } from '../hooks/useSettings';
+import { useSettings } from '../context/useSettings';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AddAreaScreen } from '../screens/AddAreaScreen';
 import { AlertAreasScreen } from '../screens/AlertAreasScreen';

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Press } from '../components/shared/Press';
 import { useTheme } from '../context/ThemeContext';
-import { useLayout } from '../hooks/useLayout';
+import { useLayout } from '../context/useLayout';
 import { FLOATING_SHADOW, RADIUS, TAB_BAR_HEIGHT } from '../styles/metrics';
 
 // Android blurs only a view that is named to it, so there the pill is nearly solid.

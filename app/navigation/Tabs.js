@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useUnreadCount } from '../hooks/useInbox';
+import { useUnreadCount } from '../hooks/alerts/useInbox';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { InboxScreen } from '../screens/InboxScreen';
 import { MapScreen } from '../screens/MapScreen';

@@ -8,7 +8,7 @@ import { RiskGauge } from '../components/dashboard/RiskGauge';
 import { RoofPitchButton } from '../components/dashboard/RoofPitchButton';
 import { Page } from '../components/shared/Page';
 import { Tip } from '../components/shared/Tip';
-import { useWeatherSpot } from '../hooks/useWeatherSpot';
+import { useWeatherSpot } from '../hooks/dashboard/useWeatherSpot';
 
 export function DashboardScreen() {
   const queryClient = useQueryClient();

@@ -4,8 +4,9 @@ import { MessageList } from '../components/alerts/MessageList';
 import { Notice, retryAction } from '../components/shared/Notice';
 import { Page } from '../components/shared/Page';
 import { Skeleton } from '../components/shared/Skeleton';
-import { useAlerts, useFreshAlerts } from '../context/AlertsContext';
-import { useInbox } from '../hooks/useInbox';
+import { useAlerts } from '../context/AlertsContext';
+import { useFreshAlerts } from '../hooks/alerts/useFreshAlerts';
+import { useInbox } from '../hooks/alerts/useInbox';
 
 export function InboxScreen() {
   const { items, isLoaded } = useInbox();

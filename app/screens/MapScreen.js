@@ -5,8 +5,8 @@ import { ReportMap } from '../components/map/ReportMap';
 import { SearchPane } from '../components/search/SearchPane';
 import { Panes } from '../components/shared/Panes';
 import { useHistoryPane } from '../context/HistoryContext';
-import { useFirstView } from '../hooks/useFirstView';
-import { useLayout } from '../hooks/useLayout';
+import { useLayout } from '../context/useLayout';
+import { useFirstView } from '../hooks/map/useFirstView';
 
 const WHOLE_COUNTRY = { ...COVERAGE_CENTRE, zoom: 3, bounds: COVERAGE_BOX };
 

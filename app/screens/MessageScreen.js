@@ -2,7 +2,7 @@ import { MESSAGE_DAYS } from '../../core/areas.js';
 import { MessageDetail } from '../components/alerts/MessageDetail';
 import { EmptyState } from '../components/shared/EmptyState';
 import { Page } from '../components/shared/Page';
-import { useInbox } from '../hooks/useInbox';
+import { useInbox } from '../hooks/alerts/useInbox';
 import { InboxIcon } from '../styles/icons';
 
 export function MessageScreen({ navigation, route }) {

@@ -4,8 +4,8 @@ import { Button } from '../components/shared/Button';
 import { Mark } from '../components/shared/Mark';
 import { Page } from '../components/shared/Page';
 import { Heading, Text } from '../components/shared/Text';
-import { useDeviceLocation } from '../hooks/useDeviceLocation';
-import { changeSettings } from '../hooks/useSettings';
+import { changeSettings } from '../context/useSettings';
+import { useDeviceLocation } from '../hooks/shared/useDeviceLocation';
 import { LocateFixedIcon } from '../styles/icons';
 
 const finish = () => changeSettings({ isOnboarded: true });

@@ -4,7 +4,7 @@ import { EmptyState } from '../components/shared/EmptyState';
 import { Page } from '../components/shared/Page';
 import { Skeleton } from '../components/shared/Skeleton';
 import { Text } from '../components/shared/Text';
-import { usePitch } from '../hooks/usePitch';
+import { usePitch } from '../hooks/pitch/usePitch';
 import { CircleAlertIcon, RotateCcwIcon } from '../styles/icons';
 
 export function RoofPitchScreen({ navigation }) {

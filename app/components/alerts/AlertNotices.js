@@ -1,6 +1,6 @@
 import { useAlerts } from '../../context/AlertsContext';
-import { useWantsMessages } from '../../hooks/useAreas';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useWantsMessages } from '../../hooks/alerts/useAreas';
+import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
 import { DELIVERY_NOTE } from '../../services/notifications';
 import { openSystemSettings } from '../../services/systemSettings';
 import { BellOffIcon, ClockIcon } from '../../styles/icons';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AREA_TOGGLES } from '../../../core/areas.js';
 import { OFFICE_BY_CODE } from '../../../core/offices.js';
 import { usePlan } from '../../context/PlanContext';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
 import { changeArea } from '../../services/areas';
 import { PencilIcon, TrashIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';

@@ -1,6 +1,6 @@
 import { OFFICE_BY_CODE, findOffices, officesNear } from '../../../core/offices.js';
-import { useAddArea } from '../../hooks/useAddArea';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { useAddArea } from '../../hooks/alerts/useAddArea';
+import { usePlaceSearch } from '../../hooks/search/usePlaceSearch';
 import { MapPinIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { Notice, retryAction } from '../shared/Notice';

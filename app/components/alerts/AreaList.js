@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { activeAreas, mayAddArea } from '../../../core/areas.js';
 import { usePlan } from '../../context/PlanContext';
-import { useAreaLimit } from '../../hooks/useAddArea';
-import { useAreas } from '../../hooks/useAreas';
+import { useAreaLimit } from '../../hooks/alerts/useAddArea';
+import { useAreas } from '../../hooks/alerts/useAreas';
 import { BellIcon, PlusIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';

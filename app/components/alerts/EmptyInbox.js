@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MESSAGE_DAYS } from '../../../core/areas.js';
-import { useWantsMessages } from '../../hooks/useAreas';
+import { useWantsMessages } from '../../hooks/alerts/useAreas';
 import { InboxIcon } from '../../styles/icons';
 import { EmptyState } from '../shared/EmptyState';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../context/useClock';
 import { Appear } from '../shared/Appear';
 import { Button } from '../shared/Button';
 import { Tip } from '../shared/Tip';

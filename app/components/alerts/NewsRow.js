@@ -1,5 +1,5 @@
-import { useNewsOptIn } from '../../hooks/useAreas';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useNewsOptIn } from '../../hooks/alerts/useAreas';
+import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
 import { newsOptInRecord } from '../../services/areas';
 import { SwitchRow } from '../shared/Row';
 import { KINDS } from './kinds';

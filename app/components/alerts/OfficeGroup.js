@@ -1,6 +1,6 @@
 import { officeLabel } from '../../../core/offices.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useAreas } from '../../hooks/useAreas';
+import { useAreas } from '../../hooks/alerts/useAreas';
 import { CheckIcon, PlusIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { Row } from '../shared/Row';

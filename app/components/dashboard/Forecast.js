@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { deviceClockOf, deviceDateOf, formatDate } from '../../../core/dates.js';
 import { forecastQuery } from '../../api/weather';
 import { useTheme } from '../../context/ThemeContext';
-import { useToday } from '../../hooks/useClock';
+import { useToday } from '../../context/useClock';
 import { RADIUS } from '../../styles/metrics';
 import { Notice, retryAction } from '../shared/Notice';
 import { Skeleton } from '../shared/Skeleton';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate, weekdayOf } from '../../../core/dates.js';
 import { formatTemperature } from '../../../core/units.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import {
   CircleQuestionIcon,
   CloudFogIcon,

@@ -5,7 +5,7 @@ import { FIRST_STORM_DAY, stormDayOf } from '../../../core/stormDay.js';
 import { stormDaysQuery } from '../../api/weather';
 import { useMapView } from '../../context/MapViewContext';
 import { usePlan } from '../../context/PlanContext';
-import { useClock, useToday } from '../../hooks/useClock';
+import { useClock, useToday } from '../../context/useClock';
 import { Appear } from '../shared/Appear';
 import { Notice, retryAction } from '../shared/Notice';
 import { Skeleton } from '../shared/Skeleton';

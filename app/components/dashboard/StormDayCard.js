@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../core/dates.js';
 import { countOf, sizeParts, spokenSize } from '../../../core/units.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import { RADIUS } from '../../styles/metrics';
 import { Press } from '../shared/Press';
 import { ProBadge } from '../shared/ProBadge';

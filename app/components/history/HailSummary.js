@@ -5,7 +5,7 @@ import { largestReportOf, ringOf, ringsOf } from '../../../core/history/rows.js'
 import { largestByRing } from '../../../core/history/summary.js';
 import { largestWords, latestWords, nightWords, withinWords } from '../../../core/history/words.js';
 import { formatSize, sizeParts } from '../../../core/units.js';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import { DetailCard } from '../shared/DetailCard';
 import { Hero } from '../shared/Hero';
 import { Heading, Text } from '../shared/Text';

@@ -1,5 +1,5 @@
 import { lookupsLeftWords } from '../../../core/quota.js';
-import { useQuota } from '../../hooks/useQuota';
+import { useQuota } from '../../hooks/history/useQuota';
 import { CalendarSearchIcon } from '../../styles/icons';
 import { IconButton } from '../shared/IconButton';
 import { Heading, Text } from '../shared/Text';

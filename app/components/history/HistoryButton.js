@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { lookupsLeftWords } from '../../../core/quota.js';
-import { useStartHistory } from '../../hooks/useOpenHistory';
-import { useQuota } from '../../hooks/useQuota';
+import { useStartHistory } from '../../hooks/history/useOpenHistory';
+import { useQuota } from '../../hooks/history/useQuota';
 import { CloudHailIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
 

@@ -1,6 +1,6 @@
 import { gapWarning } from '../../../core/coverage.js';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
-import { useSampleMode } from '../../hooks/useSampleMode';
+import { useSampleMode } from '../../hooks/shared/useSampleMode';
 import { WifiOffIcon } from '../../styles/icons';
 import { Notice } from '../shared/Notice';
 import { fetchTimeWords } from './CoverageNotes';

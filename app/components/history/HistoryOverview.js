@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { NO_REPORT_LINE, emptyWords } from '../../../core/history/words.js';
 import { usePlan } from '../../context/PlanContext';
-import { useSharePdf } from '../../hooks/useSharePdf';
+import { useSharePdf } from '../../hooks/history/useSharePdf';
 import { RadarIcon, ShareIcon } from '../../styles/icons';
-import { PlaceLinks } from '../map/PlaceLinks';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 import { Notice } from '../shared/Notice';
+import { PlaceLinks } from '../shared/PlaceLinks';
 import { LargestCard, LatestHero } from './HailSummary';
 import { HistoryNotices } from './HistoryNotices';
 import { PlaceHeading } from './PlaceHeading';

@@ -1,6 +1,6 @@
 import { placeKey } from '../../../core/place.js';
 import { useHistoryPane } from '../../context/HistoryContext';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../context/useLayout';
 import { HistoryView } from './HistoryView';
 
 /** The history beside the map, in a wide window. */

@@ -9,7 +9,7 @@ import {
 } from '../../../core/history/words.js';
 import { spokenSize } from '../../../core/units.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Badge } from '../shared/Badge';
 import { Press } from '../shared/Press';

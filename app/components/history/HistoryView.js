@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useVisit } from '../../context/HistoryContext';
-import { useHistory } from '../../hooks/useHistory';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../context/useLayout';
+import { useHistory } from '../../hooks/history/useHistory';
 import { CircleAlertIcon, WifiOffIcon } from '../../styles/icons';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { EmptyState } from '../shared/EmptyState';

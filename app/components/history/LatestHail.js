@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../core/dates.js';
-import { useRecord } from '../../hooks/useRecord';
-import { useSampleMode } from '../../hooks/useSampleMode';
+import { useRecord } from '../../context/useRecord';
+import { useSampleMode } from '../../hooks/shared/useSampleMode';
 import { findSavedEntry, savedIndexRecord } from '../../services/savedHistories';
 import { SizeBadge } from '../shared/SizeBadge';
 import { Text } from '../shared/Text';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { exactnessOf, isSpot } from '../../../core/place.js';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import { Badge } from '../shared/Badge';
 import { Heading, Text } from '../shared/Text';
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RINGS_MI } from '../../../core/geo.js';
 import { dashWords } from '../../../core/history/words.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Heading, Text } from '../shared/Text';
 import { Tip } from '../shared/Tip';

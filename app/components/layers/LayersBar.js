@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { deviceClockOf } from '../../../core/dates.js';
-import { useLayers, useLiveRadar } from '../../context/LayersContext';
+import { useLiveRadar } from '../../context/LiveRadarContext';
+import { useLayers } from '../../hooks/layers/useLayers';
 import { OutlookLegend } from './OutlookLegend';
 import { RadarControls } from './RadarControls';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { changeLayers, useLayers } from '../../context/LayersContext';
+import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
 import { LayersIcon, RadarIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { IconButton } from '../shared/IconButton';

@@ -1,7 +1,7 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { StyleSheet } from 'react-native';
-import { changeLayers, useLayers } from '../../context/LayersContext';
 import { useTheme } from '../../context/ThemeContext';
+import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
 import { tick } from '../../services/haptics';
 import { MAP_STYLES, MAP_STYLE_TITLES } from '../../services/layers';
 import { TOUCH_TARGET } from '../../styles/metrics';

@@ -1,4 +1,4 @@
-import { changeLayers, useLayers } from '../../context/LayersContext';
+import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
 import { MAP_STYLE_TITLES } from '../../services/layers';
 import { Chip, Chips } from '../shared/Chip';
 import { Notice } from '../shared/Notice';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { OUTLOOK_DAYS } from '../../../core/outlook.js';
-import { changeLayers, useLayers } from '../../context/LayersContext';
+import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
 import { Chip, Chips } from '../shared/Chip';
 import { Heading } from '../shared/Text';
 

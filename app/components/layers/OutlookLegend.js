@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../core/dates.js';
 import { LOWEST_HAIL_CONTOUR } from '../../../core/outlook.js';
-import { useOutlook } from '../../hooks/useOutlook';
+import { useOutlook } from '../../hooks/layers/useOutlook';
 import { Notice, retryAction } from '../shared/Notice';
 import { Text } from '../shared/Text';
 import { LayerCard } from './LayerCard';

@@ -1,5 +1,5 @@
 import { radarTileTemplate } from '../../api/weather';
-import { MapTiles } from '../map/overlays';
+import { MapTiles } from '../canvas/overlays';
 
 /** A loop's frame. The next one is mounted out of sight, so that playing does not flicker. */
 export function RadarTiles({ loop }) {

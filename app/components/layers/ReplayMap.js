@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { clockInState } from '../../../core/localTime.js';
-import { useLayers } from '../../context/LayersContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useLayout } from '../../hooks/useLayout';
-import { useRadarLoop } from '../../hooks/useRadarLoop';
+import { useLayout } from '../../context/useLayout';
+import { useLayers } from '../../hooks/layers/useLayers';
+import { useRadarLoop } from '../../hooks/layers/useRadarLoop';
 import { PAGE_PADDING } from '../../styles/metrics';
-import { MapCanvas } from '../map/MapCanvas';
-import { MapMarker } from '../map/overlays';
+import { MapCanvas } from '../canvas/MapCanvas';
+import { MapMarker } from '../canvas/overlays';
 import { RadarControls } from './RadarControls';
 import { RadarTiles } from './RadarTiles';
 

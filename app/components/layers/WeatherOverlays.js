@@ -1,6 +1,7 @@
-import { useLayers, useLiveRadar } from '../../context/LayersContext';
-import { useOutlook } from '../../hooks/useOutlook';
-import { MapPolygon } from '../map/overlays';
+import { useLiveRadar } from '../../context/LiveRadarContext';
+import { useLayers } from '../../hooks/layers/useLayers';
+import { useOutlook } from '../../hooks/layers/useOutlook';
+import { MapPolygon } from '../canvas/overlays';
 import { RadarTiles } from './RadarTiles';
 
 /** Hex alpha. Risk areas are stacked, so each must be faint enough to see the map through all. */

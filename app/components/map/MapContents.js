@@ -1,7 +1,7 @@
 import { useMapView } from '../../context/MapViewContext';
 import { usePlace } from '../../context/PlaceContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
 import { WeatherOverlays } from '../layers/WeatherOverlays';
 import { Disc } from './pins/Disc';
 import { PlacePin } from './pins/PlacePin';

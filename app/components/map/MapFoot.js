@@ -1,6 +1,6 @@
 import { useHistoryPane } from '../../context/HistoryContext';
 import { useMapView } from '../../context/MapViewContext';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../context/useLayout';
 import { LayersBar } from '../layers/LayersBar';
 import { SearchDock } from '../search/SearchDock';
 import { HistoryDayCard } from './cards/HistoryDayCard';

@@ -1,4 +1,4 @@
-import { useMapFilter } from '../../hooks/useMapFilter';
+import { useMapFilter } from '../../context/useMapFilter';
 import { ReportCard } from './cards/ReportCard';
 import { ReportList } from './cards/ReportList';
 import { FilterSheet } from './filter/FilterSheet';

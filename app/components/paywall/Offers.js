@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlan } from '../../context/PlanContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useRestore } from '../../hooks/useRestore';
+import { useRestore } from '../../hooks/paywall/useRestore';
 import { Billing } from '../../services/billing';
 import { RADIUS } from '../../styles/metrics';
 import { Button } from '../shared/Button';

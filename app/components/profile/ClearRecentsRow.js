@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { countOf } from '../../../core/units.js';
-import { useRecents } from '../../hooks/useRecents';
+import { useRecents } from '../../hooks/search/useRecents';
 import { TrashIcon } from '../../styles/icons';
 import { Dialog } from '../shared/Dialog';
 import { Row } from '../shared/Row';

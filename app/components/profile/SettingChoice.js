@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTheme } from '../../context/ThemeContext';
-import { changeSettings, useSettings } from '../../hooks/useSettings';
+import { changeSettings, useSettings } from '../../context/useSettings';
 import { CheckIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { Row } from '../shared/Row';

@@ -3,7 +3,7 @@ import { deviceDateOf, formatDate } from '../../../core/dates.js';
 import { FREE_DAYS, FREE_LOOKUPS_A_DAY } from '../../../core/plan.js';
 import { PLANS } from '../../../core/subscription.js';
 import { usePlan } from '../../context/PlanContext';
-import { useRestore } from '../../hooks/useRestore';
+import { useRestore } from '../../hooks/paywall/useRestore';
 import { RotateCcwIcon, SparklesIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { Row } from '../shared/Row';

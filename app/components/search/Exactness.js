@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { exactnessOf } from '../../../core/place.js';
 import { useTheme } from '../../context/ThemeContext';
-import { usePinMove } from '../../hooks/usePinning';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
+import { usePinMove } from '../../hooks/search/usePinning';
 import { MoveIcon } from '../../styles/icons';
 import { RADIUS } from '../../styles/metrics';
 import { Press } from '../shared/Press';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useBackKey } from '../../hooks/useBackKey';
-import { usePinMove } from '../../hooks/usePinning';
+import { usePinMove } from '../../hooks/search/usePinning';
+import { useBackKey } from '../../hooks/shared/useBackKey';
 import { Button } from '../shared/Button';
 import { Heading, Text } from '../shared/Text';
 

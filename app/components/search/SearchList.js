@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { placeKey } from '../../../core/place.js';
 import { usePlace } from '../../context/PlaceContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useRecents } from '../../hooks/useRecents';
+import { useRecents } from '../../hooks/search/useRecents';
 import { ArrowUpLeftIcon, ClockIcon, XIcon } from '../../styles/icons';
 import { LatestHail } from '../history/LatestHail';
 import { Appear } from '../shared/Appear';

@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SAMPLE_ADDRESS } from '../../../core/notices.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useDevicePin } from '../../hooks/usePinning';
-import { useSampleMode } from '../../hooks/useSampleMode';
+import { useDevicePin } from '../../hooks/search/usePinning';
+import { useSampleMode } from '../../hooks/shared/useSampleMode';
 import { LocateFixedIcon, SparklesIcon } from '../../styles/icons';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../context/useLayout';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Appear } from './Appear';
 import { Panes } from './Panes';

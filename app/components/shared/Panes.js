@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { PRODUCT_NAME } from '../../../core/notices.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../context/useLayout';
 import { Mark } from './Mark';
 import { Text } from './Text';
 

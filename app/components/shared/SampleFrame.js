@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useSampleMode } from '../../hooks/useSampleMode';
+import { useSampleMode } from '../../hooks/shared/useSampleMode';
 import { Text } from './Text';
 
 /** Puts a strip above every screen while the server's storms are generated ones. */

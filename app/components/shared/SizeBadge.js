@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { sizeStep } from '../../../core/hailSizes.js';
 import { formatSize, sizeParts } from '../../../core/units.js';
-import { useUnits } from '../../hooks/useSettings';
+import { useUnits } from '../../context/useSettings';
 import { SIZE_COLORS } from '../../styles/colors';
 import { Text } from './Text';
 

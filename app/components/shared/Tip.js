@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { TIPS } from '../../../core/tips.js';
-import { useSettings } from '../../hooks/useSettings';
+import { useSettings } from '../../context/useSettings';
 import { settingsRecord } from '../../services/settings';
 import { LightbulbIcon } from '../../styles/icons';
 import { Notice } from './Notice';

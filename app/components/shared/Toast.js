@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useShownToast, useToast } from '../../context/ToastContext';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../context/useLayout';
 import { XIcon } from '../../styles/icons';
 import { FLOATING_SHADOW, PAGE_PADDING, RADIUS } from '../../styles/metrics';
 import { Appear } from './Appear';

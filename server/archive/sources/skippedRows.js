@@ -1,5 +1,5 @@
-import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 import { isInCoverageBox } from '../../../core/geo.js';
+import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 import { withCommas } from '../../../core/units.js';
 import { numberIn } from './cells.js';
 

@@ -1,6 +1,6 @@
 import { distanceMi } from '../../../core/geo.js';
-import { isWithinTown } from '../gazetteer/townNames.js';
 import { leastBy } from '../gazetteer/grid.js';
+import { isWithinTown } from '../gazetteer/townNames.js';
 import { placeHouse } from './placeHouse.js';
 import { comesNear } from './ranges.js';
 

@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import { HOUR_MS } from '../../../core/dates.js';
 import { cutTile } from './cutTile.js';
 import { openFrameLists } from './frameLists.js';
-import { openFrameStore } from './frameStore.js';
 import { openFrames } from './frames.js';
+import { openFrameStore } from './frameStore.js';
 import { frameTimeOf } from './mosaic.js';
 
 /** Everyone shares the frames of the last hours; an older one is downloaded for one client. */

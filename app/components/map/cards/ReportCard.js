@@ -6,13 +6,13 @@ import { sizeWords } from '../../../../core/history/words.js';
 import { commentText, magnitudeOf, sourceWords } from '../../../../core/map/reportPins.js';
 import { TYPE_NAMES } from '../../../../core/reportTypes.js';
 import { usePlan } from '../../../context/PlanContext';
-import { useUnits } from '../../../hooks/useSettings';
+import { useUnits } from '../../../context/useSettings';
 import { CalendarIcon, RadarIcon } from '../../../styles/icons';
 import { Button } from '../../shared/Button';
 import { DetailCard } from '../../shared/DetailCard';
+import { PlaceLinks } from '../../shared/PlaceLinks';
 import { Sheet } from '../../shared/Sheet';
 import { Text } from '../../shared/Text';
-import { PlaceLinks } from '../PlaceLinks';
 
 const NO_FIGURE = { hail: 'No size given', wind: 'No speed given' };
 

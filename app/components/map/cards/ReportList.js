@@ -4,7 +4,7 @@ import { formatDate } from '../../../../core/dates.js';
 import { formatOffset } from '../../../../core/history/rows.js';
 import { reportTitle } from '../../../../core/map/reportPins.js';
 import { withCommas } from '../../../../core/units.js';
-import { useUnits } from '../../../hooks/useSettings';
+import { useUnits } from '../../../context/useSettings';
 import { Button } from '../../shared/Button';
 import { Group } from '../../shared/Group';
 import { Row } from '../../shared/Row';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePlace } from '../../../context/PlaceContext';
-import { useLayout } from '../../../hooks/useLayout';
+import { useLayout } from '../../../context/useLayout';
 import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
 
 const EDGE = 12;

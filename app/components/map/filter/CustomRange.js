@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { readTypedRange } from '../../../../core/map/filter.js';
-import { useToday } from '../../../hooks/useClock';
+import { useToday } from '../../../context/useClock';
 import { Button } from '../../shared/Button';
 import { Field } from '../../shared/Field';
 import { SheetInput } from '../../shared/Sheet';

@@ -1,8 +1,8 @@
 import { RECENT_DAYS, periodLabel, seasonYears, shownRange } from '../../../../core/map/filter.js';
 import { FREE_DAYS } from '../../../../core/plan.js';
 import { usePlan } from '../../../context/PlanContext';
-import { useToday } from '../../../hooks/useClock';
-import { changeFilter } from '../../../hooks/useMapFilter';
+import { useToday } from '../../../context/useClock';
+import { changeFilter } from '../../../context/useMapFilter';
 import { Chip, Chips } from '../../shared/Chip';
 import { Choice } from './Choice';
 import { CustomRange } from './CustomRange';

@@ -3,7 +3,7 @@ import { statesLabel, toggled } from '../../../../core/map/filter.js';
 import { STATES } from '../../../../core/states.js';
 import { useMapView } from '../../../context/MapViewContext';
 import { usePlan } from '../../../context/PlanContext';
-import { changeFilter } from '../../../hooks/useMapFilter';
+import { changeFilter } from '../../../context/useMapFilter';
 import { boundsOfStates } from '../../../services/stateShapes';
 import { ChevronDownIcon, PlusIcon } from '../../../styles/icons';
 import { Button } from '../../shared/Button';

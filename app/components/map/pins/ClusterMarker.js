@@ -3,8 +3,8 @@ import { AGE_COLORS } from '../../../../core/map/reportPins.js';
 import { countOf } from '../../../../core/units.js';
 import { useTheme } from '../../../context/ThemeContext';
 import { FONTS } from '../../../styles/type';
+import { MapMarker } from '../../canvas/overlays';
 import { Text } from '../../shared/Text';
-import { MapMarker } from '../overlays';
 
 const shortCount = (count) => (count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`);
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { MapMarker } from '../overlays';
+import { MapMarker } from '../../canvas/overlays';
 
 /** A plain circle `size` pixels across, which stays that size at any zoom. */
 export function Disc({ size, fill, edge, edgeWidth = 1, ...props }) {

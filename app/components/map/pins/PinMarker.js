@@ -1,6 +1,6 @@
 import { pinRadius } from '../../../../core/map/reportPins.js';
 import { PIN_PICTURES } from '../../../assets/pins/pictures';
-import { MapMarker } from '../overlays';
+import { MapMarker } from '../../canvas/overlays';
 
 /** A phone's map draws a picture far more cheaply than a view. */
 export const PinMarker = ({ report, age, ...props }) => (

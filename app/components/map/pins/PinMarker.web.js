@@ -1,4 +1,4 @@
-import { MapMarker } from '../overlays';
+import { MapMarker } from '../../canvas/overlays';
 import { PinShape } from './PinShape';
 
 export const PinMarker = ({ report, age, ...props }) => (

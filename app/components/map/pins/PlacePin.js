@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
-import { useOpenHistory } from '../../../hooks/useOpenHistory';
-import { MapMarker } from '../overlays';
+import { useOpenHistory } from '../../../hooks/history/useOpenHistory';
+import { MapMarker } from '../../canvas/overlays';
 
 const SIZE = 44;
 const DROP = 'M22 43C17 34 8 27 8 16a14 14 0 0 1 28 0c0 11-9 18-14 27Z';

@@ -1,7 +1,7 @@
 import { pinLabel } from '../../../../core/map/reportPins.js';
 import { fanReach } from '../../../../core/map/taps.js';
 import { useTheme } from '../../../context/ThemeContext';
-import { useUnits } from '../../../hooks/useSettings';
+import { useUnits } from '../../../context/useSettings';
 import { ClusterMarker } from './ClusterMarker';
 import { Disc } from './Disc';
 import { PinMarker } from './PinMarker';

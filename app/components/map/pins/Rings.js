@@ -4,8 +4,8 @@ import { RINGS_MI } from '../../../../core/geo.js';
 import { ringLabelPoint } from '../../../../core/map/ringLabels.js';
 import { placeKeyPoint } from '../../../../core/place.js';
 import { useTheme } from '../../../context/ThemeContext';
+import { MapCircle, MapMarker } from '../../canvas/overlays';
 import { Text } from '../../shared/Text';
-import { MapCircle, MapMarker } from '../overlays';
 
 /** A history's three rings, with their names. */
 export function Rings({ day: { place, row } }) {

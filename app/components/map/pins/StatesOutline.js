@@ -1,6 +1,6 @@
 import { useTheme } from '../../../context/ThemeContext';
 import { outlineOf } from '../../../services/stateShapes';
-import { MapPolygon } from '../overlays';
+import { MapPolygon } from '../../canvas/overlays';
 
 /** Shows where the filter ends, so that the empty states beyond it do not look calm. */
 export function StatesOutline({ states }) {

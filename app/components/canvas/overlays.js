@@ -1,0 +1,92 @@
+import { useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { Circle, Marker, Polygon, UrlTile } from 'react-native-maps';
+import { KM_PER_MILE } from '../../../core/geo.js';
+import { toCoordinate } from './regions';
+
+const CLEAR = '#00000000';
+
+/**
+ * `children`, or on a phone a ready-made `image`, in a box centered on `point` or, with
+ * `standing`, on top of it. A phone draws the children once: change the `key` to draw them again.
+ */
+export function MapMarker({
+  point,
+  width = 44,
+  height = width,
+  standing,
+  label,
+  zIndex,
+  image,
+  onPress,
+  children,
+}) {
+  const marker = useRef(null);
+  const [isLaidOut, setLaidOut] = useState(false);
+
+  function press() {
+    // Screen readers hear only `title`, which also opens a callout that we do not want.
+    marker.current.hideCallout();
+    onPress?.();
+  }
+
+  return (
+    <Marker
+      ref={marker}
+      coordinate={toCoordinate(point)}
+      anchor={{ x: 0.5, y: standing ? 1 : 0.5 }}
+      centerOffset={{ x: 0, y: standing ? -height / 2 : 0 }}
+      title={label}
+      accessibilityLabel={label}
+      zIndex={zIndex}
+      image={image}
+      tappable={Boolean(onPress)}
+      tracksViewChanges={!image && !isLaidOut}
+      stopPropagation
+      onPress={press}
+    >
+      {image ? null : (
+        <View
+          collapsable={false}
+          onLayout={() => setLaidOut(true)}
+          style={{ width, height, alignItems: 'center', justifyContent: 'center' }}
+        >
+          {children}
+        </View>
+      )}
+    </Marker>
+  );
+}
+
+export const MapCircle = ({ center, radiusMi, fill = CLEAR, stroke, strokeWidth = 1.5 }) => (
+  <Circle
+    center={toCoordinate(center)}
+    radius={radiusMi * KM_PER_MILE * 1000}
+    fillColor={fill}
+    strokeColor={stroke}
+    strokeWidth={strokeWidth}
+  />
+);
+
+const toRing = (ring) => ring.map(([lon, lat]) => toCoordinate({ lat, lon }));
+
+/** `polygons` are as in core/polygons.js. `fill` carries its own transparency. */
+export const MapPolygon = ({ polygons, fill = CLEAR, stroke, strokeWidth = 1.5 }) =>
+  polygons.map(([outer, ...holes], index) => (
+    <Polygon
+      key={index}
+      coordinates={toRing(outer)}
+      holes={holes.map(toRing)}
+      fillColor={fill}
+      strokeColor={stroke}
+      strokeWidth={strokeWidth}
+      tappable={false}
+    />
+  ));
+
+/** A layer that is not `visible` loads ahead where it can. Only a browser calls `onError`. */
+export function MapTiles({ urlTemplate, opacity = 1, visible = true }) {
+  // Google's map on iOS ignores `opacity`, and any change of address.
+  if (!visible && Platform.OS === 'ios') return null;
+  return <UrlTile key={urlTemplate} urlTemplate={urlTemplate} opacity={visible ? opacity : 0} />;
+}

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { activeAreas } from '../../../core/areas.js';
+import { MINUTE_MS } from '../../../core/dates.js';
+import { checkWarnings } from '../../api/alerts';
+import { usePlan } from '../../context/PlanContext';
+import { useClock } from '../../context/useClock';
+import { useRecord } from '../../context/useRecord';
+import { alertCheckRecord } from '../../services/areas';
+import { useAreas } from './useAreas';
+
+const EVERY_MS = 5 * MINUTE_MS;
+
+/**
+ * Checks the active areas for warnings. `last` is the last success for those areas, also from an
+ * earlier run of the app; it is the present state only while `isCurrent`.
+ */
+export function useAlertCheck() {
+  const areas = activeAreas(useAreas(), usePlan().isPro);
+  const officeCodes = areas.map((area) => area.officeCode).join();
+  const query = useQuery({
+    queryKey: ['alerts', 'check', officeCodes],
+    async queryFn({ signal }) {
+      const { activeCount } = await checkWarnings(officeCodes, signal);
+      const check = { officeCodes, activeCount, checkedAt: new Date().toISOString() };
+      await alertCheckRecord.update(() => check);
+      return check;
+    },
+    enabled: areas.length > 0,
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.error ? MINUTE_MS : EVERY_MS),
+  });
+  const saved = useRecord(alertCheckRecord).value;
+  const isRecent = useClock((now) => now - query.dataUpdatedAt < EVERY_MS + MINUTE_MS);
+  return {
+    areas,
+    query,
+    last: query.data ?? (saved?.officeCodes === officeCodes ? saved : null),
+    isCurrent: query.isSuccess && isRecent,
+  };
+}

@@ -1,0 +1,15 @@
+import { AREA_TOGGLES } from '../../../core/areas.js';
+import { useRecord } from '../../context/useRecord';
+import { areasRecord, newsOptInRecord } from '../../services/areas';
+
+/** The alert areas, oldest first. */
+export const useAreas = () => useRecord(areasRecord).value;
+
+export const useNewsOptIn = () => useRecord(newsOptInRecord).value;
+
+/** Whether any message at all is opted in to. */
+export function useWantsMessages() {
+  const areas = useAreas();
+  const newsOptIn = useNewsOptIn();
+  return newsOptIn || areas.some((area) => AREA_TOGGLES.some(({ field }) => area[field]));
+}

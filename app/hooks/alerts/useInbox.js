@@ -1,0 +1,30 @@
+import { shownItems } from '../../../core/inbox.js';
+import { useToast } from '../../context/ToastContext';
+import { useNow } from '../../context/useClock';
+import { useRecord } from '../../context/useRecord';
+import { useSettings } from '../../context/useSettings';
+import { changeItem, inboxRecord } from '../../services/inbox';
+import { useAreas } from './useAreas';
+
+/** The Inbox, newest first, with each area under its present name. */
+export function useInbox() {
+  const { value, isLoaded } = useRecord(inboxRecord);
+  const areas = useAreas();
+  const now = useNow();
+  const items = shownItems(value, { now, isSample: useSettings().serverIsSample }).map((item) => ({
+    ...item,
+    areaName: areas.find(({ id }) => id === item.areaId)?.name ?? item.areaName,
+  }));
+  return { items, isLoaded };
+}
+
+export const useUnreadCount = () => useInbox().items.filter((item) => !item.read).length;
+
+export function useDeleteMessage() {
+  const showToast = useToast();
+  return ({ id }) => {
+    changeItem(id, { deleted: true });
+    const undo = () => changeItem(id, { deleted: false });
+    showToast({ message: 'Message deleted.', action: { title: 'Undo', onPress: undo } });
+  };
+}

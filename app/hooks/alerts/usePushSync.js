@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { subscriptionOf } from '../../../core/areas.js';
+import { MINUTE_MS } from '../../../core/dates.js';
+import { healthQuery } from '../../api/health';
+import { usePlan } from '../../context/PlanContext';
+import { fetchInBackground } from '../../services/push/background';
+import { FetchingPush } from '../../services/push/fetchingPush';
+import { ScriptedPush } from '../../services/push/scriptedPush';
+import { syncPush } from '../../services/push/sync';
+import { useAreas, useNewsOptIn, useWantsMessages } from './useAreas';
+
+/** Syncs at open, on each change, and every 5 minutes in the foreground. Returns the query. */
+export function usePushSync() {
+  // The server's word in this run, not the remembered one: a real user never gets the script.
+  const isScripted = useQuery(healthQuery).data?.coverage.sample === true;
+  const subscriptions = useAreas().map(subscriptionOf);
+  const newsOptIn = useNewsOptIn();
+  const { expiresAt } = usePlan().entitlement;
+
+  useQuery({
+    queryKey: ['background-fetch'],
+    queryFn: () => fetchInBackground().then(() => null),
+    enabled: useWantsMessages(),
+    staleTime: Infinity,
+  });
+
+  return useQuery({
+    queryKey: ['alerts', 'push', isScripted, subscriptions, newsOptIn, expiresAt],
+    queryFn: () => syncPush(isScripted ? ScriptedPush : FetchingPush).then(() => null),
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.error ? MINUTE_MS : 5 * MINUTE_MS),
+  });
+}

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { radarFrameQuery, radarFramesQuery } from '../../api/weather';
+
+const FRAME_MS = 600;
+const NO_FRAMES = [];
+
+function useFrame(frame) {
+  const query = useQuery({ ...radarFrameQuery(frame?.time), enabled: Boolean(frame?.available) });
+  if (frame?.available === false || query.error?.status === 404)
+    return { status: 'missing', query };
+  if (query.error) return { status: 'failed', query };
+  return { status: query.data ? 'shown' : 'loading', query };
+}
+
+/**
+ * Plays the live radar, or the frames `around` a time. It rests on the newest frame, or on the one
+ * at that time, until the user picks another. Tiles are drawn only while `status` is "shown": at
+ * "loading", "missing" and "failed" a bare map must be explained, or it would read as clear sky.
+ */
+export function useRadarLoop({ around, enabled = true } = {}) {
+  const [chosenTime, setChosenTime] = useState(null);
+  const [wantsPlay, setWantsPlay] = useState(false);
+  const [hasTileFault, setTileFault] = useState(false);
+
+  const list = useQuery({ ...radarFramesQuery(around), enabled });
+  const frames = (enabled && list.data?.frames) || NO_FRAMES;
+  const wanted = chosenTime ?? around;
+  const reached = frames.filter(({ time }) => !wanted || Date.parse(time) <= Date.parse(wanted));
+  const index = Math.max(0, reached.length - 1);
+  const nextFrame = frames[(index + 1) % frames.length];
+
+  const current = useFrame(frames[index]);
+  const hasFailed = Boolean(list.error) || hasTileFault || current.status === 'failed';
+  const isPlaying = enabled && wantsPlay && !hasFailed;
+  const next = useFrame(isPlaying ? nextFrame : undefined);
+
+  const canStep = isPlaying && current.status !== 'loading' && next.status !== 'loading';
+  const nextTime = nextFrame?.time;
+  useEffect(() => {
+    if (!canStep) return undefined;
+    const timer = setTimeout(setChosenTime, FRAME_MS, nextTime);
+    return () => clearTimeout(timer);
+  }, [canStep, nextTime]);
+
+  const isAtLiveEnd = (at) => !around && at === frames.length - 1;
+
+  return {
+    frames,
+    index,
+    time: frames[index]?.time,
+    status: hasFailed ? 'failed' : current.status,
+    error: list.error ?? current.query.error,
+    isFetching: list.isFetching || current.query.isFetching,
+    isPlaying,
+    /** The frame after this one, once its tiles can be fetched ahead. */
+    upcomingTime: isPlaying && next.status === 'shown' ? nextTime : undefined,
+    play: () => setWantsPlay(true),
+    pause: () => setWantsPlay(false),
+    seek(at) {
+      setWantsPlay(false);
+      setChosenTime(isAtLiveEnd(at) ? null : frames[at].time);
+    },
+    /** Back to where it rests. */
+    reset() {
+      setWantsPlay(false);
+      setChosenTime(null);
+      setTileFault(false);
+    },
+    reportTileFault: () => setTileFault(true),
+    refetch() {
+      setTileFault(false);
+      list.refetch();
+      if (frames[index]?.available) current.query.refetch();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { useMemo, useState } from 'react';
+import { clustersIn, indexReports, membersOf } from '../../../core/map/clusters.js';
+import { ageScale } from '../../../core/map/reportPins.js';
+import {
+  MOST_FANNED,
+  fanPoints,
+  fanReach,
+  soleDayOf,
+  tapOutcome,
+  underFinger,
+} from '../../../core/map/taps.js';
+import { isWithin, pixelsBetween } from '../../../core/mercator.js';
+
+const FAN_ZOOM_SLACK = 0.4;
+
+function withFan(clusters, { center, stack }, zoom) {
+  const reach = fanReach(stack.length);
+  const fanned = fanPoints(center, stack.length, zoom).map((point, at) => {
+    const report = stack[at];
+    const key = `fanned ${report.id}`;
+    return { ...point, key, report, count: 1, isFanned: true };
+  });
+  return [...clusters.filter((each) => pixelsBetween(each, center, zoom) > reach), ...fanned];
+}
+
+/**
+ * The pins and clusters to draw in `view`, and what pressing them does. `scope` names what the
+ * reports are of: a fan closes when it changes.
+ */
+export function useReportPins({ reports, range, scope, view, flyTo, onReport, onStack }) {
+  const [opened, setOpened] = useState(null);
+  const { from, to } = range;
+  const ageOf = useMemo(() => ageScale({ from, to }), [from, to]);
+  // Up to 50,000 reports, which a pan must not index again.
+  const index = useMemo(() => indexReports(reports), [reports]);
+  const isStale =
+    opened && (opened.scope !== scope || Math.abs(opened.zoom - view.zoom) > FAN_ZOOM_SLACK);
+  if (isStale) setOpened(null);
+
+  const clusters = clustersIn(index, view);
+  const drawn = opened ? withFan(clusters, opened, view.zoom) : clusters;
+
+  function press(pin) {
+    if (pin.isFanned) return onReport(pin.report);
+    setOpened(null);
+    const { report, stack, view: closer } = tapOutcome(index, pin, view.zoom);
+    if (report) return onReport(report);
+    if (closer) return flyTo(closer);
+    if (stack.length > MOST_FANNED) return onStack(stack);
+    const center = { lat: pin.lat, lon: pin.lon };
+    setOpened({ center, stack, scope, zoom: view.zoom });
+    // In the middle, no pin of the fan is off the screen or under a control.
+    return flyTo({ ...center, zoom: view.zoom });
+  }
+
+  /** The storm day of what is under a finger at `point`, if it has just one. */
+  function dayAt(point) {
+    const pin = underFinger(drawn, point, view.zoom);
+    return pin && soleDayOf(pin.count === 1 ? [pin.report] : membersOf(index, [pin]));
+  }
+
+  const inView = clusters.filter((cluster) => isWithin(cluster, view.bounds));
+  return {
+    drawn,
+    fan: opened,
+    countInView: inView.reduce((sum, { count }) => sum + count, 0),
+    listInView: () => membersOf(index, inView),
+    ageOf,
+    press,
+    dayAt,
+    closeFan: () => setOpened(null),
+  };
+}

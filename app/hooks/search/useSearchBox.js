@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { searchRows } from '../../../core/recents.js';
+import { formatNear } from '../../../core/searchText.js';
+import { useMapView } from '../../context/MapViewContext';
+import { usePlace } from '../../context/PlaceContext';
+import { useBackKey } from '../shared/useBackKey';
+import { useGoToPlace } from './usePinning';
+import { usePlaceSearch } from './usePlaceSearch';
+import { useRecents } from './useRecents';
+
+const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
+
+/** What the search field and its list share. `input` is a ref to the field. */
+export function useSearchBox(input) {
+  const { isSearching, startSearching, rest } = usePlace();
+  const { getCenter } = useMapView();
+  const { recents, isLoaded } = useRecents();
+  const goToPlace = useGoToPlace();
+  const isFocused = useIsFocused();
+  const [{ text, near, activeKey, mustChoose }, setDraft] = useState({ text: '' });
+  const search = usePlaceSearch(isSearching ? text : '', near);
+  const rows = searchRows(recents, search.typed, search.places);
+  const activeIndex = rows.findIndex(({ key }) => key === activeKey);
+
+  // Replaced by each edit, choice and close, so that a Search key still waiting knows it is too late.
+  const wish = useRef({ text: '' });
+
+  function type(typed) {
+    wish.current = { text: typed };
+    setDraft({ text: typed, near: formatNear(getCenter()) });
+    startSearching();
+  }
+
+  function choose(place) {
+    wish.current = { text: '' };
+    setDraft({ text: '' });
+    goToPlace(place);
+  }
+
+  async function submit() {
+    if (activeIndex >= 0) return choose(rows[activeIndex].place);
+    const asked = wish.current;
+    const [best] = await search.answerTo(asked.text);
+    if (wish.current !== asked) return undefined;
+    return best?.clear ? choose(best) : setDraft((draft) => ({ ...draft, mustChoose: true }));
+  }
+
+  function pressKey(event) {
+    const step = ARROW_STEPS[event.nativeEvent.key];
+    if (!step) return;
+    event.preventDefault();
+    // The field itself is one stop of the round, between the last row and the first.
+    const next = rows[(activeIndex + step + rows.length + 1) % (rows.length + 1)];
+    setDraft((draft) => ({ ...draft, activeKey: next?.key }));
+  }
+
+  function fill(typed) {
+    input.current.focus();
+    type(typed);
+  }
+
+  const isOpen = isSearching && isFocused;
+  useBackKey(isOpen ? rest : null);
+  useEffect(() => {
+    if (isOpen) return;
+    wish.current = { ...wish.current };
+    input.current?.blur();
+  }, [isOpen, input]);
+
+  return {
+    text,
+    search,
+    rows,
+    activeRow: isOpen && rows[activeIndex],
+    mustChoose,
+    isNewUser: isLoaded && recents.length === 0,
+    open: () => type(wish.current.text),
+    type,
+    fill,
+    close: rest,
+    choose,
+    submit,
+    pressKey,
+  };
+}
