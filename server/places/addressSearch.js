@@ -105,13 +105,11 @@ export function searchAddress(tables, query, house, near) {
   const [best] = placings;
   const where = whereabouts(readings, typedZip, { hasStreet });
 
-  // A better match may lie over the county line.
-  const certain = best?.sure && best.gap === 0;
-  const pending = hasStreet && where.whole && !certain && tables.fetchStreetsAround(where);
   if (best) {
-    const results = tellTwinsApart(placings.map((placing) => addressResult(house, placing)));
-    if (pending) return results.map((result) => ({ ...result, pending }));
-    return clearIf(isClear(placings), results);
+    const found = tellTwinsApart(placings.map((placing) => addressResult(house, placing)));
+    const results = clearIf(isClear(placings), found);
+    // A better match may lie over the county line.
+    return best.sure && best.gap === 0 ? results : tables.markStreets(results, where);
   }
 
   // The number may belong to the street's name, as in "8 Mile Rd".
@@ -120,6 +118,6 @@ export function searchAddress(tables, query, house, near) {
       ? searchStreets(tables, query, near, { asTyped: true })
       : [];
   if (streets.length > 0) return streets;
-  const marks = { standIn: true, ...(pending && { pending }) };
-  return fallbacks(candidates, where, number).map((result) => ({ ...result, ...marks }));
+  const standIns = fallbacks(candidates, where, number).map((each) => ({ ...each, standIn: true }));
+  return hasStreet ? tables.markStreets(standIns, where) : standIns;
 }

@@ -9,6 +9,7 @@ import { createAreas } from './streets/areas.js';
 import { MAX_ZIP_BYTES, createCountyFetcher, readFileName } from './streets/census.js';
 import { createCountyLists } from './streets/countiesToFetch.js';
 import { DOWNLOAD_LIMITS, createDownloadQueue, downloadAll } from './streets/downloads.js';
+import { createMarker } from './streets/marks.js';
 import { sampleCounty } from './streets/sample.js';
 import { openStreetStore } from './streets/store.js';
 
@@ -42,8 +43,12 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
 
   const fetchCounty = createCountyFetcher({ upstream, load, paceMs: limits.paceMs, signal });
   const request = createDownloadQueue({ store, fetchCounty, clock, log, limits, signal });
-  const fetchStreetsAround = (where) => !upstream.offline && request(countyLists.around(where));
-  const tables = { gazetteer, store, areas, fetchStreetsAround };
+  const markStreets = createMarker({
+    store,
+    countyLists,
+    request: (counties) => !upstream.offline && request(counties),
+  });
+  const tables = { gazetteer, store, areas, markStreets };
 
   return {
     search: namingFile(database, (text, near) => {

@@ -15,7 +15,7 @@ import { searchTowns, searchZips } from './townSearch.js';
  * @property {ReturnType<typeof import('./gazetteer/index.js').loadGazetteer>} gazetteer
  * @property {ReturnType<typeof import('./streets/store.js').openStreetStore>} store
  * @property {ReturnType<typeof import('./streets/areas.js').createAreas>} areas
- * @property {(where: object) => boolean} fetchStreetsAround says whether any are on their way
+ * @property {ReturnType<typeof import('./streets/marks.js').createMarker>} markStreets
  */
 
 const ZIP_THEN_STATE = /(?<=[a-z],? )(\d{5}),? ([a-z]{2})$/i;

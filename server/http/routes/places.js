@@ -13,10 +13,12 @@ const place = object(
     state: text,
     clear: { ...boolean, description: 'The one thing that the query can mean' },
     standIn: { ...boolean, description: 'Given in place of a house that was not found' },
+    address: { ...text, description: 'On a stand-in: the address, as it was read' },
     pending: { ...boolean, description: 'The streets around it are downloading: ask again' },
+    unchecked: { ...boolean, description: 'Its streets are not held, and not on their way' },
     sample: { ...boolean, description: "From the demo's made-up streets" },
   },
-  ['clear', 'standIn', 'pending', 'sample'],
+  ['clear', 'standIn', 'address', 'pending', 'unchecked', 'sample'],
 );
 
 function readNear(near) {

@@ -64,9 +64,8 @@ export function createCountyLists({ counties, zipsAround }, areas) {
 
   return {
     /** The counties that an address in this ZIP or town may lie in, the likeliest first. */
-    around({ zip, towns: [town] }) {
-      const place = zip ?? town;
-      if (!lists.has(place)) lists.set(place, zip ? ofZip(zip) : ofTown(town));
+    around(place) {
+      if (!lists.has(place)) lists.set(place, place.code ? ofZip(place) : ofTown(place));
       return lists.get(place);
     },
 
