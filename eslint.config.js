@@ -27,7 +27,7 @@ const SUBJECT_RANKS = [
 const subjectsOf = (folder) => inFolder(folder, SUBJECT_RANKS);
 const SERVER_RANKS = inFolder('server', [
   ['cli'],
-  ['http', 'jobs'],
+  ['http', 'jobs', 'sample'],
   ['alerts'],
   ['archive', 'places', 'weather'],
   ['upstream.js', 'database.js', 'worker.js', 'errors.js', 'clock.js'],

@@ -1,5 +1,6 @@
 import { withArea } from '../core/areas.js';
-import { WARNINGS_PATH, alertMessage, writeCountyFile } from '../testing/alertFiles.js';
+import { WARNINGS_PATH, alertMessage } from '../server/sample/alertFiles.js';
+import { writeCountyFile } from '../testing/alertFiles.js';
 import {
   HOME,
   NOW,

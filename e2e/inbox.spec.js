@@ -1,4 +1,4 @@
-import { alertMessage } from '../testing/alertFiles.js';
+import { alertMessage } from '../server/sample/alertFiles.js';
 import { lsrReplies } from '../testing/stormFiles.js';
 import { HOME, NOW, alertFeeds, liveArgs, openAreas, toggle } from './support/alerts.js';
 import { button, expect, expectAccessible, openTab, test } from './support/fixtures.js';

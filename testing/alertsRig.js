@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { AREA_TOGGLES } from '../core/areas.js';
 import { openAlerts } from '../server/alerts/index.js';
 import { openPlaces } from '../server/places/index.js';
+import { WARNINGS_PATH, alertsReply } from '../server/sample/alertFiles.js';
 import { createUpstream } from '../server/upstream.js';
 import { openWeather } from '../server/weather/index.js';
-import { WARNINGS_PATH, alertsReply, writeCountyFile } from './alertFiles.js';
+import { writeCountyFile } from './alertFiles.js';
 import { startStandIn } from './standIn.js';
 import { tempDir } from './tempDir.js';
 

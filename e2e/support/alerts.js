@@ -1,5 +1,6 @@
 import { withArea } from '../../core/areas.js';
-import { WARNINGS_PATH, alertsReply, countyFileReplies } from '../../testing/alertFiles.js';
+import { WARNINGS_PATH, alertsReply } from '../../server/sample/alertFiles.js';
+import { countyFileReplies } from '../../testing/alertFiles.js';
 import { button, openTab } from './fixtures.js';
 
 /** Late afternoon in Oklahoma, when no daily message is due there. */

@@ -1,10 +1,10 @@
 import { HOUR_MS } from '../../core/dates.js';
+import { radarPicture } from '../../server/sample/weatherFiles.js';
 import { NORMAN } from '../../testing/stormFiles.js';
 import {
   bulletinReplies,
   forecastReplies,
   outlookReplies,
-  radarPicture,
   radarReplies,
   squareAround,
 } from '../../testing/weatherFiles.js';

@@ -1,18 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  COUNTIES,
-  countyFileReplies,
-  countyFileText,
-  writeCountyFile,
-} from '../../testing/alertFiles.js';
+import { COUNTIES, countyFileReplies, writeCountyFile } from '../../testing/alertFiles.js';
 import { alertsRig } from '../../testing/alertsRig.js';
+import { countyFileText } from '../sample/alertFiles.js';
 import { editionInEffect, readCountyFile } from './countyFile.js';
 
 const NOW = '2024-05-21T20:00Z';
 const NORMAN = { lat: 35.2226, lon: -97.4395 };
 const PAHRUMP = { lat: 36.2083, lon: -115.9839 };
-const clean = countyFileText();
+const clean = countyFileText(COUNTIES);
 
 test('the file reads the same however it was saved', () => {
   const saved = {

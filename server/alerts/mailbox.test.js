@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '../../core/dates.js';
-import { alertMessage } from '../../testing/alertFiles.js';
 import { alertsRig, areaWith } from '../../testing/alertsRig.js';
 import { tempDir } from '../../testing/tempDir.js';
+import { alertMessage } from '../sample/alertFiles.js';
 import { createInstalls } from './installs.js';
 import { openAlertsStore } from './store.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countyFileText, writeCountyFile } from '../../testing/alertFiles.js';
+import { writeCountyFile } from '../../testing/alertFiles.js';
 import { alertsRig, areaWith } from '../../testing/alertsRig.js';
 
 const NORMAN = { lat: 35.22, lon: -97.44, county: 'Cleveland', state: 'OK' };
@@ -60,7 +60,7 @@ test('hail that lands before the county table is told once the table is there', 
   await rig.alerts.sendDigests();
   await rig.alerts.sendSummaries();
   assert.deepEqual(inbox(), []);
-  await rig.alerts.importFile(writeCountyFile(countyFileText()));
+  await rig.alerts.importFile(writeCountyFile());
   await rig.alerts.sendDigests();
   assert.deepEqual(figures(inbox), [['OUN', 1, 2]]);
 });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../core/dates.js';
-import { WARNINGS_PATH, alertMessage } from '../../testing/alertFiles.js';
 import { alertsRig, areaWith } from '../../testing/alertsRig.js';
+import { WARNINGS_PATH, alertMessage } from '../sample/alertFiles.js';
 
 async function setUp(t, startAt = '2024-05-21T20:00Z') {
   const rig = await alertsRig(t, startAt, { countyFile: null });

@@ -3,17 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import {
-  WARNINGS_PATH,
-  alertMessage,
-  alertsReply,
-  writeCountyFile,
-} from '../../../testing/alertFiles.js';
+import { writeCountyFile } from '../../../testing/alertFiles.js';
 import { areaWith } from '../../../testing/alertsRig.js';
 import { runHailServer } from '../../../testing/hailServer.js';
 import { testApp, testServices } from '../../../testing/services.js';
 import { startStandIn } from '../../../testing/standIn.js';
 import { alertsJobs } from '../../jobs/alerts.js';
+import { WARNINGS_PATH, alertMessage, alertsReply } from '../../sample/alertFiles.js';
 
 const FREE = { newsOptIn: false, proUntil: null };
 const { officeCode, ...SETTINGS } = areaWith('OUN', ['warnings']);

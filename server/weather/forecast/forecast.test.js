@@ -5,15 +5,13 @@ import { HOUR_MS } from '../../../core/dates.js';
 import { sharedData, withoutSharedData } from '../../../testing/sharedData.js';
 import {
   GRID_PATH,
-  bulletinFile,
   bulletinPath,
   bulletinReplies,
-  forecastFile,
   forecastReplies,
   pointPath,
-  stationsFile,
 } from '../../../testing/weatherFiles.js';
 import { failWith, weatherRig } from '../../../testing/weatherRig.js';
+import { bulletinFile, forecastFile, stationsFile } from '../../sample/weatherFiles.js';
 
 const HOUSE = { lat: 35.222567, lon: -97.439478 };
 const URL = `/forecast?lat=${HOUSE.lat}&lon=${HOUSE.lon}`;

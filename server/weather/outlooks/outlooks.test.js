@@ -2,13 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { sharedData, withoutSharedData } from '../../../testing/sharedData.js';
-import {
-  outlookFile,
-  outlookPath,
-  outlookReplies,
-  squareAround,
-} from '../../../testing/weatherFiles.js';
+import { outlookPath, outlookReplies, squareAround } from '../../../testing/weatherFiles.js';
 import { failWith, weatherRig } from '../../../testing/weatherRig.js';
+import { outlookFile } from '../../sample/weatherFiles.js';
 import { readOutlook } from './readOutlook.js';
 
 const DAY = '2024-05-21';

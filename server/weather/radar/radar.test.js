@@ -3,13 +3,9 @@ import { readdirSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../../core/dates.js';
-import {
-  RADAR_LIST_PATH,
-  radarPath,
-  radarPicture,
-  radarReplies,
-} from '../../../testing/weatherFiles.js';
+import { RADAR_LIST_PATH, radarPath, radarReplies } from '../../../testing/weatherFiles.js';
 import { failWith, weatherRig } from '../../../testing/weatherRig.js';
+import { radarPicture } from '../../sample/weatherFiles.js';
 import { FRAME_MS } from './mosaic.js';
 
 const at = (clock) => Date.parse(`2024-05-21T${clock}Z`);
