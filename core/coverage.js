@@ -1,11 +1,7 @@
-import { addDays, daysBetween, formatDate } from './dates.js';
+import { addDays, formatDate } from './dates.js';
+import { daysIn, isWithin, later, overlapOf, unionOf } from './ranges.js';
 import { FIRST_STORM_DAY } from './stormDay.js';
 import { withCommas } from './units.js';
-
-/** @typedef {{ from: string, to: string }} Range storm days, both ends included */
-
-const earlier = (a, b) => (a < b ? a : b);
-const later = (a, b) => (a > b ? a : b);
 
 /** The last storm day that any source has answered for, or null. */
 export const lastCoveredDay = ({ finalThrough, preliminaryThrough }) =>
@@ -18,21 +14,13 @@ export const lastCoveredDay = ({ finalThrough, preliminaryThrough }) =>
 export function coverageOn(coverage, stormDay) {
   const last = lastCoveredDay(coverage);
   const from = last ? addDays(last, 1) : FIRST_STORM_DAY;
-  if (from > stormDay) return coverage;
-  const to = later(stormDay, coverage.gaps.at(-1)?.to ?? stormDay);
-  return { ...coverage, gaps: [...coverage.gaps.filter((gap) => gap.to < from), { from, to }] };
+  return { ...coverage, gaps: unionOf([...coverage.gaps, { from, to: stormDay }]) };
 }
 
 /** The parts of the gaps that lie within a Range. */
-export const gapsWithin = ({ gaps }, { from, to }) =>
-  gaps
-    .filter((gap) => gap.from <= to && gap.to >= from)
-    .map((gap) => ({ from: later(gap.from, from), to: earlier(gap.to, to) }));
+export const gapsWithin = ({ gaps }, range) => overlapOf(gaps, [range]);
 
-export const isInGap = (coverage, day) => gapsWithin(coverage, { from: day, to: day }).length > 0;
-
-export const daysIn = (ranges) =>
-  ranges.reduce((days, { from, to }) => days + daysBetween(from, to) + 1, 0);
+export const isInGap = ({ gaps }, day) => isWithin(gaps, day);
 
 const shortDate = (date) => formatDate(date, { short: true });
 

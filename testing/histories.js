@@ -1,6 +1,7 @@
-// Histories as /history gives them, for tests of the rules, the screen and the PDF.
+// Replies of /history, and Histories made of them, for tests of the rules, the screen and the PDF.
 import { addDays } from '../core/dates.js';
 import { RINGS_MI } from '../core/geo.js';
+import { historyOf as historyOfReply } from '../core/history/days.js';
 
 export const HOUSE = {
   label: '412 Maple St, Norman, OK',
@@ -67,3 +68,73 @@ export const historyOf = (rows, coverage, fetchedAt = FETCHED_AT) => ({
   coverage: { ...WHOLE_COVERAGE, ...coverage },
   fetchedAt,
 });
+
+export const WHOLE_RADAR = { from: '2020-10-14', through: '2025-06-01', gaps: [] };
+
+/** A tornado's fields, for `windRow`. */
+export const TORNADO = {
+  type: 'tornado',
+  windMph: null,
+  windBasis: null,
+  rating: 'EF2',
+  endLat: HOUSE.lat + 0.05,
+  endLon: HOUSE.lon + 0.1,
+};
+
+/** One of `windDays`. Each of `given` overrides fields of a measured 60 mph gust 2 miles north-east. */
+export function windRow(stormDay, given = [{}]) {
+  const gust = { type: 'wind', sizeIn: null, windMph: 60, windBasis: 'measured', rating: null };
+  const reports = historyRow(stormDay, given).reports.map((report, index) => ({
+    ...report,
+    ...gust,
+    id: `wind-${report.id}`,
+    recordNumber: `9${report.recordNumber}`,
+    endLat: null,
+    endLon: null,
+    ...given[index],
+  }));
+  return {
+    stormDay,
+    maxWindMph: Math.max(0, ...reports.map(({ windMph }) => windMph)) || null,
+    nearestTornadoMi: reports.find(({ type }) => type === 'tornado')?.distanceMi ?? null,
+    reports,
+  };
+}
+
+/** One of `radar.days`. */
+export const radarRow = (stormDay, atPin = 1.4, max1 = atPin) => ({
+  stormDay,
+  atPin,
+  max1,
+  preliminary: false,
+});
+
+/**
+ * A whole reply of /history for HOUSE, from `historyRow`s, `windRow`s and `radarRow`s.
+ * `coverage` and `radarCoverage` override single fields, and the rest the reply's own.
+ */
+export const replyWith = ({
+  hail = [],
+  wind = [],
+  radar = [],
+  coverage,
+  radarCoverage,
+  ...rest
+} = {}) => ({
+  rows: hail,
+  coverage: { ...WHOLE_COVERAGE, lacksTracks: false, loading: null, ...coverage },
+  windDays: wind,
+  radar: { days: radar, ...WHOLE_RADAR, ...radarCoverage },
+  zone: 'America/Chicago',
+  locality: { town: 'Norman', county: 'Cleveland', state: 'OK' },
+  nearestHail: null,
+  ...rest,
+});
+
+/** The History of `replyWith(parts)`. */
+export const historyWith = ({ fetchedAt = FETCHED_AT, ...parts } = {}) =>
+  historyOfReply(replyWith(parts), fetchedAt);
+
+/** A History as release 0.1.0 saved it: hail reports and their coverage alone. */
+export const hailOnlyHistory = (rows, coverage, fetchedAt = FETCHED_AT) =>
+  historyOfReply({ rows, coverage: { ...WHOLE_COVERAGE, ...coverage } }, fetchedAt);

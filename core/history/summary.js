@@ -1,6 +1,7 @@
-import { daysIn, gapsWithin, isInGap, coverageOn } from '../coverage.js';
+import { gapsWithin, isInGap, coverageOn } from '../coverage.js';
 import { addDays } from '../dates.js';
 import { RINGS_MI } from '../geo.js';
+import { daysIn } from '../ranges.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../stormDay.js';
 import { largestReportOf, ringOf } from './rows.js';
 
