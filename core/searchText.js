@@ -1,7 +1,8 @@
 import { formatPoint } from './place.js';
 import { STATE_BY_CODE } from './states.js';
 
-export const MAX_QUERY_LENGTH = 200;
+// A character takes up to 9 bytes in a URL, and Node refuses a request whose head is over 16 KB.
+export const MAX_QUERY_LENGTH = 1500;
 
 const LINE_BREAKS = /[\n\r\u2028\u2029]/;
 // Pasted text carries direction marks and zero-width spaces. Half an emoji cannot go in a URL.

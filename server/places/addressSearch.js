@@ -1,6 +1,7 @@
 import { EXACT } from './gazetteer/nameIndex.js';
 import { isInAnotherTown, townFits } from './gazetteer/townNames.js';
 import { readingsOf } from './query/readings.js';
+import { streetText } from './query/streetText.js';
 import {
   MAX_RESULTS,
   addressResult,
@@ -56,11 +57,24 @@ const differs = ({ conflicts, corrected, town, zip, street, reading }) =>
   (town && !reading.zip && isInAnotherTown(town, zip, middleOf(street.ranges)));
 
 /** The street if it is known, then the ZIP or town, then streets with a name like it. */
-function fallbacks(candidates, where, number) {
-  const streets = rankStreets(candidates, number);
-  const named = streets.filter((each) => !differs(each)).map(streetResult);
-  const others = streets.filter(differs).map(streetResult);
-  const areas = named.length > 0 && !where.whole ? [] : areaResults(where);
+function fallbacks(candidates, where, house) {
+  const standingIn = (result, street, town) =>
+    house
+      ? { ...result, standIn: true, address: `${`${house.text} ${street}`.trim()}, ${town}` }
+      : result;
+  const onStreet = (candidate) => {
+    const { conflicts, reading, street } = candidate;
+    const result = streetResult(candidate);
+    const town = result.label.slice(`${street.name}, `.length);
+    return standingIn(result, conflicts ? streetText(reading.street) : street.name, town);
+  };
+  const inArea = (result) =>
+    standingIn(result, house?.numbers.length ? streetText(where.street) : '', result.label);
+
+  const streets = rankStreets(candidates, house?.numbers[0]?.number);
+  const named = streets.filter((each) => !differs(each)).map(onStreet);
+  const others = streets.filter(differs).map(onStreet);
+  const areas = named.length > 0 && !where.whole ? [] : areaResults(where).map(inArea);
   return distinct([
     ...named.slice(0, MAX_RESULTS - Math.min(1, areas.length)),
     ...areas,
@@ -96,7 +110,6 @@ export function searchStreets(tables, query, near, { asTyped, looksLikeStreet })
 export function searchAddress(tables, query, house, near) {
   const { readings, typedZip } = readingsOf(tables.gazetteer, query, house.next, near);
   const hasStreet = house.numbers.length > 0;
-  const number = house.numbers[0]?.number;
   const candidates = hasStreet
     ? findCandidates(tables, readings, { numbers: house.numbers, near })
     : [];
@@ -118,6 +131,6 @@ export function searchAddress(tables, query, house, near) {
       ? searchStreets(tables, query, near, { asTyped: true })
       : [];
   if (streets.length > 0) return streets;
-  const standIns = fallbacks(candidates, where, number).map((each) => ({ ...each, standIn: true }));
+  const standIns = fallbacks(candidates, where, house);
   return hasStreet ? tables.markStreets(standIns, where) : standIns;
 }

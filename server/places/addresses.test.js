@@ -238,6 +238,25 @@ for (const [text, label] of STAND_INS) {
   });
 }
 
+// A stand-in's address, then other ways to type it.
+const ADDRESSES = [
+  [inNorman('600 Maple St'), '600 maple street norman oklahoma', '600 Maple St #3, 73069'],
+  [inNorman('4500 Hwy 12'), 'Acme, 4500 HIGHWAY 12 Norman OK 73069', '4500 Route 12, 73069'],
+  ['9 NW 23rd St, Moore, OK', '9 north west twenty-third street apt 3 moore ok'],
+  ['9 Saint Johns Pkwy S, Moore, OK', "9 St. John's Parkway South, Moore, Oklahoma"],
+  ['9 Co Rd 12, Moore, OK', '9 CR 12 Moore OK', '9 county road 12, moore ok'],
+  ['9 Ave B, Moore, OK', '9 avenue b moore ok'],
+  ['9 McKinley Way, Moore, OK', '9 MCKINLEY WAY MOORE OK'],
+  [inNorman('PO Box 412'), 'p.o. box 412 73069'],
+  ['RR 2 Box 412, Norman, OK', 'rural route 2 box 412 norman ok'],
+];
+
+for (const typings of ADDRESSES) {
+  test(`a stand-in names ${typings[0]} however that is typed`, () => {
+    for (const text of typings) assert.equal(places.search(text)[0].address, typings[0], text);
+  });
+}
+
 test('a town that the tables lack gives no house far from the map, or in another state', () => {
   const wichita = { lat: 37.7, lon: -97.3 };
   assert.deepEqual(places.search('412 Maple St, Nowheresville, OK', wichita), []);

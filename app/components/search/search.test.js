@@ -102,9 +102,9 @@ test('after a failure the old list is gone, also while Retry waits', async () =>
 test('a paste is asked as one line, and too long a one is explained and kept', async () => {
   const geocode = jest.fn(() => [HOUSE]);
   await renderApp({ routes: { '/geocode': geocode } });
-  type('x'.repeat(201));
-  await screen.findByText(/201 characters/);
-  expect(field()).toHaveDisplayValue('x'.repeat(201));
+  type('x'.repeat(1501));
+  await screen.findByText(/1501 characters/);
+  expect(field()).toHaveDisplayValue('x'.repeat(1501));
   type('412 Maple St\r\nNorman  OK\n');
   await findRow('412 Maple St');
   expect(geocode.mock.calls.map(([params]) => params)).toEqual([

@@ -35,7 +35,7 @@ test('/locality names the town, and is a 404 outside the lower 48', async (t) =>
 test('a bad parameter is a 400 that names it', async (t) => {
   const app = await testApp(t, testServices(t));
   const bad = {
-    q: ['/geocode', `/geocode?q=${'a'.repeat(201)}`, '/geocode?q=a&q=b'],
+    q: ['/geocode', `/geocode?q=${'a'.repeat(1501)}`, '/geocode?q=a&q=b'],
     near: ['x', '35', '95,0', '35,-197', '1,2,3', '1,2&near=3,4'].map(
       (near) => `/geocode?q=a&near=${near}`,
     ),

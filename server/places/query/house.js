@@ -50,6 +50,14 @@ function houseAt(words, at) {
   };
 }
 
+function boxText(typed) {
+  const [box, route] = typed
+    .toUpperCase()
+    .match(/\d+[A-Z]?\b/g)
+    .reverse();
+  return `${route ? `${typed.startsWith('hc') ? 'HC' : 'RR'} ${route}` : 'PO'} Box ${box}`;
+}
+
 /** Whether a house follows a name or a unit, as in "Acme Roofing, 412 Maple St". */
 function followsOtherText({ words, breaks }, at) {
   if (isUnitWord(words[at - 1]) || breaks.includes(at + 1)) return false;
@@ -61,7 +69,7 @@ function followsOtherText({ words, breaks }, at) {
 export function findHouse(query) {
   const { words } = query;
   const box = BOX.exec(words.slice(0, 6).join(' '));
-  if (box) return { text: '', numbers: [], next: box[0].split(' ').length };
+  if (box) return { text: boxText(box[0]), numbers: [], next: box[0].split(' ').length };
   for (let at = 0; at < words.length - 1; at += 1) {
     const house = /\d|^one$/.test(words[at]) && houseAt(words, at);
     if (house && (at === 0 || followsOtherText(query, at))) return house;

@@ -1,5 +1,5 @@
 import { routeKind } from './routes.js';
-import { looksComplete } from './streetName.js';
+import { isPlainSuffix, looksComplete } from './streetName.js';
 import { isUnit, isUnitWord } from './unit.js';
 import { DIRECTIONS, SUFFIXES } from './words.js';
 
@@ -7,6 +7,20 @@ const MOST_WORDS = 12;
 const COST = { unit: 0.2, bareUnit: 1, leftOut: 3 };
 
 export const isStreetWord = (word) => SUFFIXES.has(word) || DIRECTIONS.has(word);
+
+/** A street without the unit or remark that may follow it, judged with no table. */
+export function withoutTail(words) {
+  const numbersTheRoad = (at) => routeKind(words.slice(Math.max(0, at - 1), at));
+  const unit = words.findIndex(
+    (word, at) => at > 0 && isUnitWord(word) && isUnit(words.slice(at)) && !numbersTheRoad(at),
+  );
+  const name = unit < 0 ? words : words.slice(0, unit);
+  let end = name.findLastIndex(isPlainSuffix) + 1;
+  if (end < 2 || name.slice(0, end - 1).every((word) => DIRECTIONS.has(word))) return name;
+  if (numbersTheRoad(end) && /\d|^(#|[a-z]{1,2})$/.test(name[end] ?? '')) return name;
+  while (isStreetWord(name[end])) end += 1;
+  return name.slice(0, end);
+}
 
 /** What it costs to end the street before `rest`; undefined if it cannot end there. */
 function costOfEnding(street, rest, atComma, mayLeaveOut) {
