@@ -6,6 +6,7 @@ import {
   filterOf,
   longPress,
   mapOf,
+  openFilter,
   pin,
   serveStorms,
   sheet,
@@ -58,7 +59,11 @@ test('acceptance 10: reports at one spot fan out, and each card opens', async ({
   expect(await pin(page, PINS.wind).boundingBox()).toEqual(before);
 });
 
-test('a stack too tall to fan out opens as a list', async ({ page, serve, openApp }) => {
+test('a tall stack opens as a list, which a card comes back to', async ({
+  page,
+  serve,
+  openApp,
+}) => {
   const more = Array.from({ length: 40 }, (_, minute) => ({
     lat: 36.7,
     lon: -101.5,
@@ -67,9 +72,21 @@ test('a stack too tall to fan out opens as a list', async ({ page, serve, openAp
   await openApp(await serveStorms({ page, serve }, { more }), inOklahoma);
   await pin(page, '40 reports').tap();
   await button(page, 'Show more (10 left)').click();
-  await expect(
-    sheet(page, 'Reports at this spot').getByRole('button', { name: /^Hail/ }),
-  ).toHaveCount(40);
+  const rows = sheet(page, 'Reports at this spot').getByRole('button', { name: /^Hail/ });
+  await expect(rows).toHaveCount(40);
+
+  for (const close of [
+    () => button(page, 'Close Hail report').click(),
+    () => page.keyboard.press('Escape'),
+  ]) {
+    await rows.last().click();
+    await expect(sheet(page)).toHaveAccessibleName('Hail report');
+    await button(page, 'Close Hail report').click({ trial: true });
+    await close();
+    await expect(rows.last()).toBeInViewport({ ratio: 1 });
+  }
+  await button(page, 'Close Reports at this spot').click();
+  await openFilter(page);
 });
 
 test('the list leads to a card, by keyboard too, and Pro unlocks its links', async ({

@@ -46,6 +46,7 @@ test('pins follow the filter while it is open, and it survives a restart', async
   await expectPins(page, ['Hail 2.50 inches, May 18, 2024']);
   await button(page, 'change state').click();
   await radio(page, 'Texas').click();
+  await expect.poll(() => sheet(page).evaluate(({ scrollTop }) => scrollTop)).toBe(0);
   await expectPins(page, [PINS.dallas]);
 
   await page.reload();

@@ -4,8 +4,8 @@ import { ReportList } from './cards/ReportList';
 import { FilterSheet } from './filter/FilterSheet';
 
 /**
- * The one sheet that is open. `sheet` is null, `{ isFilter }`, `{ list: { title, reports } }` or
- * `{ report }`; a report that was opened from a list keeps it, and goes back to it.
+ * The sheet that is open. `sheet` is null, `{ isFilter }`, `{ list: { title, reports } }` or
+ * `{ report }`; a report that was opened from a list lies over it, so that the list keeps its place.
  */
 export function MapSheets({ sheet, onSheet, range, ageOf, onIsolate }) {
   const filter = useMapFilter();
@@ -13,22 +13,25 @@ export function MapSheets({ sheet, onSheet, range, ageOf, onIsolate }) {
   if (!sheet) return null;
   const { isFilter, list, report } = sheet;
   if (isFilter) return filter && <FilterSheet filter={filter} onClose={close} />;
-  if (report) {
-    return (
-      <ReportCard
-        report={report}
-        onIsolate={onIsolate && (() => onIsolate(report.stormDay))}
-        onClose={() => onSheet(list ? { list } : null)}
-      />
-    );
-  }
   return (
-    <ReportList
-      {...list}
-      range={range}
-      ageOf={ageOf}
-      onReport={(chosen) => onSheet({ list, report: chosen })}
-      onClose={close}
-    />
+    <>
+      {list && (
+        <ReportList
+          {...list}
+          range={range}
+          ageOf={ageOf}
+          isCovered={Boolean(report)}
+          onReport={(chosen) => onSheet({ list, report: chosen })}
+          onClose={close}
+        />
+      )}
+      {report && (
+        <ReportCard
+          report={report}
+          onIsolate={onIsolate && (() => onIsolate(report.stormDay))}
+          onClose={() => onSheet(list ? { list } : null)}
+        />
+      )}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
@@ -22,23 +22,26 @@ export const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInp
 /**
  * Shown while mounted, and as tall as its content or, with `half`, half the window. It steps aside
  * while another screen, such as the Paywall, is on top. Its children see only app-wide contexts.
+ * Under another sheet it must be told that it `isCovered`.
  */
 export function Sheet(props) {
+  // The portal lists its sheets with no keys, so a new one would take over one that has slid away.
+  const key = useId();
   // Not the library's modal, which stays on screen for good if it is unmounted while it opens.
   return useIsFocused() ? (
     <Portal>
-      <ShownSheet {...props} />
+      <ShownSheet key={key} {...props} />
     </Portal>
   ) : null;
 }
 
-function ShownSheet({ title, half, onClose, children }) {
+function ShownSheet({ title, half, isCovered = false, scrollRef, onClose, children }) {
   const { height, width, paneWidth, insets } = useLayout();
   const sheet = useRef(null);
   const hasOpened = useRef(false);
   // Until it has opened, the library ignores a request to slide away.
   const close = () => (hasOpened.current ? sheet.current.close() : onClose());
-  useBackKey(close);
+  useBackKey(isCovered ? null : close);
 
   return (
     <BottomSheet
@@ -60,8 +63,11 @@ function ShownSheet({ title, half, onClose, children }) {
       onClose={onClose}
     >
       <BottomSheetScrollView
+        ref={scrollRef}
         role="dialog"
         aria-label={title}
+        aria-hidden={isCovered}
+        inert={isCovered}
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={[0]}
       >

@@ -57,11 +57,11 @@ function ReportRow({ report, age, onPress }) {
 }
 
 /** The legend, and a row for each report: the way to them for anyone who cannot use the pins. */
-export function ReportList({ title, reports, range, ageOf, onReport, onClose }) {
+export function ReportList({ reports, range, ageOf, onReport, ...sheet }) {
   const [count, setCount] = useState(PAGE);
   const left = reports.length - count;
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet {...sheet}>
       <Key range={range} />
       {reports.length === 0 ? (
         <Text tone="muted">None of the reports is in view. Zoom out to see them.</Text>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { MIN_SIZES_IN, toggled } from '../../../../core/map/filter.js';
 import { REPORT_TYPES, TYPE_NAMES } from '../../../../core/reportTypes.js';
 import { formatSize } from '../../../../core/units.js';
@@ -14,9 +14,17 @@ export function FilterSheet({ filter, onClose }) {
   const units = useUnits();
   // Kept out here, since the sheet's content goes while the Paywall is on top.
   const [picking, setPicking] = useState(null);
+  const scroller = useRef(null);
+
+  function pick(mode) {
+    setPicking(mode);
+    // The list of states is taller than the sheet, and the rest would be left scrolled past.
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
-    <Sheet title="Filter" half onClose={onClose}>
-      <StateChoice states={filter.states} picking={picking} onPicking={setPicking} />
+    <Sheet title="Filter" half scrollRef={scroller} onClose={onClose}>
+      <StateChoice states={filter.states} picking={picking} onPicking={pick} />
       <PeriodChoice filter={filter} />
       <Choice title="Reports">
         <Chips label="Reports" role="group">
