@@ -12,22 +12,22 @@ import { createWarnings } from './warnings.js';
 
 /** Warnings, forecast offices, alert areas and the messages that they bring. */
 export function openAlerts(surroundings, services) {
-  const { dataDir, clock } = surroundings;
+  const { dataDir, clock, sample } = surroundings;
   const db = openAlertsStore(dataDir);
   const countyTable = openCountyTable(surroundings);
   const named = (methods) =>
     Object.fromEntries(
       Object.entries(methods).map(([name, work]) => [name, namingFile(db.name, work)]),
     );
-  const installs = named(createInstalls(db, clock));
   const mailbox = named(createMailbox(db, clock));
+  const installs = named(createInstalls(db, clock, mailbox));
   const warnings = createWarnings(surroundings, mailbox);
   const finder = createOfficeFinder(services, countyTable);
   const parts = { clock, openedAt: clock(), services, finder, mailbox };
 
-  // Sample storms are no news, even if their folder is served without --sample.
-  const fromRealStorms = (send) => async () => {
-    if (services.archive.isSample()) return;
+  // Sample weather is no news, even if its folder is served without --sample.
+  const unlessSample = (send) => async () => {
+    if (sample || services.archive.isSample()) return;
     await send(parts);
   };
 
@@ -35,7 +35,7 @@ export function openAlerts(surroundings, services) {
     const offices = await finder.officesAt(point);
     if (offices.length > 0) return offices;
     if (services.places.localityAt(point)) {
-      throw unavailable('This server has no table of forecast offices for that county yet.');
+      throw unavailable('The list of offices for that county is not ready yet.');
     }
     throw notFound('lat and lon are outside the lower 48 states and DC');
   }
@@ -45,13 +45,14 @@ export function openAlerts(surroundings, services) {
     officesAt,
     pollWarnings: warnings.poll,
     checkWarnings: warnings.check,
+    warningsPolledAt: warnings.polledAt,
     importFile: countyTable.importFile,
     downloadCounties: countyTable.download,
-    sendOutlooks: () => sendOutlooks(parts),
-    sendDigests: fromRealStorms(sendDigests),
-    sendSummaries: fromRealStorms(sendSummaries),
+    sendOutlooks: unlessSample(sendOutlooks),
+    sendDigests: unlessSample(sendDigests),
+    sendSummaries: unlessSample(sendSummaries),
     sendNews: async (text) => sendNews(mailbox, text),
-    messagesFor: (pushToken, after) => mailbox.read(installs.holderOf(pushToken), after),
+    messagesFor: installs.messagesFor,
     async prune() {
       await mailbox.prune();
       await installs.prune();

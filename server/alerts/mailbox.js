@@ -5,7 +5,10 @@ import { FREE_AREAS } from '../../core/plan.js';
 
 const PAGE_SIZE = 100;
 const FRESH_MS = 12 * HOUR_MS;
-const NO_FIGURES = { office: null, reportCount: null, maxHailIn: null, endsAt: null };
+const BLANK = { office: null, reportCount: null, maxHailIn: null, endsAt: null, counties: null };
+const REWRITTEN = ['title', 'body', 'maxHailIn', 'endsAt', 'counties', 'threat'];
+const COLUMNS = ['key', 'kind', 'office', 'reportCount', 'reports', ...REWRITTEN];
+const parametersFor = (columns) => columns.map((column) => `:${column}`);
 
 const IS_FREE_AREA = `${FREE_AREAS} > (
   SELECT count(*) FROM areas AS older WHERE older.install = areas.install
@@ -20,6 +23,10 @@ const AUDIENCES = [
   ['news', 'FROM installs WHERE newsOptIn'],
 ];
 
+const OPT_INS = [...AREA_TOGGLES, { kind: 'news', field: 'newsOptIn' }].map(
+  ({ kind, field }) => `WHEN '${kind}' THEN ${field}`,
+);
+
 /**
  * @typedef {object} Message
  * @property {string} key names the event: an install gets one message for one key
@@ -30,34 +37,47 @@ const AUDIENCES = [
  * @property {number} [reportCount]
  * @property {number} [maxHailIn]
  * @property {number} [endsAt] when a warning ends
+ * @property {string} [counties] where a warning holds
+ * @property {Record<string, number>} [threat] a warning's levels; a phone rings again if one rises
+ * @property {{ id: string, sizeIn: number | null }[]} [reports] what a digest counts
  */
 
 /** Messages, and who was sent each. */
 export function createMailbox(db, clock) {
+  const findMessage = db.prepare('SELECT * FROM messages WHERE key = ?');
   const saveMessage = db.prepare(
-    `INSERT INTO messages (key, kind, office, title, body, reportCount, maxHailIn, endsAt, sentAt)
-     VALUES (:key, :kind, :office, :title, :body, :reportCount, :maxHailIn, :endsAt, :now)
-     ON CONFLICT (key) DO UPDATE SET body = :body, maxHailIn = :maxHailIn, endsAt = :endsAt
+    `INSERT INTO messages (${COLUMNS}, sentAt) VALUES (${parametersFor(COLUMNS)}, :now)
+     ON CONFLICT (key) DO UPDATE SET (${REWRITTEN}) = (${parametersFor(REWRITTEN)})
      RETURNING id`,
   );
-  // Positions follow the clock, so a phone's cursor is still good after a restore from backup.
+  // Positions follow the wall clock, so a phone's cursor is still good after a restore from backup.
   const advance = db.prepare(
     'UPDATE lastPosition SET position = max(position + 1, ?) RETURNING position',
   );
+  const lastPosition = db.prepare('SELECT position FROM lastPosition').pluck();
   const deliver = new Map(
     AUDIENCES.map(([kind, audience]) => [
       kind,
-      db.prepare(`INSERT OR IGNORE INTO deliveries SELECT :id, installs.id, :position ${audience}`),
+      db.prepare(
+        `INSERT INTO deliveries SELECT :id, installs.id, :position ${audience}
+         ON CONFLICT DO UPDATE SET position = :position WHERE :isRewritten`,
+      ),
     ]),
+  );
+  const withdraw = db.prepare(
+    `DELETE FROM deliveries WHERE install = :install AND NOT (
+       SELECT CASE kind ${OPT_INS.join(' ')} END IS TRUE FROM messages
+       JOIN installs ON installs.id = :install
+       LEFT JOIN areas ON areas.install = :install AND officeCode = office
+       WHERE messages.id = message)`,
   );
   const page = db.prepare(
     `SELECT messages.*, position FROM deliveries JOIN messages ON messages.id = message
      WHERE install = ? AND position > ? AND sentAt > ? ORDER BY position LIMIT ${PAGE_SIZE + 1}`,
   );
-  const endOf = db.prepare('SELECT endsAt FROM messages WHERE key = ?').pluck();
-  const endOthers = db.prepare(
-    `UPDATE messages SET endsAt = :now
-     WHERE endsAt > :now AND key NOT IN (SELECT value FROM json_each(:keys))`,
+  const openWarnings = db.prepare(
+    `SELECT key, office, title AS event, counties FROM messages
+     WHERE kind = 'warning' AND (endsAt IS NULL OR endsAt > ?)`,
   );
   const findHandled = db.prepare('SELECT 1 FROM handled WHERE key = ?');
   const markHandled = db.prepare('INSERT OR IGNORE INTO handled VALUES (?, ?)');
@@ -67,12 +87,22 @@ export function createMailbox(db, clock) {
   );
   const oldestKept = () => clock() - MESSAGE_DAYS * DAY_MS;
 
-  /** Gives a Message to all who opted in and do not have it yet, and returns their number. */
-  const send = db.transaction((message) => {
-    const now = clock();
-    const whole = { ...NO_FIGURES, ...message, now };
-    const recipients = { ...whole, ...saveMessage.get(whole), ...advance.get(now) };
-    return deliver.get(message.kind).run(recipients).changes;
+  /**
+   * Gives a Message to all who opted in and do not have it yet, and returns their number. If its
+   * key has been sent with other contents, those who have it get it again.
+   */
+  const send = db.transaction(({ threat = {}, reports = [], ...message }) => {
+    const row = {
+      ...BLANK,
+      ...message,
+      threat: JSON.stringify(threat),
+      reports: JSON.stringify(reports),
+      now: clock(),
+    };
+    const earlier = findMessage.get(row.key);
+    const isRewritten = Number(REWRITTEN.some((column) => earlier?.[column] !== row[column]));
+    const delivery = { ...row, ...saveMessage.get(row), ...advance.get(Date.now()), isRewritten };
+    return deliver.get(row.kind).run(delivery).changes;
   }).immediate;
 
   /** Marks `keys` as dealt with and sends `message`, if one is given: both, or neither. */
@@ -82,7 +112,9 @@ export function createMailbox(db, clock) {
   }).immediate;
 
   /** Oldest first. `cursor` is the next call's `after`. A `stale` message is too late to ring for. */
-  function read(install, after) {
+  function read(install, cursor) {
+    // A cursor from the future was given by a lost store whose clock ran ahead.
+    const after = cursor > Math.max(lastPosition.get(), Date.now()) ? 0 : cursor;
     const rows = page.all(install, after, oldestKept());
     const shown = rows.slice(0, PAGE_SIZE);
     const messages = shown.map((row) => ({
@@ -93,6 +125,8 @@ export function createMailbox(db, clock) {
       body: row.body,
       reportCount: row.reportCount,
       maxHailIn: row.maxHailIn,
+      threat: JSON.parse(row.threat),
+      reports: JSON.parse(row.reports),
       sentAt: new Date(row.sentAt).toISOString(),
       stale: (row.endsAt ?? row.sentAt + FRESH_MS) <= clock(),
     }));
@@ -110,7 +144,9 @@ export function createMailbox(db, clock) {
     read,
     prune,
     isSettled: (key) => findHandled.get(key) !== undefined,
-    endOf: (key) => endOf.get(key),
-    endWarningsOtherThan: (keys) => endOthers.run({ now: clock(), keys: JSON.stringify(keys) }),
+    endOf: (key) => findMessage.get(key)?.endsAt,
+    openWarnings: () => openWarnings.all(clock()),
+    /** Takes back from an install whatever it is no longer opted in to. */
+    withdrawUnwanted: (install) => withdraw.run({ install }),
   };
 }

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '../../core/dates.js';
 import { alertsRig, areaWith } from '../../testing/alertsRig.js';
 import { tempDir } from '../../testing/tempDir.js';
 import { alertMessage } from '../sample/alertFiles.js';
 import { createInstalls } from './installs.js';
+import { createMailbox } from './mailbox.js';
 import { openAlertsStore } from './store.js';
 
 const NOW = '2024-05-22T01:00Z';
@@ -28,13 +28,38 @@ test('when Pro lapses only the free messages of the oldest area go on', async (t
   assert.deepEqual(told(pro), ['warning OUN', 'warning TSA', 'summary OUN', 'summary TSA']);
 });
 
-test('unsubscribing stops new messages and keeps the old', async (t) => {
+test('what is queued is withdrawn when its area is deleted or its switch is turned off', async (t) => {
   const rig = await bareRig(t);
-  const inbox = rig.phone([areaWith('OUN')]);
-  await rig.poll([alertMessage('NEW.KOUN.TO.W.0001', { at: rig.world.now })]);
-  rig.alerts.installs.unsubscribe(inbox.installId, 'OUN');
-  await rig.poll([alertMessage('NEW.KOUN.TO.W.0002', { at: rig.world.now })]);
-  assert.equal(inbox().length, 1);
+  const [inbox, other] = [1, 2].map(() =>
+    rig.phone([areaWith('OUN'), areaWith('TSA')], { newsOptIn: true }),
+  );
+  const { installs } = rig.alerts;
+  const at = rig.world.now;
+  const warnings = ['OUN', 'TSA'].map((code) => alertMessage(`NEW.K${code}.TO.W.0001`, { at }));
+  await rig.poll(warnings);
+  await rig.alerts.sendNews(NEWS);
+  const queued = (phone = inbox) => phone().map(({ areaId }) => areaId ?? 'news');
+
+  installs.unsubscribe(inbox.installId, 'OUN');
+  assert.deepEqual(queued(), ['TSA', 'news']);
+  installs.subscribe(inbox.installId, areaWith('TSA', ['morningOutlook']));
+  assert.deepEqual(queued(), ['news']);
+  installs.register(inbox.installId, { newsOptIn: false, proUntil: null });
+  await rig.poll(warnings);
+  assert.deepEqual([queued(), queued(other)], [[], ['OUN', 'TSA', 'news']]);
+
+  installs.subscribe(inbox.installId, areaWith('TSA'));
+  await rig.poll(warnings);
+  assert.deepEqual(queued(), ['TSA']);
+});
+
+test('a cursor that this store cannot have given starts over', async (t) => {
+  const rig = await bareRig(t);
+  const { pushToken } = rig.phone([], { newsOptIn: true });
+  await rig.alerts.sendNews(NEWS);
+  const { messages, cursor } = rig.alerts.messagesFor(pushToken, Date.now() + DAY_MS);
+  assert.equal(messages.length, 1);
+  assert.deepEqual(rig.alerts.messagesFor(pushToken, cursor).messages, []);
 });
 
 test('news goes once to those who opted in', async (t) => {
@@ -78,12 +103,26 @@ test('messages go after 14 days, and installs after a year without a call', asyn
   assert.deepEqual(['messages', 'deliveries', 'areas'].map(rowsIn), [0, 0, 1]);
 });
 
-test('a full server refuses new installs and goes on serving the old', (t) => {
+test('a full server drops who never fetched, then who is long silent, and then refuses', (t) => {
   const db = openAlertsStore(tempDir());
   t.after(() => db.close());
-  const installs = createInstalls(db, Date.now, 1);
-  const [old, settings] = [randomUUID(), { newsOptIn: false, proUntil: null }];
-  const first = installs.register(old, settings);
-  assert.throws(() => installs.register(randomUUID(), settings), { statusCode: 503 });
-  assert.deepEqual(installs.register(old, settings), first);
+  let now = 0;
+  const clock = () => (now += 1);
+  const installs = createInstalls(db, clock, createMailbox(db, clock), 4);
+  const register = (id) => installs.register(id, { newsOptIn: false, proUntil: null });
+  const sync = (id) => installs.messagesFor(register(id).pushToken, 0);
+  const held = () => [...'abcdefg'].filter(installs.isRegistered).join('');
+
+  ['a', 'b'].forEach(sync);
+  now += 15 * DAY_MS;
+  sync('a');
+  ['c', 'd'].forEach(register);
+  sync('e');
+  assert.equal(held(), 'abde');
+  sync('f');
+  assert.equal(held(), 'abef');
+  sync('g');
+  assert.equal(held(), 'aefg');
+  assert.throws(() => register('b'), { statusCode: 503 });
+  assert.deepEqual(sync('a').messages, []);
 });

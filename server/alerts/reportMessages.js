@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { SUMMARY_HOUR } from '../../core/areas.js';
 import { DAY_MS, HOUR_MS } from '../../core/dates.js';
@@ -24,11 +25,14 @@ export async function sendDigests({ clock, services, finder, mailbox }) {
   if (fresh.length === 0 || finder.mappedOffices().length === 0) return;
 
   for (const [office, reports] of await finder.groupByOffice(fresh)) {
-    const key = `reportDigest:${office}:${reports[0].id}`;
+    // After a restore these may overlap a digest that a phone has, so it is told which they are.
+    const counted = reports.map(({ id, sizeIn }) => ({ id, sizeIn }));
+    const key = `reportDigest:${office}:${hash('sha1', JSON.stringify(counted)).slice(0, 16)}`;
     const digest = {
       key,
       kind: 'reportDigest',
       office,
+      reports: counted,
       ...figuresOf(reports),
       ...digestText(reports, office),
     };

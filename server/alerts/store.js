@@ -53,6 +53,14 @@ const MIGRATIONS = [
 
    -- The reports, mornings and evenings that have been dealt with, whether or not anyone was told.
    CREATE TABLE handled (key TEXT PRIMARY KEY, handledAt INTEGER NOT NULL) WITHOUT ROWID;`,
+
+  `ALTER TABLE installs ADD COLUMN hasFetched INTEGER NOT NULL DEFAULT 0;
+   UPDATE installs SET hasFetched = 1;
+   CREATE INDEX installsNeverFetched ON installs (seenAt) WHERE NOT hasFetched;
+
+   ALTER TABLE messages ADD COLUMN counties TEXT;
+   ALTER TABLE messages ADD COLUMN threat TEXT NOT NULL DEFAULT '{}';
+   ALTER TABLE messages ADD COLUMN reports TEXT NOT NULL DEFAULT '[]';`,
 ];
 
 /** The one file that cannot be downloaded again. */

@@ -35,6 +35,22 @@ function identify({ id, event, messageType, references, parameters }) {
 /** The tag is text, such as "1.75" or "0.00". "Up to .75" is a bound and no size. */
 const hailSizeOf = (parameters) => Number(parameters?.maxHailSize?.[0]) || null;
 
+const DAMAGE_LEVELS = ['CONSIDERABLE', 'DESTRUCTIVE', 'CATASTROPHIC'];
+const TORNADO_LEVELS = ['POSSIBLE', 'RADAR INDICATED', 'OBSERVED'];
+
+/** Each is 0 without its tag, and higher is worse. */
+function threatOf(parameters) {
+  const tag = (name) => parameters?.[name]?.[0];
+  const damage =
+    tag('tornadoDamageThreat') ?? tag('thunderstormDamageThreat') ?? tag('flashFloodDamageThreat');
+  return {
+    hailIn: hailSizeOf(parameters) ?? 0,
+    windMph: parseInt(tag('maxWindGust'), 10) || 0,
+    tornado: TORNADO_LEVELS.indexOf(tag('tornadoDetection')) + 1,
+    damage: DAMAGE_LEVELS.indexOf(damage) + 1,
+  };
+}
+
 const detailsOf = (alert) => ({
   sentAt: Date.parse(alert.sent),
   endsAt: Date.parse(alert.ends ?? alert.expires) || null,
@@ -42,6 +58,7 @@ const detailsOf = (alert) => ({
   description: alert.description ?? '',
   instruction: alert.instruction ?? '',
   maxHailIn: hailSizeOf(alert.parameters),
+  threat: threatOf(alert.parameters),
 });
 
 export const isInForce = ({ endsAt }, now) => endsAt === null || endsAt > now;
@@ -58,6 +75,7 @@ export const isInForce = ({ endsAt }, now) => endsAt === null || endsAt > now;
  * @property {string} description
  * @property {string} instruction
  * @property {number | null} maxHailIn
+ * @property {{ hailIn: number, windMph: number, tornado: number, damage: number }} threat
  */
 
 /**

@@ -2,12 +2,12 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../../core/dates.js';
 import { unavailable } from '../errors.js';
 import { WARNINGS_URL, isInForce, readWarnings } from './warningFeed.js';
-import { warningText } from './wording.js';
+import { endedWarningText, warningText } from './wording.js';
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 
 /** The nation's warnings as of the last good poll, and the messages that they make. */
-export function createWarnings({ clock, upstream }, mailbox) {
+export function createWarnings({ clock, upstream, sample }, mailbox) {
   let latest = null;
 
   // Numbers restart each year, and an update does not say in which year its warning began.
@@ -18,32 +18,53 @@ export function createWarnings({ clock, upstream }, mailbox) {
     return carriedOver ? lastYears : `warning:${year}:${series}`;
   }
 
-  async function poll() {
-    const reply = await upstream.json(WARNINGS_URL, { timeoutMs: 20_000 });
-    const warnings = readWarnings(reply, clock());
-    latest = { warnings, polledAt: clock() };
+  function messageOf(warning) {
+    const { office, endsAt, maxHailIn, counties, threat } = warning;
+    const facts = { key: keyOf(warning), office, endsAt, maxHailIn, counties, threat };
+    return { ...facts, ...warningText(warning) };
+  }
 
-    const keys = warnings.map(keyOf);
-    mailbox.endWarningsOtherThan(keys);
-    // Sent at every poll, so that it also reaches someone who opts in while it is in force.
-    for (const [index, warning] of warnings.entries()) {
-      const { office, endsAt, maxHailIn } = warning;
-      const key = keys[index];
-      mailbox.send({ key, kind: 'warning', office, endsAt, maxHailIn, ...warningText(warning) });
+  /** Sent at every poll, so that a warning also reaches someone who opts in while it is in force. */
+  async function mail({ warnings, polledAt }) {
+    const inForce = warnings.map(messageOf);
+    const keys = new Set(inForce.map(({ key }) => key));
+    const ended = mailbox
+      .openWarnings()
+      .filter(({ key }) => !keys.has(key))
+      .map((open) => ({ ...open, endsAt: polledAt, ...endedWarningText(open, polledAt) }));
+    for (const message of [...inForce, ...ended]) {
+      mailbox.send({ kind: 'warning', ...message });
       await letRequestsIn();
     }
   }
 
+  async function poll() {
+    const reply = await upstream.json(WARNINGS_URL, { timeoutMs: 20_000 });
+    latest = { warnings: readWarnings(reply, clock()), polledAt: clock() };
+    if (!sample) await mail(latest);
+  }
+
+  /** `checkedAt` is when the feed last answered. Warnings are newest first. */
   function check(offices) {
     const now = clock();
     if (!latest || now - latest.polledAt > STALE_AFTER_MS) {
       throw unavailable('Warnings from the National Weather Service are not available right now.');
     }
-    const active = latest.warnings.filter(
-      (warning) => offices.includes(warning.office) && isInForce(warning, now),
-    );
-    return { activeCount: active.length };
+    const active = latest.warnings
+      .filter((warning) => offices.includes(warning.office) && isInForce(warning, now))
+      .sort((a, b) => b.sentAt - a.sentAt);
+    return {
+      activeCount: active.length,
+      checkedAt: new Date(latest.polledAt).toISOString(),
+      warnings: active.map((warning) => ({
+        id: keyOf(warning),
+        areaId: warning.office,
+        ...warningText(warning),
+        maxHailIn: warning.maxHailIn,
+        sentAt: new Date(warning.sentAt).toISOString(),
+      })),
+    };
   }
 
-  return { poll, check };
+  return { poll, check, polledAt: () => latest?.polledAt ?? null };
 }

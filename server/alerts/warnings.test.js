@@ -35,6 +35,61 @@ test('a warning is told once, through its updates and a restart', async (t) => {
   );
 });
 
+test('an extension, an upgrade and a cancellation each come again under the same id', async (t) => {
+  const { rig, inbox, message } = await setUp(t);
+  let cursor = 0;
+  async function arrivalsAfter(messages) {
+    rig.world.now += MINUTE_MS;
+    await rig.poll(messages);
+    const page = rig.alerts.messagesFor(inbox.pushToken, cursor);
+    cursor = page.cursor;
+    return page.messages;
+  }
+  const tags = { maxHailSize: ['1.00'], maxWindGust: ['60 MPH'] };
+  const issued = message('NEW.KOUN.SV.W.0012', { tags });
+  const [first] = await arrivalsAfter([issued]);
+  assert.deepEqual(first.threat, { hailIn: 1, windMph: 60, tornado: 0, damage: 0 });
+  assert.deepEqual(await arrivalsAfter([issued]), []);
+
+  const [extended] = await arrivalsAfter([message('EXT.KOUN.SV.W.0012', { tags, minutes: 88 })]);
+  assert.match(extended.body, /^For Cleveland, OK until 4:30 PM CDT/);
+  assert.deepEqual(extended.threat, first.threat);
+
+  const worse = {
+    maxHailSize: ['2.75'],
+    maxWindGust: ['80 MPH'],
+    tornadoDetection: ['POSSIBLE'],
+    thunderstormDamageThreat: ['DESTRUCTIVE'],
+  };
+  const [upgraded] = await arrivalsAfter([message('CON.KOUN.SV.W.0012', { tags: worse })]);
+  assert.equal(upgraded.maxHailIn, 2.75);
+  assert.deepEqual(upgraded.threat, { hailIn: 2.75, windMph: 80, tornado: 1, damage: 2 });
+
+  rig.restart();
+  const [ended] = await arrivalsAfter([]);
+  assert.deepEqual(
+    [ended.title, ended.body, ended.stale],
+    [
+      'Severe Thunderstorm Warning, ended early',
+      'Canceled or allowed to expire by 3:05 PM CDT on May 21, for Cleveland, OK.',
+      true,
+    ],
+  );
+  assert.deepEqual(await arrivalsAfter([]), []);
+  assert.deepEqual([extended.id, upgraded.id, ended.id], Array(3).fill(first.id));
+});
+
+test('a warning that runs out is left as it was, and one that comes back is in force', async (t) => {
+  const { rig, inbox, message } = await setUp(t);
+  const warning = message('NEW.KOUN.TO.W.0001');
+  for (const messages of [[warning], [], [warning]]) await rig.poll(messages);
+  const [back] = inbox();
+  assert.deepEqual([back.title, back.stale], ['Tornado Warning', false]);
+  rig.world.now += 45 * MINUTE_MS;
+  await rig.poll([]);
+  assert.deepEqual(inbox(), [{ ...back, stale: true }]);
+});
+
 test('a warning first seen as an update is told, also to one who opts in late', async (t) => {
   const { rig, inbox, message } = await setUp(t);
   const update = message('CON.KOUN.FF.W.0002', { tags: { maxHailSize: ['Up to .75'] } });
@@ -115,6 +170,8 @@ test('a dead feed is a 503 and never a zero', async (t) => {
   assert.equal(count(), 2);
   rig.world.now += 5 * MINUTE_MS;
   assert.equal(count(), 1);
+  assert.equal(rig.alerts.checkWarnings(['OUN']).checkedAt, '2024-05-21T20:00:00.000Z');
+  assert.equal(rig.alerts.warningsPolledAt(), Date.parse('2024-05-21T20:00Z'));
   rig.world.now += 1;
   assert.throws(count, { statusCode: 503 });
 

@@ -35,6 +35,12 @@ export const warningText = ({ event, office, endsAt, counties, description, inst
   ),
 });
 
+/** The feed drops a warning without saying which of the two befell it. */
+export const endedWarningText = ({ event, office, counties }, endedBy) => ({
+  title: `${event}, ended early`,
+  body: `Canceled or allowed to expire by ${momentAt(endedBy, office)}${counties ? `, for ${counties}` : ''}.`,
+});
+
 export const outlookText = (percent, date) => ({
   title: `${percent}% hail risk today`,
   body: paragraphs(

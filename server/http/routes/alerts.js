@@ -1,6 +1,6 @@
 import { OFFICES, OFFICE_BY_CODE } from '../../../core/offices.js';
 import { badRequest } from '../../errors.js';
-import { integer, listOf, object, pointQuery, text } from '../schemas.js';
+import { integer, listOf, nullable, number, object, pointQuery, text } from '../schemas.js';
 import { installRoutes } from './installs.js';
 
 const officeList = {
@@ -8,6 +8,15 @@ const officeList = {
   maxLength: 5 * OFFICES.length,
   description: 'Forecast office codes, comma-separated',
 };
+
+const warning = object({
+  id: text,
+  areaId: text,
+  title: text,
+  body: text,
+  maxHailIn: nullable(number),
+  sentAt: text,
+});
 
 function readOffices(list) {
   const codes = list.split(',').map((code) => code.trim().toUpperCase());
@@ -21,9 +30,11 @@ export async function alertsRoutes(app, { services, rateLimit }) {
     '/alerts/check',
     {
       schema: {
-        summary: 'Count the warnings in force; 503 if the last good poll is over 5 minutes old',
+        summary: 'The warnings in force; 503 if the last good poll is over 5 minutes old',
         querystring: object({ areas: officeList }),
-        response: { 200: object({ activeCount: integer }) },
+        response: {
+          200: object({ activeCount: integer, checkedAt: text, warnings: listOf(warning) }),
+        },
       },
     },
     ({ query }) => services.alerts.checkWarnings(readOffices(query.areas)),

@@ -33,7 +33,12 @@ test('/alerts/check is a 503 until a poll succeeds', async (t) => {
   assert.equal((await call('GET', '/alerts/check?areas=OUN')).status, 503);
   await services.alerts.pollWarnings();
   const reply = await call('GET', '/alerts/check?areas=oun,%20TSA');
-  assert.deepEqual(reply, { status: 200, activeCount: 1 });
+  assert.equal(reply.activeCount, 1);
+  assert.equal(Date.parse(reply.checkedAt), services.alerts.warningsPolledAt());
+  assert.deepEqual(
+    reply.warnings.map(({ areaId, title }) => [areaId, title]),
+    [['OUN', 'Tornado Warning']],
+  );
 });
 
 test('the commands reach a server that is running', async (t) => {

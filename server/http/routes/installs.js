@@ -25,6 +25,8 @@ const message = object({
   body: text,
   reportCount: nullable(integer),
   maxHailIn: nullable(number),
+  threat: { type: 'object', additionalProperties: number },
+  reports: listOf(object({ id: text, sizeIn: nullable(number) })),
   sentAt: text,
   stale: boolean,
 });
