@@ -1,6 +1,7 @@
 // Storm files in the agencies' formats, from reports of our own. Every field of a report is
 // optional: `{ type, time (ISO or ms), sizeIn, windMph, lat, lon, state, county, comment,
-// recordNumber }`, and `cells` overrides columns by name. The default is 1-inch hail in Norman.
+// recordNumber, windBasis, rating, endLat, endLon }`,
+// and `cells` overrides columns by name. The default is 1-inch hail in Norman.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -14,7 +15,7 @@ export const NCEI_PATH = 'www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles/'
 export const LSR_PATH = 'mesonet.agron.iastate.edu/cgi-bin/request/gis/lsr.py';
 
 const NCEI_COLUMNS =
-  'BEGIN_YEARMONTH,BEGIN_DAY,BEGIN_TIME,EVENT_ID,STATE,YEAR,EVENT_TYPE,CZ_NAME,CZ_TIMEZONE,MAGNITUDE,BEGIN_LAT,BEGIN_LON,EPISODE_NARRATIVE,EVENT_NARRATIVE,DATA_SOURCE';
+  'BEGIN_YEARMONTH,BEGIN_DAY,BEGIN_TIME,EVENT_ID,STATE,YEAR,EVENT_TYPE,CZ_NAME,CZ_TIMEZONE,MAGNITUDE,MAGNITUDE_TYPE,TOR_F_SCALE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EPISODE_NARRATIVE,EVENT_NARRATIVE,DATA_SOURCE';
 const LSR_COLUMNS =
   'VALID,VALID2,LAT,LON,MAG,WFO,TYPECODE,TYPETEXT,CITY,COUNTY,STATE,SOURCE,REMARK,UGC,UGCNAME,QUALIFIER';
 const NCEI_TYPES = { hail: 'Hail', wind: 'Thunderstorm Wind', tornado: 'Tornado' };
@@ -59,8 +60,12 @@ function nceiRow(given, index) {
     CZ_NAME: report.county.toUpperCase(),
     CZ_TIMEZONE: zone,
     MAGNITUDE: report.windMph ? (report.windMph / 1.150779).toFixed(2) : report.sizeIn,
+    MAGNITUDE_TYPE: { measured: 'MG', estimated: 'EG' }[report.windBasis],
+    TOR_F_SCALE: report.rating,
     BEGIN_LAT: report.lat,
     BEGIN_LON: report.lon,
+    END_LAT: report.endLat,
+    END_LON: report.endLon,
     EVENT_NARRATIVE: report.comment,
     DATA_SOURCE: 'CSV',
     ...report.cells,
@@ -84,6 +89,7 @@ function lsrRow(given) {
     STATE: report.state,
     SOURCE: 'Public',
     REMARK: report.comment.replaceAll(',', '_'),
+    QUALIFIER: { measured: 'M', estimated: 'E' }[report.windBasis],
     ...report.cells,
   };
 }

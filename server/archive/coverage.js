@@ -54,9 +54,10 @@ function gapsIn(answered, today) {
  * @property {string | null} updatedAt
  * @property {{ from: string, to: string }[]} gaps storm days that no source has answered for
  * @property {boolean} sample
+ * @property {boolean} lacksTracks some tornadoes were stored without their tracks
  * @returns {Coverage}
  */
-export function coverageOf({ finalDays, feedDays, updatedAt, sample }, now) {
+export function coverageOf({ finalDays, feedDays, updatedAt, sample, lacksTracks }, now) {
   const finalThrough = finalDays.at(-1)?.to ?? null;
   const preliminary = merged(answeredDays(feedDays, now));
   const lastPreliminary = preliminary.at(-1)?.to;
@@ -66,5 +67,6 @@ export function coverageOf({ finalDays, feedDays, updatedAt, sample }, now) {
     updatedAt: updatedAt === null ? null : new Date(updatedAt).toISOString(),
     gaps: gapsIn([...finalDays, ...preliminary], stormDayOf(now)),
     sample,
+    lacksTracks,
   };
 }

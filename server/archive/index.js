@@ -1,6 +1,5 @@
 import { basename } from 'node:path';
 import { DAY_MS } from '../../core/dates.js';
-import { placeKeyPoint } from '../../core/place.js';
 import { unavailable } from '../errors.js';
 import { runInTurn } from '../worker.js';
 import { nceiFilesIn } from './sources/nceiFiles.js';
@@ -17,8 +16,9 @@ const OTHER_WAYS =
 /** The storm reports: what is held, what it covers, and the ways in which more comes in. */
 export function openArchive(surroundings) {
   const { dataDir, clock, upstream } = surroundings;
-  const reader = openReader(dataDir, clock);
-  const search = createReportSearch(surroundings);
+  const loading = () => sources.loading();
+  const reader = openReader({ dataDir, clock, loading });
+  const search = createReportSearch({ ...surroundings, loading });
   let nceiFailed = false;
   let nceiCheckedAt = -Infinity;
 
@@ -54,8 +54,16 @@ export function openArchive(surroundings) {
       : `${lack}: it is still downloading from NCEI. Try again in a minute.`;
   }
 
+  function nothingToServe() {
+    const message =
+      upstream.offline || nceiFailed
+        ? "Storm reports aren't available yet. Try again later."
+        : 'Storm reports are still loading. Try again in a minute.';
+    return unavailable(message, { loading: loading() });
+  }
+
   function refuseIfEmpty() {
-    if (isEmpty()) throw unavailable(whyEmpty());
+    if (isEmpty()) throw nothingToServe();
   }
 
   async function syncFinalYears(options) {
@@ -82,12 +90,11 @@ export function openArchive(surroundings) {
     /** StormReports that occurred from `from` to `to`, both in milliseconds and inclusive. */
     reportsBetween: reader.reportsBetween,
 
-    /** `{ rows, coverage }` as JSON. */
-    historyJson(point) {
-      const { rowsJson, coverage } = reader.history(placeKeyPoint(point));
-      // A few days of the feed are too little to call a history empty, whatever gaps are stated.
-      if (!rowsJson.length && !hasFinalReports()) throw unavailable(whyEmpty());
-      return `{"rows":[${rowsJson.join()}],"coverage":${JSON.stringify(coverage)}}`;
+    /** `{ rows, coverage, windDays, nearestHail }` at a point, to be written by `jsonObject`. */
+    history(point) {
+      const found = reader.history(point);
+      if (!found) throw nothingToServe();
+      return found;
     },
 
     searchReports(filter) {

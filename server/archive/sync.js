@@ -49,6 +49,9 @@ async function runSteps(steps, log) {
 export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
   const downloads = join(dataDir, 'archive-downloads');
 
+  /** The years that NCEI lists, from when some are found to be lacking until the sync is over. */
+  let yearsToLoad;
+
   async function fetchAndLoad(url, limits, name, task, input) {
     const folder = join(downloads, randomUUID());
     try {
@@ -79,8 +82,10 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
     }
     if (!listed.length) return ["NCEI's index lists no storm files since 2015"];
     const thisYear = new Date(clock()).getUTCFullYear();
-    const steps = listed
-      .filter(({ year }) => year <= thisYear)
+    const files = listed.filter(({ year }) => year <= thisYear);
+    const years = files.map(({ year }) => year);
+    if (years.some((year) => !ledger().years.has(year))) yearsToLoad = years;
+    const steps = files
       .filter((file) => isWanted(file, ledger().years.get(file.year)))
       .map(({ name, year }) => ({
         name: `NCEI ${year}`,
@@ -137,10 +142,20 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
       quiet ? undefined : log,
     );
 
+  /** Loading lasts until the feed's days are in too, or a phone would settle for a part. */
+  const lastOfSync = (fetching) => fetching.finally(() => (yearsToLoad = undefined));
+
+  function loading() {
+    if (!yearsToLoad) return null;
+    const yearsLoaded = yearsToLoad.filter((year) => ledger().years.has(year)).length;
+    return { yearsLoaded, yearsTotal: yearsToLoad.length };
+  }
+
   return {
+    loading,
     finalYears,
-    allFeedDays: ({ force }) => fetchWindows(feedWindows(), { force }),
+    allFeedDays: ({ force }) => lastOfSync(fetchWindows(feedWindows(), { force })),
     recentFeedDays: () => fetchWindows(feedWindows().slice(0, 1), { quiet: true }),
-    dueFeedDays: () => fetchWindows(feedWindows().slice(1).filter(isDue)),
+    dueFeedDays: () => lastOfSync(fetchWindows(feedWindows().slice(1).filter(isDue))),
   };
 }

@@ -119,14 +119,27 @@ function stormCentres(random, stormDay, sampleSince) {
   return centres;
 }
 
+/** What only a final report has is left out of a preliminary one. */
+function windDetails(random, report, preliminary) {
+  if (report.type === 'wind') return { windBasis: random() < 0.25 ? 'measured' : 'estimated' };
+  if (report.type === 'hail' || preliminary) return {};
+  const strength = random() ** 2;
+  const miles = 0.5 + strength * 8;
+  const { lat, lon } = moved(report, miles * (0.2 + random() * 0.5), miles * 0.8);
+  const [endLat, endLon] = [lat, lon].map((degrees) => Number(degrees.toFixed(4)));
+  return { rating: `EF${Math.floor(strength * 4)}`, endLat, endLon };
+}
+
 /** The made-up reports of one storm day, the same whenever they are asked for. */
-export function sampleReports(stormDay, sampleSince) {
+export function sampleReports(stormDay, sampleSince, preliminary = false) {
   const random = seededRandom(Math.imul(daysBetween(FIRST_STORM_DAY, stormDay) + 1, 0x2545f491));
   return stormCentres(random, stormDay, sampleSince)
     .flatMap((centre) => swath(random, stormDay, centre))
     .flatMap((report, index) => {
       const { county, state } = countyAt(report) ?? {};
+      if (!state) return [];
       const id = `sample-${stormDay}-${index}`;
-      return state ? [{ ...report, id, county, state, source: 'sample', recordNumber: null }] : [];
+      const origin = { id, county, state, source: 'sample', preliminary, recordNumber: null };
+      return [{ ...report, ...origin, ...windDetails(random, report, preliminary) }];
     });
 }

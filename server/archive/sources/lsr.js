@@ -14,6 +14,7 @@ const TYPES = new Map([
   ['TSTM WND DMG', 'wind'],
   ['TORNADO', 'tornado'],
 ]);
+const WIND_BASES = { M: 'measured', E: 'estimated' };
 const COLUMNS = [
   ...['VALID', 'TYPETEXT', 'MAG', 'REMARK', 'SOURCE'],
   ...['LAT', 'LON', 'CITY', 'COUNTY', 'STATE'],
@@ -93,6 +94,7 @@ function rowOf(cell) {
     state: stateIn(cell('STATE')),
     county: cell('COUNTY'),
     comment: withCommas(cell('REMARK')),
+    windBasis: facts.windMph && WIND_BASES[cell('QUALIFIER').toUpperCase()],
     typeText,
     place: cell('CITY').toUpperCase(),
     reporter: cell('SOURCE').toUpperCase(),

@@ -1,4 +1,5 @@
 import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
+import { isInCoverageBox } from '../../../core/geo.js';
 import { columnName, numberIn, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
 import { eachCsvRow } from './csvRows.js';
@@ -13,6 +14,7 @@ const TYPES = new Map([
   ['THUNDERSTORM_WIND', 'wind'],
   ['TORNADO', 'tornado'],
 ]);
+const WIND_BASES = { M: 'measured', E: 'estimated' };
 const COLUMNS = [
   ...['EVENT_ID', 'EVENT_TYPE', 'MAGNITUDE', 'EVENT_NARRATIVE'],
   ...['BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'CZ_TIMEZONE'],
@@ -48,9 +50,23 @@ function rowOf(cell) {
   };
 }
 
+/** MAGNITUDE_TYPE is MG or EG for a gust, MS or ES for a steady wind. EFU is a tornado not rated. */
+function windDetailsOf({ type, windMph }, cell) {
+  if (type === 'wind') {
+    return { windBasis: windMph && WIND_BASES[cell('MAGNITUDE_TYPE')?.[0]?.toUpperCase()] };
+  }
+  if (type !== 'tornado') return undefined;
+  const [lat, lon] = ['END_LAT', 'END_LON'].map((name) => numberIn(cell(name) ?? ''));
+  return {
+    rating: /^EF[0-5]$/.exec(cell('TOR_F_SCALE')?.toUpperCase())?.[0],
+    ...(isInCoverageBox({ lat, lon }) && { endLat: lat, endLon: lon }),
+    lacksTrack: cell('END_LAT') === undefined,
+  };
+}
+
 // Object.assign, because a spread is several times slower here.
 const reportOf = (row, cell) =>
-  Object.assign(row, {
+  Object.assign(row, windDetailsOf(row, cell), {
     id: `ncei-${row.year}-${cell('EVENT_ID')}`,
     county: countyName(cell('CZ_NAME'), row.state),
     // A copy: a cell is a slice of the file's text, and would keep all of that in memory.
@@ -73,7 +89,7 @@ function eachRow(file, onRow) {
     }
     // Files that were joined end to end repeat the header.
     if (/event.id/i.test(cells[column.EVENT_ID])) return;
-    onRow((name) => cells[column[name]].trim(), line);
+    onRow((name) => cells[column[name]]?.trim(), line);
   });
 }
 

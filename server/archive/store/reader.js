@@ -1,30 +1,34 @@
 import { MINUTE_MS } from '../../../core/dates.js';
 import { stormDayOf } from '../../../core/stormDay.js';
 import { namingFile } from '../../database.js';
+import { jsonList } from '../../jsonText.js';
 import { coverageOf } from '../coverage.js';
-import { buildHailIndex, unpackHailIndex } from '../hailIndex.js';
-import { historyRowsJson } from '../history.js';
+import { hailDays, nearestHail } from '../history/hailDays.js';
+import { windDays } from '../history/windDays.js';
+import { readGrids, storeMissingDayPoints } from './dayPoints.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
+
+const BY_ROW_ID = 'FROM json_each(?) AS ids CROSS JOIN reports ON row_id = ids.value';
 
 /** The stored JSON of the reports with these row ids, in the same order. */
 export function recordReader(db) {
-  const select = db
-    .prepare('SELECT record FROM json_each(?) AS ids CROSS JOIN reports ON row_id = ids.value')
-    .pluck();
+  const select = db.prepare(`SELECT record ${BY_ROW_ID}`).pluck();
   return (rowIds) => select.all(JSON.stringify(rowIds));
 }
 
-/** The writer builds the index and stores it with the reports, so here it is only copied in. */
-function readHailIndex(db) {
-  const packed = db.prepare('SELECT name, bytes FROM hail_index').raw().all();
-  return packed.length ? unpackHailIndex(packed) : buildHailIndex([]);
+function windDetailReader(db) {
+  const select = db
+    .prepare(`SELECT record, lat, lon, wind_basis, rating, end_lat, end_lon ${BY_ROW_ID}`)
+    .raw();
+  return (rowIds) => select.all(JSON.stringify(rowIds));
 }
 
-/** The request thread's view of the archive. It never writes, so it never waits for an import. */
-export function openReader(dataDir, clock) {
+/** The request thread's view of the archive. Once open it never writes, so it waits for no import. */
+export function openReader({ dataDir, clock, loading }) {
   const db = openArchiveDatabase(dataDir);
+  namingFile(db.name, storeMissingDayPoints)(db);
   const dataVersion = db.prepare('PRAGMA data_version').pluck();
-  const recordsOf = recordReader(db);
+  const readers = { recordsOf: recordReader(db), detailsOf: windDetailReader(db) };
   const newestDays = db.prepare(`
     SELECT storm_day AS date, report_count AS reportCount, max_hail_in AS maxHailIn, states
     FROM storm_days WHERE storm_day <= ? ORDER BY storm_day DESC LIMIT ?`);
@@ -32,7 +36,7 @@ export function openReader(dataDir, clock) {
     SELECT record FROM reports
     WHERE storm_day BETWEEN ? AND ? AND served AND time BETWEEN ? AND ? ORDER BY storm_day, time`);
   let seen = {};
-  let hail = {};
+  let index = {};
 
   const reload = db.transaction(() => {
     seen = { version: dataVersion.get(), ledger: readLedger(db) };
@@ -49,13 +53,21 @@ export function openReader(dataDir, clock) {
     const minute = Math.floor(clock() / MINUTE_MS);
     if (seen.minute !== minute)
       Object.assign(seen, { minute, coverage: coverageOf(current, clock()) });
-    return seen.coverage;
+    return { ...seen.coverage, loading: loading() };
   }
 
-  function hailIndex() {
+  /** Undefined where a few days of the feed are all there is: too little to call a history empty. */
+  function history(point) {
     const { revision } = ledger();
-    if (hail.revision !== revision) hail = { revision, index: readHailIndex(db) };
-    return hail.index;
+    if (index.revision !== revision) index = { revision, ...readGrids(db), ...readers };
+    const rows = hailDays(index, point);
+    if (!rows.length && !ledger().hasFinal) return undefined;
+    return {
+      rows: jsonList(rows),
+      coverage: coverage(),
+      windDays: jsonList(windDays(index, point)),
+      nearestHail: rows.length ? null : nearestHail(index, point),
+    };
   }
 
   /** The index, the reports and the coverage in one reply are all of the same commit. */
@@ -65,10 +77,7 @@ export function openReader(dataDir, clock) {
     ledger: namingFile(db.name, ledger),
     coverage: namingFile(db.name, coverage),
 
-    history: inOneView((point) => ({
-      rowsJson: historyRowsJson(hailIndex(), point, recordsOf),
-      coverage: coverage(),
-    })),
+    history: inOneView(history),
 
     stormDays: inOneView((limit) => ({
       days: newestDays

@@ -69,10 +69,10 @@ async function* replyChunks(db, slices, coverage) {
   yield `${lead === OPENING ? lead : ''}],"coverage":${JSON.stringify(coverage)}}`;
 }
 
-async function replyStream(db, filter, now) {
+async function replyStream(db, filter, now, loading) {
   db.pragma(`cache_size = -${CACHE_KB}`);
   db.exec('BEGIN');
-  const coverage = coverageOf(readLedger(db), now);
+  const coverage = { ...coverageOf(readLedger(db), now), loading };
   const slices = slicesOf(db, filter);
   await refuseIfTooMany(db, slices);
   const chunks = replyChunks(db, slices, coverage);
@@ -90,7 +90,7 @@ async function replyStream(db, filter, now) {
  * @returns {(filter: { from?: string, to?: string, states?: string[], types?: string[],
  *   minSize?: number }) => Promise<Readable>}
  */
-export function createReportSearch({ dataDir, clock, log }) {
+export function createReportSearch({ dataDir, clock, log, loading }) {
   let underWay = 0;
   return async (filter) => {
     if (underWay === MAX_REPLIES_AT_ONCE) throw unavailable('The server is busy. Try again.');
@@ -101,7 +101,7 @@ export function createReportSearch({ dataDir, clock, log }) {
       db.close();
     };
     try {
-      const reply = await replyStream(db, filter, clock());
+      const reply = await replyStream(db, filter, clock(), loading());
       reply.on('error', (error) => isStorageFault(error) && log.warn(explain(error)));
       return reply.once('close', finish);
     } catch (error) {

@@ -51,6 +51,33 @@ const MIGRATIONS = [
 
   CREATE TABLE hail_index (name TEXT PRIMARY KEY, bytes BLOB NOT NULL);
   `,
+  `
+  ALTER TABLE reports ADD wind_mph INTEGER;
+  ALTER TABLE reports ADD wind_basis TEXT;
+  ALTER TABLE reports ADD rating TEXT;
+  ALTER TABLE reports ADD end_lat REAL;
+  ALTER TABLE reports ADD end_lon REAL;
+  -- 1 for a final wind or tornado report that was stored without the last four.
+  ALTER TABLE reports ADD lacks_track INTEGER NOT NULL DEFAULT 0;
+  UPDATE reports SET wind_mph = record ->> 'windMph', lacks_track = NOT preliminary
+  WHERE type != 'hail';
+  CREATE INDEX reports_lacking_tracks ON reports (lacks_track) WHERE lacks_track;
+  UPDATE final_years SET intact = 0;
+
+  -- The storm days for which the feed now gives under half of the reports held, and since when.
+  CREATE TABLE shrunken_days (storm_day TEXT PRIMARY KEY, since INTEGER NOT NULL);
+
+  -- Both were made from the reports, as day_points is.
+  DROP INDEX hail_points;
+  DROP TABLE hail_index;
+  CREATE TABLE day_points (
+    storm_day TEXT NOT NULL,
+    type TEXT NOT NULL,
+    preliminary INTEGER NOT NULL,
+    points BLOB NOT NULL,
+    PRIMARY KEY (storm_day, type)
+  );
+  `,
 ];
 
 export const openArchiveDatabase = (dataDir) =>
@@ -64,12 +91,14 @@ export function readLedger(db) {
     .all()
     .map((row) => ({ ...row, dates: JSON.parse(row.dates) }));
   const anyExtract = db.prepare("SELECT 1 FROM reports WHERE id GLOB 'ncei-*' LIMIT 1");
+  const anyWithoutTrack = db.prepare('SELECT 1 FROM reports WHERE lacks_track LIMIT 1');
   return {
     revision: archive.revision,
     updatedAt: archive.updated_at,
     sampleSince: archive.sample_since,
     sample: archive.sample_since !== null,
     hasFinal: years.length > 0 || anyExtract.get() !== undefined,
+    lacksTracks: anyWithoutTrack.get() !== undefined,
     years: new Map(years.map((each) => [each.year, each])),
     finalDays: wholeStormDays(years.flatMap(({ dates }) => dates)),
     feedDays: db.prepare('SELECT storm_day AS stormDay, asked_at AS askedAt FROM feed_days').all(),

@@ -2,7 +2,7 @@ import { clockInState } from '../../../core/localTime.js';
 import { stormDayOf } from '../../../core/stormDay.js';
 import { withCommas } from '../../../core/units.js';
 import { stormDayEnd } from '../coverage.js';
-import { buildHailIndex, packHailIndex } from '../hailIndex.js';
+import { storeDayPoints } from './dayPoints.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
 /** A report as it is served: the StormReport of the API. */
@@ -30,21 +30,27 @@ function recordOf(report, stormDay) {
 
 /** Changes reports, and notes the storm days on which anything differs. */
 function reportEditor(db, changedDays) {
-  const find = db.prepare('SELECT record, storm_day AS stormDay FROM reports WHERE id = ?');
+  const dayHeld = db.prepare('SELECT storm_day FROM reports WHERE id = ?').pluck();
   const erase = db.prepare('DELETE FROM reports WHERE id = ? RETURNING storm_day').pluck();
+  const isHeld = db.prepare(`
+    SELECT 1 FROM reports WHERE id = ?
+      AND (record, wind_basis, rating, end_lat, end_lon, lacks_track) IS (?, ?, ?, ?, ?, ?)`);
   const insert = db.prepare(`
     INSERT OR REPLACE INTO reports
-      (id, preliminary, served, storm_day, time, type, state, size_in, lat, lon, record)
-    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?)`);
+      (id, preliminary, served, storm_day, time, type, state, size_in, wind_mph, lat, lon,
+       record, wind_basis, rating, end_lat, end_lon, lacks_track)
+    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`);
 
   function add(reports) {
     for (const report of reports.toSorted((a, b) => a.time - b.time)) {
-      const { id, preliminary, time, type, state, sizeIn, lat, lon } = report;
+      const { id, preliminary, time, type, state, sizeIn, windMph, lat, lon } = report;
+      const { windBasis, rating, endLat, endLon, lacksTrack = false } = report;
       const stormDay = stormDayOf(time);
-      const [held, record] = [find.get(id), recordOf(report, stormDay)];
-      if (held?.record === record) continue;
-      insert.run(id, Number(preliminary), stormDay, time, type, state, sizeIn, lat, lon, record);
-      changedDays.add(stormDay).add(held?.stormDay ?? stormDay);
+      const whole = [recordOf(report, stormDay), windBasis, rating, endLat, endLon, Number(lacksTrack)];
+      const heldOn = dayHeld.get(id);
+      if (heldOn && isHeld.get(id, whole)) continue;
+      insert.run(id, Number(preliminary), stormDay, time, type, state, sizeIn, windMph, lat, lon, whole);
+      changedDays.add(stormDay).add(heldOn ?? stormDay);
     }
   }
 
@@ -103,14 +109,6 @@ function settleDays(db, stormDays) {
   }
 }
 
-function storeHailIndex(db) {
-  const points = db.prepare(`
-    SELECT row_id, lat, lon, size_in, unixepoch(storm_day) / 86400
-    FROM reports INDEXED BY hail_points WHERE type = 'hail' AND served`);
-  const store = db.prepare('INSERT OR REPLACE INTO hail_index VALUES (?, ?)');
-  for (const array of packHailIndex(buildHailIndex(points.raw().all()))) store.run(array);
-}
-
 /**
  * Runs `change({ db, ledger, reports, changedDays })` and brings all that follows from it up to
  * date, in one transaction: whatever stops it, the archive stays as it was.
@@ -124,7 +122,7 @@ export function changeArchive(dataDir, now, change) {
     dropSuperseded(db, changedDays);
     if (changedDays.size) {
       settleDays(db, changedDays);
-      storeHailIndex(db);
+      storeDayPoints(db, changedDays);
       db.prepare('UPDATE archive SET revision = revision + 1, updated_at = ?').run(now);
     }
     return result;

@@ -2,10 +2,9 @@ import { isDate } from '../../../core/dates.js';
 import { REPORT_TYPES } from '../../../core/reportTypes.js';
 import { STATE_BY_CODE } from '../../../core/states.js';
 import { badRequest } from '../../errors.js';
-import { object, pointQuery } from '../schemas.js';
+import { object } from '../schemas.js';
 import {
   healthReply,
-  historyReply,
   reportsQuery,
   reportsReply,
   stormDaysReply,
@@ -13,8 +12,7 @@ import {
 } from './archiveSchemas.js';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-// A history's query is someone's home, so no shared cache may keep it.
-const CACHE = { own: 'private, max-age=60', shared: 'public, max-age=60' };
+const CACHE = 'public, max-age=60';
 
 function listIn(query, name, allowed, expected) {
   const written = (query[name] ?? '').split(',').map((item) => item.trim());
@@ -59,22 +57,9 @@ export async function archiveRoutes(app, { services: { archive } }) {
   );
 
   app.get(
-    '/history',
-    {
-      config: { cache: CACHE.own },
-      schema: {
-        summary: 'The largest hail within 1, 3 and 5 miles of a point, by storm day',
-        querystring: object(pointQuery),
-        response: { 200: historyReply },
-      },
-    },
-    (request, reply) => reply.type(JSON_TYPE).send(archive.historyJson(request.query)),
-  );
-
-  app.get(
     '/reports',
     {
-      config: { cache: CACHE.shared },
+      config: { cache: CACHE },
       schema: {
         summary: 'Storm reports by state, storm day, type and size, newest first',
         querystring: reportsQuery,
@@ -90,7 +75,7 @@ export async function archiveRoutes(app, { services: { archive } }) {
   app.get(
     '/storm-days',
     {
-      config: { cache: CACHE.shared },
+      config: { cache: CACHE },
       schema: {
         summary: 'The newest storm days that have reports',
         querystring: object({ limit: { type: 'integer', minimum: 1, maximum: 100, default: 10 } }, [

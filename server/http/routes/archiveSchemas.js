@@ -9,6 +9,8 @@ const coverage = object({
   updatedAt: nullable(text),
   gaps: listOf(object({ from: date, to: date })),
   sample: boolean,
+  lacksTracks: boolean,
+  loading: nullable(object({ yearsLoaded: integer, yearsTotal: integer })),
 });
 
 const reportFields = {
@@ -30,13 +32,30 @@ const reportFields = {
   recordNumber: nullable(text),
 };
 
+const nearbyFields = { ...reportFields, distanceMi: number, bearingDeg: number };
+
 const historyRow = object({
   stormDay: date,
   max1: nullable(number),
   max3: nullable(number),
   max5: nullable(number),
   preliminary: boolean,
-  reports: listOf(object({ ...reportFields, distanceMi: number, bearingDeg: number })),
+  reports: listOf(object(nearbyFields)),
+});
+
+const windReport = object({
+  ...nearbyFields,
+  windBasis: nullable({ ...text, description: 'measured or estimated' }),
+  rating: nullable({ ...text, description: 'EF0 to EF5' }),
+  endLat: nullable(number),
+  endLon: nullable(number),
+});
+
+const windDay = object({
+  stormDay: date,
+  maxWindMph: nullable(number),
+  nearestTornadoMi: nullable(number),
+  reports: listOf(windReport),
 });
 
 const stormDay = object({
@@ -47,7 +66,14 @@ const stormDay = object({
 });
 
 export const healthReply = object({ ok: boolean, coverage });
-export const historyReply = object({ rows: listOf(historyRow), coverage });
+export const historyReply = object({
+  rows: listOf(historyRow),
+  coverage,
+  windDays: listOf(windDay),
+  nearestHail: nullable(object(nearbyFields)),
+  zone: { ...text, description: 'The IANA time zone at the point' },
+  locality: object({ town: text, county: text, state: text }),
+});
 export const reportsReply = object({ reports: listOf(object(reportFields)), coverage });
 export const tooManyReply = object({ message: text, count: integer });
 export const stormDaysReply = object({ days: listOf(stormDay), coverage });

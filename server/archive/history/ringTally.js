@@ -1,12 +1,12 @@
-import { RINGS_MI } from '../../core/geo.js';
+import { RINGS_MI } from '../../../core/geo.js';
 
 const [NEAR_MI, MIDDLE_MI, FAR_MI] = RINGS_MI;
 
 /**
- * Gathers the points of a hail index into storm days. It is used over and over, because a table
+ * Gathers the points of a grid of hail into storm days. It is used over and over, because a table
  * by day that outlives the search is several times quicker than a Map and a sort of objects.
  */
-export function createRingTally({ days, sizes }) {
+export function createRingTally({ days, magnitudes: sizes }) {
   const entryNumbers = new Uint32Array(days.reduce((last, day) => Math.max(last, day), 0) + 1);
   const foundDays = new Uint32Array(entryNumbers.length);
   let entries = [];

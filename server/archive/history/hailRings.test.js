@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { COVERAGE_BOX, EARTH_RADIUS_MI, RADIANS, haversineMi } from '../../core/geo.js';
-import { seededRandom } from '../../core/random.js';
-import { buildHailIndex, hailDaysAround, packHailIndex, unpackHailIndex } from './hailIndex.js';
+import { COVERAGE_BOX, EARTH_RADIUS_MI, RADIANS, haversineMi } from '../../../core/geo.js';
+import { seededRandom } from '../../../core/random.js';
+import { buildGrid } from './grid.js';
+import { createRingSearch } from './hailRings.js';
+
+const searchOver = (points) =>
+  createRingSearch(buildGrid(points.map((point) => ({ day: point[4], points: point.slice(0, 4) }))));
 
 const { south, north, west, east } = COVERAGE_BOX;
 
@@ -32,8 +36,7 @@ test('points at, just inside and just outside each ring fall where the haversine
       .filter(([, miles]) => miles <= 5)
       .map(([day, miles]) => [day, miles <= 1 ? 2 : 0, miles <= 3 ? 2 : 0, 2])
       .reverse();
-    const index = unpackHailIndex(packHailIndex(buildHailIndex(points)));
-    const found = hailDaysAround(index, lat, lon);
+    const found = searchOver(points)(lat, lon);
     assert.deepEqual(
       found.map(({ day, max1, max3, max5 }) => [day, max1, max3, max5]),
       expected,
@@ -42,11 +45,11 @@ test('points at, just inside and just outside each ring fall where the haversine
 });
 
 test('one search leaves nothing behind for the next', () => {
-  const index = buildHailIndex([
+  const search = searchOver([
     [1, 35, -97, 3, 20_000],
     [2, 45, -97, 1, 20_000],
   ]);
-  assert.equal(hailDaysAround(index, 35, -97)[0].max1, 3);
-  assert.equal(hailDaysAround(index, 45, -97)[0].max1, 1);
-  assert.deepEqual(hailDaysAround(index, 40, -97), []);
+  assert.equal(search(35, -97)[0].max1, 3);
+  assert.equal(search(45, -97)[0].max1, 1);
+  assert.deepEqual(search(40, -97), []);
 });

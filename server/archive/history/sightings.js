@@ -1,0 +1,28 @@
+import { DAY_MS, utcDateOf } from '../../../core/dates.js';
+import { bearingDeg, distanceMi } from '../../../core/geo.js';
+import { jsonList, jsonWith } from '../../jsonText.js';
+
+const stormDays = new Map();
+
+/** The date of a grid's `day`. Each is written once, since that is slow. */
+export function stormDayAt(day) {
+  if (!stormDays.has(day)) stormDays.set(day, utcDateOf(day * DAY_MS));
+  return stormDays.get(day);
+}
+
+export const spotAt = ({ lats, lons }, slot) => ({ lat: lats[slot], lon: lons[slot] });
+
+/** A stored report as seen from `point`. The `fields` are those that a history adds to it. */
+export const sightingOf = (record, point, spot) => ({
+  record,
+  fields: { distanceMi: distanceMi(point, spot), bearingDeg: bearingDeg(point, spot) },
+});
+
+export const sightingJson = ({ record, fields }) => jsonWith(record, fields);
+
+export const nearestFirst = (sightings) =>
+  jsonList(
+    sightings
+      .sort((a, b) => a.fields.distanceMi - b.fields.distanceMi || (a.record < b.record ? -1 : 1))
+      .map(sightingJson),
+  );

@@ -1,0 +1,3 @@
+import lookUpZone from '@photostructure/tz-lookup';
+
+export const zoneAt = ({ lat, lon }) => lookUpZone(lat, lon);
