@@ -68,7 +68,7 @@ test("NCEI's files since 2015", { skip: withoutSharedData }, async (t) => {
     for (let count = 0; count < 1000; count += 1) {
       const { lat, lon } = hail[Math.floor(random() * hail.length)];
       const point = placeKeyPoint({ lat: lat + off(), lon: lon + off() });
-      const { rows } = await history(point);
+      const rows = archive.history(point).rows.toJSON();
       const found = rows.map((row) => [...figuresOf(row), row.reports.map(({ id }) => id).sort()]);
       assert.deepEqual(found, fullScan(hail, spots, point));
     }

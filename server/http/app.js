@@ -10,6 +10,7 @@ import { browserApp } from './browserApp.js';
 import { errorHandler, schemaErrorFormatter } from './errorReplies.js';
 import { alertsRoutes } from './routes/alerts.js';
 import { archiveRoutes } from './routes/archive.js';
+import { historyRoutes } from './routes/history.js';
 import { placesRoutes } from './routes/places.js';
 import { townsRoutes } from './routes/towns.js';
 import { weatherRoutes } from './routes/weather.js';
@@ -55,7 +56,14 @@ export async function buildApp(services, { rateLimit = 0, trustProxy = false } =
   }
   await app.register(swagger, { openapi: { info: { title: PRODUCT_NAME, version: '1' } } });
 
-  for (const routes of [archiveRoutes, placesRoutes, townsRoutes, weatherRoutes, alertsRoutes]) {
+  for (const routes of [
+    archiveRoutes,
+    historyRoutes,
+    placesRoutes,
+    townsRoutes,
+    weatherRoutes,
+    alertsRoutes,
+  ]) {
     await app.register(routes, { services, rateLimit });
   }
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

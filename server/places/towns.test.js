@@ -107,6 +107,8 @@ test("searching for a town's or a ZIP's label finds it first, wherever the map i
 
 test('a locality names the town, state and county', () => {
   assert.deepEqual(places.localityAt({ lat: 35.2226, lon: -97.4395 }), {
+    town: 'Norman',
+    county: 'Cleveland',
     label: 'Norman, OK',
     state: 'OK',
     countyFips: '40027',

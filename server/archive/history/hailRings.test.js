@@ -6,7 +6,9 @@ import { buildGrid } from './grid.js';
 import { createRingSearch } from './hailRings.js';
 
 const searchOver = (points) =>
-  createRingSearch(buildGrid(points.map((point) => ({ day: point[4], points: point.slice(0, 4) }))));
+  createRingSearch(
+    buildGrid(points.map((point) => ({ day: point[4], points: point.slice(0, 4) }))),
+  );
 
 const { south, north, west, east } = COVERAGE_BOX;
 

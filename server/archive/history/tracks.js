@@ -6,7 +6,11 @@ export const TRACK_STEP_MI = 1;
 
 function vectorOf({ lat, lon }) {
   const radius = Math.cos(lat * RADIANS);
-  return [radius * Math.cos(lon * RADIANS), radius * Math.sin(lon * RADIANS), Math.sin(lat * RADIANS)];
+  return [
+    radius * Math.cos(lon * RADIANS),
+    radius * Math.sin(lon * RADIANS),
+    Math.sin(lat * RADIANS),
+  ];
 }
 
 const pointOf = ([x, y, z]) => ({

@@ -27,7 +27,8 @@ export function loadSample({ dataDir, now }) {
       const dates = [{ from: FIRST_STORM_DAY, to: firstPreliminary }];
       recordFinalYear(db, { year: FIRST_YEAR, dates });
     }
-    const from = ledger.sample && !ledger.lacksTracks ? stormDayOf(ledger.updatedAt) : FIRST_STORM_DAY;
+    const from =
+      ledger.sample && !ledger.lacksTracks ? stormDayOf(ledger.updatedAt) : FIRST_STORM_DAY;
     const days = [...eachDay({ from, to: today })];
     const reportsOn = (day) =>
       sampleReports(day, since, day >= firstPreliminary).filter(({ time }) => time <= now);

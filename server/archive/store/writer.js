@@ -46,10 +46,29 @@ function reportEditor(db, changedDays) {
       const { id, preliminary, time, type, state, sizeIn, windMph, lat, lon } = report;
       const { windBasis, rating, endLat, endLon, lacksTrack = false } = report;
       const stormDay = stormDayOf(time);
-      const whole = [recordOf(report, stormDay), windBasis, rating, endLat, endLon, Number(lacksTrack)];
+      const whole = [
+        recordOf(report, stormDay),
+        windBasis,
+        rating,
+        endLat,
+        endLon,
+        Number(lacksTrack),
+      ];
       const heldOn = dayHeld.get(id);
       if (heldOn && isHeld.get(id, whole)) continue;
-      insert.run(id, Number(preliminary), stormDay, time, type, state, sizeIn, windMph, lat, lon, whole);
+      insert.run(
+        id,
+        Number(preliminary),
+        stormDay,
+        time,
+        type,
+        state,
+        sizeIn,
+        windMph,
+        lat,
+        lon,
+        whole,
+      );
       changedDays.add(stormDay).add(heldOn ?? stormDay);
     }
   }

@@ -36,7 +36,13 @@ function open() {
     const [county] = isInCoverageBox(point) ? countiesAround(counties, point, SHORE_MI) : [];
     if (!county) return null;
     const { name, state } = nearestTown(point, county.state);
-    return { label: `${name}, ${state}`, state, countyFips: county.fips };
+    return {
+      label: `${name}, ${state}`,
+      town: name,
+      county: county.name,
+      state,
+      countyFips: county.fips,
+    };
   }
 
   return {
