@@ -28,9 +28,9 @@ const subjectsOf = (folder) => inFolder(folder, SUBJECT_RANKS);
 const SERVER_RANKS = inFolder('server', [
   ['cli'],
   ['http', 'jobs', 'sample'],
-  ['alerts'],
+  ['alerts', 'mesh'],
   ['archive', 'places', 'weather'],
-  ['upstream.js', 'database.js', 'worker.js', 'errors.js', 'clock.js'],
+  ['tiles', 'upstream.js', 'database.js', 'worker.js', 'errors.js', 'clock.js'],
 ]);
 
 const oneWay = (ranks) =>
@@ -48,6 +48,7 @@ const zones = [
     .flatMap((ranks) => [...oneWay(ranks), ...ranks.flatMap(apart)]),
   ...apart(['app', 'server']),
   ...apart(SERVER_RANKS[1]),
+  ...apart(SERVER_RANKS[2]),
   ...apart(SERVER_RANKS[3]),
   { target: 'core', from: ['app', 'server', 'node_modules'] },
   {

@@ -2,7 +2,7 @@
 import { DAY_MS, HOUR_MS, utcDateOf } from '../../core/dates.js';
 import { stormDayStart } from '../../core/stormDay.js';
 import { MOSAIC, utcStamp } from '../weather/radar/mosaic.js';
-import { writePalettePng } from '../weather/radar/palettePng.js';
+import { writePng } from '../tiles/png.js';
 
 const FILLS = ['#66A366', '#FFE066', '#FFA366', '#E06666'];
 const STROKES = ['#005500', '#DDAA00', '#FF6600', '#CC0000'];
@@ -62,7 +62,7 @@ export function radarPicture(storms, { width, height } = MOSAIC) {
       }
     }
   }
-  return writePalettePng({ width, height, palette: RADAR_PALETTE, scanlines });
+  return writePng({ width, height, palette: RADAR_PALETTE, scanlines });
 }
 
 const centralTime = (time) => `${new Date(time - 5 * HOUR_MS).toISOString().slice(0, 19)}-05:00`;

@@ -16,7 +16,6 @@ export const utcStamp = (time) => new Date(time).toISOString().slice(0, 16).repl
 
 // We keep a frame as square blocks at several scales. Level n has every 2^n-th row and column, so
 // a tile of the whole country reads no more blocks than a tile of one county.
-export const BLOCK = 256;
 export const TOP_LEVEL = 7;
 
 export const blockKey = (level, across, down) => `${level}/${across}/${down}`;

@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { deflateSync } from 'node:zlib';
+import { BLOCK } from '../../tiles/gridTile.js';
+import { readPng } from '../../tiles/png.js';
 import { writeFrameFile } from './frameFile.js';
-import { BLOCK, MOSAIC, TOP_LEVEL, WEAKEST_INDEX, blockKey } from './mosaic.js';
-import { readPalettePng } from './palettePng.js';
+import { MOSAIC, TOP_LEVEL, WEAKEST_INDEX, blockKey } from './mosaic.js';
 
 /** Takes the picture's rows in order, and holds only one band of blocks at a time. */
 function levelPacker(level, blocks) {
@@ -40,7 +41,7 @@ function levelPacker(level, blocks) {
 
 /** A worker's task: turns the national picture `png` into the frame file `packed`, or says why not. */
 export async function packFrame({ png, packed }) {
-  const { width, height, palette, eachRow } = readPalettePng(await readFile(png));
+  const { width, height, palette, eachRow } = readPng(await readFile(png));
   if (width !== MOSAIC.width || height !== MOSAIC.height) {
     throw new Error(`it is ${width} x ${height}, not ${MOSAIC.width} x ${MOSAIC.height}`);
   }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
-import { seededRandom } from '../../../core/random.js';
-import { readPalettePng, writePalettePng } from './palettePng.js';
+import { seededRandom } from '../../core/random.js';
+import { readPng, writePng } from './png.js';
 
 const GREYS = Buffer.from(Array.from({ length: 768 }, (_, at) => Math.floor(at / 3)));
 const SIZE = { width: 300, height: 200 };
@@ -16,29 +16,37 @@ function noise(filterOf) {
   return { ...SIZE, palette: GREYS, scanlines };
 }
 
-async function indicesOf(png) {
+async function indicesOf(png, format) {
   const rows = [];
-  await readPalettePng(png).eachRow((indices) => rows.push(Buffer.from(indices)));
+  await readPng(png, format).eachRow((indices) => rows.push(Buffer.from(indices)));
   return Buffer.concat(rows);
 }
 
 test('undoes all five row filters as libpng does', async () => {
-  const png = writePalettePng(noise((random) => random() * 5));
+  const png = writePng(noise((random) => random() * 5));
   assert.deepEqual(await indicesOf(png), await sharp(png).extractChannel(0).raw().toBuffer());
+});
+
+test('undoes them on 16-bit greys too', async () => {
+  const { height, scanlines } = noise((random) => random() * 5);
+  const format = '16-bit grey';
+  const png = writePng({ format, width: SIZE.width / 2, height, scanlines });
+  const greys = await sharp(png).toColourspace('grey16').raw({ depth: 'ushort' }).toBuffer();
+  assert.deepEqual(await indicesOf(png, format), greys.swap16());
 });
 
 test('names what is wrong with a picture', async () => {
   const picture = noise(() => 0);
-  const good = writePalettePng(picture);
+  const good = writePng(picture);
   const flipped = Buffer.from(good).fill(0, 2000, 2010);
   for (const [bytes, reason] of [
     [Buffer.from('<html>Not found</html>'), /not a PNG/],
-    [await sharp(good).png({ palette: false }).toBuffer(), /not an 8-bit palette/],
+    [await sharp(good).png({ palette: false }).toBuffer(), /not 8-bit palette/],
     [good.subarray(0, 5000), /cut short/],
     [flipped, /damaged/],
-    [writePalettePng(noise(() => 5)), /damaged/],
-    [writePalettePng({ ...picture, height: 201 }), /cut short/],
-    [writePalettePng({ ...picture, height: 199 }), /more rows/],
+    [writePng(noise(() => 5)), /damaged/],
+    [writePng({ ...picture, height: 201 }), /cut short/],
+    [writePng({ ...picture, height: 199 }), /more rows/],
   ]) {
     await assert.rejects(indicesOf(bytes), reason);
   }

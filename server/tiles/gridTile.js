@@ -1,0 +1,59 @@
+import { pointAt } from '../../core/mercator.js';
+import { writePng } from './png.js';
+
+const TILE = 256;
+
+/** A grid is read as square blocks of this many cells a side. */
+export const BLOCK = 256;
+
+/** Google's map on iOS ignores a layer's opacity, so it is part of the picture. */
+const OPACITY = 190;
+
+/**
+ * Along one side of a tile, the grid cell nearest to each pixel's centre, grouped by block.
+ * @returns {Map<number, { pixel: number, cell: number }[]>}
+ */
+function cellsByBlock(cellAt) {
+  const byBlock = new Map();
+  for (let pixel = 0; pixel < TILE; pixel += 1) {
+    const cell = Math.round(cellAt((pixel + 0.5) / TILE));
+    if (cell < 0) continue;
+    const block = Math.floor(cell / BLOCK);
+    if (!byBlock.has(block)) byBlock.set(block, []);
+    byBlock.get(block).push({ pixel, cell: cell % BLOCK });
+  }
+  return byBlock;
+}
+
+/**
+ * The web-mercator tile z/x/y of a latitude-longitude grid, as a translucent PNG.
+ * @param {object} picture
+ * @param {{ north: number, west: number, step: number }} picture.grid its first cell's centre, and
+ *   the degrees from cell to cell
+ * @param {number} picture.level the scale to read: level n has every 2^n-th row and column
+ * @param {(across: number, down: number) => Uint8Array | undefined} picture.cellsOf the palette
+ *   indices of a block at that level, or none where it is clear
+ * @param {Uint8Array} picture.palette red, green and blue for each index
+ * @param {number} picture.firstDrawn lower indices are clear
+ */
+export function gridTile({ grid, level, cellsOf, palette, firstDrawn }, { z, x, y }) {
+  const step = grid.step * 2 ** level;
+  const inTile = (part) => pointAt((x + part) / 2 ** z, (y + part) / 2 ** z);
+  const columns = cellsByBlock((part) => (inTile(part).lon - grid.west) / step);
+  const rows = cellsByBlock((part) => (grid.north - inTile(part).lat) / step);
+
+  const scanlines = new Uint8Array((TILE + 1) * TILE);
+  for (const [down, blockRows] of rows) {
+    for (const [across, blockColumns] of columns) {
+      const cells = cellsOf(across, down);
+      if (!cells) continue;
+      for (const row of blockRows) {
+        const from = row.cell * BLOCK;
+        const to = row.pixel * (TILE + 1) + 1;
+        for (const { pixel, cell } of blockColumns) scanlines[to + pixel] = cells[from + cell];
+      }
+    }
+  }
+  const opacities = new Uint8Array(palette.length / 3).fill(OPACITY, firstDrawn);
+  return writePng({ width: TILE, height: TILE, palette, opacities, scanlines });
+}
