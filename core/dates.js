@@ -41,6 +41,13 @@ export function isDate(text) {
 
 export const addDays = (date, days) => utcDateOf(midnightUtc(date) + days * DAY_MS);
 
+/** The same day of another month, or that month's last if it is shorter. */
+export function addMonths(date, months) {
+  const [year, month, day] = date.split('-').map(Number);
+  const index = month - 1 + months;
+  return utcDateOf(Math.min(Date.UTC(year, index, day), Date.UTC(year, index + 1, 0)));
+}
+
 export const daysBetween = (from, to) => (midnightUtc(to) - midnightUtc(from)) / DAY_MS;
 
 /** "September 3, 2024"; with `short`, "Sep 3, 2024"; with `year: false`, no year. */
