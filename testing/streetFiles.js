@@ -111,4 +111,4 @@ export function writeAddrfeatZip(fips = '40027', rows = NORMAN_BLOCKS, year = TI
 }
 
 /** Where a stand-in serves a county's zip. */
-export const addrfeatPath = (fips) => countyUrl(fips).replace('https://', '');
+export const addrfeatPath = (fips, year) => countyUrl(fips, year).replace('https://', '');

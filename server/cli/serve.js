@@ -3,6 +3,7 @@ import { buildApp } from '../http/app.js';
 import { alertsJobs } from '../jobs/alerts.js';
 import { archiveJobs } from '../jobs/archive.js';
 import { startJobs } from '../jobs/schedule.js';
+import { streetsJobs } from '../jobs/streets.js';
 import { weatherJobs } from '../jobs/weather.js';
 import { importFiles } from './importFiles.js';
 
@@ -18,7 +19,9 @@ export async function serve(services, options) {
   }
 
   const app = await buildApp(services, options);
-  const jobs = [archiveJobs, weatherJobs, alertsJobs].flatMap((list) => list(services));
+  const jobs = [archiveJobs, streetsJobs, weatherJobs, alertsJobs].flatMap((list) =>
+    list(services),
+  );
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await app.listen({ port: options.port, host: options.host });
   log.info(`Serving at ${app.listeningOrigin}`);

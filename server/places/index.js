@@ -6,10 +6,12 @@ import { loadGazetteer } from './gazetteer/index.js';
 import { largestTownsWithin } from './largestTowns.js';
 import { search } from './search.js';
 import { createAreas } from './streets/areas.js';
-import { MAX_ZIP_BYTES, createCountyFetcher, readFileName } from './streets/census.js';
+import { MAX_ZIP_BYTES, createCensus, readFileName } from './streets/census.js';
 import { createCountyLists } from './streets/countiesToFetch.js';
-import { DOWNLOAD_LIMITS, createDownloadQueue, downloadAll } from './streets/downloads.js';
+import { downloadAll } from './streets/downloadAll.js';
+import { DOWNLOAD_LIMITS, createDownloadQueue } from './streets/downloads.js';
 import { createMarker } from './streets/marks.js';
+import { createPrefetch } from './streets/prefetch.js';
 import { sampleCounty } from './streets/sample.js';
 import { openStreetStore } from './streets/store.js';
 
@@ -41,20 +43,23 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
     return runInTurn(IMPORTER, 'importCounty', { database, knownZips, ...job }, { urgent: true });
   }
 
-  const fetchCounty = createCountyFetcher({ upstream, load, paceMs: limits.paceMs, signal });
-  const request = createDownloadQueue({ store, fetchCounty, clock, log, limits, signal });
-  const markStreets = createMarker({
-    store,
-    countyLists,
-    request: (counties) => !upstream.offline && request(counties),
-  });
-  const tables = { gazetteer, store, areas, markStreets };
+  const { offline } = upstream;
+  const census = createCensus({ upstream, store, load, limits, signal });
+  const queue = createDownloadQueue({ store, census, offline, clock, log, limits, signal });
+  const prefetch = createPrefetch({ queue, countyLists });
 
   return {
-    search: namingFile(database, (text, near) => {
-      const places = search(tables, text, near);
+    /** @param {{ client?: string, retry?: boolean }} [asker] */
+    search: namingFile(database, (text, near, asker = {}) => {
+      const markStreets = createMarker({ queue, countyLists }, asker);
+      const places = search({ gazetteer, store, areas, markStreets }, text, near);
+      if (!offline) prefetch.forTyping(text, near, asker);
       return sample ? places.map(markSample) : places;
     }),
+
+    fetchStreetsAt: prefetch.atPoints,
+
+    queueDepth: queue.depth,
 
     localityAt: gazetteer.localityAt,
 
@@ -70,8 +75,8 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
     async downloadStates(states) {
       const counties = countyLists.ofStates(states);
       if (counties.length === 0) throw new Error('Name a state, like Oklahoma or OK.');
-      if (upstream.offline) throw new Error('Streets cannot be downloaded with --offline.');
-      await downloadAll({ store, fetchCounty, log }, counties);
+      if (offline) throw new Error('Streets cannot be downloaded with --offline.');
+      await downloadAll({ store, census, log }, counties);
     },
 
     loadSample() {

@@ -38,15 +38,16 @@ export async function placesRoutes(app, { services: { places } }) {
           {
             q: { ...text, maxLength: MAX_QUERY_LENGTH },
             near: { ...text, maxLength: 60, description: "LAT,LON of the map's center" },
+            retry: { ...boolean, description: 'Try again for streets that are `unchecked`' },
           },
-          ['near'],
+          ['near', 'retry'],
         ),
         response: { 200: listOf(place) },
       },
       // A reply changes as soon as its streets arrive, and the query is someone's home.
       config: { cache: 'no-store' },
     },
-    ({ query }) => places.search(query.q, readNear(query.near)),
+    ({ query: { q, near, retry }, ip }) => places.search(q, readNear(near), { client: ip, retry }),
   );
 
   app.get(

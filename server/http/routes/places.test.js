@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { stateOf, until } from '../../../testing/census.js';
 import { testApp, testServices } from '../../../testing/services.js';
+import { startStandIn } from '../../../testing/standIn.js';
 import { writeAddrfeatZip } from '../../../testing/streetFiles.js';
 
 test('/geocode gives places with their precision, and is never cached', async (t) => {
@@ -48,4 +50,16 @@ test('a bad parameter is a 400 that names it', async (t) => {
       assert.match(reply.json().message, new RegExp(`^${name} `));
     }
   }
+});
+
+test('/geocode says when streets could not be checked, and tries again with retry', async (t) => {
+  const census = await startStandIn();
+  t.after(census.close);
+  const services = testServices(t, { upstream: census.url });
+  const app = await testApp(t, services);
+  const ask = async (more = '') =>
+    stateOf((await app.inject(`/geocode?q=412+Maple+St+67202${more}`)).json()[0]);
+  assert.equal(await ask(), 'pending');
+  await until(() => services.places.queueDepth().asked === 0);
+  assert.deepEqual([await ask(), await ask('&retry=true')], ['unchecked', 'pending']);
 });

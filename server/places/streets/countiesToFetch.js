@@ -1,4 +1,5 @@
 // Which county files to ask the Census Bureau for.
+import { LRUCache } from 'lru-cache';
 import { distanceMi } from '../../../core/geo.js';
 import { STATE_BY_CODE } from '../../../core/states.js';
 import { countiesAround } from '../gazetteer/counties.js';
@@ -18,8 +19,8 @@ const CONNECTICUT = [
   '09180',
   '09190',
 ];
-const MOST_PER_SEARCH = 5;
 const ZIP_REACH_MI = { least: 2, most: 20 };
+const POINT_REACH_MI = 4;
 
 export function createCountyLists({ counties, zipsAround }, areas) {
   const files = new Set([
@@ -33,18 +34,24 @@ export function createCountyLists({ counties, zipsAround }, areas) {
     const tally = (fips) => ownZips.filter(({ county }) => county === fips).length;
     const own = ownZips.map(({ county }) => county).sort((a, b) => tally(b) - tally(a));
     const outlined = countiesAround(counties, place, miles).filter(
-      ({ state }) => state === place.state,
+      ({ state }) => state === (place.state ?? state),
     );
-    const ofNeighbors = zipsAround(place, place.state === 'CT' ? 2 * miles : 0).filter(
-      ({ state }) => state === 'CT',
-    );
+    const regions = () =>
+      zipsAround(place, 2 * miles).flatMap(({ state, county }) => (state === 'CT' ? county : []));
     const all = [
       ...own,
-      ...outlined.map(({ fips }) => fips),
-      ...ofNeighbors.map(({ county }) => county),
+      ...outlined.flatMap(({ state, fips }) => (state === 'CT' ? regions() : fips)),
     ];
-    return [...new Set(all)].filter((fips) => files.has(fips)).slice(0, MOST_PER_SEARCH);
+    return [...new Set(all)].filter((fips) => files.has(fips));
   }
+
+  const byPoint = new LRUCache({
+    max: 5000,
+    memoMethod(key) {
+      const [lat, lon] = key.split(',').map(Number);
+      return within({ lat, lon }, POINT_REACH_MI, []);
+    },
+  });
 
   /** We have no ZIP outlines. One reaches about as far as the center of its third neighbor. */
   function ofZip(zip) {
@@ -68,6 +75,9 @@ export function createCountyLists({ counties, zipsAround }, areas) {
       if (!lists.has(place)) lists.set(place, place.code ? ofZip(place) : ofTown(place));
       return lists.get(place);
     },
+
+    /** The counties within a few miles of a point, its own first. */
+    at: ({ lat, lon }) => byPoint.memo(`${lat.toFixed(3)},${lon.toFixed(3)}`),
 
     /** @param {string[]} names states by name or code, singly or with commas between */
     ofStates(names) {

@@ -1,28 +1,27 @@
 import { MINUTE_MS } from '../../../core/dates.js';
-import { explain, isStorageFault } from '../../errors.js';
-import { leastBy } from '../gazetteer/grid.js';
-import { TIGER_YEAR } from './census.js';
+import { explain } from '../../errors.js';
+import { isMissing, isWorthAnotherTry } from './census.js';
+import { createWaitingList } from './waitingList.js';
 
 export const DOWNLOAD_LIMITS = {
   paceMs: 1500,
-  mostQueued: 30,
+  patienceMs: 5000,
+  mostAtOnce: 4,
   mostBytes: 4 * 1024 ** 3,
   restMs: 2 * MINUTE_MS,
   missingRestMs: 60 * MINUTE_MS,
+  outageWaitMs: MINUTE_MS,
 };
-const MOST_FAILURES_IN_A_ROW = 3;
 
 /**
- * Downloads counties in the background, one at a time. A county that the store holds is never
- * fetched again, so after a restart the next search carries on where this left off.
- * @returns {(counties: string[]) => boolean} asks for some, the likeliest first, and says whether
- *   any of them is now queued or running
+ * Downloads counties in the background. A county that the store holds is never fetched again, so
+ * after a restart the next search carries on where this left off.
  */
-export function createDownloadQueue({ store, fetchCounty, clock, log, limits, signal }) {
-  /** Each county's place in the search that wants it most, so that first choices go first. */
-  const waiting = new Map();
+export function createDownloadQueue({ store, census, offline, clock, log, limits, signal }) {
+  const waiting = createWaitingList(clock);
   const restingUntil = new Map();
-  let running;
+  let runningCount = 0;
+  let isStarting = false;
   let warnedOfSize = false;
 
   function hasRoom() {
@@ -30,7 +29,7 @@ export function createDownloadQueue({ store, fetchCounty, clock, log, limits, si
     if (!warnedOfSize)
       log.warn('Streets: the tables are at their size limit, so searches fetch no more.');
     warnedOfSize = true;
-    waiting.clear();
+    waiting.counties.clear();
     return false;
   }
 
@@ -39,65 +38,72 @@ export function createDownloadQueue({ store, fetchCounty, clock, log, limits, si
     log.warn(
       `Streets: a county was not loaded: ${explain(error).replace(/county \d{5}/g, 'a county')}`,
     );
-    if (error.status === 404) return restingUntil.set(fips, clock() + limits.missingRestMs);
-    // The rest would fail too, and their searches would wait for nothing.
-    for (const each of [fips, ...waiting.keys()]) restingUntil.set(each, clock() + limits.restMs);
-    waiting.clear();
+    restingUntil.set(fips, clock() + (isMissing(error) ? limits.missingRestMs : limits.restMs));
+    waiting.counties.delete(fips);
   }
 
-  async function work() {
-    while (waiting.size > 0 && !signal.aborted) {
-      running = leastBy(waiting.keys(), (fips) => waiting.get(fips));
-      waiting.delete(running);
-      try {
-        if (!store.county(running) && hasRoom()) await fetchCounty(running);
-      } catch (error) {
-        if (!signal.aborted) giveUp(running, error);
-      }
-    }
-    running = undefined;
-  }
-
-  function enqueue(fips, rank) {
-    waiting.set(fips, Math.min(rank, waiting.get(fips) ?? rank));
-    if (waiting.size <= limits.mostQueued) return;
-    const newestFirst = [...waiting.keys()].reverse();
-    waiting.delete(leastBy(newestFirst, (each) => -waiting.get(each)));
-  }
-
-  return (counties) => {
-    const missing = counties.filter(
-      (fips) => !store.county(fips) && !(restingUntil.get(fips) > clock()),
-    );
-    if (missing.length === 0 || !hasRoom()) return false;
-    for (const fips of missing) if (fips !== running) enqueue(fips, counties.indexOf(fips));
-    if (!running) work();
-    return missing.some((fips) => fips === running || waiting.has(fips));
-  };
-}
-
-/** Downloads each county that lacks this year's table, and throws at the end if any failed. */
-export async function downloadAll({ store, fetchCounty, log }, counties) {
-  const wanted = counties.filter((fips) => !(store.county(fips)?.year >= TIGER_YEAR));
-  log.info(`${counties.length - wanted.length} of ${counties.length} counties are here already.`);
-  let loaded = 0;
-  let failuresInARow = 0;
-  for (const [index, fips] of wanted.entries()) {
-    const heading = `[${index + 1}/${wanted.length}]`;
+  async function run(county) {
+    const { fips } = county;
+    county.isRunning = true;
+    runningCount += 1;
     try {
-      log.info(`${heading} ${await fetchCounty(fips)}`);
-      loaded += 1;
-      failuresInARow = 0;
+      if (!store.county(fips) && hasRoom()) await census.fetchCounty(fips, county.failures);
+      waiting.counties.delete(fips);
     } catch (error) {
-      if (isStorageFault(error)) throw error;
-      log.warn(`${heading} county ${fips}: not loaded: ${explain(error)}`);
-      if (error.status !== 404) failuresInARow += 1;
-      if (failuresInARow === MOST_FAILURES_IN_A_ROW) break;
+      county.failures += 1;
+      if (!signal.aborted && !isWorthAnotherTry(error, county.failures)) giveUp(fips, error);
     }
+    county.isRunning = false;
+    runningCount -= 1;
+    startNext();
   }
-  if (loaded < wanted.length) {
-    throw new Error(
-      `${wanted.length - loaded} of ${counties.length} counties are still missing. Run the command again to fetch only those.`,
-    );
+
+  /** The county is chosen only when its request can go out, so that a late asker is heard. */
+  async function startNext() {
+    if (isStarting) return;
+    isStarting = true;
+    await census.whenFree();
+    isStarting = false;
+    const county = !signal.aborted && runningCount < limits.mostAtOnce && waiting.next();
+    if (!county) return;
+    run(county);
+    startNext();
   }
+
+  /** In an outage a county keeps its place, but nobody is kept waiting for it. */
+  function isComing(fips) {
+    const county = waiting.counties.get(fips);
+    return Boolean(county) && !(census.isDown() && clock() - county.askedAt > limits.outageWaitMs);
+  }
+
+  const lacking = (counties) => counties.filter((fips) => !store.county(fips));
+
+  return {
+    /**
+     * @param {string[]} counties the likeliest first
+     * @param {{ client?: string, ahead?: boolean, retry?: boolean }} asker `ahead` goes behind all
+     *   that people wait for, and `retry` ends a rest
+     */
+    ask(counties, asker) {
+      if (offline) return;
+      if (asker.retry) for (const fips of counties) restingUntil.delete(fips);
+      const wanted = lacking(counties).filter((fips) => !(restingUntil.get(fips) > clock()));
+      if (wanted.length === 0 || !hasRoom()) return;
+      waiting.add(wanted, asker);
+      startNext();
+    },
+
+    /** @returns {{ pending?: true, unchecked?: true }} neither when all of them are held */
+    marksOf(counties) {
+      const missing = lacking(counties);
+      if (missing.length === 0) return {};
+      return missing.some(isComing) ? { pending: true } : { unchecked: true };
+    },
+
+    /** How many counties are queued or running: those that people wait for, and the others. */
+    depth() {
+      const ahead = [...waiting.counties.values()].filter((county) => county.ahead).length;
+      return { asked: waiting.counties.size - ahead, ahead };
+    },
+  };
 }

@@ -7,24 +7,23 @@ function areaOf(result, { zip, towns }) {
 }
 
 /**
+ * @param {{ client?: string, retry?: boolean }} asker
  * @returns {(results: object[], where: { zip?: object, towns: object[], whole: boolean }) =>
  *   object[]} takes the results for a house that was not found for certain, asks for the streets
  *   that may hold it, and adds `pending` or `unchecked`. `whole` is false while the town may be
  *   half typed
  */
-export function createMarker({ store, countyLists, request }) {
-  return (results, where) => {
-    const asked = where.zip ?? where.towns[0];
-    return results.map((result) => {
+export function createMarker({ queue, countyLists }, asker) {
+  return (results, where) =>
+    results.map((result) => {
       const area = areaOf(result, where);
-      const counties = area ? countyLists.around(area) : [];
-      if (where.whole && (where.zip || area === asked) && request(counties)) {
-        const { clear, ...rest } = result;
-        return { ...rest, pending: true };
-      }
-      return result.standIn && !counties.every(store.county)
-        ? { ...result, unchecked: true }
-        : result;
+      const counties = area ? countyLists.around(area) : countyLists.at(result);
+      // Of several towns with one name, only the likeliest is fetched before one is chosen.
+      const isMeant = where.whole && Boolean(where.zip || area === where.towns[0]);
+      if (isMeant || asker.retry) queue.ask(counties, asker);
+      const marks = queue.marksOf(counties);
+      if (result.standIn) return { ...result, ...marks };
+      const { clear, ...unclear } = result;
+      return isMeant && marks.pending ? { ...unclear, ...marks } : result;
     });
-  };
 }
