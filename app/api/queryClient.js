@@ -1,4 +1,5 @@
-import { QueryClient, focusManager } from '@tanstack/react-query';
+import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../../core/dates.js';
 
@@ -7,6 +8,11 @@ focusManager.setEventListener((setFocused) => {
     setFocused(state === 'active'),
   );
   return () => subscription?.remove();
+});
+
+onlineManager.setEventListener((setOnline) => {
+  const subscription = addNetworkStateListener(({ isConnected }) => setOnline(isConnected));
+  return () => subscription.remove();
 });
 
 export const queryClient = new QueryClient({

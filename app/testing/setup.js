@@ -28,6 +28,7 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-location', () => require('./mocks/location'));
+jest.mock('expo-network', () => require('./mocks/network'));
 jest.mock('expo-sensors', () => require('./mocks/sensors'));
 
 configure({ asyncUtilTimeout: 15_000 });
