@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, renameSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { isDamage } from './errors.js';
@@ -24,6 +24,14 @@ export function openDatabase(file, migrations) {
   }
 }
 
+/** Renames a database with its log, which would corrupt any other file that it was left beside. */
+export function setAside(file, newName) {
+  for (const ending of ['', '-wal', '-shm']) {
+    rmSync(newName + ending, { force: true });
+    if (existsSync(file + ending)) renameSync(file + ending, newName + ending);
+  }
+}
+
 /**
  * Calls `open(file)`, for a database whose contents are downloaded again as they are needed. A
  * damaged one is set aside, so that it does not keep the storm archive from being served.
@@ -33,9 +41,7 @@ export function openReplaceable(file, open, log) {
     return open(file);
   } catch (error) {
     if (!isDamage(error)) throw error;
-    for (const ending of ['-shm', '-wal', '']) {
-      if (existsSync(file + ending)) renameSync(file + ending, `${file}.damaged${ending}`);
-    }
+    setAside(file, `${file}.damaged`);
     log.warn(`${file} was damaged, and is now ${file}.damaged. An empty one takes its place.`);
     return open(file);
   }

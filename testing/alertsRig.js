@@ -59,8 +59,9 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
     setTime(time) {
       world.now = Date.parse(time);
     },
-    restart() {
+    restart(whileStopped) {
       rig.alerts.close();
+      whileStopped?.();
       rig.alerts = open();
     },
     poll(messages) {

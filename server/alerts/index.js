@@ -7,12 +7,13 @@ import { sendNews } from './news.js';
 import { createOfficeFinder } from './officeFinder.js';
 import { sendOutlooks } from './outlookMessages.js';
 import { sendDigests, sendSummaries } from './reportMessages.js';
-import { openAlertsStore } from './store.js';
+import { lockStore, openAlertsStore } from './store.js';
 import { createWarnings } from './warnings.js';
 
 /** Warnings, forecast offices, alert areas and the messages that they bring. */
 export function openAlerts(surroundings, services) {
   const { dataDir, clock, sample } = surroundings;
+  const lock = lockStore(dataDir);
   const db = openAlertsStore(dataDir);
   const countyTable = openCountyTable(surroundings);
   const named = (methods) =>
@@ -60,6 +61,7 @@ export function openAlerts(surroundings, services) {
     close() {
       countyTable.close();
       db.close();
+      lock.close();
     },
   };
 }

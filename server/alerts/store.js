@@ -1,4 +1,6 @@
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import Database from 'better-sqlite3';
 import { openDatabase } from '../database.js';
 
 // Times are milliseconds. Secrets are stored as their SHA-256 hashes.
@@ -63,5 +65,26 @@ const MIGRATIONS = [
    ALTER TABLE messages ADD COLUMN reports TEXT NOT NULL DEFAULT '[]';`,
 ];
 
+export const STORE_VERSION = MIGRATIONS.length;
+
 /** The one file that cannot be downloaded again. */
-export const openAlertsStore = (dataDir) => openDatabase(join(dataDir, 'alerts.db'), MIGRATIONS);
+export const storeFileIn = (dataDir) => join(dataDir, 'alerts.db');
+
+export const openAlertsStore = (dataDir) => openDatabase(storeFileIn(dataDir), MIGRATIONS);
+
+/**
+ * Whoever uses the store shares this lock, and a restore holds it `alone`. It is SQLite's, so it
+ * ends with its process, and on a file of its own, so it holds when the store is damaged or gone.
+ * @returns {{ close(): void }}
+ */
+export function lockStore(dataDir, { alone = false } = {}) {
+  const file = join(dataDir, 'alerts.lock');
+  try {
+    mkdirSync(dataDir, { recursive: true });
+    return new Database(file, { timeout: alone ? 0 : 30_000 }).exec(
+      alone ? 'BEGIN EXCLUSIVE' : 'BEGIN; SELECT 1 FROM sqlite_schema',
+    );
+  } catch (error) {
+    throw Object.assign(error, { file });
+  }
+}

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
+import { backUp, restore } from '../alerts/backup.js';
 import { explain } from '../errors.js';
 import { importFiles } from './importFiles.js';
 import {
@@ -72,6 +73,20 @@ addCommand(
   [],
   async (services, options, title, body) =>
     log.info(await services.alerts.sendNews({ title, body })),
+);
+
+addCommand(
+  'backup <file>',
+  'copy the alert areas and messages, which cannot be downloaded again',
+  [],
+  ({ dataDir }, options, file) => log.info(backUp(dataDir, file)),
+);
+
+addCommand(
+  'restore <file>',
+  'put a backup in place, with the server stopped',
+  [],
+  ({ dataDir }, options, file) => log.info(restore(dataDir, file)),
 );
 
 await program.parseAsync();
