@@ -1,8 +1,8 @@
 // Writers of small files in the formats of the weather feeds, for the demo and the tests.
 import { DAY_MS, HOUR_MS, utcDateOf } from '../../core/dates.js';
 import { stormDayStart } from '../../core/stormDay.js';
-import { MOSAIC, utcStamp } from '../weather/radar/mosaic.js';
 import { writePng } from '../tiles/png.js';
+import { MOSAIC, utcStamp } from '../weather/radar/mosaic.js';
 
 const FILLS = ['#66A366', '#FFE066', '#FFA366', '#E06666'];
 const STROKES = ['#005500', '#DDAA00', '#FF6600', '#CC0000'];

@@ -118,7 +118,7 @@ export function readPng(bytes, format = '8-bit palette') {
   if (!SIGNATURE.equals(bytes.subarray(0, SIGNATURE.length))) throw new Error('it is not a PNG');
   const { IHDR, PLTE, IDAT } = chunksOf(bytes);
   if (!IHDR[0]?.subarray(8).equals(FORMATS[format]) || (format.endsWith('palette') && !PLTE[0])) {
-    throw new Error(`its picture is not ${format}`);
+    throw new Error(`it is the wrong kind of PNG, not ${format}`);
   }
   const size = { width: IHDR[0].readUInt32BE(0), height: IHDR[0].readUInt32BE(4) };
   const pixelBytes = FORMATS[format][0] / 8;
