@@ -30,7 +30,7 @@ const SERVER_RANKS = inFolder('server', [
   ['http', 'jobs', 'sample'],
   ['alerts', 'mesh'],
   ['archive', 'places', 'weather'],
-  ['tiles', 'upstream.js', 'database.js', 'worker.js', 'errors.js', 'clock.js'],
+  ['tiles', 'upstream.js', 'database.js', 'worker.js', 'queue.js', 'errors.js', 'clock.js'],
 ]);
 
 const oneWay = (ranks) =>

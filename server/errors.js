@@ -1,14 +1,17 @@
-/** A failure whose message is written for the user. `details` join it in an HTTP reply. */
+/**
+ * A failure whose message is written for the user of a phone. Hosts, status codes and commands
+ * belong in `cause`, an Error that goes to the log. Other details join the message in a reply.
+ */
 export class Refusal extends Error {
-  constructor(statusCode, message, details = {}) {
-    super(message);
+  constructor(statusCode, message, { cause, ...details } = {}) {
+    super(message, { cause });
     this.statusCode = statusCode;
     this.details = details;
   }
 }
 
 export const badRequest = (message, details) => new Refusal(400, message, details);
-export const notFound = (message) => new Refusal(404, message);
+export const notFound = (message, details) => new Refusal(404, message, details);
 export const unavailable = (message, details) => new Refusal(503, message, details);
 
 /** `import` passes over such a file in a folder, and fails on it when it was named. */
@@ -19,6 +22,7 @@ export const isDamage = (error) => /^SQLITE_(CORRUPT|NOTADB)/.test(error.code);
 
 /** The message to print for an error, with the remedy for a full disk or a damaged database. */
 export function explain(error) {
+  if (error instanceof Refusal && error.cause) return explain(error.cause);
   if (/^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL)/.test(error.code)) {
     return 'The disk is full. What was stored before is intact: free some space and try again.';
   }

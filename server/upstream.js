@@ -8,13 +8,23 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const MEGABYTE = 1024 * 1024;
 const DEFAULTS = { timeoutMs: 30_000, maxBytes: 32 * MEGABYTE, retries: 1, retryDelayMs: 500 };
 
-/** `status` is set when the source answered. Only the host is named: a path can hold a location. */
+/**
+ * `status` is set when the source answered, and `silent` when it gave no whole answer. Only the host
+ * is named: a path can hold a location.
+ */
 export class UpstreamError extends Error {
-  constructor(url, reason, { status, passing = false } = {}) {
+  constructor(url, reason, { status, silent = false } = {}) {
     super(`${new URL(url).host} ${reason}`);
     this.status = status;
-    this.passing = passing;
+    this.silent = silent;
   }
+}
+
+/** The silent source behind a failure, if silence is all that went wrong. */
+export function silenceBehind(error) {
+  if (error.silent) return error;
+  const silences = (error.errors ?? [error.cause]).map((each) => each && silenceBehind(each));
+  return silences.every(Boolean) ? silences[0] : undefined;
 }
 
 async function* capped(url, body, maxBytes) {
@@ -28,12 +38,12 @@ async function* capped(url, body, maxBytes) {
 
 function describe(url, error, timeoutMs) {
   if (error.name === 'TimeoutError') {
-    return new UpstreamError(url, `took over ${timeoutMs / 1000} s`, { passing: true });
+    return new UpstreamError(url, `took over ${timeoutMs / 1000} s`, { silent: true });
   }
   // fetch reports every network fault, a cut-off body included, as a TypeError with a cause.
   if (error instanceof TypeError && error.cause) {
     const cause = error.cause.code ?? 'network error';
-    return new UpstreamError(url, `could not be reached (${cause})`, { passing: true });
+    return new UpstreamError(url, `could not be reached (${cause})`, { silent: true });
   }
   return error;
 }
@@ -48,13 +58,16 @@ export function createUpstream({ offline = false, mirror, contact, limits } = {}
   const address = (url) =>
     mirror ? url.replace(/^https:\/\//, () => `${mirror.replace(/\/$/, '')}/`) : url;
 
+  let answers = 0;
+
   async function attempt(url, { timeoutMs, maxBytes }, consume) {
     try {
       const reply = await fetch(address(url), { headers, signal: AbortSignal.timeout(timeoutMs) });
+      answers += 1;
       if (reply.ok) return await consume(capped(url, reply.body, maxBytes));
       await reply.body?.cancel();
       const { status } = reply;
-      throw new UpstreamError(url, `answered ${status}`, { status, passing: status >= 500 });
+      throw new UpstreamError(url, `answered ${status}`, { status });
     } catch (error) {
       throw describe(url, error, timeoutMs);
     }
@@ -67,7 +80,8 @@ export function createUpstream({ offline = false, mirror, contact, limits } = {}
       try {
         return await attempt(url, settings, consume);
       } catch (error) {
-        if (!error.passing || tried >= settings.retries) throw error;
+        const mayPass = error.silent || error.status >= 500;
+        if (!mayPass || tried >= settings.retries) throw error;
         await sleep(settings.retryDelayMs * 2 ** tried);
       }
     }
@@ -99,5 +113,5 @@ export function createUpstream({ offline = false, mirror, contact, limits } = {}
     }
   }
 
-  return { offline, bytes, text, json, download };
+  return { offline, answers: () => answers, bytes, text, json, download };
 }

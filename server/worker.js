@@ -1,5 +1,5 @@
 import { Worker, isMainThread, parentPort, workerData } from 'node:worker_threads';
-import fastq from 'fastq';
+import { boundedQueue } from './queue.js';
 
 /**
  * Calls `task(input)`, an export of the module at `moduleUrl`, on a thread of its own, so that
@@ -28,14 +28,14 @@ export function runInWorker(moduleUrl, task, input) {
   });
 }
 
-const turns = fastq.promise((job) => runInWorker(...job), 1);
+const inTurn = boundedQueue({ name: 'imports', atOnce: 1 });
 
 /**
  * Like runInWorker, for a task that holds a whole file: these run one at a time, so that their
  * memory does not add up. An `urgent` one, for which a user waits, goes next.
  */
 export const runInTurn = (moduleUrl, task, input, { urgent = false } = {}) =>
-  turns[urgent ? 'unshift' : 'push']([moduleUrl, task, input]);
+  inTurn(() => runInWorker(moduleUrl, task, input), urgent ? 1 : 0);
 
 async function work({ moduleUrl, task, input }) {
   try {

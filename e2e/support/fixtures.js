@@ -1,5 +1,5 @@
-import { createRequire } from 'node:module';
 import { test as base, expect } from '@playwright/test';
+import axe from 'axe-core';
 import { startHailServer } from '../../testing/hailServer.js';
 import { startStandIn } from '../../testing/standIn.js';
 import { storedRecords } from '../../testing/storedRecords.js';
@@ -52,7 +52,8 @@ export const button = (page, name) => page.getByRole('button', { name });
 
 /** Fails on any serious or critical finding of axe on what is now on screen. */
 export async function expectAccessible(page) {
-  await page.addScriptTag({ path: createRequire(import.meta.url).resolve('axe-core/axe.min.js') });
+  // Not as a script tag, which the page's security policy refuses.
+  await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());
   const serious = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))

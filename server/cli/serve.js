@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { buildApp } from '../http/app.js';
 import { alertsJobs } from '../jobs/alerts.js';
 import { archiveJobs } from '../jobs/archive.js';
-import { startJobs } from '../jobs/schedule.js';
+import { createSchedule } from '../jobs/schedule.js';
 import { streetsJobs } from '../jobs/streets.js';
 import { weatherJobs } from '../jobs/weather.js';
 import { importFiles } from './importFiles.js';
@@ -18,17 +18,18 @@ export async function serve(services, options) {
     await services.places.loadSample();
   }
 
-  const app = await buildApp(services, options);
   const jobs = [archiveJobs, streetsJobs, weatherJobs, alertsJobs].flatMap((list) =>
     list(services),
   );
+  const schedule = createSchedule(jobs, services);
+  const app = await buildApp(services, { ...options, schedule });
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await app.listen({ port: options.port, host: options.host });
   log.info(`Serving at ${app.listeningOrigin}`);
 
-  const stopJobs = startJobs(jobs, log);
+  schedule.start();
   await stopSignal;
-  stopJobs();
+  schedule.stop();
   // A browser's spare connection, on which no request ever comes, would hold the stop for minutes.
   setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
   await app.close();

@@ -110,6 +110,44 @@ test("the rate limit is each client's own, and a forged header does not escape i
     ),
     [200, 200, 429],
   );
+  for (const oneClient of [
+    ['198.51.100.7', '198.51.100.7:50001', '198.51.100.7:50002'],
+    ['2001:db8::1', '[2001:db8::1]:50001', '[2001:db8::2]'],
+  ]) {
+    assert.deepEqual(await statusesFor(true, oneClient), [200, 200, 429]);
+  }
+});
+
+test('the rate limit remembers a client through a crowd, for a minute', async (t) => {
+  const app = await testApp(t, testServices(t), { rateLimit: 1 });
+  t.mock.timers.enable({ apis: ['Date'] });
+  const count = app.createRateLimit({ max: 1, timeWindow: '1 minute' });
+  const isOver = async (ip) => (await count({ ip, routeOptions: {} })).isExceeded;
+  assert.equal(await isOver('198.51.100.7'), false);
+  for (let other = 0; other < 50_000; other += 1) await isOver(`10.0.${other >> 8}.${other & 255}`);
+  assert.equal(await isOver('198.51.100.7'), true);
+  t.mock.timers.tick(60_000);
+  assert.equal(await isOver('198.51.100.7'), false);
+});
+
+test("the browser app's files are not counted", async (t) => {
+  const app = await testApp(t, testServices(t), { rateLimit: 1 });
+  for (const url of ['/', '/', '/favicon.ico', '/health']) {
+    assert.notEqual((await app.inject(url)).statusCode, 429, url);
+  }
+  assert.equal((await app.inject('/health')).statusCode, 429);
+});
+
+test('every reply has the security headers, and none of them needs HTTPS', async (t) => {
+  const app = await testApp(t, testServices(t));
+  for (const url of ['/', '/health', '/nowhere']) {
+    const { headers } = await app.inject(url);
+    assert.equal(headers['x-content-type-options'], 'nosniff');
+    assert.equal(headers['referrer-policy'], 'no-referrer');
+    assert.equal(headers['cross-origin-resource-policy'], 'cross-origin');
+    assert.match(headers['content-security-policy'], /script-src 'self';/);
+    assert.doesNotMatch(headers['content-security-policy'], /upgrade-insecure/);
+  }
 });
 
 test('every route has a summary, and a line in the manual', async (t) => {

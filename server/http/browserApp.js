@@ -7,9 +7,6 @@ const BUILD = fileURLToPath(new URL('../../app/dist', import.meta.url));
 /** Serves the browser build, where there is one. */
 export async function browserApp(app) {
   if (!existsSync(BUILD)) return;
-  app.addHook('onRoute', (route) => {
-    route.config = { ...route.config, rateLimit: false };
-  });
   app.addHook('onSend', async (request, reply) => {
     if (reply.statusCode >= 400) return;
     // These files carry a hash of their content in their names.

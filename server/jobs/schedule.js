@@ -1,4 +1,5 @@
 import { explain } from '../errors.js';
+import { silenceBehind } from '../upstream.js';
 
 /**
  * @typedef {object} Job
@@ -8,33 +9,64 @@ import { explain } from '../errors.js';
  * @property {() => unknown} run
  */
 
-/**
- * Runs each job now, and again after each pause.
- * @param {Job[]} jobs
- * @returns {() => void} stops them
- */
-export function startJobs(jobs, log) {
-  const timers = new Map();
-  let stopped = false;
+/** After a source gave no answer at all. It doubles at each try, up to the job's own pause. */
+const FIRST_RETRY_MS = 2000;
 
-  async function runAndRepeat(job, lastFailure) {
-    let failure;
-    try {
-      await job.run();
-    } catch (error) {
-      failure = explain(error);
-    }
-    if (stopped) return;
-    // An outage is said once, not at every try.
-    if (failure && failure !== lastFailure) log.warn(`${job.name}: ${failure}`);
-    if (!failure && lastFailure) log.info(`${job.name}: working again`);
-    const pause = failure ? (job.retryMs ?? job.everyMs) : job.everyMs;
-    timers.set(job, setTimeout(runAndRepeat, pause, job, failure));
+/**
+ * Once started, runs each job, and again after each pause.
+ * @param {Job[]} jobs
+ */
+export function createSchedule(jobs, { log, clock, upstream }) {
+  const states = jobs.map((job) => ({ job, succeededAt: null, failures: 0 }));
+  let stopped = false;
+  let answersAtLastSilence;
+
+  // An outage is said once, not at every try; and a lost network once, not by every job.
+  function sayFailure(state, error) {
+    const silence = silenceBehind(error);
+    const line = silence
+      ? `${silence.message}. Is the network up? Downloads are tried again until it answers.`
+      : `${state.job.name}: ${explain(error)}`;
+    if (line === state.said || (silence && answersAtLastSilence === upstream.answers())) return;
+    if (silence) answersAtLastSilence = upstream.answers();
+    state.said = line;
+    log.warn(line);
   }
 
-  for (const job of jobs) runAndRepeat(job);
-  return () => {
-    stopped = true;
-    timers.forEach(clearTimeout);
+  function afterFailure(state, error) {
+    sayFailure(state, error);
+    const longest = state.job.retryMs ?? state.job.everyMs;
+    const backOff = FIRST_RETRY_MS * 2 ** state.failures;
+    state.failures += 1;
+    return silenceBehind(error) ? Math.min(backOff, longest) : longest;
+  }
+
+  function afterSuccess(state) {
+    if (state.said) log.info(`${state.job.name}: working again`);
+    Object.assign(state, { succeededAt: clock(), failures: 0, said: undefined });
+    return state.job.everyMs;
+  }
+
+  async function runAndRepeat(state) {
+    let failure;
+    try {
+      await state.job.run();
+    } catch (error) {
+      failure = error;
+    }
+    if (stopped) return;
+    const pause = failure ? afterFailure(state, failure) : afterSuccess(state);
+    state.timer = setTimeout(runAndRepeat, pause, state);
+  }
+
+  return {
+    start: () => states.forEach(runAndRepeat),
+    stop() {
+      stopped = true;
+      states.forEach(({ timer }) => clearTimeout(timer));
+    },
+    /** `failures` counts those since the last success. */
+    statuses: () =>
+      states.map(({ job, succeededAt, failures }) => ({ name: job.name, succeededAt, failures })),
   };
 }

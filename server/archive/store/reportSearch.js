@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE_MS } from '../../../core/dates.js';
 import { withCommas } from '../../../core/units.js';
-import { Refusal, explain, isStorageFault, unavailable } from '../../errors.js';
+import { Refusal, explain, isStorageFault } from '../../errors.js';
 import { coverageOf } from '../coverage.js';
 import { recordReader } from './reader.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
@@ -12,7 +12,6 @@ const REPORTS_A_COUNT = 10_000;
 const REPORTS_A_CHUNK = 500;
 const CACHE_KB = 512;
 const MAX_REPLY_MS = 2 * MINUTE_MS;
-const MAX_REPLIES_AT_ONCE = 200;
 
 const OPENING = '{"reports":[';
 const MATCHING = `
@@ -91,21 +90,14 @@ async function replyStream(db, filter, now, loading) {
  *   minSize?: number }) => Promise<Readable>}
  */
 export function createReportSearch({ dataDir, clock, log, loading }) {
-  let underWay = 0;
   return async (filter) => {
-    if (underWay === MAX_REPLIES_AT_ONCE) throw unavailable('The server is busy. Try again.');
     const db = openArchiveDatabase(dataDir);
-    underWay += 1;
-    const finish = () => {
-      underWay -= 1;
-      db.close();
-    };
     try {
       const reply = await replyStream(db, filter, clock(), loading());
       reply.on('error', (error) => isStorageFault(error) && log.warn(explain(error)));
-      return reply.once('close', finish);
+      return reply.once('close', () => db.close());
     } catch (error) {
-      finish();
+      db.close();
       throw Object.assign(error, { file: db.name });
     }
   };

@@ -59,7 +59,7 @@ export async function archiveRoutes(app, { services: { archive } }) {
   app.get(
     '/reports',
     {
-      config: { cache: CACHE },
+      config: { cache: CACHE, large: true },
       schema: {
         summary: 'Storm reports by state, storm day, type and size, newest first',
         querystring: reportsQuery,

@@ -62,10 +62,7 @@ export async function radarRoutes(app, { services: { weather, clock }, rateLimit
     const count = countArchiveFrame && (await countArchiveFrame(request));
     if (!count.isExceeded) return;
     const minutes = Math.ceil(count.ttlInSeconds / 60);
-    throw new Refusal(
-      429,
-      `Over ${count.max} past radar frames an hour. Try again in ${minutes} min.`,
-    );
+    throw new Refusal(429, `Too many radar replays. Try again in ${minutes} min.`);
   };
 
   app.get('/radar/frames', { schema: framesSchema }, async ({ query }) => {

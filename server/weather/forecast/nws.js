@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../../core/dates.js';
 import { Refusal, unavailable } from '../../errors.js';
+import { boundedQueue } from '../../queue.js';
 import { UpstreamError } from '../../upstream.js';
-import { boundedQueue } from '../boundedQueue.js';
 import { timedCache } from '../timedCache.js';
 import { noForecastHere, readForecast, readPoint, readStations } from './nwsReplies.js';
 
@@ -15,6 +15,7 @@ const roughPoint = ({ lat, lon }) => `${Number(lat.toFixed(2))},${Number(lon.toF
 export function openNws({ upstream, clock }) {
   // The warnings come from the same API, and must not be locked out by a rush of forecasts.
   const inTurn = boundedQueue({
+    name: 'forecasts',
     atOnce: 4,
     maxWaiting: 100,
     busyMessage: 'Too many forecasts are being fetched. Try again in a moment.',
@@ -26,9 +27,11 @@ export function openNws({ upstream, clock }) {
     } catch (error) {
       if (error instanceof Refusal) throw error;
       if (error.status === 404 && read === readPoint) throw noForecastHere();
-      const reason =
-        error instanceof UpstreamError ? error.message : 'api.weather.gov sent an unreadable reply';
-      throw unavailable(`The forecast is unavailable: ${reason}.`);
+      const cause =
+        error instanceof UpstreamError
+          ? error
+          : new Error('api.weather.gov sent an unreadable reply');
+      throw unavailable("The forecast isn't available right now.", { cause });
     }
   }
 

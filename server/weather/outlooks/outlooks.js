@@ -26,7 +26,7 @@ export function openOutlooks({ upstream, clock }) {
       const json = await upstream.json(url, { maxBytes: MAX_FILE_BYTES, timeoutMs: 10_000 });
       held.set(file, readOutlook(file.kind, json));
     } catch (error) {
-      return `${file.name}: ${error.message}`;
+      return new Error(`${file.name}: ${error.message}`, { cause: error });
     }
   }
 
@@ -35,7 +35,8 @@ export function openOutlooks({ upstream, clock }) {
     const loading = Promise.all(FILES.map(load));
     firstRefresh ??= loading;
     const failures = (await loading).filter(Boolean);
-    if (failures.length > 0) throw new Error(failures.join('; '));
+    if (failures.length === 0) return;
+    throw new AggregateError(failures, failures.map(({ message }) => message).join('; '));
   }
 
   const unexpired = (wanted) =>
@@ -57,7 +58,7 @@ export function openOutlooks({ upstream, clock }) {
   async function current(kind, day) {
     if (!find(kind, day)) await firstRefresh;
     const outlook = find(kind, day);
-    if (!outlook) throw unavailable(`There is no current day ${day} ${kind} outlook.`);
+    if (!outlook) throw unavailable("The outlook isn't available right now.");
     return outlook;
   }
 

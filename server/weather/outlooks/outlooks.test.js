@@ -96,7 +96,7 @@ test('a bad file is reported, and the last good one stays', async (t) => {
     noGeometry,
   ]) {
     rig.standIn.replies[outlookPath(1, 'hail')] = bad;
-    await assert.rejects(rig.weather.refreshOutlooks(), /^Error: day1otlk_hail[^;]*$/);
+    await assert.rejects(rig.weather.refreshOutlooks(), /^AggregateError: day1otlk_hail[^;]*$/);
     assert.equal((await rig.get(RISK)).json().probability, 30);
   }
 });

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '../../../core/dates.js';
-import { unavailable } from '../../errors.js';
-import { boundedQueue } from '../boundedQueue.js';
+import { boundedQueue } from '../../queue.js';
 import { timedCache } from '../timedCache.js';
 import { FRAME_MS, frameTimeOf } from './mosaic.js';
+import { BUSY, radarFailed } from './refusals.js';
 
 const LIVE_MS = 2 * HOUR_MS;
 const REPLAY_MS = HOUR_MS;
@@ -18,22 +18,27 @@ const listUrl = (first, last) =>
 
 /** Lists of `{ time, available }`, oldest first, with every five-minute step in them. */
 export function openFrameLists({ upstream, clock }) {
-  const inTurn = boundedQueue({ atOnce: 3, maxWaiting: 40, busyMessage: 'too many are waiting' });
-  const madeFrames = timedCache(clock, {
-    max: 500,
-    ttl: MINUTE_MS,
-    async load(url) {
-      const reply = await inTurn(() => upstream.json(url, { maxBytes: 65_536, timeoutMs: 8000 }));
-      if (!Array.isArray(reply?.scans)) throw new Error('the source sent no list of frames');
-      return new Set(reply.scans.map((scan) => Date.parse(scan?.ts)));
-    },
-  });
+  function listsFrom(name) {
+    const inTurn = boundedQueue({ name, atOnce: 3, maxWaiting: 40, busyMessage: BUSY });
+    return timedCache(clock, {
+      max: 500,
+      ttl: MINUTE_MS,
+      async load(url) {
+        const reply = await inTurn(() => upstream.json(url, { maxBytes: 65_536, timeoutMs: 8000 }));
+        if (!Array.isArray(reply?.scans)) throw new Error('the source sent no list of frames');
+        return new Set(reply.scans.map((scan) => Date.parse(scan?.ts)));
+      },
+    });
+  }
+  // Apart, so that a rush of replays does not hold up live radar.
+  const liveLists = listsFrom('live radar lists');
+  const replayLists = listsFrom('replay lists');
 
-  async function between(first, wanted) {
+  async function between(lists, first, wanted) {
     const now = clock();
     const last = Math.min(wanted, frameTimeOf(now));
-    const made = await madeFrames.fetch(listUrl(first, last)).catch((error) => {
-      throw unavailable(`Radar is unavailable: ${error.message}.`);
+    const made = await lists.fetch(listUrl(first, last)).catch((error) => {
+      throw radarFailed(error);
     });
     const frames = [];
     for (let time = first; time <= last; time += FRAME_MS) {
@@ -47,10 +52,11 @@ export function openFrameLists({ upstream, clock }) {
     /** The two hours that end at the newest frame. */
     async live() {
       const now = frameTimeOf(clock());
-      const frames = await between(now - LIVE_MS - MAKING_MS, now);
+      const frames = await between(liveLists, now - LIVE_MS - MAKING_MS, now);
       return frames.filter(({ time }) => time >= frames.at(-1).time - LIVE_MS);
     },
     /** An hour either side of a time, as far as frames have been made. */
-    around: (time) => between(frameTimeOf(time) - REPLAY_MS, frameTimeOf(time) + REPLAY_MS),
+    around: (time) =>
+      between(replayLists, frameTimeOf(time) - REPLAY_MS, frameTimeOf(time) + REPLAY_MS),
   };
 }

@@ -1,26 +1,18 @@
 import { join } from 'node:path';
-import { HOUR_MS } from '../../../core/dates.js';
 import { cutTile } from './cutTile.js';
 import { openFrameLists } from './frameLists.js';
 import { openFrames } from './frames.js';
 import { openFrameStore } from './frameStore.js';
 import { frameTimeOf } from './mosaic.js';
 
-/** Everyone shares the frames of the last hours; an older one is downloaded for one client. */
-const SHARED_MS = 3 * HOUR_MS;
-
 export function openRadar(surroundings) {
-  const { dataDir, clock } = surroundings;
+  const { dataDir } = surroundings;
   const lists = openFrameLists(surroundings);
   const withFrame = openFrames(surroundings, openFrameStore(join(dataDir, 'radar')));
 
   /** `beforeArchiveDownload` may refuse, to hold one client to its share. */
   const use = (time, read, beforeArchiveDownload) =>
-    withFrame(
-      frameTimeOf(time),
-      read,
-      clock() - time > SHARED_MS ? beforeArchiveDownload : undefined,
-    );
+    withFrame(frameTimeOf(time), read, beforeArchiveDownload);
 
   const prepare = (time, beforeArchiveDownload) => use(time, () => true, beforeArchiveDownload);
 

@@ -118,7 +118,7 @@ test('the timer fetches the newest frame alone', async (t) => {
 });
 
 test('past the queue a frame is refused at once, while the others still wait', async (t) => {
-  const times = Array.from({ length: 44 }, (_, number) => at('12:00') + number * FRAME_MS);
+  const times = Array.from({ length: 43 }, (_, number) => at('12:00') + number * FRAME_MS);
   let release;
   const released = new Promise((resolve) => (release = resolve));
   const slow = (request, response) => released.then(() => response.writeHead(404).end());
@@ -128,10 +128,35 @@ test('past the queue a frame is refused at once, while the others still wait', a
     Object.fromEntries(times.map((time) => [radarPath(time), slow])),
   );
   const replies = times.map((time) => rig.get(tileUrl(time)));
-  assert.match((await Promise.race(replies)).json().message, /Too many radar frames/);
+  assert.match((await Promise.race(replies)).json().message, /Radar is busy/);
   release();
   const statuses = (await Promise.all(replies)).map((reply) => reply.statusCode);
-  assert.equal(statuses.filter((status) => status === 404).length, 43);
+  assert.equal(statuses.filter((status) => status === 404).length, 42);
+});
+
+test('live frames go ahead of a full queue of replays, the newest first', async (t) => {
+  const replayed = Array.from({ length: 43 }, (_, number) => at('12:00') + number * FRAME_MS);
+  const live = ['19:00', '19:05', '19:10', '19:15', '19:20'].map(at);
+  const gate = () => {
+    let open;
+    const opened = new Promise((resolve) => (open = resolve));
+    return { open, reply: (request, response) => opened.then(() => response.writeHead(404).end()) };
+  };
+  const [stuck, slow] = [gate(), gate()];
+  const rig = await weatherRig(t, NOW, {
+    ...today(),
+    ...Object.fromEntries([...replayed, live[0]].map((time) => [radarPath(time), stuck.reply])),
+    [radarPath(live[1])]: slow.reply,
+  });
+  const replays = replayed.map((time) => rig.get(tileUrl(time)));
+  await Promise.race(replays);
+  const frames = live.map((time) => rig.weather.radar.prepare(time).catch(() => false));
+  slow.open();
+  assert.deepEqual(await Promise.all(frames.slice(2)), [true, true, true]);
+  const asked = rig.standIn.requests.slice(-3).map((path) => path.slice(-8, -4));
+  assert.deepEqual(asked, ['1920', '1915', '1910']);
+  stuck.open();
+  await Promise.all([...replays, ...frames]);
 });
 
 test('one client gets 300 archive downloads an hour; live frames and other clients go on', async (t) => {
@@ -140,7 +165,7 @@ test('one client gets 300 archive downloads an hour; live frames and other clien
   for (let number = 0; number < 300; number += 1) {
     assert.equal((await rig.get(old(number))).statusCode, 404);
   }
-  assert.match((await rig.get(old(300))).json().message, /Over 300 past radar frames an hour/);
+  assert.match((await rig.get(old(300))).json().message, /Too many radar replays/);
   assert.equal((await rig.get(old(300), '127.0.0.2')).statusCode, 404);
   assert.equal((await rig.get(tileUrl(NOW))).statusCode, 200);
 });
