@@ -86,11 +86,7 @@ test('a stored Pro filter is held to the free limits without Pro', async ({
   await expectPins(page, MONTH);
 });
 
-test('offline, the saved reports show for their own filter only', async ({
-  page,
-  serve,
-  openApp,
-}) => {
+test('offline, the saved reports that fit the filter show', async ({ page, serve, openApp }) => {
   await openApp(await serveStorms({ page, serve }), inOklahoma);
   await expectPins(page, MONTH);
   await page.waitForFunction(() => localStorage.getItem('hail:map-comments'));
@@ -105,14 +101,57 @@ test('offline, the saved reports show for their own filter only', async ({
 
   await openFilter(page);
   await radio(page, 'Last 7 days').click();
+  await expect(page.getByRole('alert')).toHaveText(/^Offline – .*[AP]M\.$/);
+  await expectPins(page, [PINS.tulsa]);
+  await button(page, 'change state').click();
+  await radio(page, 'Texas').click();
   await button(page, 'Close Filter').click();
-  await expect(page.getByRole('alert')).toHaveText(/^Reports didn't load/);
+  await expect(page.getByRole('alert')).toHaveText(/^Reports didn't load.* only Oklahoma, Apr 20/);
   await expectPins(page, []);
 
   await page.unroute('**/reports?*');
   await button(page, 'Retry').click();
-  await expectPins(page, [PINS.tulsa]);
+  await expectPins(page, [PINS.dallas]);
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test.describe('with the device in Dallas', () => {
+  test.use({ geolocation: { latitude: 32.8, longitude: -96.8 }, permissions: ['geolocation'] });
+
+  test('a lost signal, a refusal and a hang are each said at once, over the saved reports', async ({
+    page,
+    context,
+    serve,
+    openApp,
+  }) => {
+    const filter = filterOf({ states: ['OK', 'KS'] });
+    await openApp(await serveStorms({ page, serve }), { pro: true, records: { filter } });
+    const alert = page.getByRole('alert');
+    const saved = button(page, '5 reports in view');
+    await expectPins(page, MONTH);
+    await page.waitForFunction(() => localStorage.getItem('hail:map-comments'));
+
+    await context.setOffline(true);
+    await expect(alert).toContainText(OFFLINE);
+    await context.setOffline(false);
+    await expect(alert).toHaveCount(0);
+
+    const refuse = (route) => route.fulfill({ status: 503, json: { message: 'Not now.' } });
+    await page.route('**/reports?*', refuse);
+    await page.reload();
+    await expect(alert).toContainText('Not now. Showing saved data');
+    await expect(saved).toBeVisible();
+
+    await page.route('**/reports?*', () => {});
+    await button(page, 'Locate').click();
+    await expect(page.getByText('Loading reports')).toBeVisible();
+    await page.clock.fastForward(7000);
+    await expect(alert).toHaveText(/^Offline.*partial.* only KS, OK/);
+    await page.reload();
+    await expect(page.getByText('Loading reports')).toBeVisible();
+    await page.clock.fastForward(7000);
+    await expect(saved).toBeVisible();
+  });
 });
 
 test('days with no data are not called quiet', async ({ page, serve, openApp }) => {

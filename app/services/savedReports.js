@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { filterOfKey } from '../../core/map/filter.js';
 import { fitForSaving } from '../../core/map/savedCopy.js';
 import { COVERAGE, reportPacking } from './packedReports';
 import { defineRecord } from './records';
@@ -31,15 +32,16 @@ export async function saveReports(key, { reports, coverage }, fetchedAt) {
 }
 
 /**
- * The saved answer, if it is for this filter and this kind of server.
- * @returns {Promise<{ reports, coverage, fetchedAt, total, lacksComments } | null>}
+ * The saved answer, if it is from this kind of server. `savedFor` is the Filter that it answered.
+ * @returns {Promise<{ reports, coverage, fetchedAt, total, lacksComments, savedFor } | null>}
  */
-export async function loadSavedReports(key, isSample) {
+export async function loadSavedReports(isSample) {
   const [saved, extra] = await Promise.all([reportsRecord.load(), commentsRecord.load()]);
-  if (saved?.key !== key || saved.coverage.sample !== isSample) return null;
-  const { rows, coverage, fetchedAt, total } = saved;
+  if (saved?.coverage.sample !== isSample) return null;
+  const { key, rows, coverage, fetchedAt, total } = saved;
   const comments = extra?.key === key && extra.fetchedAt === fetchedAt ? extra.comments : [];
   // A comment that was not kept is null, which a card tells from a report that had none.
   const reports = rows.map((row, at) => ({ ...unpack(row), comment: comments[at] ?? null }));
-  return { reports, coverage, fetchedAt, total, lacksComments: comments.length < rows.length };
+  const lacksComments = comments.length < rows.length;
+  return { reports, coverage, fetchedAt, total, lacksComments, savedFor: filterOfKey(key) };
 }

@@ -115,6 +115,18 @@ export function requestFor({ states, period, types, minSizeIn, singleDay }, toda
   };
 }
 
+/** The Filter that asks for what a request's `key` did. Keys are stored, so their form is fixed. */
+export function filterOfKey(key) {
+  const [{ states, types, minSize }, when] = JSON.parse(key);
+  return {
+    ...FIRST_FILTER,
+    states: states.split(','),
+    types: types.split(','),
+    minSizeIn: minSize,
+    ...(when.preset ? { period: when } : { singleDay: when }),
+  };
+}
+
 export function reportsMatching(reports, filter, today) {
   const { from, to } = shownRange(filter, today);
   const states = new Set(filter.states);

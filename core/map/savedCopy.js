@@ -1,3 +1,7 @@
+import { deviceDateOf } from '../dates.js';
+import { earlier } from '../ranges.js';
+import { shownRange } from './filter.js';
+
 /** Android cannot read back a stored value of 2 MB, and a browser holds 5 MB in all. */
 const SAVED_BYTES = { value: 1_900_000, total: 2_900_000 };
 
@@ -30,4 +34,23 @@ export function fitForSaving(reports, pack) {
   if (rows.taken.length < reports.length) return { rows: rows.taken, comments: [] };
   const room = Math.min(SAVED_BYTES.value, SAVED_BYTES.total - rows.bytes);
   return { rows: rows.taken, comments: takeWithin(reports, ({ comment }) => comment, room).taken };
+}
+
+/**
+ * How much of what `filter` asks for lies in a saved copy. The days since it was fetched are left
+ * to its coverage, which calls them a gap.
+ * @returns {'all' | 'some' | 'none'}
+ */
+export function shareSaved({ savedFor, fetchedAt }, filter, today) {
+  const fetchedOn = deviceDateOf(fetchedAt);
+  const held = shownRange(savedFor, fetchedOn);
+  const { from, to } = shownRange(filter, today);
+  const states = filter.states.map((state) => savedFor.states.includes(state));
+  const types = filter.types.map((type) => savedFor.types.includes(type));
+  if (!states.includes(true) || !types.includes(true) || from > held.to || to < held.from) {
+    return 'none';
+  }
+  const hasDays = from >= held.from && earlier(to, fetchedOn) <= held.to;
+  const hasSizes = !filter.types.includes('hail') || filter.minSizeIn >= savedFor.minSizeIn;
+  return [...states, ...types, hasDays, hasSizes].every(Boolean) ? 'all' : 'some';
 }

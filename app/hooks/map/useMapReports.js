@@ -1,22 +1,27 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { reportsMatching, requestFor, shownRange } from '../../../core/map/filter.js';
-import { standingOf } from '../../../core/map/standing.js';
+import { isTooMany, reportNotices } from '../../../core/map/reportNotices.js';
 import { stormDayOf } from '../../../core/stormDay.js';
 import { reportsQuery } from '../../api/reports';
 import { useClock, useToday } from '../../context/useClock';
+import { useUnits } from '../../context/useSettings';
 import { loadSavedReports, saveReports } from '../../services/savedReports';
 import { useSampleMode } from '../shared/useSampleMode';
+import { useIsOverdue } from './useIsOverdue';
 
 const NONE = [];
+/** The request goes on, since a long reply on a weak signal may yet arrive. */
+const OVERDUE = { isUnreachable: true, message: "The server isn't answering." };
 
-function useSavedCopy(key, isNeeded) {
+function useSavedCopy(isNeeded) {
   const isSample = useSampleMode();
   const { data } = useQuery({
-    queryKey: ['saved-reports', key, isSample],
-    queryFn: () => loadSavedReports(key, isSample),
+    queryKey: ['saved-reports', isSample],
+    queryFn: () => loadSavedReports(isSample),
     enabled: isNeeded,
     staleTime: 0,
+    structuralSharing: false,
   });
   return isNeeded ? data : null;
 }
@@ -29,32 +34,38 @@ function useSavedCopy(key, isNeeded) {
 export function useMapReports(filter) {
   const today = useToday();
   const stormDay = useClock(stormDayOf);
+  const units = useUnits();
   const { params, key } = filter ? requestFor(filter, today) : {};
   const query = useQuery({
     ...reportsQuery(params),
     enabled: Boolean(filter),
     placeholderData: keepPreviousData,
   });
-  const { data, dataUpdatedAt, error, isPlaceholderData, isFetching, refetch } = query;
+  const { data, dataUpdatedAt, isPlaceholderData, isFetching, refetch } = query;
+  const isOverdue = useIsOverdue(isFetching ? key : null);
+  const error = query.error ?? (isOverdue ? OVERDUE : null);
   const fetched = isPlaceholderData ? undefined : data;
-  const saved = useSavedCopy(key, Boolean(filter) && !fetched && (!error || error.isUnreachable));
+  const saved = useSavedCopy(Boolean(filter) && (error ? !fetched && !isTooMany(error) : !data));
 
   useEffect(() => {
     if (fetched) saveReports(key, fetched, dataUpdatedAt);
   }, [key, fetched, dataUpdatedAt]);
 
-  const source = (fetched ?? saved ?? data)?.reports;
+  // The server may be within reach whatever the device says of its signal, so it is asked.
+  useEffect(() => key && onlineManager.subscribe(() => refetch()), [key, refetch]);
+
+  const source = (saved ?? data)?.reports;
   const reports = useMemo(
     () => (filter && source ? reportsMatching(source, filter, today) : NONE),
     [filter, source, today],
   );
-  const range = filter ? shownRange(filter, today) : { from: today, to: today };
   const answer = fetched ? { ...fetched, fetchedAt: dataUpdatedAt } : error && saved;
+  const shownCount = reports.length;
   return {
     reports,
-    range,
+    range: filter ? shownRange(filter, today) : { from: today, to: today },
     isLoading: !fetched && !error,
-    notices: standingOf({ answer, error, shownCount: reports.length, filter, range, stormDay }),
+    notices: reportNotices({ answer, error, shownCount, filter, units, today, stormDay }),
     query: { isFetching, refetch },
   };
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { FIRST_FILTER } from './filter.js';
-import { standingOf } from './standing.js';
+import { reportNotices } from './reportNotices.js';
 
 const COVERAGE = { finalThrough: '2024-01-30', preliminaryThrough: '2024-05-31', gaps: [] };
+const OKLAHOMA = { ...FIRST_FILTER, states: ['OK'] };
 const UNREACHABLE = { isUnreachable: true, message: "Couldn't reach the server." };
 
 const answerWith = (coverage, more) => ({
@@ -13,10 +14,10 @@ const answerWith = (coverage, more) => ({
   ...more,
 });
 const said = (state) =>
-  standingOf({
+  reportNotices({
     shownCount: 0,
-    filter: { ...FIRST_FILTER, states: ['OK'] },
-    range: { from: '2024-05-01', to: '2024-05-31' },
+    filter: OKLAHOMA,
+    today: '2024-05-31',
     stormDay: '2024-05-31',
     ...state,
   })
@@ -44,14 +45,31 @@ test('nothing is called quiet while it is loading, missing or out of date', () =
   assert.equal(said({ error: empty }), `fault: Reports didn't load. ${empty.message}`);
 });
 
-test('a saved copy says what it lacks', () => {
+test('a saved copy says what was left out of it', () => {
   const saved = (more) => said({ answer: answerWith({}, more), error: UNREACHABLE });
-  assert.doesNotMatch(saved({ total: 0 }), /Partial/);
-  assert.match(saved({ lacksComments: true }), /Partial: some comments/);
-  assert.match(
-    saved({ reports: [{}], total: 1200 }),
-    /Partial: only the newest 1 of 1,200 reports/,
+  assert.match(saved({ total: 0 }), /[AP]M\.$/);
+  assert.match(saved({ lacksComments: true }), /[AP]M\. Some comments were left out\.$/);
+  assert.match(saved({ reports: [{}], total: 1200 }), /partial\. .* newest 1 of 1,200 reports/);
+});
+
+test('a copy saved for another filter never passes for the whole', () => {
+  const savedFor = { ...OKLAHOMA, minSizeIn: 1 };
+  const answer = answerWith({}, { savedFor });
+  const offline = (changes) =>
+    said({ answer, error: UNREACHABLE, filter: { ...savedFor, ...changes } });
+  const scope = 'Saved: only Oklahoma, May 1, 2024 to May 31, 2024, Hail 1.00 in+, Wind, Tornado.';
+  assert.match(offline({ minSizeIn: 2 }), /^fault: Offline – .*[AP]M\.$/);
+  assert.ok(offline({ states: ['OK', 'TX'] }).endsWith(`This map is partial. ${scope}`));
+  assert.equal(
+    offline({ states: ['TX'] }),
+    `fault: Reports didn't load. ${UNREACHABLE.message} ${scope}`,
   );
+});
+
+test('a server that refuses gives its reason over the saved reports', () => {
+  const error = { status: 503, message: 'The server is busy.' };
+  const answer = answerWith({}, { savedFor: OKLAHOMA });
+  assert.match(said({ answer, error }), /^fault: The server is busy\. Showing saved data from May/);
 });
 
 test('too many reports ask for a narrower filter', () => {
