@@ -9,6 +9,8 @@ function zoneReader(zone) {
       timeZone: zone,
       timeZoneName: 'short',
       hour: 'numeric',
+      // With the hour alone, newer locale data may give a pattern that lacks a part.
+      minute: '2-digit',
       hourCycle: 'h23',
     });
     zones.set(zone, { format, byHour: new Map() });
