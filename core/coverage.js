@@ -32,16 +32,15 @@ export const GAP_MEANING = 'Any reports from then are missing here.';
 
 const MOST_GAPS_NAMED = 2;
 
+/** Names a few gaps, and counts many. */
+export const formatGaps = (gaps) =>
+  gaps.length > MOST_GAPS_NAMED
+    ? `${withCommas(daysIn(gaps))} days in ${gaps.length} gaps`
+    : gaps.map(formatRange).join(' or ');
+
 /** One short warning about `gaps`, or null when there are none. */
-export function gapWarning(gaps) {
-  if (gaps.length === 0) return null;
-  const total = daysIn(gaps);
-  const when =
-    gaps.length > MOST_GAPS_NAMED
-      ? `${withCommas(total)} days in ${gaps.length} gaps`
-      : gaps.map(formatRange).join(' or ');
-  return `No data for ${when}. ${GAP_MEANING}`;
-}
+export const gapWarning = (gaps) =>
+  gaps.length > 0 ? `No data for ${formatGaps(gaps)}. ${GAP_MEANING}` : null;
 
 /** What the data covers, a sentence for each source and for each gap. */
 export function coverageLines({ finalThrough, preliminaryThrough, gaps, sample }) {

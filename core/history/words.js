@@ -1,6 +1,6 @@
-import { formatDate } from '../dates.js';
 import { everydayName } from '../hailSizes.js';
 import { countOf } from '../units.js';
+import { capitalized, monthAndDay } from './dayWords.js';
 import { OUTER_RING_MI, formatOffset, largestReportOf, localDatesOf, ringsOf } from './rows.js';
 
 export const NO_REPORT_LINE =
@@ -17,13 +17,11 @@ export function dashWords(rows) {
 
 export const withinWords = (ringMi) => `within ${countOf(ringMi, 'mile')}`;
 
-const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
+export const NEARBY = withinWords(OUTER_RING_MI);
 
 /** "Golf ball size". */
 export const sizeWords = (inches) =>
   inches === null ? 'No size given' : `${capitalized(everydayName(inches))} size`;
-
-const monthAndDay = (date) => formatDate(date, { short: true, year: false });
 
 /** "8:30 PM CDT", with the local date when that is not the storm day. */
 export const reportTimeWords = ({ stormDay, localDate, localTimeLabel }) =>

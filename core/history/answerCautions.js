@@ -1,0 +1,58 @@
+// What could be missing from an Answer, in words.
+import { formatGaps, gapWarning } from '../coverage.js';
+import { addDays, formatDate } from '../dates.js';
+import { FIRST_RADAR_DAY } from '../radarHail.js';
+import { without } from '../ranges.js';
+import { FIRST_STORM_DAY } from '../stormDay.js';
+import { monthAndDay, savedWords, shortDate } from './dayWords.js';
+
+const from = (gaps, first) => without(gaps, [{ from: '1000-01-01', to: addDays(first, -1) }]);
+
+function gapCautions({ kind, question, cover }) {
+  const { extent, gaps } = cover.hail;
+  const inRecord = from(gaps, FIRST_STORM_DAY);
+  const lacksOnlySmallHours = question && inRecord.length === 1 && inRecord[0].to < question.from;
+  return [
+    gaps[0]?.from < FIRST_STORM_DAY &&
+      `The record begins on the morning of ${formatDate(FIRST_STORM_DAY)}.`,
+    lacksOnlySmallHours && extent === 'part'
+      ? `No data for the early hours of ${(kind === 'date' ? monthAndDay : shortDate)(question.from)}.`
+      : gapWarning(inRecord),
+  ];
+}
+
+/** Cautions that change the answer, and so stay in view beside it. */
+export function cautionsOf(answer) {
+  const { kind, cover, hailDays, windDays, latest } = answer;
+  const shown = kind === 'latest' ? [latest?.day] : [...hailDays, ...windDays];
+  const savedAt = Math.min(...shown.map((day) => day?.savedAt ?? Infinity));
+  const isOpen = kind === 'date' && cover.hail.extent !== 'none';
+  return [
+    ...gapCautions(answer),
+    isOpen && answer.isUnfinished && 'This date had not ended when the data was fetched.',
+    isOpen && answer.isPreliminary && 'Reports for this date are preliminary. More can arrive.',
+    savedAt < Infinity && `${savedWords(savedAt)}: the newest data lacks part of this.`,
+  ].filter(Boolean);
+}
+
+/** Where radar cannot speak for what was asked, or null. */
+export function radarGapWords({ cover: { radar } }) {
+  if (radar.gaps.length === 0) return null;
+  const gaps = from(radar.gaps, FIRST_RADAR_DAY);
+  const early = radar.gaps[0].from < FIRST_RADAR_DAY && `before ${shortDate(FIRST_RADAR_DAY)}`;
+  if (radar.extent === 'none' && gaps.length > 0) return 'Radar is not available.';
+  const when = [early, gaps.length > 0 && `for ${formatGaps(gaps)}`].filter(Boolean).join(', or ');
+  return `Radar is not available ${when}.`;
+}
+
+/** What the wind and tornado reports lack that the hail reports do not, or null. */
+export function windGapWords({ cover: { hail, wind }, lacksTracks }) {
+  const gaps = without(wind.gaps, hail.gaps);
+  if (gaps.length > 0 && wind.extent === 'none')
+    return 'Wind and tornado reports are not available.';
+  const lacks = [
+    gaps.length > 0 && `Wind and tornado reports are not available for ${formatGaps(gaps)}.`,
+    lacksTracks && 'Tornado tracks are not loaded yet, so one that began farther off is missing.',
+  ];
+  return lacks.filter(Boolean).join(' ') || null;
+}

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { addDays, isDate } from '../dates.js';
+import { rangeQuestion, readQuestion, usualQuestions, yearQuestion } from './question.js';
+
+const TODAY = '2025-03-31';
+const each = (texts) => texts.split(/[|\n]/).map((text) => text.trim());
+
+const SPELLINGS = {
+  '2018-06-13 2018-06-13 Jun 13, 2018': `6/13/18 | 06-13-2018 | 6–13–18 | 13-Jun-18 | 061318
+    Jun. 13 '18 | 6 13 2018 | Date of loss 6/13/18 | 2018-06-13T23:30:00-06:00 | on June 13th, 2018`,
+  '2018-06-01 2018-06-30 June 2018': `June 2018 | jun '18 | 6/2018 | 2018-06 | in JUNE of 2018
+    6/1/18 - 6/30/18 | Jun-2018`,
+  '2024-02-01 2024-02-29 February 2024': 'feb 2024',
+  '2024-01-01 2024-12-31 2024': `2024 | in 2024 | all of 2024 | last year | '24`,
+  '2018-01-01 2020-12-31 2018 to 2020': '2018-2020 | 2018 – 20 | between 2018 and 2020',
+  '2018-06-13 2018-06-15 Jun 13, 2018 to Jun 15, 2018': `6/13/18 - 6/15/18 | 6/13/18-6/15/18
+    June 13-15, 2018 | 13–15 June 2018 | 6/13 to 6/15/2018 | from June 13 through June 15 2018
+    2018-06-13/2018-06-15 | 2018-06-13..2018-06-15 | 6-13-18-6-15-18 | 06/13/2018 06/15/2018
+    Policy period: 06/13/2018 12:01 AM to 06/15/2018 12:01 AM | 6-13-2018 - 6-15-2018`,
+  '2023-11-01 2024-02-29 November 2023 to February 2024': 'Nov-Feb 2024 | 11/2023 thru 2/2024',
+  '2024-03-31 2025-03-31 Last 12 months': `last 12 months | Past twelve months | 12 mo | last12months
+    in the last 12 months`,
+  '2023-03-31 2025-03-31 Last 2 years': 'last 2 yrs | past two years',
+  '2025-02-28 2025-03-31 Last 1 month': 'past month',
+  '2025-03-01 2025-03-31 Last 30 days': 'last 30 days | 30d',
+  '2020-01-01 2025-03-31 Since Jan 1, 2020':
+    'since 2020 | Since 1/1/20 | after 2019 | from Jan 2020',
+  '2020-05-03 2025-03-31 May 3, 2020 to Mar 31, 2025': '5/3/20 to today | May 3 2020 - present',
+  '2015-01-01 2019-12-31 2015 to 2019': 'before 2020 | through 2019',
+  '2025-03-30 2025-03-30 Mar 30, 2025': 'yesterday',
+};
+
+test('reads each usual spelling', () => {
+  for (const [expected, texts] of Object.entries(SPELLINGS)) {
+    for (const text of each(texts)) {
+      const { question, fault } = readQuestion(text, TODAY);
+      assert.equal(fault ?? Object.values(question).join(' '), expected, text);
+    }
+  }
+  assert.deepEqual(readQuestion(' ', TODAY), { question: null });
+});
+
+test('names the cause when it cannot', () => {
+  const faults = {
+    'June 13 | June | 6/13 | June 13-15 | 13-15 June | 6/13 - 6/15 | since May': /year is missing/,
+    '2/29/2023 | 1/1/23 to 2/29/23 | 1/1/23-2/29/23': /February 2023 has no day 29/,
+    '13/6/2018 | 13-6-2018': /no month 13/,
+    'Jnue 2018 | May 2018 to Jnue 2018': /"jnue" is not a month/,
+    '6/15/18 - 6/13/18 | 2020 to 2018': /ends before it starts/,
+    'since 2030': /in the future/,
+    'before 2015': /record begins/,
+    'last 0 days': /needs a length/,
+    'Tue June 13 2018': /is a Wednesday/,
+    ['2018 '.repeat(17) + '1']: /too long/,
+  };
+  for (const [texts, cause] of Object.entries(faults)) {
+    for (const text of each(texts)) {
+      const { question, fault } = readQuestion(text, TODAY);
+      assert.match(fault ?? question.label, cause, text);
+    }
+  }
+});
+
+test("a question's label reads back as the same question", () => {
+  const readsBack = (question) =>
+    assert.deepEqual(readQuestion(question.label, TODAY), { question });
+  [yearQuestion(2019), ...usualQuestions(TODAY)].forEach(readsBack);
+  const property = fc.property(fc.nat(4000), fc.nat(800), (start, days) => {
+    const from = addDays('2015-01-01', start);
+    readsBack(rangeQuestion(from, addDays(from, days)));
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('any text gives real dates in order, or a cause', () => {
+  const words = fc.constantFrom('/', '-', ' ', ' to ', 'may', 'since ', 'last ', 'years', "'");
+  const piece = fc.oneof(fc.string({ maxLength: 2 }), fc.nat(31), fc.nat(3000), words, words);
+  const property = fc.property(fc.array(piece), (pieces) => {
+    const { question, fault } = readQuestion(pieces.join(''), TODAY);
+    if (!question) return question === null || fault.length > 0;
+    return isDate(question.from) && isDate(question.to) && question.from <= question.to;
+  });
+  fc.assert(property, { seed: 1, numRuns: 5000 });
+});
