@@ -6,9 +6,9 @@ import { tempDir } from './tempDir.js';
 const MAIN = fileURLToPath(new URL('../server/cli/main.js', import.meta.url));
 
 /** Starts the real command, offline unless `args` name a stand-in. */
-export function spawnHailServer(args, { env, nodeArgs = [] } = {}) {
+export function spawnHailServer(args, { env, main = MAIN, nodeArgs = [] } = {}) {
   const network = args.includes('--upstream') ? [] : ['--offline'];
-  const child = spawn(process.execPath, [...nodeArgs, MAIN, ...args, ...network], {
+  const child = spawn(process.execPath, [...nodeArgs, main, ...args, ...network], {
     env: { ...process.env, ...env },
   });
   const run = { child, output: '', exited: once(child, 'close').then(([code]) => code) };
