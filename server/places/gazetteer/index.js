@@ -7,6 +7,12 @@ import { radiusMi } from './townNames.js';
 
 // The outlines are coarse, and leave out many a beach and key.
 const SHORE_MI = 3;
+// They also leave out two inhabited islands that lie farther out: Monhegan and the Isles of Shoals.
+const FAR_ISLANDS = [
+  { lat: 43.764, lon: -69.315 },
+  { lat: 42.982, lon: -70.613 },
+];
+const FAR_ISLAND_MI = 15;
 const TOWN_REACH_MI = [20, 150];
 
 function open() {
@@ -33,7 +39,9 @@ function open() {
 
   /** The town and county at a point; null outside the lower 48 and DC. */
   function localityAt(point) {
-    const [county] = isInCoverageBox(point) ? countiesAround(counties, point, SHORE_MI) : [];
+    const isFarOut = FAR_ISLANDS.some((island) => distanceMi(island, point) <= SHORE_MI);
+    const reach = isFarOut ? FAR_ISLAND_MI : SHORE_MI;
+    const [county] = isInCoverageBox(point) ? countiesAround(counties, point, reach) : [];
     if (!county) return null;
     const { name, state } = nearestTown(point, county.state);
     return {
