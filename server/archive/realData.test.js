@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { haversineMi } from '../../core/geo.js';
+import { answerOf } from '../../core/history/answer.js';
+import { historyOf } from '../../core/history/days.js';
+import { dateQuestion } from '../../core/history/question.js';
 import { placeKeyPoint } from '../../core/place.js';
 import { seededRandom } from '../../core/random.js';
 import { archiveTest } from '../../testing/archiveTest.js';
@@ -59,6 +62,22 @@ test("NCEI's files since 2015", { skip: withoutSharedData }, async (t) => {
     const night = (await history(KNOWN[0][0])).rows.find((row) => row.stormDay === '2018-06-12');
     assert.deepEqual(figuresOf(night), ['2018-06-12', 3, 3, 3]);
     assert.ok(night.reports.every(({ localDate }) => localDate === '2018-06-13'));
+  });
+
+  await t.test('answer the known dates', async () => {
+    const now = Date.parse('2026-06-01T18:00Z');
+    const ask = async (point, date) =>
+      answerOf(historyOf(await history(point), now), dateQuestion(date), now);
+    const [[springs], , [rapidCity]] = KNOWN;
+    const early = await ask(springs, '2018-06-11');
+    assert.deepEqual([early.hail.largest, early.after.date], [null, '2018-06-13']);
+    assert.equal((await ask(springs, '2018-06-13')).hail.rings[0].inches, 3);
+    const { before, after } = await ask(springs, '2018-07-10');
+    assert.deepEqual([before.date, after.date], ['2018-06-30', '2018-08-06']);
+    assert.equal((await ask(rapidCity, '2016-08-14')).hail.largest.recordNumber, '655064');
+    assert.equal((await ask(rapidCity, '2016-08-15')).hail.largest, null);
+    const { tornado } = (await ask({ lat: 36.7417, lon: -88.6367 }, '2021-12-10')).wind;
+    assert.deepEqual([tornado.rating, tornado.distanceMi.toFixed(2)], ['EF4', '0.37']);
   });
 
   await t.test('equal a full scan at 1,000 seeded points', async () => {
