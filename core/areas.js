@@ -19,7 +19,7 @@ export const MESSAGE_KINDS = [...AREA_TOGGLES.map(({ kind }) => kind), 'news'];
 
 /**
  * An office is one area however it was found, so its code is the id. The point, for the risk gauge,
- * is the town or ZIP that it was added by, else the middle of the office's area.
+ * is the place that it was added by, else the office's own town.
  * @typedef {object} AlertArea
  * @property {string} id
  * @property {string} name
@@ -33,17 +33,21 @@ export const MESSAGE_KINDS = [...AREA_TOGGLES.map(({ kind }) => kind), 'news'];
  * @property {string} createdAt
  */
 
+/** To within half a mile: enough for an office, a risk and a forecast, and too coarse to name a home. */
+export const areaPoint = ({ lat, lon }) => ({
+  lat: Number(lat.toFixed(2)),
+  lon: Number(lon.toFixed(2)),
+});
+
 /** Lists of areas are oldest first; a new one is the youngest even if the clock was set back. */
 export function withArea(areas, { officeCode, name, point }, now) {
   if (areas.some((area) => area.officeCode === officeCode)) return areas;
-  const { lat, lon } = point ?? OFFICE_BY_CODE.get(officeCode);
   const createdAt = Math.max(now, ...areas.map((area) => Date.parse(area.createdAt) + 1));
   const area = {
     id: officeCode,
     name: tidyAreaName(name),
     officeCode,
-    lat,
-    lon,
+    ...areaPoint(point ?? OFFICE_BY_CODE.get(officeCode).town),
     ...Object.fromEntries(AREA_TOGGLES.map(({ field }) => [field, false])),
     createdAt: new Date(createdAt).toISOString(),
   };

@@ -4,16 +4,17 @@ import { activeAreas, mayAddArea, subscriptionChanges, subscriptionOf, withArea 
 
 const NOW = Date.parse('2024-05-21T18:00Z');
 const one = withArea([], { officeCode: 'OUN', name: '  My   house ' }, NOW);
-const two = withArea(one, { officeCode: 'TSA', name: 'Tulsa', point: { lat: 36, lon: -96 } }, 0);
+const house = { lat: 36.04312, lon: -95.98765 };
+const two = withArea(one, { officeCode: 'TSA', name: 'Tulsa', point: house }, 0);
 
-test('a new area has a tidy name, a point, and nothing opted in', () => {
+test('a new area has a tidy name, a rough point, and nothing opted in', () => {
   assert.deepEqual(one, [
     {
       id: 'OUN',
       name: 'My house',
       officeCode: 'OUN',
-      lat: 35.2,
-      lon: -98.2,
+      lat: 35.22,
+      lon: -97.44,
       warnings: false,
       morningOutlook: false,
       stormReports: false,
@@ -21,7 +22,7 @@ test('a new area has a tidy name, a point, and nothing opted in', () => {
       createdAt: '2024-05-21T18:00:00.000Z',
     },
   ]);
-  assert.deepEqual([two[1].lat, two[1].lon], [36, -96]);
+  assert.deepEqual([two[1].lat, two[1].lon], [36.04, -95.99]);
 });
 
 test('the same office twice is one area', () => {

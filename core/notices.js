@@ -7,6 +7,8 @@ export const DISCLAIMER =
   `${PRODUCT_NAME} is not affiliated with or endorsed by NOAA or the National Weather Service, ` +
   'and it is no substitute for an inspection or for emergency alerts.';
 
+export const COVERAGE_NOTE = 'We cover the lower 48 states and DC, not Hawaii or Alaska.';
+
 export const SAMPLE_LABEL = 'Sample data';
 
 /** An address in the generated street table, which the demo offers to try. */

@@ -23,6 +23,6 @@ test("the table agrees with the agency's files", { skip: withoutSharedData }, ()
   for (const [code, , , lat, lon, zone] of rows.map((row) => row.split(','))) {
     const office = OFFICE_BY_CODE.get(code);
     assert.equal(office.zone, zone, code);
-    assert.ok(distanceMi(office, { lat: Number(lat), lon: Number(lon) }) < 10, code);
+    assert.ok(distanceMi(office.middle, { lat: Number(lat), lon: Number(lon) }) < 10, code);
   }
 });

@@ -1,4 +1,4 @@
-import { subscriptionOf } from '../../core/areas.js';
+import { areaPoint, subscriptionOf } from '../../core/areas.js';
 import { request } from './client';
 
 const bearing = (secret) => ({ headers: { Authorization: `Bearer ${secret}` } });
@@ -6,8 +6,8 @@ const bearing = (secret) => ({ headers: { Authorization: `Bearer ${secret}` } })
 export const checkWarnings = (officeCodes, signal) =>
   request('/alerts/check', { params: { areas: officeCodes }, signal });
 
-export const findOfficeCodes = async ({ lat, lon }) =>
-  (await request('/offices', { params: { lat, lon } })).officeCodes;
+export const findOfficeCodes = async (place) =>
+  (await request('/offices', { params: areaPoint(place) })).officeCodes;
 
 export const putInstall = (installId, data) =>
   request('/install', { method: 'PUT', data, ...bearing(installId) });

@@ -10,6 +10,7 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReplayScreen } from '../screens/ReplayScreen';
 import { RoofPitchScreen } from '../screens/RoofPitchScreen';
 import { TipsScreen } from '../screens/TipsScreen';
+import { WarningsScreen } from '../screens/WarningsScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -27,6 +28,7 @@ export function Screens() {
           <Stack.Screen name="AlertAreas" component={AlertAreasScreen} />
           <Stack.Screen name="AddArea" component={AddAreaScreen} />
           <Stack.Screen name="Message" component={MessageScreen} />
+          <Stack.Screen name="Warnings" component={WarningsScreen} />
           <Stack.Screen name="Tips" component={TipsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { COVERAGE_NOTE } from '../../core/notices.js';
 import { AreaChoices } from '../components/alerts/AreaChoices';
 import { Field } from '../components/shared/Field';
 import { Page } from '../components/shared/Page';
+import { Text } from '../components/shared/Text';
 
 export function AddAreaScreen({ navigation }) {
   const [text, setText] = useState('');
@@ -15,6 +17,9 @@ export function AddAreaScreen({ navigation }) {
         returnKeyType="search"
         onChangeText={setText}
       />
+      <Text kind="caption" tone="muted">
+        {COVERAGE_NOTE}
+      </Text>
       <AreaChoices text={text} />
     </Page>
   );

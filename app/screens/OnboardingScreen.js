@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { DISCLAIMER, PRODUCT_NAME } from '../../core/notices.js';
+import { COVERAGE_NOTE, DISCLAIMER, PRODUCT_NAME } from '../../core/notices.js';
 import { Button } from '../components/shared/Button';
-import { Mark } from '../components/shared/Mark';
 import { Page } from '../components/shared/Page';
-import { Heading, Text } from '../components/shared/Text';
+import { RoundIcon } from '../components/shared/RoundIcon';
+import { Text } from '../components/shared/Text';
 import { changeSettings } from '../context/useSettings';
 import { useDeviceLocation } from '../hooks/shared/useDeviceLocation';
-import { LocateFixedIcon } from '../styles/icons';
+import { BellIcon, LocateFixedIcon, MapIcon, SearchIcon } from '../styles/icons';
+
+const LINES = [
+  [SearchIcon, 'Search an address for hail since 2015.'],
+  [BellIcon, "See today's risk, and get storm warnings."],
+  [MapIcon, COVERAGE_NOTE],
+];
 
 const finish = () => changeSettings({ isOnboarded: true });
 
@@ -14,18 +20,19 @@ export function OnboardingScreen() {
   const { locate, isLocating } = useDeviceLocation();
   return (
     <Page title={PRODUCT_NAME}>
-      <Text kind="value">
-        Was hail reported near an address, when, and how big? Public US storm reports since 2015.
+      <View style={styles.lines}>
+        {LINES.map(([icon, words]) => (
+          <View key={words} style={styles.line}>
+            <RoundIcon icon={icon} />
+            <Text kind="row" style={styles.words}>
+              {words}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text kind="caption" tone="muted">
+        {DISCLAIMER}
       </Text>
-      <View style={styles.mark}>
-        <Mark size={150} />
-      </View>
-      <View style={styles.block}>
-        <Heading>Before you rely on it</Heading>
-        <Text kind="label" tone="muted">
-          {DISCLAIMER}
-        </Text>
-      </View>
       <View style={styles.block}>
         <Button
           title="Use my location"
@@ -41,6 +48,8 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  lines: { flexGrow: 1, justifyContent: 'center', gap: 16 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  words: { flex: 1 },
   block: { gap: 6 },
 });

@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { AREA_TOGGLES, withArea } from '../../core/areas.js';
-import { OFFICE_BY_CODE } from '../../core/offices.js';
+import { OFFICE_BY_CODE, officeLabel } from '../../core/offices.js';
 import { defineRecord, moment } from './records';
+
+// In version 1, an office picked from the list had the middle of its region as its point.
+function movedToTown(area) {
+  const office = OFFICE_BY_CODE.get(area?.officeCode);
+  if (!office || area.lat !== office.middle.lat || area.lon !== office.middle.lon) return area;
+  const { label, lat, lon } = office.town;
+  return { ...area, lat, lon, name: area.name === officeLabel(office) ? label : area.name };
+}
 
 export const areasRecord = defineRecord({
   name: 'areas',
@@ -18,6 +26,7 @@ export const areasRecord = defineRecord({
     }),
   ),
   initial: [],
+  migrations: [(areas) => areas?.map?.(movedToTown)],
 });
 
 export const newsOptInRecord = defineRecord({

@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 import { MESSAGE_KINDS } from '../../core/areas.js';
-import { figuresLine, newItems, pruned } from '../../core/inbox.js';
+import { figuresLine, filed, pruned } from '../../core/inbox.js';
 import { areasRecord } from './areas';
 import { showNotification } from './notifications';
 import { defineRecord, moment } from './records';
 import { settingsRecord } from './settings';
+
+// Version 1 did not keep what an item had rung for. Of that, only its hail size is known.
+const withRings = (item) => ({ ...item, rangFor: { hailIn: item?.maxHailIn ?? 0 }, reportIds: [] });
 
 export const inboxRecord = defineRecord({
   name: 'inbox',
@@ -24,9 +27,12 @@ export const inboxRecord = defineRecord({
       read: v.boolean(),
       deleted: v.boolean(),
       sample: v.boolean(),
+      rangFor: v.nullable(v.record(v.string(), v.number())),
+      reportIds: v.array(v.string()),
     }),
   ),
   initial: [],
+  migrations: [(items) => items?.map?.(withRings)],
 });
 
 export const changeItem = (id, changes) =>
@@ -40,23 +46,22 @@ export const pruneInbox = () =>
     return kept.length === items.length ? items : kept;
   });
 
-const notificationOf = (item, units) => ({
+const notificationOf = ({ item, isRise }, units) => ({
   id: item.id,
-  title: item.areaName ? `${item.title}: ${item.areaName}` : item.title,
+  title: [item.title + (isRise ? ', upgraded' : ''), item.areaName].filter(Boolean).join(': '),
   body: [figuresLine(item, units), item.body.split('\n')[0]].filter(Boolean).join('. '),
 });
 
-/** Files messages in the Inbox and rings for the new ones. Rejects if they could not be stored. */
+/** Files messages in the Inbox and rings for what is new. Rejects if they could not be stored. */
 export async function receiveMessages(messages) {
   const [areas, { units }] = await Promise.all([areasRecord.load(), settingsRecord.load()]);
-  let arrived;
+  let filing;
   const isSaved = await inboxRecord.update((items) => {
-    arrived = newItems(items, messages, areas, Date.now());
-    return pruned([...arrived, ...items], Date.now());
+    filing = filed(items, messages, areas, Date.now());
+    return pruned(filing.items, Date.now());
   });
-  const stale = new Set(messages.filter((message) => message.stale).map(({ id }) => id));
-  for (const item of arrived.filter(({ id }) => !stale.has(id))) {
-    await showNotification(notificationOf(item, units));
-  }
+  // One that the system refuses is in the Inbox, and must not silence the rest.
+  for (const ring of filing.ringing)
+    await showNotification(notificationOf(ring, units)).catch(() => {});
   if (!isSaved) throw new Error("Couldn't save new messages on this device.");
 }

@@ -46,7 +46,7 @@ export function createOfficeFinder(services, countyTable) {
 
   /** A region that reaches an office's area either holds all of it, or has its outline in it. */
   async function officesTouching(polygons) {
-    const inside = OFFICES.filter((office) => polygonsContain(polygons, office));
+    const inside = OFFICES.filter(({ middle }) => polygonsContain(polygons, middle));
     const touched = new Set(inside.map(({ code }) => code));
     let walked = 0;
     for (const ring of polygons.flat()) {

@@ -72,12 +72,16 @@ test('the real county file places each office within its own boundary', options,
 
   const topology = JSON.parse(readFeed('offices/cwa_boundaries_w_08mr23.topo.json'));
   const { features } = feature(topology, Object.values(topology.objects)[0]);
-  for (const office of OFFICES) {
-    assert.ok((await rig.alerts.officesAt(office)).includes(office.code), office.code);
+  const points = OFFICES.flatMap(({ code, middle, town }) => [
+    [code, middle],
+    [code, town],
+  ]);
+  for (const [code, point] of points) {
+    assert.ok((await rig.alerts.officesAt(point)).includes(code), code);
     const others = features.filter(
       ({ geometry, properties }) =>
-        properties.CWA !== office.code && polygonsContain(polygonsOf(geometry), office),
+        properties.CWA !== code && polygonsContain(polygonsOf(geometry), point),
     );
-    assert.deepEqual(others, [], office.code);
+    assert.deepEqual(others, [], code);
   }
 });

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { SUMMARY_HOUR } from '../../core/areas.js';
 import { DAY_MS, HOUR_MS } from '../../core/dates.js';
+import { reportFigures } from '../../core/inbox.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { dueOffices } from './dueOffices.js';
 import { digestText, summaryText } from './wording.js';
@@ -10,11 +11,6 @@ import { digestText, summaryText } from './wording.js';
 const DIGEST_WINDOW_MS = 12 * HOUR_MS;
 
 const reportKey = (report) => `report:${report.id}`;
-
-function figuresOf(reports) {
-  const sizes = reports.filter(({ type }) => type === 'hail').map(({ sizeIn }) => sizeIn ?? 0);
-  return { reportCount: reports.length, maxHailIn: Math.max(0, ...sizes) || null };
-}
 
 /** One message to each office for the hail that has been reported since the last call. */
 export async function sendDigests({ clock, services, finder, mailbox }) {
@@ -33,7 +29,7 @@ export async function sendDigests({ clock, services, finder, mailbox }) {
       kind: 'reportDigest',
       office,
       reports: counted,
-      ...figuresOf(reports),
+      ...reportFigures(reports),
       ...digestText(reports, office),
     };
     mailbox.settle([key, ...reports.map(reportKey)], digest);
@@ -60,7 +56,7 @@ export async function sendSummaries(parts) {
       byDueTime.set(dueAt, await finder.groupByOffice(reports));
     }
     const reports = byDueTime.get(dueAt).get(office) ?? [];
-    const figures = reports.length > 0 ? figuresOf(reports) : {};
+    const figures = reports.length > 0 ? reportFigures(reports) : {};
     const text = summaryText(reports, { office, until: dueAt, complete });
     mailbox.settle([key], { key, kind: 'summary', office, ...figures, ...text });
     await letRequestsIn();

@@ -16,7 +16,7 @@ const ALARMED = { ...CALM, icon: TriangleAlertIcon, ink: 'danger' };
 const FAILED = { icon: CircleAlertIcon, ground: 'cautionGround', ink: 'caution', soft: 'caution' };
 
 /** A count is the headline only while it is current. */
-function describe({ areas, query, last, isCurrent }, today) {
+function describe({ areas, query, last, isForTheseAreas, isCurrent }, today) {
   if (areas.length === 0) {
     return {
       ...CALM,
@@ -31,7 +31,8 @@ function describe({ areas, query, last, isCurrent }, today) {
     const look = last.activeCount > 0 ? ALARMED : CALM;
     return { ...look, title: count, lines: [where, `Checked ${time}`] };
   }
-  const lines = [where, last ? `Last checked ${time}: ${count}` : 'Not checked yet'];
+  const when = isForTheseAreas ? time : `${time}, before your areas changed`;
+  const lines = [where, last ? `Last checked ${when}: ${count}` : 'Not checked yet'];
   return query.isError
     ? { ...FAILED, title: "Couldn't check", lines }
     : { ...CALM, title: 'Checking for warnings', lines };
@@ -42,12 +43,13 @@ export function AlertsTile() {
   const { colors } = useTheme();
   const { check } = useAlerts();
   const { icon: Icon, ground, ink, soft, title, lines } = describe(check, useToday());
+  const hasWarnings = check.areas.length > 0 && check.last?.activeCount > 0;
   useFreshAlerts();
 
   return (
     <Press
       aria-label={['Alerts', title, ...lines].join('. ')}
-      onPress={() => navigation.navigate('AlertAreas')}
+      onPress={() => navigation.navigate(hasWarnings ? 'Warnings' : 'AlertAreas')}
       style={[styles.tile, { backgroundColor: colors[ground] }]}
     >
       <Icon size={26} color={ink === 'text' ? colors.accent : colors[ink]} />

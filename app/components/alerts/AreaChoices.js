@@ -1,4 +1,5 @@
-import { OFFICE_BY_CODE, findOffices, officesNear } from '../../../core/offices.js';
+import { useNavigation } from '@react-navigation/native';
+import { findOffices } from '../../../core/offices.js';
 import { useAddArea } from '../../hooks/alerts/useAddArea';
 import { usePlaceSearch } from '../../hooks/search/usePlaceSearch';
 import { MapPinIcon } from '../../styles/icons';
@@ -7,6 +8,7 @@ import { Notice, retryAction } from '../shared/Notice';
 import { Row } from '../shared/Row';
 import { Skeleton } from '../shared/Skeleton';
 import { OfficeGroup } from './OfficeGroup';
+import { OfficeLookup } from './OfficeLookup';
 
 function Places({ search: { status, places, query }, onPick }) {
   if (status === 'failed') {
@@ -27,31 +29,10 @@ function Places({ search: { status, places, query }, onPick }) {
   );
 }
 
-/** What became of looking up a place's office, when that did not simply add it. */
-function Lookup({ adding }) {
-  const { variables: place, data: codes, error, isPending } = adding.lookup;
-  if (isPending) return <Skeleton heights={[54]} label="Finding the forecast office" />;
-  if (!error && codes.length === 1) return null;
-  return (
-    <>
-      {error && (
-        <Notice caution action={{ title: 'Retry', onPress: () => adding.addPlace(place) }}>
-          Couldn&apos;t find the office for {place.label}. {error.message}
-        </Notice>
-      )}
-      <OfficeGroup
-        title={`Which office serves ${place.label}?`}
-        footnote={`${error ? 'These are the nearest.' : 'These share its county.'} weather.gov names the office for any town.`}
-        offices={error ? officesNear(place, 4) : codes.map((code) => OFFICE_BY_CODE.get(code))}
-        onPick={(code) => adding.addOffice(code, place)}
-      />
-    </>
-  );
-}
-
 /** The places and offices that match `text`. With no matching office, all of them are listed. */
 export function AreaChoices({ text }) {
-  const adding = useAddArea();
+  const navigation = useNavigation();
+  const adding = useAddArea(() => navigation.popTo('AlertAreas'));
   const search = usePlaceSearch(text);
   const offices = findOffices(text);
   const hasNoMatch =
@@ -59,7 +40,7 @@ export function AreaChoices({ text }) {
   const isLookupShown = search.places.includes(adding.lookup.variables);
   return (
     <>
-      {isLookupShown && <Lookup adding={adding} />}
+      {isLookupShown && <OfficeLookup adding={adding} />}
       <Places search={search} onPick={adding.addPlace} />
       {hasNoMatch && <Notice>Nothing matches. Try a town and its state, or a ZIP code.</Notice>}
       <OfficeGroup

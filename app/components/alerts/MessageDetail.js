@@ -1,33 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
-import { everydayName } from '../../../core/hailSizes.js';
-import { formatSize } from '../../../core/units.js';
-import { useToday } from '../../context/useClock';
-import { useUnits } from '../../context/useSettings';
 import { useDeleteMessage } from '../../hooks/alerts/useInbox';
 import { changeItem } from '../../services/inbox';
 import { TrashIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
-import { DetailCard } from '../shared/DetailCard';
-import { Heading, Text } from '../shared/Text';
-import { sourceLine } from './kinds';
-
-const figuresOf = ({ kind, reportCount, maxHailIn }, units) =>
-  [
-    reportCount !== null && { label: 'Reports', value: String(reportCount) },
-    maxHailIn !== null && {
-      label: kind === 'warning' ? 'Hail up to' : 'Largest hail',
-      value: formatSize(maxHailIn, units),
-      note: everydayName(maxHailIn),
-    },
-  ].filter(Boolean);
+import { MessageText } from './MessageText';
 
 export function MessageDetail({ item }) {
   const navigation = useNavigation();
   const deleteMessage = useDeleteMessage();
-  const figures = figuresOf(item, useUnits());
-  const today = useToday();
   const { id, read } = item;
 
   useEffect(() => {
@@ -41,16 +22,7 @@ export function MessageDetail({ item }) {
 
   return (
     <>
-      <View>
-        <Heading kind="value" bold>
-          {item.title}
-        </Heading>
-        <Text kind="label" tone="muted">
-          {sourceLine(item, today)}
-        </Text>
-      </View>
-      {figures.length > 0 && <DetailCard details={figures} />}
-      <Text selectable>{item.body}</Text>
+      <MessageText item={item} />
       <Button title="Delete message" icon={TrashIcon} look="danger" onPress={remove} />
     </>
   );

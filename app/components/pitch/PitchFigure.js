@@ -5,14 +5,14 @@ import { RoofDrawing } from './RoofDrawing';
 
 export function PitchFigure({ reading }) {
   const { angleDeg, rise, heldAt } = reading;
-  const angle = `${angleDeg.toFixed(1)}°`;
+  const angle = angleDeg.toFixed(1);
   return (
     <View style={styles.figure}>
       <RoofDrawing angleDeg={angleDeg} />
       {rise === null ? (
-        <Hero figure={angleDeg.toFixed(0)} unit="°" caption="Too steep" />
+        <Hero figure={angle} unit="°" caption="Too steep" />
       ) : (
-        <Hero figure={rise} unit="/12" caption={angle} />
+        <Hero figure={rise} unit="/12" caption={`${angle}°`} />
       )}
       <Text
         role="status"

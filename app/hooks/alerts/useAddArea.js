@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { mayAddArea } from '../../../core/areas.js';
-import { OFFICE_BY_CODE, officeLabel } from '../../../core/offices.js';
+import { OFFICE_BY_CODE } from '../../../core/offices.js';
 import { findOfficeCodes } from '../../api/alerts';
 import { usePlan } from '../../context/PlanContext';
 import { useToast } from '../../context/ToastContext';
@@ -19,17 +18,16 @@ export function useAreaLimit() {
 }
 
 /**
- * `addOffice(code, place?)` saves an area and goes back to the list. `addPlace(place)` does so
+ * `addOffice(code, place?)` saves an area and calls `onAdded`. `addPlace(place)` does so
  * for a place's office; if several offices share its county, `lookup.data` lists them to pick from.
  */
-export function useAddArea() {
-  const navigation = useNavigation();
+export function useAddArea(onAdded) {
   const showToast = useToast();
   const areas = useAreas();
   const withinLimit = useAreaLimit();
 
-  function addOffice(officeCode, place) {
-    const name = place?.label ?? officeLabel(OFFICE_BY_CODE.get(officeCode));
+  function addOffice(officeCode, place = OFFICE_BY_CODE.get(officeCode).town) {
+    const name = place.label;
     const twin = areas.find((area) => area.officeCode === officeCode);
     if (twin) {
       showToast({ message: `Your area "${twin.name}" already covers ${name}.` });
@@ -37,7 +35,7 @@ export function useAddArea() {
     }
     withinLimit(() => {
       addArea({ officeCode, name, point: place });
-      navigation.popTo('AlertAreas');
+      onAdded?.();
     });
   }
 

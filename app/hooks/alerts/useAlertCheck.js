@@ -11,8 +11,8 @@ import { useAreas } from './useAreas';
 const EVERY_MS = 5 * MINUTE_MS;
 
 /**
- * Checks the active areas for warnings. `last` is the last success for those areas, also from an
- * earlier run of the app; it is the present state only while `isCurrent`.
+ * Checks the active areas for warnings. `last` is the last success, also from an earlier run of the
+ * app and for earlier areas; it is the present state only while `isCurrent`.
  */
 export function useAlertCheck() {
   const areas = activeAreas(useAreas(), usePlan().isPro);
@@ -20,21 +20,22 @@ export function useAlertCheck() {
   const query = useQuery({
     queryKey: ['alerts', 'check', officeCodes],
     async queryFn({ signal }) {
-      const { activeCount } = await checkWarnings(officeCodes, signal);
-      const check = { officeCodes, activeCount, checkedAt: new Date().toISOString() };
-      await alertCheckRecord.update(() => check);
-      return check;
+      const { activeCount, checkedAt, warnings } = await checkWarnings(officeCodes, signal);
+      await alertCheckRecord.update(() => ({ officeCodes, activeCount, checkedAt }));
+      return { warnings };
     },
     enabled: areas.length > 0,
     staleTime: 0,
     refetchInterval: ({ state }) => (state.error ? MINUTE_MS : EVERY_MS),
   });
-  const saved = useRecord(alertCheckRecord).value;
+  const last = useRecord(alertCheckRecord).value;
+  const isForTheseAreas = last?.officeCodes === officeCodes;
   const isRecent = useClock((now) => now - query.dataUpdatedAt < EVERY_MS + MINUTE_MS);
   return {
     areas,
     query,
-    last: query.data ?? (saved?.officeCodes === officeCodes ? saved : null),
-    isCurrent: query.isSuccess && isRecent,
+    last,
+    isForTheseAreas,
+    isCurrent: query.isSuccess && isRecent && isForTheseAreas,
   };
 }

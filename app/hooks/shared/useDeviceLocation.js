@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { isInCoverageBox } from '../../../core/geo.js';
+import { COVERAGE_NOTE } from '../../../core/notices.js';
 import { useToast } from '../../context/ToastContext';
 import { findDevice } from '../../services/location';
 import { openSystemSettings } from '../../services/systemSettings';
@@ -17,7 +18,8 @@ const DENIED = openSystemSettings
 function troubleWith({ status, position }) {
   if (status === 'denied') return DENIED;
   if (!position) return { message: "Couldn't find your location. Try again in the open." };
-  if (!isInCoverageBox(position)) return { message: 'You are outside the lower 48 states and DC.' };
+  if (!isInCoverageBox(position))
+    return { message: `We have no data for where you are. ${COVERAGE_NOTE}` };
   return null;
 }
 

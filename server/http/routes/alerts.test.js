@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { distanceMi } from '../../../core/geo.js';
+import { OFFICES } from '../../../core/offices.js';
 import { writeCountyFile } from '../../../testing/alertFiles.js';
 import { areaWith } from '../../../testing/alertsRig.js';
 import { runHailServer } from '../../../testing/hailServer.js';
@@ -39,6 +41,14 @@ test('/alerts/check is a 503 until a poll succeeds', async (t) => {
     reply.warnings.map(({ areaId, title }) => [areaId, title]),
     [['OUN', 'Tornado Warning']],
   );
+});
+
+test("each office's town is where a search for it leads", async (t) => {
+  const { call } = await setUp(t);
+  for (const { town } of OFFICES) {
+    const { 0: found } = await call('GET', `/geocode?q=${encodeURIComponent(town.label)}`);
+    assert.ok(distanceMi(found, town) < 2, town.label);
+  }
 });
 
 test('the commands reach a server that is running', async (t) => {
