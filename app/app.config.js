@@ -31,6 +31,8 @@ const config = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#101010' },
+    // Without it, expo-sensors asks Android 12 and later for only 5 samples a second.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -53,7 +53,10 @@ test('acceptance 6: with the network off the tile says so, with the last success
 
   await page.unrouteAll();
   await page.clock.fastForward('05:00');
-  await expect(tile(page)).toContainText(/Checked 5:0[78] PM/);
+  await expect(tile(page)).toContainText(/1 active warning.*Checked 5:0\d PM/);
+  await tile(page).click();
+  await expect(heading(page, 'Tornado Warning')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a dead warnings feed is not calm weather, on the tile or in the Inbox', async ({

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { HOUR_MS, addDays, deviceDateOf, formatDate } from '../../core/dates.js';
+import { HOUR_MS, MINUTE_MS, addDays, deviceDateOf, formatDate } from '../../core/dates.js';
+import { momentLabel } from '../../core/inbox.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { queryClient } from '../api/queryClient';
+import { addArea } from '../services/areas';
 import { device } from '../testing/mocks/location';
 import { COVERAGE, answerWith, press, renderApp } from '../testing/renderApp';
 
@@ -47,10 +49,54 @@ async function openDashboard(routes, stored = { records: { areas: [HOME] } }) {
 const findPicture = (name) => screen.findByRole('img', { name });
 const stormCards = () => screen.findAllByRole('button', { name: /12 reports in KS/ });
 
-test('with no location and no area, the gauge asks for an area', async () => {
-  await openDashboard({}, {});
+test('with no location and no area, the gauge asks for one, and an office gives its town', async () => {
+  const asked = jest.fn(() => risk(30));
+  await openDashboard({ '/hail-risk': asked }, {});
   await press('Set an area');
-  expect(await screen.findByRole('heading', { name: 'Add Area' })).toBeOnTheScreen();
+  await screen.findByText(/not Hawaii or Alaska/);
+  await press(/^Phoenix, AZ/);
+  await press('Back');
+  await findPicture(/^Hail risk 30%, Phoenix, AZ/);
+  expect(asked).toHaveBeenLastCalledWith({ lat: 33.45, lon: -112.07 }, expect.anything());
+});
+
+test('the last search becomes the area in one tap, and the server gets only a rough point', async () => {
+  const house = { label: '412 Maple St, Norman, OK 73069', lat: 35.22261, lon: -97.43951 };
+  const recents = [{ ...house, id: 'house', precision: 'address', searchedAt: inHours(-1) }];
+  const asked = jest.fn(() => ({ ...risk(15), officeCodes: ['OUN'] }));
+  await openDashboard({ '/offices': asked, '/hail-risk': asked }, { records: { recents } });
+  await press('Use 412 Maple St');
+  await findPicture(/^Hail risk 15%, 412 Maple St/);
+  expect(asked.mock.calls.map(([params]) => params)).toEqual(
+    Array(2).fill({ lat: 35.22, lon: -97.44 }),
+  );
+});
+
+test("the tile gives the feed's time, opens its warnings, and keeps both through a failure", async () => {
+  const checkedAt = new Date(Date.now() - 4 * MINUTE_MS).toISOString();
+  const time = momentLabel(checkedAt, today);
+  const warning = {
+    id: 'w',
+    areaId: 'OUN',
+    title: 'Tornado Warning',
+    body: 'Take cover.',
+    maxHailIn: null,
+    sentAt: checkedAt,
+  };
+  await openDashboard(
+    { '/alerts/check': { activeCount: 1, checkedAt, warnings: [warning] } },
+    { pro: true, records: { areas: [HOME] } },
+  );
+  await press(`Alerts. 1 active warning. Home. Checked ${time}`);
+  await screen.findByText('Take cover.');
+  await press('Back');
+
+  answerWith({});
+  await act(() => addArea({ officeCode: 'TSA', name: 'Shop' }));
+  await press(
+    `Alerts. Couldn't check. 2 areas. Last checked ${time}, before your areas changed: 1 active warning`,
+  );
+  await screen.findByText("Couldn't check for warnings.");
 });
 
 test('the device comes before the home area, and no contour reads as under 5%', async () => {

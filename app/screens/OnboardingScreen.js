@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COVERAGE_NOTE, DISCLAIMER, PRODUCT_NAME } from '../../core/notices.js';
 import { Button } from '../components/shared/Button';
+import { Mark } from '../components/shared/Mark';
 import { Page } from '../components/shared/Page';
 import { RoundIcon } from '../components/shared/RoundIcon';
 import { Text } from '../components/shared/Text';
@@ -20,6 +21,9 @@ export function OnboardingScreen() {
   const { locate, isLocating } = useDeviceLocation();
   return (
     <Page title={PRODUCT_NAME}>
+      <View style={styles.mark}>
+        <Mark size={110} />
+      </View>
       <View style={styles.lines}>
         {LINES.map(([icon, words]) => (
           <View key={words} style={styles.line}>
@@ -48,7 +52,8 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  lines: { flexGrow: 1, justifyContent: 'center', gap: 16 },
+  mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  lines: { gap: 14 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   words: { flex: 1 },
   block: { gap: 6 },

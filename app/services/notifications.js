@@ -22,11 +22,13 @@ const openChannel = () =>
     importance: Notifications.AndroidImportance.HIGH,
   });
 
-// On Android `granted` stays true when notifications are switched off in Settings; `status` does not.
-const permissionOf = ({ status, canAskAgain }) => ({
-  isAllowed: status === 'granted',
-  canAskAgain,
-});
+// On Android `granted` stays true when notifications are switched off in Settings, and so does
+// `status` when only our channel is.
+async function permissionOf({ status, canAskAgain }) {
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  const isBlocked = channel?.importance === Notifications.AndroidImportance.NONE;
+  return { isAllowed: status === 'granted' && !isBlocked, canAskAgain };
+}
 
 export const getNotificationPermission = async () =>
   permissionOf(await Notifications.getPermissionsAsync());

@@ -22,11 +22,8 @@ jest.mock('react-native-maps', () => require('./mocks/maps'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(async () => {}),
-}));
+jest.mock('expo-task-manager', () => require('./mocks/backgroundTask'));
+jest.mock('expo-background-task', () => require('./mocks/backgroundTask'));
 jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('expo-network', () => require('./mocks/network'));
 jest.mock('expo-sensors', () => require('./mocks/sensors'));

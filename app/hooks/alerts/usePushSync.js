@@ -3,11 +3,11 @@ import { subscriptionOf } from '../../../core/areas.js';
 import { MINUTE_MS } from '../../../core/dates.js';
 import { healthQuery } from '../../api/health';
 import { usePlan } from '../../context/PlanContext';
-import { fetchInBackground } from '../../services/push/background';
 import { FetchingPush } from '../../services/push/fetchingPush';
 import { ScriptedPush } from '../../services/push/scriptedPush';
 import { syncPush } from '../../services/push/sync';
-import { useAreas, useNewsOptIn, useWantsMessages } from './useAreas';
+import { useAreas, useNewsOptIn } from './useAreas';
+import { useBackgroundFetch } from './useBackgroundFetch';
 
 /** Syncs at open, on each change, and every 5 minutes in the foreground. Returns the query. */
 export function usePushSync() {
@@ -17,12 +17,7 @@ export function usePushSync() {
   const newsOptIn = useNewsOptIn();
   const { expiresAt } = usePlan().entitlement;
 
-  useQuery({
-    queryKey: ['background-fetch'],
-    queryFn: () => fetchInBackground().then(() => null),
-    enabled: useWantsMessages(),
-    staleTime: Infinity,
-  });
+  useBackgroundFetch();
 
   return useQuery({
     queryKey: ['alerts', 'push', isScripted, subscriptions, newsOptIn, expiresAt],

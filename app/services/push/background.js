@@ -1,4 +1,4 @@
-import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { FetchingPush } from './fetchingPush';
 import { syncPush } from './sync';
@@ -15,5 +15,6 @@ defineTask(TASK, () =>
   ),
 );
 
-export const fetchInBackground = () =>
-  registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES });
+/** The system keeps a task, across restarts too, until it is unregistered. */
+export const setBackgroundFetch = (isOn) =>
+  isOn ? registerTaskAsync(TASK, { minimumInterval: INTERVAL_MINUTES }) : unregisterTaskAsync(TASK);

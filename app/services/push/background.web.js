@@ -1,2 +1,2 @@
 /** A closed page runs nothing. */
-export const fetchInBackground = async () => {};
+export const setBackgroundFetch = async () => {};
