@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 import { explain, unknownFormat } from '../errors.js';
 
 const SERVICE_BY_ENDING = [
+  [/\.grib2( \(\d+\))?(\.gz)?$/i, 'mesh'],
   [/\.(csv|txt|gz)$/i, 'archive'],
   [/\.zip$/i, 'places'],
   [/\.dbx$/i, 'alerts'],
@@ -23,7 +24,7 @@ async function filesAt(path) {
 
 function importFile(services, file, options) {
   const [, service] = SERVICE_BY_ENDING.find(([ending]) => ending.test(file)) ?? [];
-  if (!service) throw unknownFormat('not a .csv, .csv.gz, .zip or .dbx file');
+  if (!service) throw unknownFormat('not a .csv, .csv.gz, .grib2.gz, .zip or .dbx file');
   return services[service].importFile(file, options);
 }
 

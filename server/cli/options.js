@@ -1,4 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
+import { isDate } from '../../core/dates.js';
+import { FIRST_RADAR_DAY } from '../../core/radarHail.js';
 
 const wholeNumber = (most) => (text) => {
   if (!/^\d+$/.test(text) || Number(text) > most) {
@@ -19,6 +21,14 @@ function webAddress(text) {
     throw new InvalidArgumentError('Give an address like http://127.0.0.1:9000.');
   }
   return text;
+}
+
+function dateOrOff(text) {
+  const typed = text.trim().toLowerCase();
+  if (typed !== 'off' && !isDate(typed)) {
+    throw new InvalidArgumentError('Give a date like 2024-01-01, or "off".');
+  }
+  return typed;
 }
 
 function option(flags, description) {
@@ -44,6 +54,11 @@ export const commonOptions = () => [
 export const forceOption = () =>
   option('--force', 'accept a much smaller file than the one it replaces');
 
+export const radarSinceOption = () =>
+  option('--radar-since <date>', 'the first day of radar hail estimates to fetch, or "off"')
+    .argParser(dateOrOff)
+    .default(FIRST_RADAR_DAY);
+
 export const serveOptions = () => [
   option('--port <n>', 'the port, or 0 for any free one')
     .argParser(wholeNumber(65_535))
@@ -58,6 +73,7 @@ export const serveOptions = () => [
   ),
   option('--sample', 'serve generated sample data, offline, from a data folder of its own'),
   forceOption(),
+  radarSinceOption(),
 ];
 
 // A port of its own also gives the demo a browser store of its own.

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { buildApp } from '../http/app.js';
 import { alertsJobs } from '../jobs/alerts.js';
 import { archiveJobs } from '../jobs/archive.js';
+import { meshJobs } from '../jobs/mesh.js';
 import { createSchedule } from '../jobs/schedule.js';
 import { streetsJobs } from '../jobs/streets.js';
 import { weatherJobs } from '../jobs/weather.js';
@@ -14,11 +15,13 @@ export async function serve(services, options) {
   const { log } = services;
   if (options.import) await importFiles(services, options.import, options);
   if (options.sample) {
+    services.mesh.refuseIfReal();
     await services.archive.loadSample();
+    await services.mesh.loadSample();
     await services.places.loadSample();
   }
 
-  const jobs = [archiveJobs, streetsJobs, weatherJobs, alertsJobs].flatMap((list) =>
+  const jobs = [archiveJobs, streetsJobs, weatherJobs, alertsJobs, meshJobs].flatMap((list) =>
     list(services),
   );
   const schedule = createSchedule(jobs, services);

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { openAlerts } from '../alerts/index.js';
 import { openArchive } from '../archive/index.js';
 import { createClock } from '../clock.js';
+import { openMesh } from '../mesh/index.js';
 import { openPlaces } from '../places/index.js';
 import { createUpstream } from '../upstream.js';
 import { openWeather } from '../weather/index.js';
@@ -11,17 +12,19 @@ import { openWeather } from '../weather/index.js';
  * @typedef {object} Surroundings
  * @property {string} dataDir
  * @property {boolean} sample the folder holds generated data, and nothing real
+ * @property {string} [radarSince] the first storm day of radar's estimates to fetch, or "off"
  * @property {() => number} clock
  * @property {ReturnType<typeof createUpstream>} upstream
  * @property {{ info(line: string): void, warn(line: string): void }} log
  */
 
-/** The four parts of the server. Each opens on first use, so a command pays only for its own. */
+/** The parts of the server. Each opens on first use, so a command pays only for its own. */
 export function openServices(options, log) {
-  const { data, sample = false, now, offline, upstream: mirror, contact } = options;
+  const { data, sample = false, now, offline, upstream: mirror, contact, radarSince } = options;
   const surroundings = {
     dataDir: resolve(data),
     sample,
+    radarSince,
     clock: createClock(now),
     upstream: createUpstream({ offline: offline || sample, mirror, contact }),
     log,
@@ -40,6 +43,9 @@ export function openServices(options, log) {
     },
     get alerts() {
       return (opened.alerts ??= openAlerts(surroundings, this));
+    },
+    get mesh() {
+      return (opened.mesh ??= openMesh(surroundings, this));
     },
     async close() {
       for (const service of Object.values(opened).reverse()) await service.close();

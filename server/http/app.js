@@ -16,6 +16,7 @@ import { archiveRoutes } from './routes/archive.js';
 import { historyRoutes } from './routes/history.js';
 import { monitoringRoutes } from './routes/monitoring.js';
 import { placesRoutes } from './routes/places.js';
+import { radarHailRoutes } from './routes/radarHail.js';
 import { townsRoutes } from './routes/towns.js';
 import { weatherRoutes } from './routes/weather.js';
 import { SECURITY_HEADERS } from './securityHeaders.js';
@@ -73,6 +74,7 @@ export async function buildApp(services, options = {}) {
     placesRoutes,
     townsRoutes,
     weatherRoutes,
+    radarHailRoutes,
     alertsRoutes,
   ]) {
     await app.register(routes, { services, rateLimit });

@@ -8,7 +8,7 @@ const SECONDS = [0.001, 0.005, 0.025, 0.1, 0.25, 1, 2.5, 8];
  * and never comes from a request.
  * @returns {Registry}
  */
-export function measure(app, { archive, clock }, schedule) {
+export function measure(app, { archive, mesh, clock }, schedule) {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -41,6 +41,7 @@ export function measure(app, { archive, clock }, schedule) {
   );
   gauge('hail_data_age_seconds', 'Time since stored data was last updated', 'name', () => [
     ['storm reports', secondsSince(archive.coverage().updatedAt)],
+    ['radar hail', secondsSince(mesh.newestAt())],
   ]);
   gauge('hail_queue_waiting', 'Things that wait in a queue', 'name', queueLengths);
 

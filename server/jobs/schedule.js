@@ -6,6 +6,7 @@ import { silenceBehind } from '../upstream.js';
  * @property {string} name
  * @property {number} everyMs the pause after a run, so that runs never overlap
  * @property {number} [retryMs] the pause after a failed run, if shorter
+ * @property {string} [after] the name of a job whose first run must end before this one's starts
  * @property {() => unknown} run
  */
 
@@ -59,8 +60,13 @@ export function createSchedule(jobs, { log, clock, upstream }) {
     state.timer = setTimeout(runAndRepeat, pause, state);
   }
 
+  async function start(after) {
+    const due = stopped ? [] : states.filter(({ job }) => job.after === after);
+    await Promise.all(due.map((state) => runAndRepeat(state).then(() => start(state.job.name))));
+  }
+
   return {
-    start: () => states.forEach(runAndRepeat),
+    start: () => void start(),
     stop() {
       stopped = true;
       states.forEach(({ timer }) => clearTimeout(timer));

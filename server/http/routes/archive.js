@@ -44,7 +44,7 @@ function filterOf(query) {
   };
 }
 
-export async function archiveRoutes(app, { services: { archive } }) {
+export async function archiveRoutes(app, { services: { archive, mesh } }) {
   app.get(
     '/health',
     {
@@ -53,7 +53,7 @@ export async function archiveRoutes(app, { services: { archive } }) {
         response: { 200: healthReply },
       },
     },
-    () => ({ ok: true, coverage: archive.coverage() }),
+    () => ({ ok: true, coverage: archive.coverage(), radar: mesh.coverage() }),
   );
 
   app.get(

@@ -2,12 +2,13 @@ import { REPORT_TYPES } from '../../../core/reportTypes.js';
 import { boolean, integer, listOf, nullable, number, object, text } from '../schemas.js';
 
 const date = { type: 'string', format: 'date' };
+const gaps = listOf(object({ from: date, to: date }));
 
 const coverage = object({
   finalThrough: nullable(text),
   preliminaryThrough: nullable(text),
   updatedAt: nullable(text),
-  gaps: listOf(object({ from: date, to: date })),
+  gaps,
   sample: boolean,
   lacksTracks: boolean,
   loading: nullable(object({ yearsLoaded: integer, yearsTotal: integer })),
@@ -65,11 +66,27 @@ const stormDay = object({
   states: listOf(text),
 });
 
-export const healthReply = object({ ok: boolean, coverage });
+const radarCoverage = { from: date, through: nullable(text), gaps };
+const radarDay = object({
+  stormDay: date,
+  atPin: nullable(number),
+  max1: number,
+  preliminary: boolean,
+});
+
+export const healthReply = object({
+  ok: boolean,
+  coverage,
+  radar: object({
+    ...radarCoverage,
+    loading: nullable(object({ daysLoaded: integer, daysTotal: integer })),
+  }),
+});
 export const historyReply = object({
   rows: listOf(historyRow),
   coverage,
   windDays: listOf(windDay),
+  radar: object({ days: listOf(radarDay), ...radarCoverage }),
   nearestHail: nullable(object(nearbyFields)),
   zone: { ...text, description: 'The IANA time zone at the point' },
   locality: object({ town: text, county: text, state: text }),

@@ -5,7 +5,7 @@ import { zoneAt } from '../../places/zones.js';
 import { object, pointQuery } from '../schemas.js';
 import { historyReply } from './archiveSchemas.js';
 
-export async function historyRoutes(app, { services: { archive, places } }) {
+export async function historyRoutes(app, { services: { archive, mesh, places } }) {
   app.get(
     '/history',
     {
@@ -27,6 +27,7 @@ export async function historyRoutes(app, { services: { archive, places } }) {
       if (reports.coverage.loading) reply.header('cache-control', 'no-store');
       const history = jsonObject({
         ...reports,
+        radar: mesh.historyAt(point),
         zone: zoneAt(point, locality),
         locality: { town, county, state },
       });

@@ -1,17 +1,14 @@
 import { isDate } from '../../../core/dates.js';
 import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 import { Refusal, badRequest } from '../../errors.js';
-import { boolean, integer, listOf, object, text } from '../schemas.js';
+import { boolean, listOf, object, text } from '../schemas.js';
+import { tileOf, tileQuery, tileRateLimit, tileReply } from '../tiles.js';
 
-const MAX_ZOOM = 22;
-/** A playing loop asks for a screenful of tiles twice a second. */
-const TILES_PER_REQUEST = 10;
 /** Twelve replays. */
 const ARCHIVE_FRAMES = { max: 300, timeWindow: '1 hour' };
 
 const TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 const timeParameter = { ...text, maxLength: 40, description: 'Like 2024-05-21T19:30Z' };
-const tileNumber = { ...integer, minimum: 0 };
 
 const framesSchema = {
   summary: 'The radar frames of the last two hours, or of an hour either side of a time',
@@ -27,13 +24,8 @@ const frameSchema = {
 
 const tileSchema = {
   summary: 'A 256-pixel web-mercator tile of the radar frame at or just before a time',
-  querystring: object({
-    t: timeParameter,
-    z: { ...tileNumber, maximum: MAX_ZOOM },
-    x: tileNumber,
-    y: tileNumber,
-  }),
-  response: { 200: { content: { 'image/png': { schema: { ...text, format: 'binary' } } } } },
+  querystring: object({ t: timeParameter, ...tileQuery }),
+  response: { 200: tileReply },
 };
 
 function pastTime(query, name, now) {
@@ -46,12 +38,6 @@ function pastTime(query, name, now) {
   }
   if (time > now) throw badRequest(`${name} must not be in the future`);
   return time;
-}
-
-function tileOf(query) {
-  const outside = ['x', 'y'].find((name) => query[name] >= 2 ** query.z);
-  if (outside) throw badRequest(`${outside} must be < ${2 ** query.z} at zoom ${query.z}`);
-  return query;
 }
 
 export async function radarRoutes(app, { services: { weather, clock }, rateLimit }) {
@@ -82,7 +68,7 @@ export async function radarRoutes(app, { services: { weather, clock }, rateLimit
     '/radar',
     {
       schema: tileSchema,
-      config: { cache: 'public, max-age=86400', rateLimit: { max: rateLimit * TILES_PER_REQUEST } },
+      config: { cache: 'public, max-age=86400', rateLimit: tileRateLimit(rateLimit) },
     },
     async (request, reply) => {
       const time = pastTime(request.query, 't', clock());

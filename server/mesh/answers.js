@@ -1,0 +1,75 @@
+import { MINUTE_MS, formatDate } from '../../core/dates.js';
+import { placeKeyPoint } from '../../core/place.js';
+import { unionOf } from '../../core/ranges.js';
+import { stormDayOf } from '../../core/stormDay.js';
+import { notFound } from '../errors.js';
+import { coverageOf, rangesOf, timesOverdue } from './coverage.js';
+import { GRID } from './grid.js';
+import { pointHistory } from './pointHistory.js';
+import { dayNumberOf, stormDayNumbered } from './store.js';
+import { swathCells, swathTile } from './swath.js';
+
+const isoSpan = ({ from, to }) => ({
+  from: new Date(from).toISOString(),
+  to: new Date(to).toISOString(),
+});
+
+/** What the routes ask of the store. */
+export function createAnswers(reader, { clock }) {
+  let known;
+
+  /** Worked out again when the store changes, and each minute. */
+  function standing() {
+    const { held } = reader.ledger();
+    const now = clock();
+    const minute = Math.floor(now / MINUTE_MS);
+    if (known?.held !== held || known.minute !== minute) {
+      const today = dayNumberOf(stormDayOf(now));
+      known = { held, minute, today, coverage: coverageOf(held, now) };
+    }
+    return known;
+  }
+
+  function historyAt(point) {
+    const { held, today, coverage } = standing();
+    const { hail, unseen } = pointHistory(reader, placeKeyPoint(point));
+    const days = [...hail.keys()]
+      .filter((day) => day <= today)
+      .sort((a, b) => b - a)
+      .map((day) => ({
+        stormDay: stormDayNumbered(day),
+        atPin: hail.get(day).atPin / 100 || null,
+        max1: hail.get(day).max1 / 100,
+        preliminary: held.get(day) !== null,
+      }));
+    if (unseen.length === 0) return { days, ...coverage };
+    const noRadar = rangesOf(unseen.filter((day) => day <= today));
+    return { days, ...coverage, gaps: unionOf([...coverage.gaps, ...noRadar]) };
+  }
+
+  function describe(stormDay) {
+    const { held, today } = standing();
+    const day = dayNumberOf(stormDay);
+    if (day > today || !held.has(day)) {
+      throw notFound(`Radar's estimate is not available for ${formatDate(stormDay)}.`);
+    }
+    const spans = held.get(day);
+    const lacking = spans ? timesOverdue(stormDay, spans, clock()).map(isoSpan) : [];
+    return { stormDay, preliminary: spans !== null, lacking };
+  }
+
+  return {
+    coverage: () => standing().coverage,
+    historyAt: reader.atOnce(historyAt),
+    day: describe,
+    tile: reader.atOnce((stormDay, tile) => ({
+      ...describe(stormDay),
+      png: swathTile(reader, dayNumberOf(stormDay), tile),
+    })),
+    cells: reader.atOnce((stormDay, point) => ({
+      ...describe(stormDay),
+      cellDeg: GRID.step,
+      cells: swathCells(reader, dayNumberOf(stormDay), point),
+    })),
+  };
+}

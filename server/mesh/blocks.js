@@ -1,0 +1,76 @@
+// A day's swaths are the blocks of 16 x 16 cells in which anything is to be said. A cell's value is
+// hundredths of an inch, or NO_RADAR, or 0 for less than half an inch.
+//
+// A block is stored as runs along its rows: the first cell's place; a byte with the values' high
+// bits and the run's length less one; then each value's low byte. That is little over a byte a cell.
+import { SWATH_SCALE } from '../../core/radarHail.js';
+import { SIDE, blockOf, placeInBlock } from './grid.js';
+
+export const NO_RADAR = 1;
+export const LEAST_VALUE = SWATH_SCALE[0].fromIn * 100;
+export const MOST_VALUE = 0xfff;
+export const PLACES = SIDE * SIDE;
+
+const scratch = new Uint8Array(3 * PLACES);
+
+function encode(values) {
+  let length = 0;
+  for (let place = 0; place < PLACES;) {
+    if (values[place] === 0) {
+      place += 1;
+      continue;
+    }
+    const [first, high, head] = [place, values[place] >> 8, length];
+    length += 2;
+    do scratch[length++] = values[place++];
+    while (place % SIDE !== 0 && values[place] !== 0 && values[place] >> 8 === high);
+    scratch[head] = first;
+    scratch[head + 1] = (high << 4) | (place - first - 1);
+  }
+  return scratch.slice(0, length);
+}
+
+/**
+ * Calls `visit(place, value)` for the cells of the block stored from `start` to `end` of `bytes`.
+ * `rows` has a bit for each row that is wanted.
+ */
+export function eachCell(bytes, start, end, visit, rows = 0xffff) {
+  for (let at = start; at < end;) {
+    const first = bytes[at];
+    const high = (bytes[at + 1] >> 4) << 8;
+    const length = (bytes[at + 1] & 15) + 1;
+    at += 2;
+    if (rows & (1 << (first >> 4))) {
+      for (let step = 0; step < length; step += 1) visit(first + step, high | bytes[at + step]);
+    }
+    at += length;
+  }
+}
+
+/** Gathers cells into stored blocks, keeping the largest value that each is given. */
+export function createSwaths() {
+  const open = new Map();
+  const blocks = new Map();
+
+  function raise(block, place, value) {
+    let values = open.get(block);
+    if (!values) open.set(block, (values = new Uint16Array(PLACES)));
+    if (value > values[place]) values[place] = value;
+  }
+
+  return {
+    raiseCell: (row, column, value) =>
+      raise(blockOf(row, column), placeInBlock(row, column), value),
+    raiseBlock: (block, runs) =>
+      eachCell(runs, 0, runs.length, (place, value) => raise(block, place, value)),
+    /**
+     * Stores the blocks that are open, which must get no more cells.
+     * @returns {Map<number, Uint8Array>} all the stored blocks so far
+     */
+    close() {
+      for (const [block, values] of open) blocks.set(block, encode(values));
+      open.clear();
+      return blocks;
+    },
+  };
+}
