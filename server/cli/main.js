@@ -82,14 +82,14 @@ addCommand(
   'backup <file>',
   'copy the alert areas and messages, which cannot be downloaded again',
   [],
-  ({ dataDir }, options, file) => log.info(backUp(dataDir, file)),
+  ({ dataDir, log }, options, file) => log.info(backUp(dataDir, file)),
 );
 
 addCommand(
   'restore <file>',
   'put a backup in place, with the server stopped',
   [],
-  ({ dataDir }, options, file) => log.info(restore(dataDir, file)),
+  ({ dataDir, log }, options, file) => log.info(restore(dataDir, file)),
 );
 
 await program.parseAsync();
