@@ -1,6 +1,20 @@
 import * as Location from 'expo-location';
+import { MINUTE_MS } from '../../core/dates.js';
 
 const GIVE_UP_MS = 15_000;
+
+// A pin on a roof needs the best fix; the dashboard's quiet look does not. Without `maximumAge`,
+// expo-location lets a browser answer with a fix of any age.
+const BEST_FIX = {
+  accuracy: Location.Accuracy.Highest,
+  maximumAge: 0,
+  mayShowUserSettingsDialog: true,
+};
+const ROUGH_FIX = {
+  accuracy: Location.Accuracy.Balanced,
+  maximumAge: 10 * MINUTE_MS,
+  mayShowUserSettingsDialog: false,
+};
 
 const giveUp = () =>
   new Promise((resolve, reject) => setTimeout(reject, GIVE_UP_MS, new Error('No fix')));
@@ -15,12 +29,11 @@ export async function findDevice({ ask }) {
     const permission = await (ask
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
-    if (!permission.granted)
+    // Not `granted`, which a browser makes false when it is allowed but has no fix.
+    if (permission.status !== 'granted')
       return { status: ask || permission.status === 'denied' ? 'denied' : 'unasked' };
-    // A pin on a roof needs the best fix; the dashboard's quiet look does not.
-    const accuracy = ask ? Location.Accuracy.Highest : Location.Accuracy.Balanced;
     const { coords } = await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: ask }),
+      Location.getCurrentPositionAsync(ask ? BEST_FIX : ROUGH_FIX),
       giveUp(),
     ]);
     const position = { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };

@@ -5,6 +5,7 @@ import { runInTurn } from '../worker.js';
 import { loadGazetteer } from './gazetteer/index.js';
 import { largestTownsWithin } from './largestTowns.js';
 import { search } from './search.js';
+import { createStreetMap } from './streetMap/index.js';
 import { createAreas } from './streets/areas.js';
 import { MAX_ZIP_BYTES, createCensus, readFileName } from './streets/census.js';
 import { createCountyLists } from './streets/countiesToFetch.js';
@@ -56,6 +57,8 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
       if (!offline) prefetch.forTyping(text, near, asker);
       return sample ? places.map(markSample) : places;
     }),
+
+    streetsWithin: namingFile(database, createStreetMap({ store, queue, countyLists })),
 
     fetchStreetsAt: prefetch.atPoints,
 

@@ -14,3 +14,28 @@ test('/towns names the largest towns in a box, and refuses one that is inside ou
   assert.equal(refused.statusCode, 400);
   assert.match(refused.json().message, /south/);
 });
+
+test("/streets draws the demo's streets, and refuses a box that is too large", async (t) => {
+  const services = testServices(t, { sample: true });
+  services.places.loadSample();
+  const app = await testApp(t, services);
+  const get = (box) => app.inject({ url: '/streets', query: box });
+  const box = { south: 35.2, north: 35.3, west: -97.5, east: -97.4 };
+
+  const reply = await get(box);
+  const { streets } = reply.json();
+  assert.equal(streets.length, 10);
+  assert.ok(streets.every(({ lines }) => lines.length === 1 && lines[0].length === 10));
+  assert.equal(reply.headers['cache-control'], 'no-store');
+
+  for (const [name, value] of Object.entries({
+    north: 35.31,
+    east: -97.39,
+    south: 36,
+    west: 'x',
+  })) {
+    const refusal = await get({ ...box, [name]: value });
+    assert.equal(refusal.statusCode, 400);
+    assert.match(refusal.json().message, new RegExp(`^${name} `));
+  }
+});

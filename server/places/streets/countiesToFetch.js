@@ -30,7 +30,7 @@ export function createCountyLists({ counties, zipsAround }, areas) {
   const lists = new WeakMap();
 
   /** The counties of ZIPs come first, since the outlines are coarse. */
-  function within(place, miles, ownZips) {
+  function within(place, miles, ownZips = []) {
     const tally = (fips) => ownZips.filter(({ county }) => county === fips).length;
     const own = ownZips.map(({ county }) => county).sort((a, b) => tally(b) - tally(a));
     const outlined = countiesAround(counties, place, miles).filter(
@@ -49,7 +49,7 @@ export function createCountyLists({ counties, zipsAround }, areas) {
     max: 5000,
     memoMethod(key) {
       const [lat, lon] = key.split(',').map(Number);
-      return within({ lat, lon }, POINT_REACH_MI, []);
+      return within({ lat, lon }, POINT_REACH_MI);
     },
   });
 
@@ -70,6 +70,8 @@ export function createCountyLists({ counties, zipsAround }, areas) {
   }
 
   return {
+    within,
+
     /** The counties that an address in this ZIP or town may lie in, the likeliest first. */
     around(place) {
       if (!lists.has(place)) lists.set(place, place.code ? ofZip(place) : ofTown(place));

@@ -10,7 +10,7 @@ const HEAD = 4;
 const POINT_SPACING_MI = 0.05;
 const MOST_POINTS = 40;
 // From the center line to about the front of the lot, so that a pin shows its side of the street.
-const SETBACK_DEGREES = 0.009 / MILES_PER_DEGREE;
+export const SETBACK_DEGREES = 0.009 / MILES_PER_DEGREE;
 
 const between = (a, b, share) => ({
   lat: a.lat + (b.lat - a.lat) * share,
@@ -83,6 +83,17 @@ export function locateNumber(bytes, number) {
     // The first and last houses stand half a lot in from the corners.
     const share = (Math.abs(nearest - from) + 1) / (Math.abs(to - from) + 2);
     return { ...pointAlong(bytes, range, share), gap, across: (number - from) % step !== 0 };
+  });
+}
+
+/** Each range's points, which lie SETBACK_DEGREES to one side of the street. */
+export function sidesOf(bytes) {
+  const degrees = (at) => bytes.readInt32LE(at * 4) / SCALE;
+  return rangesIn(bytes).map(({ at, count }) => {
+    const side = [];
+    for (let from = at + HEAD; side.length < count; from += 2)
+      side.push({ lat: degrees(from), lon: degrees(from + 1) });
+    return side;
   });
 }
 

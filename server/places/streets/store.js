@@ -62,6 +62,10 @@ export function openStreetStore(file) {
       .pluck();
   const [starting, ending] = [spellings('core', 'byStart'), spellings('reversed', 'byEnd')];
   const rangesInZip = db.prepare('SELECT ranges FROM streets WHERE zip = ?').pluck();
+  const page = db.prepare(`SELECT id, ranges FROM streets INDEXED BY byCounty
+    WHERE county = ? AND id > ? ORDER BY id LIMIT ?`);
+  const withIds = db.prepare(`SELECT name, ranges FROM streets
+    WHERE id IN (SELECT value FROM json_each(?))`);
   const county = db.prepare('SELECT * FROM counties WHERE fips = ?');
   const insert = db.prepare(`INSERT INTO streets VALUES (NULL, :county, :zip, :name, :before, :core,
     :suffix, :after, :reversed, :series, :low, :high, :ranges)`);
@@ -106,6 +110,8 @@ export function openStreetStore(file) {
       ending.all({ start: reverse(end), zips, ...lengths }).map(reverse),
 
     rangesInZip: (code) => rangesInZip.all(Number(code)),
+    pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
+    withIds: (ids) => withIds.all(JSON.stringify(ids)),
     county: (fips) => county.get(fips),
     replaceCounty: namingFile(file, replaceCounty.immediate),
     sizeInBytes: () =>
