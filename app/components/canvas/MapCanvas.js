@@ -12,7 +12,7 @@ const NO_PADDING = { top: 0, bottom: 0 };
  * in the middle of the part that `padding` (`{ top, bottom }`) leaves clear, until the user moves
  * the map. `onViewChange` gets that middle as `{ lat, lon, zoom }`, with the `bounds` of the whole
  * map, once it rests; `ref.getCenter()` has it during a glide too. `onPress` and `onLongPress` get
- * `{ lat, lon }`.
+ * `{ lat, lon }`. `showsStreets` adds our own to the browser's map, which has none.
  */
 export function MapCanvas({
   ref,

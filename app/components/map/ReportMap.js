@@ -83,6 +83,7 @@ export function ReportMap({ view, onViewChange }) {
         initialView={view}
         // Only a photograph shows where the roof is.
         mapStyle={isMoving ? 'hybrid' : mapStyle}
+        showsStreets={isMoving}
         padding={isUnderFilter ? { ...padding, bottom: height / 2 } : padding}
         onViewChange={onViewChange}
         onPress={pressMap}

@@ -10,6 +10,7 @@ import { useFollow } from '../useFollow';
 import { watchLongPress } from './longPress';
 import { Outlines } from './Outlines';
 import { ScaleBar } from './ScaleBar';
+import { Streets } from './Streets';
 import { TownNames } from './TownNames';
 import { LeafletContext } from './useLayer';
 
@@ -111,6 +112,7 @@ export function LeafletMap(props) {
         <LeafletContext value={context}>
           <Outlines />
           <TownNames />
+          {props.showsStreets && <Streets frame={frame} />}
           {interactive && <ScaleBar bottom={frame.bottom} />}
           {props.children}
         </LeafletContext>
