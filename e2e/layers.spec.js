@@ -12,7 +12,7 @@ const tilesOf = (page, clock) =>
 
 /** How much of the map's drawing has the color of the second risk level's outline, #DDAA00. */
 const outlinePixels = (page) =>
-  page.locator('.leaflet-container canvas').evaluateAll((canvases) =>
+  page.locator('.leaflet-areas-pane canvas').evaluateAll((canvases) =>
     canvases
       .map((canvas) => canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data)
       .map(
@@ -44,6 +44,9 @@ test('outlooks draw with a legend, a quiet day says so, and layers survive a res
   await expect(page.getByText('30%', { exact: true })).toBeVisible();
   await expect.poll(() => outlinePixels(page)).toBeGreaterThan(50);
   await expectFrame(page, '3:00 PM, Radar');
+  const levelOf = (pane) =>
+    page.locator(`.leaflet-${pane}-pane`).evaluate((each) => Number(getComputedStyle(each).zIndex));
+  expect(await levelOf('tile')).toBeGreaterThan(await levelOf('areas'));
   await expectAccessible(page);
 
   await button(page, 'Layers').click();
@@ -128,6 +131,7 @@ test("a replay opens at the report's time, in its zone, an hour from each end", 
   await expect(scrubber(page)).toHaveAttribute('aria-valuemax', '24');
   await expect(tilesOf(page, '12:10').first()).toBeVisible();
   await expectAccessible(page);
+  expect((await page.getByText('12:10 PM CDT').boundingBox()).height).toBeLessThan(25);
   await scrubber(page).press('ArrowRight');
   await expectFrame(page, '12:15 PM CDT, No radar frame');
 });

@@ -1,6 +1,6 @@
 import { writeNceiFolder } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, test } from './support/fixtures.js';
-import { filterOf } from './support/map.js';
+import { filterOf, mapOf, serveStorms } from './support/map.js';
 import { placeCard, searchField, searchFor } from './support/search.js';
 import { serveFeeds, stormyFeeds } from './support/weather.js';
 
@@ -68,3 +68,29 @@ for (const colorScheme of ['light', 'dark']) {
     });
   });
 }
+
+test('a map that goes away with a redraw waiting throws nothing', async ({
+  page,
+  serve,
+  openApp,
+}) => {
+  await openApp(await serveStorms({ page, serve }), { records: { filter: filterOf() } });
+  await expect(button(page, '5 reports in view')).toBeVisible();
+  const narrowMap = await mapOf(page).elementHandle();
+  await page.evaluate(() => {
+    const waiting = new Map();
+    window.requestAnimationFrame = (draw) => waiting.set(-waiting.size - 1, draw) && -waiting.size;
+    window.cancelAnimationFrame = (id) => waiting.has(id) && waiting.set(id, null);
+    window.drawWaiting = () => [...waiting.values()].reverse().forEach((draw) => draw?.(0));
+  });
+  // A new theme asks for a redraw, and a new size then draws at once.
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(mapOf(page)).toHaveCSS('background-color', 'rgb(5, 8, 13)');
+  const canvas = mapOf(page).locator('canvas').first();
+  const width = await canvas.getAttribute('width');
+  await page.setViewportSize({ width: 500, height: 700 });
+  await expect(canvas).not.toHaveAttribute('width', width);
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await expect.poll(() => narrowMap.evaluate(({ isConnected }) => isConnected)).toBe(false);
+  await page.evaluate(() => window.drawWaiting());
+});

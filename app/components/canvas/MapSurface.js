@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MAX_ZOOM } from '../../../core/mercator.js';
 import { useTheme } from '../../context/ThemeContext';
 import { googleStyle } from './googleStyle';
+import { isExpoGo } from './isExpoGo';
 import { NoMap } from './NoMap';
 import { toPoint, toRegion, toView } from './regions';
 import { useFollow } from './useFollow';
@@ -15,8 +16,7 @@ const FLIGHT_MS = 450;
 /** Without Google's key, iOS has Apple's map to show, and Android's would crash the app. */
 export function MapSurface(props) {
   const hasKey = Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]);
-  // A key is built into the app, so Expo Go never has ours.
-  const isGoogle = hasKey && Constants.executionEnvironment !== 'storeClient';
+  const isGoogle = hasKey && !isExpoGo();
   if (!isGoogle && Platform.OS === 'android') {
     return (
       <NoMap {...props}>
@@ -34,9 +34,10 @@ function PhoneMap(props) {
   const isStill = useReducedMotion();
   const map = useRef(null);
   const [initialRegion] = useState(() => toRegion(view, frame));
-  const [isReady, setReady] = useState(false);
+  // Android's map loses a move while another screen covers it, and gets ready anew on return.
+  const [timesReady, setTimesReady] = useState(0);
 
-  useFollow(props, isReady, () => {
+  useFollow(props, timesReady, () => {
     map.current.animateToRegion(toRegion(view, frame), isStill ? 0 : FLIGHT_MS);
     // A map that is already there reports no change.
     onViewChange(view);
@@ -65,7 +66,7 @@ function PhoneMap(props) {
         moveOnMarkerPress={false}
         showsIndoors={false}
         showsPointsOfInterests={false}
-        onMapReady={() => setReady(true)}
+        onMapReady={() => setTimesReady((times) => times + 1)}
         onRegionChange={(region) => onMove(toView(region, frame))}
         onRegionChangeComplete={(region) => onViewChange(toView(region, frame))}
         onPress={press}

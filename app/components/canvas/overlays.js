@@ -1,13 +1,19 @@
 import { useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { Circle, Marker, Polygon, UrlTile } from 'react-native-maps';
+import { PixelRatio, Platform, View, requireNativeComponent } from 'react-native';
+import { Circle, Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 import { KM_PER_MILE } from '../../../core/geo.js';
+import { isExpoGo } from './isExpoGo';
 import { toCoordinate } from './regions';
 
 const CLEAR = '#00000000';
+/** Android holds areas at 0, and iOS may hold tiles there. Apple's map goes by what came last. */
+const Z_INDEX = { areas: -1, tiles: 1, lines: 2 };
+
+// The library asks iOS for a newer polygon than Expo Go has.
+const ExpoGoPolygon = Platform.OS === 'ios' ? requireNativeComponent('AIRMapPolygon') : Polygon;
 
 /**
- * `children`, or on a phone a ready-made `image`, in a box centered on `point` or, with
+ * `children`, or on Android a ready-made `image`, in a box centered on `point` or, with
  * `standing`, on top of it. A phone draws the children once: change the `key` to draw them again.
  */
 export function MapMarker({
@@ -64,16 +70,28 @@ export const MapCircle = ({ center, radiusMi, fill = CLEAR, stroke, strokeWidth 
     radius={radiusMi * KM_PER_MILE * 1000}
     fillColor={fill}
     strokeColor={stroke}
+    // Android takes this one width in physical pixels.
+    strokeWidth={Platform.OS === 'android' ? strokeWidth * PixelRatio.get() : strokeWidth}
+    zIndex={Z_INDEX.lines}
+  />
+);
+
+export const MapLine = ({ points, stroke, strokeWidth = 1.5 }) => (
+  <Polyline
+    coordinates={points.map(toCoordinate)}
+    strokeColor={stroke}
     strokeWidth={strokeWidth}
+    zIndex={Z_INDEX.lines}
   />
 );
 
 const toRing = (ring) => ring.map(([lon, lat]) => toCoordinate({ lat, lon }));
 
 /** `polygons` are as in core/polygons.js. `fill` carries its own transparency. */
-export const MapPolygon = ({ polygons, fill = CLEAR, stroke, strokeWidth = 1.5 }) =>
-  polygons.map(([outer, ...holes], index) => (
-    <Polygon
+export function MapPolygon({ polygons, fill = CLEAR, stroke, strokeWidth = 1.5 }) {
+  const Area = isExpoGo() ? ExpoGoPolygon : Polygon;
+  return polygons.map(([outer, ...holes], index) => (
+    <Area
       key={index}
       coordinates={toRing(outer)}
       holes={holes.map(toRing)}
@@ -81,12 +99,21 @@ export const MapPolygon = ({ polygons, fill = CLEAR, stroke, strokeWidth = 1.5 }
       strokeColor={stroke}
       strokeWidth={strokeWidth}
       tappable={false}
+      zIndex={Z_INDEX.areas}
     />
   ));
+}
 
 /** A layer that is not `visible` loads ahead where it can. Only a browser calls `onError`. */
-export function MapTiles({ urlTemplate, opacity = 1, visible = true }) {
+export function MapTiles({ urlTemplate, visible = true }) {
   // Google's map on iOS ignores `opacity`, and any change of address.
   if (!visible && Platform.OS === 'ios') return null;
-  return <UrlTile key={urlTemplate} urlTemplate={urlTemplate} opacity={visible ? opacity : 0} />;
+  return (
+    <UrlTile
+      key={urlTemplate}
+      urlTemplate={urlTemplate}
+      opacity={visible ? 1 : 0}
+      zIndex={Z_INDEX.tiles}
+    />
+  );
 }

@@ -72,8 +72,15 @@ export function MapCircle({ center: { lat, lon }, radiusMi, ...paint }) {
   return null;
 }
 
+export function MapLine({ points, ...paint }) {
+  const line = useLayer((leaflet) => leaflet.polyline([], { interactive: false }));
+  useEffect(() => void line.setLatLngs(points.map(({ lat, lon }) => [lat, lon])), [line, points]);
+  usePaint(line, paint);
+  return null;
+}
+
 export function MapPolygon({ polygons, ...paint }) {
-  const shape = useLayer((leaflet) => leaflet.polygon([], { interactive: false }));
+  const shape = useLayer((leaflet) => leaflet.polygon([], { pane: 'areas', interactive: false }));
   useEffect(() => {
     const swapped = (ring) => ring.map(([lon, lat]) => [lat, lon]);
     shape.setLatLngs(polygons.map((rings) => rings.map(swapped)));
@@ -82,12 +89,12 @@ export function MapPolygon({ polygons, ...paint }) {
   return null;
 }
 
-export function MapTiles({ urlTemplate, opacity = 1, visible = true, onError }) {
+export function MapTiles({ urlTemplate, visible = true, onError }) {
   const tiles = useLayer((leaflet) =>
     leaflet.tileLayer(urlTemplate, { maxZoom: MAX_ZOOM, noWrap: true, opacity: 0 }),
   );
   useEffect(() => void tiles.setUrl(urlTemplate), [tiles, urlTemplate]);
-  useEffect(() => void tiles.setOpacity(visible ? opacity : 0), [tiles, visible, opacity]);
+  useEffect(() => void tiles.setOpacity(visible ? 1 : 0), [tiles, visible]);
   useLayerEvent(tiles, 'tileerror', () => onError?.());
   return null;
 }

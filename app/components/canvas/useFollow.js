@@ -1,9 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 
-/** Calls `move` whenever a surface that is ready must go to its `view`, or center it anew. */
-export function useFollow({ view: { lat, lon, zoom }, isHeld, frame }, isReady, move) {
+/**
+ * Calls `move` whenever a surface must go to its `view`, or center it anew. `readiness` is falsy
+ * until the surface is ready, and changes each time that it gets ready again.
+ */
+export function useFollow({ view: { lat, lon, zoom }, isHeld, frame }, readiness, move) {
   const follow = useEffectEvent(move);
   useEffect(() => {
-    if (isReady && isHeld) follow();
-  }, [isReady, isHeld, lat, lon, zoom, frame.width, frame.height, frame.top]);
+    if (readiness && isHeld) follow();
+  }, [readiness, isHeld, lat, lon, zoom, frame.width, frame.height, frame.top]);
 }

@@ -1,15 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {
+    executionEnvironment: 'standalone',
     expoConfig: {
       extra: { apiUrl: 'http://127.0.0.1:1', hasGoogleMapsKey: { ios: true, android: true } },
     },
   },
 }));
+
+afterEach(() => (Constants.executionEnvironment = 'standalone'));
 
 const TIMES = ['19:50', '19:55', '20:00'].map((clock) => `2024-05-21T${clock}:00.000Z`);
 const RADAR = {
@@ -70,6 +74,26 @@ test('map style, outlook and radar reach the map, and survive a restart', async 
   expect(outlook).toHaveBeenLastCalledWith({ kind: 'hail', day: 2 }, expect.anything());
   expect(screen.getByTestId('map-view').props.mapType).toBe('hybrid');
   await expectDrawn(tilesAt(TIMES[2]));
+  expect(screen.getByTestId('map-tiles').props.zIndex).toBeGreaterThan(props.zIndex);
+
+  // Expo Go has no map on Android.
+  if (Platform.OS === 'android') return;
+  Constants.executionEnvironment = 'storeClient';
+  await restartApp();
+  await screen.findByText('Slight');
+  expect(screen.UNSAFE_getAllByType('AIRMapPolygon').map((each) => each.props.fillColor)).toContain(
+    '#FFE06655',
+  );
+});
+
+test('playing says that it is loading while the next frame hangs', async () => {
+  const frame = ({ t }) => (t === TIMES[2] ? { ready: true } : new Promise(() => {}));
+  await renderApp({ routes: { ...RADAR, '/radar/frame': frame }, records: RADAR_ON });
+  await expectDrawn(tilesAt(TIMES[2]));
+  expect(screen.getByText('Heavy')).toBeOnTheScreen();
+  await press('Play radar');
+  expect(await screen.findByText('Loading…')).toBeOnTheScreen();
+  expect(drawnFrames()).toEqual(tilesAt(TIMES[2]));
 });
 
 test('a screen reader steps through the frames, and a missing one draws nothing and says so', async () => {
@@ -93,7 +117,8 @@ test('playing goes round from the newest frame to the oldest, and stops when the
 });
 
 test('a frame that the server cannot ready is not drawn, until Retry succeeds', async () => {
-  await renderApp({ routes: { ...RADAR, '/radar/frame': null }, records: RADAR_ON });
+  const refuse = () => Promise.reject({ status: 503, data: { message: 'A host answered 500.' } });
+  await renderApp({ routes: { ...RADAR, '/radar/frame': refuse }, records: RADAR_ON });
   await screen.findByText("Couldn't load the radar.");
   expect(drawnFrames()).toEqual([]);
   answerWith(RADAR);

@@ -35,6 +35,7 @@ export function ReportMap({ view, onViewChange }) {
     ...shown,
     view,
     flyTo,
+    onDay: isolate,
     onStack: (stack) => setSheet({ list: { title: 'Reports at this spot', reports: stack } }),
     onReport(report) {
       setSheet({ report });
@@ -48,7 +49,6 @@ export function ReportMap({ view, onViewChange }) {
   }
 
   function isolate(singleDay) {
-    if (!singleDay || !hasDays || isMoving) return;
     tick();
     setSheet(null);
     changeFilter({ singleDay });
@@ -87,7 +87,7 @@ export function ReportMap({ view, onViewChange }) {
         padding={isUnderFilter ? { ...padding, bottom: height / 2 } : padding}
         onViewChange={onViewChange}
         onPress={pressMap}
-        onLongPress={(point) => isolate(pins.dayAt(point))}
+        onLongPress={isMoving ? undefined : pins.hold}
       >
         <MapContents pins={pins} states={shown.states} zoom={view.zoom} />
       </MapCanvas>

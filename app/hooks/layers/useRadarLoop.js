@@ -53,6 +53,8 @@ export function useRadarLoop({ around, enabled = true } = {}) {
     error: list.error ?? current.query.error,
     isFetching: list.isFetching || current.query.isFetching,
     isPlaying,
+    /** It is playing, and held up by a frame that has not come. */
+    isBuffering: isPlaying && !canStep,
     /** The frame after this one, once its tiles can be fetched ahead. */
     upcomingTime: isPlaying && next.status === 'shown' ? nextTime : undefined,
     play: () => setWantsPlay(true),

@@ -27,7 +27,7 @@ function withFan(clusters, { center, stack }, zoom) {
  * The pins and clusters to draw in `view`, and what pressing them does. `scope` names what the
  * reports are of: a fan closes when it changes.
  */
-export function useReportPins({ reports, range, scope, view, flyTo, onReport, onStack }) {
+export function useReportPins({ reports, range, scope, view, flyTo, onReport, onStack, onDay }) {
   const [opened, setOpened] = useState(null);
   const { from, to } = range;
   const ageOf = useMemo(() => ageScale({ from, to }), [from, to]);
@@ -53,10 +53,13 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
     return flyTo({ ...center, zoom: view.zoom });
   }
 
-  /** The storm day of what is under a finger at `point`, if it has just one. */
-  function dayAt(point) {
+  /** A long press picks the day under the finger. Where there is none to pick, it is a tap. */
+  function hold(point) {
     const pin = underFinger(drawn, point, view.zoom);
-    return pin && soleDayOf(pin.count === 1 ? [pin.report] : membersOf(index, [pin]));
+    if (!pin) return;
+    const day = from !== to && soleDayOf(pin.count === 1 ? [pin.report] : membersOf(index, [pin]));
+    if (day) onDay(day);
+    else press(pin);
   }
 
   const inView = clusters.filter((cluster) => isWithin(cluster, view.bounds));
@@ -67,7 +70,7 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
     listInView: () => membersOf(index, inView),
     ageOf,
     press,
-    dayAt,
+    hold,
     closeFan: () => setOpened(null),
   };
 }

@@ -8,6 +8,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { mapColorsFor } from '../../../styles/mapColors';
 import { useFollow } from '../useFollow';
 import { watchLongPress } from './longPress';
+import './mendLeaflet';
 import { Outlines } from './Outlines';
 import { ScaleBar } from './ScaleBar';
 import { Streets } from './Streets';
@@ -37,6 +38,7 @@ function createMap(element, { view, interactive, isStill }) {
   });
   // Among Leaflet's own panes: tiles are at 200, shapes at 400 and markers at 600.
   map.createPane('ground').style.zIndex = 100;
+  map.createPane('areas').style.zIndex = 150;
   map.createPane('names').style.zIndex = 500;
   return map;
 }
@@ -81,8 +83,7 @@ export function LeafletMap(props) {
     return () => {
       listening.abort();
       created.off('moveend');
-      // Leaflet can lose track of a redraw that it has asked for, which throws on a removed map.
-      requestAnimationFrame(() => created.remove());
+      created.remove();
     };
   }, []);
 

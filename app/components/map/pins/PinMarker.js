@@ -1,8 +1,10 @@
-import { pinRadius } from '../../../../core/map/reportPins.js';
-import { PIN_PICTURES } from '../../../assets/pins/pictures';
+import { PIN_BOX_PX } from '../../../../core/map/reportPins.js';
 import { MapMarker } from '../../canvas/overlays';
+import { PinShape } from './PinShape';
 
-/** A phone's map draws a picture far more cheaply than a view. */
+/** A view, since both maps on iOS load an `image` through a bridge that React Native has dropped. */
 export const PinMarker = ({ report, age, ...props }) => (
-  <MapMarker image={PIN_PICTURES[`${report.type}_${pinRadius(report)}_${age}`]} {...props} />
+  <MapMarker key={`${age} ${report.sizeIn}`} width={PIN_BOX_PX} {...props}>
+    <PinShape report={report} age={age} />
+  </MapMarker>
 );
