@@ -5,6 +5,24 @@ import { readPng } from '../../tiles/png.js';
 import { writeFrameFile } from './frameFile.js';
 import { MOSAIC, TOP_LEVEL, WEAKEST_INDEX, blockKey } from './mosaic.js';
 
+/** Lists a row's columns that have an echo. Most of a row is zeros, passed over four at a time. */
+function echoFinder() {
+  const row = new Uint8Array(MOSAIC.width);
+  const fours = new Int32Array(row.buffer);
+  const columns = new Uint16Array(MOSAIC.width);
+  return (indices) => {
+    row.set(indices);
+    let count = 0;
+    for (let four = 0; four < fours.length; four += 1) {
+      if (fours[four] === 0) continue;
+      for (let column = 4 * four; column < 4 * four + 4; column += 1) {
+        if (row[column] >= WEAKEST_INDEX) columns[count++] = column;
+      }
+    }
+    return columns.subarray(0, count);
+  };
+}
+
 /** Takes the picture's rows in order, and holds only one band of blocks at a time. */
 function levelPacker(level, blocks) {
   const stride = 2 ** level;
@@ -22,16 +40,16 @@ function levelPacker(level, blocks) {
     band.fill(null);
   }
 
-  return (indices, sourceRow) => {
+  return (indices, echoes, sourceRow) => {
     if (sourceRow % stride !== 0) return;
     const row = sourceRow / stride;
     const rowStart = (row % BLOCK) * BLOCK;
-    for (let column = 0; column < width; column += 1) {
-      const index = indices[column << level];
-      if (index < WEAKEST_INDEX) continue;
+    for (let at = 0; at < echoes.length; at += 1) {
+      const column = echoes[at] >> level;
+      if (column << level !== echoes[at]) continue;
       const cells = (band[Math.floor(column / BLOCK)] ??=
         spare.pop() ?? new Uint8Array(BLOCK * BLOCK));
-      cells[rowStart + (column % BLOCK)] = index;
+      cells[rowStart + (column % BLOCK)] = indices[echoes[at]];
     }
     if (row % BLOCK === BLOCK - 1 || sourceRow + stride >= MOSAIC.height) {
       closeBand(Math.floor(row / BLOCK));
@@ -47,7 +65,11 @@ export async function packFrame({ png, packed }) {
   }
   const blocks = new Map();
   const packers = Array.from({ length: TOP_LEVEL + 1 }, (_, level) => levelPacker(level, blocks));
-  await eachRow((indices, row) => packers.forEach((pack) => pack(indices, row)));
+  const echoesIn = echoFinder();
+  await eachRow((indices, row) => {
+    const echoes = echoesIn(indices);
+    for (const pack of packers) pack(indices, echoes, row);
+  });
   // Some radar always sees something, so an empty country means that the radars were not heard.
   if (blocks.size === 0) throw new Error('it is blank');
   await writeFrameFile(packed, { palette, blocks });
