@@ -50,10 +50,11 @@ function describe(url, error, timeoutMs) {
 
 /**
  * The only way out of the server. Every call takes the options in DEFAULTS; `limits` replaces
- * them for all calls, so that tests need not wait.
- * @param {{ offline?: boolean, mirror?: string, contact?: string, limits?: object }} settings
+ * them for all calls, so that tests need not wait, and `send` replaces `fetch`, for the demo.
+ * @param {{ offline?: boolean, mirror?: string, contact?: string, limits?: object,
+ *   send?: typeof fetch }} settings
  */
-export function createUpstream({ offline = false, mirror, contact, limits } = {}) {
+export function createUpstream({ offline = false, mirror, contact, limits, send = fetch } = {}) {
   const headers = { 'User-Agent': `hail-report-map${contact ? ` (${contact})` : ''}` };
   const address = (url) =>
     mirror ? url.replace(/^https:\/\//, () => `${mirror.replace(/\/$/, '')}/`) : url;
@@ -62,7 +63,7 @@ export function createUpstream({ offline = false, mirror, contact, limits } = {}
 
   async function attempt(url, { timeoutMs, maxBytes }, consume) {
     try {
-      const reply = await fetch(address(url), { headers, signal: AbortSignal.timeout(timeoutMs) });
+      const reply = await send(address(url), { headers, signal: AbortSignal.timeout(timeoutMs) });
       answers += 1;
       if (reply.ok) return await consume(capped(url, reply.body, maxBytes));
       await reply.body?.cancel();

@@ -2,8 +2,10 @@
 import { addDays, utcDateOf } from '../core/dates.js';
 import {
   bulletinFile,
+  countingWeather,
   forecastFile,
   outlookFile,
+  radarListFile,
   stationsFile,
 } from '../server/sample/weatherFiles.js';
 import { FRAME_MS, utcStamp, frameTimeOf } from '../server/weather/radar/mosaic.js';
@@ -44,12 +46,10 @@ export function radarReplies(picture, { from, to, without = [] }) {
   }
   function list(request, response) {
     const query = new URLSearchParams(request.url.split('?')[1]);
-    const scans = times
-      .filter(
-        (time) => time >= Date.parse(query.get('start')) && time < Date.parse(query.get('end')),
-      )
-      .map((time) => ({ ts: `${new Date(time).toISOString().slice(0, 16)}Z` }));
-    response.end(JSON.stringify({ scans }));
+    const [start, end] = [query.get('start'), query.get('end')].map(Date.parse);
+    response.end(
+      JSON.stringify(radarListFile(times.filter((time) => time >= start && time < end))),
+    );
   }
   return {
     [RADAR_LIST_PATH]: list,
@@ -75,7 +75,7 @@ export const forecastReplies = (point, issuedAt, summaries) => ({
   [pointPath(point)]: {
     properties: { gridId: 'OUN', gridX: 100, gridY: 85, timeZone: 'America/Chicago' },
   },
-  [`${GRID_PATH}/forecast`]: forecastFile(issuedAt, summaries),
+  [`${GRID_PATH}/forecast`]: forecastFile(issuedAt, { weatherOf: countingWeather(summaries) }),
   [`${GRID_PATH}/stations`]: stationsFile({ KNOT: 2, KOUN: 4, KOKC: 25 }),
 });
 

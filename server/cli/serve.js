@@ -10,16 +10,26 @@ import { importFiles } from './importFiles.js';
 
 const STOP_GRACE_MS = 2000;
 
+/** All that the demo's first screens ask for, so that none of them meets a server still loading. */
+export async function loadSample(services) {
+  services.mesh.refuseIfReal();
+  await services.archive.loadSample();
+  await services.mesh.loadSample();
+  await services.places.loadSample();
+  const { weather, alerts } = services;
+  await Promise.all([
+    weather.refreshGuidance(),
+    weather.refreshOutlooks(),
+    alerts.downloadCounties(),
+    alerts.pollWarnings(),
+  ]);
+}
+
 /** Serves until SIGINT or SIGTERM. */
 export async function serve(services, options) {
   const { log } = services;
   if (options.import) await importFiles(services, options.import, options);
-  if (options.sample) {
-    services.mesh.refuseIfReal();
-    await services.archive.loadSample();
-    await services.mesh.loadSample();
-    await services.places.loadSample();
-  }
+  if (options.sample) await loadSample(services);
 
   const jobs = [archiveJobs, streetsJobs, weatherJobs, alertsJobs, meshJobs].flatMap((list) =>
     list(services),

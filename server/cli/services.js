@@ -1,9 +1,10 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { openAlerts } from '../alerts/index.js';
 import { openArchive } from '../archive/index.js';
 import { createClock } from '../clock.js';
 import { openMesh } from '../mesh/index.js';
 import { openPlaces } from '../places/index.js';
+import { sampleAgencies } from '../sample/agencies.js';
 import { createUpstream } from '../upstream.js';
 import { openWeather } from '../weather/index.js';
 
@@ -29,8 +30,17 @@ export function openServices(options, log) {
     upstream: createUpstream({ offline: offline || sample, mirror, contact }),
     log,
   };
+  // The demo's weather is made up, and kept where a real server would never read it.
+  const reportsBetween = (span) => services.archive.reportsBetween(span);
+  const forFeeds = sample
+    ? {
+        ...surroundings,
+        dataDir: join(surroundings.dataDir, 'sample-feeds'),
+        upstream: createUpstream({ send: sampleAgencies(surroundings.clock, reportsBetween) }),
+      }
+    : surroundings;
   const opened = {};
-  return {
+  const services = {
     ...surroundings,
     get archive() {
       return (opened.archive ??= openArchive(surroundings));
@@ -39,10 +49,10 @@ export function openServices(options, log) {
       return (opened.places ??= openPlaces(surroundings));
     },
     get weather() {
-      return (opened.weather ??= openWeather(surroundings));
+      return (opened.weather ??= openWeather(forFeeds));
     },
     get alerts() {
-      return (opened.alerts ??= openAlerts(surroundings, this));
+      return (opened.alerts ??= openAlerts(forFeeds, this));
     },
     get mesh() {
       return (opened.mesh ??= openMesh(surroundings, this));
@@ -51,4 +61,5 @@ export function openServices(options, log) {
       for (const service of Object.values(opened).reverse()) await service.close();
     },
   };
+  return services;
 }

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/dates.js';
 
 /** @returns {import('./schedule.js').Job[]} */
-export function alertsJobs({ alerts, upstream }) {
+export function alertsJobs({ alerts, upstream, sample }) {
   const pruning = { name: 'old messages', everyMs: HOUR_MS, run: alerts.prune };
-  // Weather messages come from live feeds only, so an offline server and the demo send none.
-  if (upstream.offline) return [pruning];
+  // Weather messages come from live feeds only, so an offline server sends none.
+  if (upstream.offline && !sample) return [pruning];
   return [
     pruning,
     { name: 'warnings', everyMs: MINUTE_MS, retryMs: MINUTE_MS / 2, run: alerts.pollWarnings },

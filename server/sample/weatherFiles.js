@@ -11,12 +11,12 @@ const STROKES = ['#005500', '#DDAA00', '#FF6600', '#CC0000'];
  * A Storm Prediction Center outlook. `areas` maps a label ("SLGT", "0.15") to a polygon; with none
  * it is the no-risk file.
  */
-export function outlookFile(stormDay, areas = {}) {
+export function outlookFile(stormDay, areas = {}, issuedAt) {
   const start = stormDayStart(stormDay);
   const times = {
     VALID: utcStamp(start),
     EXPIRE: utcStamp(start + DAY_MS),
-    ISSUE: utcStamp(start - 6 * HOUR_MS),
+    ISSUE: utcStamp(issuedAt ?? start - 6 * HOUR_MS),
   };
   const feature = (geometry, properties) => ({
     type: 'Feature',
@@ -49,7 +49,8 @@ const RADAR_PALETTE = Buffer.from(
  * A national radar picture. Each storm is `{ lat, lon, index, radius }`: a disc, `radius` cells
  * across each way, that has the palette index `index` at its centre and fades toward its edge.
  */
-export function radarPicture(storms, { width, height } = MOSAIC) {
+export function radarPicture(storms, options) {
+  const { width, height, palette = RADAR_PALETTE } = { ...MOSAIC, ...options };
   const scanlines = new Uint8Array((width + 1) * height);
   for (const { lat, lon, index, radius = 0 } of storms) {
     const column = Math.round((lon + 126) / 0.005);
@@ -58,45 +59,61 @@ export function radarPicture(storms, { width, height } = MOSAIC) {
       for (let across = -radius; across <= radius; across += 1) {
         const out = Math.hypot(across, down) / (radius || 1);
         if (out > 1) continue;
-        scanlines[(row + down) * (width + 1) + 1 + column + across] = index - Math.floor(out * 80);
+        const cell = (row + down) * (width + 1) + 1 + column + across;
+        scanlines[cell] = Math.max(scanlines[cell], index - Math.floor(out * 80));
       }
     }
   }
-  return writePng({ width, height, palette: RADAR_PALETTE, scanlines });
+  return writePng({ width, height, palette, scanlines });
 }
 
-const centralTime = (time) => `${new Date(time - 5 * HOUR_MS).toISOString().slice(0, 19)}-05:00`;
+export const radarListFile = (times) => ({
+  scans: times.map((time) => ({ ts: `${new Date(time).toISOString().slice(0, 16)}Z` })),
+});
+
+/** Highs count up from 80, lows from 60 and the chance of rain from 0, so that each can be told. */
+export const countingWeather =
+  (summaries = ['Sunny', 'Mostly Clear']) =>
+  (at, isDaytime) => ({
+    temperatureF: (isDaytime ? 80 : 60) + at,
+    precipChance: at * 5,
+    summary: summaries[at % summaries.length],
+  });
 
 /**
- * A forecast issued at `issuedAt` in Central Daylight Time: 14 half-days that change at six, of
- * which the first is under way. Highs count up from 80 and lows from 60.
+ * A forecast issued at `issuedAt`, by default in Central Daylight Time: 14 half-days that change at
+ * six, of which the first is under way.
  */
-export function forecastFile(issuedAt, summaries = ['Sunny', 'Mostly Clear']) {
+export function forecastFile(issuedAt, { hoursBehind = 5, weatherOf = countingWeather() } = {}) {
   const halfDay = 12 * HOUR_MS;
-  const firstStart = Math.floor((issuedAt - 11 * HOUR_MS) / halfDay) * halfDay + 11 * HOUR_MS;
+  const dawn = (6 + hoursBehind) * HOUR_MS;
+  const firstStart = Math.floor((issuedAt - dawn) / halfDay) * halfDay + dawn;
+  const localTime = (time) =>
+    `${new Date(time - hoursBehind * HOUR_MS).toISOString().slice(0, 19)}-0${hoursBehind}:00`;
   const periods = Array.from({ length: 14 }, (_, at) => {
     const start = firstStart + at * halfDay;
-    const isDaytime = new Date(start).getUTCHours() === 11;
+    const isDaytime = start % DAY_MS === dawn;
+    const { temperatureF, precipChance, summary } = weatherOf(at, isDaytime);
     return {
       name: 'Not a date',
-      startTime: centralTime(Math.max(start, issuedAt)),
-      endTime: centralTime(start + halfDay),
+      startTime: localTime(Math.max(start, issuedAt)),
+      endTime: localTime(start + halfDay),
       isDaytime,
-      temperature: (isDaytime ? 80 : 60) + at,
+      temperature: temperatureF,
       temperatureUnit: 'F',
-      probabilityOfPrecipitation: { unitCode: 'wmoUnit:percent', value: at * 5 },
-      shortForecast: summaries[at % summaries.length],
+      probabilityOfPrecipitation: { unitCode: 'wmoUnit:percent', value: precipChance },
+      shortForecast: summary,
     };
   });
   return { properties: { updateTime: new Date(issuedAt).toISOString(), periods } };
 }
 
 /** `stations` maps an identifier to its distance in kilometres. */
-export const stationsFile = (stations) => ({
+export const stationsFile = (stations, town) => ({
   features: Object.entries(stations).map(([stationIdentifier, km]) => ({
     properties: {
       stationIdentifier,
-      name: `${stationIdentifier} Airport`,
+      name: `${town ?? stationIdentifier} Airport`,
       distance: { unitCode: 'wmoUnit:m', value: km * 1000 },
     },
   })),
@@ -104,8 +121,14 @@ export const stationsFile = (stations) => ({
 
 const BULLETIN_HOURS = { nbe: [24, 192], nbx: [204, 264] };
 
-/** A model bulletin in which every high is 70, every low 50, and the chance of rain 30%. */
-export function bulletinFile(bulletin, cycle, stations = ['KOUN']) {
+const steadyWeather = (station, hours, isDaytime) => ({
+  temperatureF: isDaytime ? 70 : 50,
+  precipChance: 30,
+  cloudCover: 40,
+});
+
+/** A model bulletin. `weatherOf` gives the half-day that ends some hours after the cycle. */
+export function bulletinFile(bulletin, cycle, stations = ['KOUN'], weatherOf = steadyWeather) {
   const [first, last] = BULLETIN_HOURS[bulletin];
   const hours = Array.from({ length: (last - first) / 12 + 1 }, (_, at) => first + at * 12);
   const isDay = (hour) => new Date(cycle + hour * HOUR_MS).getUTCHours() === 0;
@@ -113,13 +136,14 @@ export function bulletinFile(bulletin, cycle, stations = ['KOUN']) {
     ` ${name} ${hours.map((hour) => String(valueAt(hour)).padStart(3) + (isDay(hour) ? ' ' : '|')).join('')}`;
   const [year, month, day] = utcDateOf(cycle).split('-').map(Number);
   const issued = `${month}/${String(day).padStart(2, '0')}/${year}  ${utcStamp(cycle).slice(8)} UTC`;
+  const figure = (station, name) => (hour) => weatherOf(station, hour, isDay(hour))[name];
   const block = (station) => [
     ` ${station}    NBM  ${bulletin.toUpperCase()} GUIDANCE    ${issued}`,
     row('FHR', (hour) => hour),
-    row('TXN', (hour) => (isDay(hour) ? 70 : 50)),
+    row('TXN', figure(station, 'temperatureF')),
     row('TMP', () => 60),
-    row('SKY', () => 40),
-    row('P12', () => 30),
+    row('SKY', figure(station, 'cloudCover')),
+    row('P12', figure(station, 'precipChance')),
     '',
   ];
   return ['1', ...stations.flatMap(block)].join('\n');

@@ -11,7 +11,12 @@ import {
   pointPath,
 } from '../../../testing/weatherFiles.js';
 import { failWith, weatherRig } from '../../../testing/weatherRig.js';
-import { bulletinFile, forecastFile, stationsFile } from '../../sample/weatherFiles.js';
+import {
+  bulletinFile,
+  countingWeather,
+  forecastFile,
+  stationsFile,
+} from '../../sample/weatherFiles.js';
 
 const HOUSE = { lat: 35.222567, lon: -97.439478 };
 const URL = `/forecast?lat=${HOUSE.lat}&lon=${HOUSE.lon}`;
@@ -71,13 +76,15 @@ test('periods that ended before the reply was served are dropped', async (t) => 
 });
 
 test('a null chance stays unknown, Celsius is converted, and storms outrank sun', async (t) => {
-  const file = forecastFile(MORNING, [
-    'Sunny',
-    'Chance Thunderstorms',
-    'Sunny then Light Snow',
-    'Clear',
-    'Odd',
-  ]);
+  const file = forecastFile(MORNING, {
+    weatherOf: countingWeather([
+      'Sunny',
+      'Chance Thunderstorms',
+      'Sunny then Light Snow',
+      'Clear',
+      'Odd',
+    ]),
+  });
   const [day, night] = file.properties.periods;
   Object.assign(day, {
     temperature: 30,
