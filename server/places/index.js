@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { namingFile, openReplaceable } from '../database.js';
+import { watchQueue } from '../queue.js';
 import { runInTurn } from '../worker.js';
 import { loadGazetteer } from './gazetteer/index.js';
 import { largestTownsWithin } from './largestTowns.js';
@@ -48,6 +49,8 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   const census = createCensus({ upstream, store, load, limits, signal });
   const queue = createDownloadQueue({ store, census, offline, clock, log, limits, signal });
   const prefetch = createPrefetch({ queue, countyLists });
+  watchQueue('streets', () => queue.depth().asked);
+  watchQueue('streets ahead', () => queue.depth().ahead);
 
   return {
     /** @param {{ client?: string, retry?: boolean }} [asker] */

@@ -72,7 +72,8 @@ export function createCensus({ upstream, store, load, limits, signal }) {
       try {
         return await edition(TIGER_YEAR);
       } catch (error) {
-        if (error.passing || isStorageFault(error)) throw error;
+        // An older edition would not mend these.
+        if (error.silent || error.status >= 500 || isStorageFault(error)) throw error;
         if (store.county(fips)?.year >= YEAR_BEFORE) {
           if (isMissing(error)) return `county ${fips}: there is no newer edition`;
           throw error;

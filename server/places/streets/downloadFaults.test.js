@@ -67,6 +67,20 @@ test('after a 404 or a web page, the very next request is for the edition before
   }
 });
 
+test('a fault that may pass does not settle for the edition before', async (t) => {
+  for (const reply of [status(503), hangUp]) {
+    const { census, places } = await online(t, { [SEDGWICK]: reply });
+    await settled(places, WICHITA);
+    assert.deepEqual(census.requests, [SEDGWICK, SEDGWICK, SEDGWICK]);
+  }
+});
+
+test('an outage is logged once, not for each county', async (t) => {
+  const { places } = await online(t, always(status(503)));
+  await Promise.all([NORMAN, WICHITA, DALLAS].map((text) => settled(places, text)));
+  assert.equal(places.lines.length, 1);
+});
+
 test('requests keep their distance, and more of it after failures', async (t) => {
   const times = [];
   const note = (request, response) => {

@@ -22,22 +22,24 @@ export function createDownloadQueue({ store, census, offline, clock, log, limits
   const restingUntil = new Map();
   let runningCount = 0;
   let isStarting = false;
-  let warnedOfSize = false;
+  let lastFault;
+
+  /** A fault that meets every county is said once. */
+  function warn(fault) {
+    if (fault !== lastFault) log.warn(`Streets: ${fault}`);
+    lastFault = fault;
+  }
 
   function hasRoom() {
     if (store.sizeInBytes() < limits.mostBytes) return true;
-    if (!warnedOfSize)
-      log.warn('Streets: the tables are at their size limit, so searches fetch no more.');
-    warnedOfSize = true;
+    warn('the tables are at their size limit, so searches fetch no more.');
     waiting.counties.clear();
     return false;
   }
 
   function giveUp(fips, error) {
     // The county is left out of the log: it says where someone lives.
-    log.warn(
-      `Streets: a county was not loaded: ${explain(error).replace(/county \d{5}/g, 'a county')}`,
-    );
+    warn(`a county was not loaded: ${explain(error).replace(/county \d{5}/g, 'a county')}`);
     restingUntil.set(fips, clock() + (isMissing(error) ? limits.missingRestMs : limits.restMs));
     waiting.counties.delete(fips);
   }
@@ -47,7 +49,10 @@ export function createDownloadQueue({ store, census, offline, clock, log, limits
     county.isRunning = true;
     runningCount += 1;
     try {
-      if (!store.county(fips) && hasRoom()) await census.fetchCounty(fips, county.failures);
+      if (!store.county(fips) && hasRoom()) {
+        await census.fetchCounty(fips, county.failures);
+        lastFault = undefined;
+      }
       waiting.counties.delete(fips);
     } catch (error) {
       county.failures += 1;

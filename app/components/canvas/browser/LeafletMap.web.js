@@ -112,8 +112,7 @@ export function LeafletMap(props) {
       {context && (
         <LeafletContext value={context}>
           <Outlines />
-          <TownNames />
-          {props.showsStreets && <Streets frame={frame} />}
+          {props.showsStreets ? <Streets frame={frame} /> : <TownNames />}
           {interactive && <ScaleBar bottom={frame.bottom} />}
           {props.children}
         </LeafletContext>

@@ -7,6 +7,7 @@ import { useTheme } from '../../../context/ThemeContext';
 import { mapColorsFor } from '../../../styles/mapColors';
 import { StreetNames } from './StreetNames';
 import { StreetsNote } from './StreetsNote';
+import { TownNames } from './TownNames';
 import { LeafletContext, useLayer } from './useLayer';
 
 const NONE = [];
@@ -62,7 +63,7 @@ export function Streets({ frame: { top, bottom } }) {
   return (
     <>
       <Lines streets={streets} color={street} weight={widthAt(view.zoom)} />
-      <StreetNames streets={streets} view={view} />
+      {streets.length > 0 ? <StreetNames streets={streets} view={view} /> : <TownNames />}
       <StreetsNote top={top}>{noteFor(view.box, query)}</StreetsNote>
     </>
   );
