@@ -37,7 +37,7 @@ export function sampleCounties() {
     const corners = polygonsOf(county.geometry).flat(2);
     if (!state || corners.length === 0) return [];
     const middle = middleOf(corners);
-    const office = leastBy(OFFICES, (each) => distanceMi(each, middle));
+    const office = leastBy(OFFICES, (each) => distanceMi(each.town, middle));
     return [[state, office.code, county.properties.name, county.id]];
   });
   return countyFileText(rows);

@@ -20,13 +20,13 @@ const NIGHT_DROP_F = 20;
 const STATION_LETTER = 'X';
 
 /** The weather of the half-day that comes `ahead` days from today. */
-function halfDayAt({ lat }, ahead, isDaytime) {
+function halfDayAt({ town }, ahead, isDaytime) {
   const [summary, precipChance, swing] = DAYS.at(ahead % DAYS.length);
   return {
     summary: isDaytime ? summary : (AT_NIGHT[summary] ?? summary),
     precipChance,
     cloudCover: summary === 'Sunny' ? 10 : 50,
-    temperatureF: Math.round(113 - lat + swing - (isDaytime ? 0 : NIGHT_DROP_F)),
+    temperatureF: Math.round(113 - town.lat + swing - (isDaytime ? 0 : NIGHT_DROP_F)),
   };
 }
 
