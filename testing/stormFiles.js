@@ -16,6 +16,8 @@ export const LSR_PATH = 'mesonet.agron.iastate.edu/cgi-bin/request/gis/lsr.py';
 
 const NCEI_COLUMNS =
   'BEGIN_YEARMONTH,BEGIN_DAY,BEGIN_TIME,EVENT_ID,STATE,YEAR,EVENT_TYPE,CZ_NAME,CZ_TIMEZONE,MAGNITUDE,MAGNITUDE_TYPE,TOR_F_SCALE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EPISODE_NARRATIVE,EVENT_NARRATIVE,DATA_SOURCE';
+const SEARCH_PAGE_COLUMNS =
+  'EVENT_ID,CZ_NAME_STR,BEGIN_DATE,BEGIN_TIME,EVENT_TYPE,MAGNITUDE,TOR_F_SCALE,STATE_ABBR,CZ_TIMEZONE,MAGNITUDE_TYPE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EVENT_NARRATIVE';
 const LSR_COLUMNS =
   'VALID,VALID2,LAT,LON,MAG,WFO,TYPECODE,TYPETEXT,CITY,COUNTY,STATE,SOURCE,REMARK,UGC,UGCNAME,QUALIFIER';
 const NCEI_TYPES = { hail: 'Hail', wind: 'Thunderstorm Wind', tornado: 'Tornado' };
@@ -72,6 +74,17 @@ function nceiRow(given, index) {
   };
 }
 
+function searchPageRow(given, index) {
+  const { state, county } = filledIn(given);
+  const [year, month, day] = standardTimeOf(given).wall.toISOString().split(/[-T]/);
+  return {
+    BEGIN_DATE: `${month}/${day}/${year}`,
+    STATE_ABBR: state,
+    CZ_NAME_STR: `${county.toUpperCase()} ${state === 'LA' ? 'PAR.' : 'CO.'}`,
+    ...nceiRow(given, index),
+  };
+}
+
 function lsrRow(given) {
   const report = filledIn(given);
   const minute = new Date(report.time).toISOString().slice(0, 16);
@@ -102,6 +115,8 @@ function csv(header, rows, escape = String) {
 }
 
 export const nceiCsv = (reports) => csv(NCEI_COLUMNS, reports.map(nceiRow), quoted);
+export const searchPageCsv = (reports) =>
+  csv(SEARCH_PAGE_COLUMNS, reports.map(searchPageRow), quoted);
 export const lsrCsv = (reports) => csv(LSR_COLUMNS, reports.map(lsrRow));
 
 export const nceiFileName = (year, edition = `${year + 1}0401`) =>

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS, addDays } from '../../core/dates.js';
+import { unionOf, without } from '../../core/ranges.js';
 import { FIRST_STORM_DAY, stormDayOf, stormDayStart } from '../../core/stormDay.js';
 
 /** How long the feed may be silent before the storm day in progress counts as a gap. */
@@ -6,24 +7,12 @@ export const FEED_SILENCE_MS = 30 * MINUTE_MS;
 
 export const stormDayEnd = (stormDay) => stormDayStart(stormDay) + DAY_MS;
 
-export const isWithin = (ranges, date) => ranges.some(({ from, to }) => from <= date && date <= to);
-
-function merged(ranges) {
-  const result = [];
-  for (const { from, to } of ranges.toSorted((a, b) => a.from.localeCompare(b.from))) {
-    const last = result.at(-1);
-    if (!last || from > addDays(last.to, 1)) result.push({ from, to });
-    else if (to > last.to) last.to = to;
-  }
-  return result;
-}
-
 /**
  * NCEI files hold calendar dates, and a storm day runs on into the next morning. So it is whole
  * only when the next date is held too, which for December 31 takes the next year's file.
  */
 export const wholeStormDays = (dateRanges) =>
-  merged(dateRanges)
+  unionOf(dateRanges)
     .map(({ from, to }) => ({ from, to: addDays(to, -1) }))
     .filter(({ from, to }) => from <= to);
 
@@ -35,16 +24,6 @@ function answeredDays(feedDays, now) {
     if (askedAt >= stormDayEnd(stormDay)) return [{ from: stormDay, to: stormDay }];
     return now - askedAt <= FEED_SILENCE_MS ? [{ from: stormDay, to: today }] : [];
   });
-}
-
-function gapsIn(answered, today) {
-  const gaps = [];
-  let next = FIRST_STORM_DAY;
-  for (const { from, to } of merged(answered).filter((range) => range.from <= today)) {
-    if (from > next) gaps.push({ from: next, to: addDays(from, -1) });
-    if (to >= next) next = addDays(to, 1);
-  }
-  return next <= today ? [...gaps, { from: next, to: today }] : gaps;
 }
 
 /**
@@ -59,13 +38,13 @@ function gapsIn(answered, today) {
  */
 export function coverageOf({ finalDays, feedDays, updatedAt, sample, lacksTracks }, now) {
   const finalThrough = finalDays.at(-1)?.to ?? null;
-  const preliminary = merged(answeredDays(feedDays, now));
+  const preliminary = unionOf(answeredDays(feedDays, now));
   const lastPreliminary = preliminary.at(-1)?.to;
   return {
     finalThrough,
     preliminaryThrough: lastPreliminary > (finalThrough ?? '') ? lastPreliminary : null,
     updatedAt: updatedAt === null ? null : new Date(updatedAt).toISOString(),
-    gaps: gapsIn([...finalDays, ...preliminary], stormDayOf(now)),
+    gaps: without([{ from: FIRST_STORM_DAY, to: stormDayOf(now) }], [...finalDays, ...preliminary]),
     sample,
     lacksTracks,
   };

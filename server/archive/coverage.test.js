@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../../core/dates.js';
-import { coverageOf, isWithin, wholeStormDays } from './coverage.js';
+import { isWithin } from '../../core/ranges.js';
+import { coverageOf, wholeStormDays } from './coverage.js';
 
 const year = (number) => ({ from: `${number}-01-01`, to: `${number}-12-31` });
 const asked = (stormDay, time) => ({ stormDay, askedAt: Date.parse(time) });

@@ -44,15 +44,9 @@ export function openArchive(surroundings) {
     return name === fileName && held?.intact && held.edition === edition;
   }
 
-  function whyEmpty() {
-    const lack = `The storm archive ${isEmpty() ? 'is empty' : 'has no final reports yet'}`;
-    if (upstream.offline) {
-      return `${lack}, and the server is offline, so it can't reach NCEI. ${OTHER_WAYS}`;
-    }
-    return nceiFailed
-      ? `${lack}: NCEI could not be reached, or sent nothing usable. ${OTHER_WAYS}`
-      : `${lack}: it is still downloading from NCEI. Try again in a minute.`;
-  }
+  /** For the operator, when NCEI is out of reach. */
+  const adviceWhenEmpty = (reason) =>
+    `The storm archive ${isEmpty() ? 'is empty' : 'has no final reports yet'}: ${reason}. ${OTHER_WAYS}`;
 
   function nothingToServe() {
     const message =
@@ -76,18 +70,27 @@ export function openArchive(surroundings) {
   function rejectIfAny(failures) {
     if (!failures.length) return;
     const outcome =
-      nceiFailed && !hasFinalReports() ? whyEmpty() : 'What was loaded before is kept.';
-    throw new Error([...failures, outcome].join('\n'));
+      nceiFailed && !hasFinalReports()
+        ? adviceWhenEmpty('NCEI could not be reached, or sent nothing usable')
+        : 'What was loaded before is kept.';
+    throw new AggregateError(
+      failures,
+      [...failures.map(({ message }) => message), outcome].join('\n'),
+    );
   }
 
   return {
     isSample,
     coverage: reader.coverage,
 
-    /** Why there is nothing to serve, or undefined if there is something. */
-    emptyNotice: () => (isEmpty() ? whyEmpty() : undefined),
+    /** What to tell the operator of a server that is offline, if it has nothing to serve. */
+    offlineNotice: () =>
+      isEmpty() ? adviceWhenEmpty("the server is offline, so it can't reach NCEI") : undefined,
 
-    /** StormReports that occurred from `from` to `to`, both in milliseconds and inclusive. */
+    /**
+     * StormReports that occurred from `from` to `to`, both in milliseconds and inclusive. Each also
+     * has a `firstId`, which stays the same through its corrections.
+     */
     reportsBetween: reader.reportsBetween,
 
     /** `{ rows, coverage, windDays, nearestHail }` at a point, to be written by `jsonObject`. */
@@ -130,7 +133,7 @@ export function openArchive(surroundings) {
 
     async syncRecent() {
       const [failure] = await sources.recentFeedDays();
-      if (failure) throw new Error(failure);
+      if (failure) throw failure;
     },
 
     /** Generates sample storms up to now, adding to those that the folder has. */

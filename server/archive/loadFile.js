@@ -3,11 +3,13 @@ import { basename } from 'node:path';
 import { withCommas } from '../../core/units.js';
 import { readLsr } from './sources/lsr.js';
 import { readNcei } from './sources/ncei.js';
-import { nceiFilesIn } from './sources/nceiFiles.js';
+import { editionOf } from './sources/nceiFiles.js';
 import { openStormFile } from './sources/stormFile.js';
 import { storeFinalYear } from './store/finalYears.js';
 import { addPreliminary, storeFeedWindow } from './store/preliminaryDays.js';
 import { changeArchive } from './store/writer.js';
+
+const SEARCH_PAGE_ROWS = 500;
 
 function summaryOf(reports, skipped, notes = []) {
   const [hail, wind, tornado] = ['hail', 'wind', 'tornado'].map((type) =>
@@ -24,16 +26,31 @@ const changeRealArchive = ({ dataDir, now }, change) =>
     return change(archive);
   });
 
-function storeYears(task, { years, skipped }, origin) {
-  const [named] = nceiFilesIn(basename(task.file));
-  const notes = changeRealArchive(task, (archive) =>
+function extractNote({ years, fromSearchPage, rowCount }, stored) {
+  if (!stored.length && years.some(({ reports }) => reports.length)) {
+    return "nothing changed: it is an extract, and NCEI's whole file for its dates is loaded";
+  }
+  if (!fromSearchPage) {
+    return "an extract, which closes no gap (a whole year is NCEI's own .csv.gz, with its name and rows unchanged)";
+  }
+  const isCut = rowCount === SEARCH_PAGE_ROWS;
+  return `an extract, which closes no gap${isCut ? ` (NCEI's search page stops at ${SEARCH_PAGE_ROWS} rows, so there may be more)` : ''}`;
+}
+
+function storeYears(task, read, origin) {
+  const { years, skipped } = read;
+  const outcomes = changeRealArchive(task, (archive) =>
     years.map((each) => {
-      const edition = each.year === named?.year ? named.edition : undefined;
+      const edition = read.fromSearchPage ? undefined : editionOf(basename(task.file), each.year);
       return storeFinalYear(archive, each, { ...task, ...origin, edition });
     }),
   );
-  const reports = years.flatMap((each) => each.reports);
-  return summaryOf(reports, skipped, notes);
+  const stored = outcomes.flatMap((each) => each.stored);
+  const readCount = years.reduce((count, { reports }) => count + reports.length, 0);
+  skipped.add('on dates whose whole file is loaded', readCount - stored.length);
+  const notes = outcomes.map(({ note }) => note);
+  if (outcomes.some(({ isExtract }) => isExtract)) notes.push(extractNote(read, stored));
+  return summaryOf(stored, skipped, notes);
 }
 
 async function openAs(kind, file) {
@@ -46,8 +63,8 @@ async function openAs(kind, file) {
 export async function importFile(task) {
   const opened = await openStormFile(task.file);
   if (opened.kind === 'lsr') {
-    const read = await readLsr(opened, task.now);
-    const added = changeRealArchive(task, (archive) => addPreliminary(archive, read));
+    const read = await readLsr(opened);
+    const added = changeRealArchive(task, (archive) => addPreliminary(archive, read, task.now));
     return summaryOf(added, read.skipped, ['preliminary, and a file of these closes no gap']);
   }
   const read = await readNcei(opened, task.now);
@@ -69,9 +86,14 @@ export async function loadDownloadedYear(task) {
   return storeYears(task, { years: own, skipped }, { downloaded: true });
 }
 
-/** The feed's answer, at `task.askedAt`, for the storm days of `task.window`. */
+/**
+ * The feed's answer, at `task.askedAt`, for the storm days of `task.window`.
+ * @returns {Promise<{ summary: string, doubted: { day: string, since: number }[] }>}
+ */
 export async function loadFeedWindow(task) {
-  const read = await readLsr(await openAs('lsr', task.file), task.now);
-  const stored = changeRealArchive(task, (archive) => storeFeedWindow(archive, read, task));
-  return summaryOf(stored, read.skipped);
+  const read = await readLsr(await openAs('lsr', task.file));
+  const { stored, doubted } = changeRealArchive(task, (archive) =>
+    storeFeedWindow(archive, read, task),
+  );
+  return { summary: summaryOf(stored, read.skipped), doubted };
 }

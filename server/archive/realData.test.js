@@ -80,6 +80,17 @@ test("NCEI's files since 2015", { skip: withoutSharedData }, async (t) => {
     assert.deepEqual([tornado.rating, tornado.distanceMi.toFixed(1)], ['EF4', '0.4']);
   });
 
+  await t.test('give the known wind days', async () => {
+    const daysAt = async (lat, lon) => (await history({ lat, lon })).windDays;
+    const saintPaul = await daysAt(44.9778, -93.0402);
+    const on = (day) => saintPaul.find(({ stormDay }) => stormDay === day);
+    assert.equal(on('2024-08-26').maxWindMph, 64);
+    assert.equal(on('2022-08-27').nearestTornadoMi.toFixed(2), '0.79');
+    const [mayfield, washington] = [await daysAt(36.7417, -88.6367), await daysAt(38.92, -77.06)];
+    assert.deepEqual([saintPaul.length, mayfield.length, washington.length], [14, 16, 88]);
+    assert.equal(washington.flatMap(({ reports }) => reports).length, 239);
+  });
+
   await t.test('equal a full scan at 1,000 seeded points', async () => {
     const random = seededRandom(2015);
     const spots = Float64Array.from(hail.flatMap(({ lat, lon }) => [lat, lon]));
@@ -107,4 +118,15 @@ test('real Local Storm Reports, with their corrections', { skip: withoutSharedDa
   assert.deepEqual(at(40.7, -91.32), ['hail 7:55 PM CDT']);
   assert.deepEqual(at(41.82, -93.54), ['tornado 4:55 PM CDT']);
   assert.deepEqual(at(41.13, -93.26), []);
+});
+
+test("what NCEI's search page saves", { skip: withoutSharedData }, async (t) => {
+  const { archive, get } = await archiveTest(t);
+  const summary = await archive.importFile(sharedData('exports/storm_data_search_results.csv'));
+  assert.match(summary, /^215 hail.*285 before 2015.*closes no gap.*stops at 500/);
+  const [last] = (await get('/reports')).reports;
+  assert.deepEqual(
+    [last.recordNumber, last.occurredAtUtc, last.county, last.state],
+    ['1092086', '2023-04-02T20:40:00.000Z', 'Tarrant', 'TX'],
+  );
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, addDays } from '../../core/dates.js';
+import { later } from '../../core/ranges.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../../core/stormDay.js';
 import { explain, isStorageFault } from '../errors.js';
 import { UpstreamError } from '../upstream.js';
@@ -19,10 +20,10 @@ const RECENT_DAYS = 2;
 const FILL_DAYS = { afterFinal: 730, withoutFinal: 120 };
 const MAX_OUTAGES_IN_A_ROW = 2;
 
-const latest = (...dates) => dates.sort().at(-1);
-
 const isWanted = ({ edition }, held) =>
   !held?.edition || edition > held.edition || (edition === held.edition && !held.intact);
+
+const failureOf = (name, cause) => new Error(`${name}: ${explain(cause)}`, { cause });
 
 /** Runs every step that it can, and returns what went wrong. A dead host is not asked on and on. */
 async function runSteps(steps, log) {
@@ -34,7 +35,7 @@ async function runSteps(steps, log) {
       log?.info(`[${index + 1}/${steps.length}] ${name}: ${summary}`);
       outages = 0;
     } catch (error) {
-      failures.push(`${name}: ${explain(error)}`);
+      failures.push(failureOf(name, error));
       outages = error instanceof UpstreamError && error.status !== 404 ? outages + 1 : 0;
       if (outages > MAX_OUTAGES_IN_A_ROW || isStorageFault(error)) break;
     }
@@ -43,8 +44,8 @@ async function runSteps(steps, log) {
 }
 
 /**
- * Fetches from the agencies. Each method resolves to the list of what failed.
- * @param {(task: string, input: object) => Promise<string>} load runs a task of loadFile.js
+ * Fetches from the agencies. Each method resolves to an Error for each step that failed.
+ * @param {(task: string, input: object) => Promise<unknown>} load runs a task of loadFile.js
  */
 export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
   const downloads = join(dataDir, 'archive-downloads');
@@ -78,9 +79,9 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
     try {
       listed = newestEditions(await upstream.text(NCEI_FOLDER));
     } catch (error) {
-      return [`NCEI's index: ${error.message}`];
+      return [failureOf("NCEI's index", error)];
     }
-    if (!listed.length) return ["NCEI's index lists no storm files since 2015"];
+    if (!listed.length) return [new Error("NCEI's index lists no storm files since 2015")];
     const thisYear = new Date(clock()).getUTCFullYear();
     const files = listed.filter(({ year }) => year <= thisYear);
     const years = files.map(({ year }) => year);
@@ -101,16 +102,20 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
 
   const windowStep = (window, force) => ({
     name: `Local Storm Reports ${window.from} to ${window.to}`,
-    run() {
+    async run() {
       const query = `sts=${window.from}T12:00Z&ets=${addDays(window.to, 1)}T12:00Z&fmt=csv`;
       const input = { window, force, askedAt: clock() };
-      return fetchAndLoad(
-        `${LSR_SERVICE}?${query}`,
-        WINDOW_LIMITS,
-        'lsr.csv',
-        'loadFeedWindow',
-        input,
-      );
+      const url = `${LSR_SERVICE}?${query}`;
+      const loaded = await fetchAndLoad(url, WINDOW_LIMITS, 'lsr.csv', 'loadFeedWindow', input);
+      const days = loaded.doubted
+        .filter(({ since }) => since === input.askedAt)
+        .map(({ day }) => day);
+      if (days.length) {
+        log.warn(
+          `Local Storm Reports: under half of the reports held came back for ${days.join(', ')}. None is removed unless the feed says the same in an hour, or with sync --force.`,
+        );
+      }
+      return loaded.summary;
     },
   });
 
@@ -119,12 +124,12 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
     const today = stormDayOf(clock());
     const finalThrough = ledger().finalDays.at(-1)?.to;
     const first = finalThrough
-      ? latest(addDays(finalThrough, 1), addDays(today, -FILL_DAYS.afterFinal))
-      : latest(FIRST_STORM_DAY, addDays(today, -FILL_DAYS.withoutFinal));
+      ? later(addDays(finalThrough, 1), addDays(today, -FILL_DAYS.afterFinal))
+      : later(FIRST_STORM_DAY, addDays(today, -FILL_DAYS.withoutFinal));
     const windows = [];
     for (let to = today; to >= first; to = addDays(windows.at(-1).from, -1)) {
       const back = to === today ? RECENT_DAYS : WINDOW_DAYS - 1;
-      windows.push({ from: latest(first, addDays(to, -back)), to });
+      windows.push({ from: later(first, addDays(to, -back)), to });
     }
     return windows;
   }

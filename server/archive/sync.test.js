@@ -17,7 +17,7 @@ import {
   nceiReplies,
 } from '../../testing/stormFiles.js';
 import { tempDir } from '../../testing/tempDir.js';
-import { createUpstream } from '../upstream.js';
+import { createUpstream, silenceBehind } from '../upstream.js';
 import { openArchive } from './index.js';
 
 const hail = (time, sizeIn = 1) => ({ time: `2024-${time}Z`, sizeIn });
@@ -49,10 +49,12 @@ async function adjustable(t, replies) {
   const standIn = await startStandIn(replies);
   const time = { now: Date.parse('2024-09-10T18:00Z') };
   const limits = { retries: 0 };
+  const warnings = [];
+  const log = { info() {}, warn: (line) => warnings.push(line) };
   const upstream = createUpstream({ mirror: standIn.url, limits });
-  const archive = openArchive({ dataDir, clock: () => time.now, upstream, log: { info() {} } });
+  const archive = openArchive({ dataDir, clock: () => time.now, upstream, log });
   t.after(() => [archive, standIn].forEach((each) => each.close()));
-  return { archive, standIn, time, limits };
+  return { archive, standIn, time, limits, warnings };
 }
 
 test("the feed fills from NCEI's last whole storm day, one source a day", async (t) => {
@@ -130,7 +132,7 @@ const FAULTS = [
   ['an empty reply', '', '', /is empty/],
   ['a dropped connection', hangUpAfter(NEWER), hangUpAfter(lsrCsv([])), /could not be reached/],
   ['a cut-off file', NEWER.subarray(0, -9), lsrCsv(FEED).slice(0, -30), /cut off/],
-  ['a much smaller file', gzipSync(nceiCsv([{ type: 'Heat' }])), lsrCsv([]), /under half/],
+  ['a much smaller file', gzipSync(nceiCsv([{ type: 'Heat' }])), '', /(under half|is empty)/],
   ['the wrong file', gzipSync(lsrCsv([])), nceiCsv(FINAL), /another kind/],
 ];
 for (const [fault, nceiReply, lsrReply, message] of FAULTS) {
@@ -149,6 +151,61 @@ for (const [fault, nceiReply, lsrReply, message] of FAULTS) {
     assert.deepEqual(archive.history(NORMAN), before);
   });
 }
+
+const sizesIn = (archive) =>
+  archive
+    .history(NORMAN)
+    .rows.toJSON()
+    .map(({ stormDay, max5 }) => `${stormDay} ${max5}`);
+
+test('a day that shrinks holds up no other, and is believed after an hour', async (t) => {
+  const { archive, standIn, time, warnings } = await adjustable(t, agencies());
+  await archive.sync();
+  Object.assign(standIn.replies, lsrReplies([hail('09-10T17:00', 3)]));
+  for (const minutes of [0, 5, 54]) {
+    time.now += minutes * 60_000;
+    await archive.syncRecent();
+    assert.deepEqual(sizesIn(archive).slice(0, 2), ['2024-09-10 3', '2024-09-09 2']);
+  }
+  assert.equal(warnings.length, 1);
+  assert.match(warnings[0], /under half .* for 2024-09-09/);
+  time.now += 60_000;
+  await archive.syncRecent();
+  assert.deepEqual(sizesIn(archive).slice(0, 2), ['2024-09-10 3', '2024-08-31 3']);
+});
+
+test('a shrink that passes is forgotten', async (t) => {
+  const { archive, standIn, time } = await adjustable(t, agencies());
+  await archive.sync();
+  for (const feed of [[], FEED, []]) {
+    Object.assign(standIn.replies, lsrReplies(feed));
+    time.now += 3_600_000;
+    await archive.syncRecent();
+  }
+  assert.equal(sizesIn(archive)[0], '2024-09-09 2');
+});
+
+test('a correction and its row can lie in different windows, either way round', async (t) => {
+  const comment = 'Corrects time of previous hail report from Norman.';
+  for (const [wrong, right] of [
+    ['09-07', '09-08'],
+    ['09-08', '09-07'],
+  ]) {
+    const feed = [hail(`${wrong}T22:00`), { ...hail(`${right}T22:00`), comment }];
+    const { archive } = await adjustable(t, { ...agencies(), ...lsrReplies(feed) });
+    for (let syncs = 0; syncs < 2; syncs += 1) {
+      await archive.sync();
+      assert.deepEqual(sizesIn(archive).slice(0, 2), [`2024-${right} 1`, '2024-08-31 1']);
+    }
+  }
+});
+
+test('a silent source is the cause of the failure, so that it is soon tried again', async (t) => {
+  const hangUp = (request, response) => response.destroy();
+  const { archive } = await adjustable(t, { [NCEI_PATH]: hangUp, [LSR_PATH]: hangUp });
+  for (const sync of [archive.syncDue, archive.syncRecent])
+    await assert.rejects(sync(), (error) => Boolean(silenceBehind(error)));
+});
 
 test('a week in which the feed was down is a gap, until it is fetched', async (t) => {
   const { archive, standIn, time } = await adjustable(t, agencies());

@@ -1,5 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { refuseIfReportShapefile } from '../archive/sources/stormFile.js';
 import { explain, unknownFormat } from '../errors.js';
 
 const SERVICE_BY_ENDING = [
@@ -22,9 +23,10 @@ async function filesAt(path) {
     .map((file) => ({ file, named: false }));
 }
 
-function importFile(services, file, options) {
+async function importFile(services, file, options) {
   const [, service] = SERVICE_BY_ENDING.find(([ending]) => ending.test(file)) ?? [];
   if (!service) throw unknownFormat('not a .csv, .csv.gz, .grib2.gz, .zip or .dbx file');
+  if (service === 'places') await refuseIfReportShapefile(file);
   return services[service].importFile(file, options);
 }
 

@@ -6,7 +6,7 @@ export function archiveJobs({ archive, upstream, log }) {
     return [{ name: 'Sample storms', everyMs: 5 * MINUTE_MS, run: archive.loadSample }];
   }
   if (upstream.offline) {
-    const notice = archive.emptyNotice();
+    const notice = archive.offlineNotice();
     if (notice) log.warn(notice);
     return [];
   }

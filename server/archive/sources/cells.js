@@ -13,6 +13,9 @@ const STATE_CODES = new Map(
 /** From a name or a code; undefined outside the lower 48 and DC. */
 export const stateIn = (cell) => STATE_CODES.get(cell) ?? STATE_CODES.get(columnName(cell));
 
+/** Both sources mark how a wind speed is known with one of these letters. */
+export const WIND_BASES = { M: 'measured', E: 'estimated' };
+
 const PLAIN_NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 
 /** NaN for anything but a plain number. No measurement reaches 1,000, so a comma is a decimal one. */

@@ -16,8 +16,14 @@ const CENSUS_NAMES = new Map(
 
 const titleCase = (name) => name.toLowerCase().replace(/(?<![a-z'])[a-z]/g, (c) => c.toUpperCase());
 
-/** The Census Bureau's spelling: "DeKalb" for "DE KALB". NCEI marks independent cities "(C)". */
+export const isCounty = (name, state) =>
+  CENSUS_NAMES.has(keyOf(STATE_BY_CODE.get(state).fips, name));
+
+/**
+ * The Census Bureau's spelling: "DeKalb" for "DE KALB". NCEI marks independent cities "(C)", and
+ * its search page adds "CO." or "PAR.".
+ */
 export function countyName(written, state) {
-  const name = written.replace(/\(C\)/i, '').trim();
+  const name = written.replace(/\(C\)|\s(CO|PAR)\.$/gi, '').trim();
   return CENSUS_NAMES.get(keyOf(STATE_BY_CODE.get(state).fips, name)) ?? titleCase(name);
 }

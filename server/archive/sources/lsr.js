@@ -1,57 +1,20 @@
 import { hash } from 'node:crypto';
-import { createInterface } from 'node:readline';
-import { Readable } from 'node:stream';
-import { columnName, numberIn, stateIn, utcTime } from './cells.js';
+import { WIND_BASES, numberIn, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
-import { correctedRows, timesCorrected } from './lsrCorrections.js';
+import { matchCorrections, timesCorrected } from './lsrCorrections.js';
+import { eachLsrRow } from './lsrRows.js';
 import { flawOf, skippedRows } from './skippedRows.js';
-import { columnsOf } from './stormFile.js';
 
 const MAX_REPORTS = 500_000;
+const GUSTS = ['TSTM WND GST', 'TSTM WIND GST', 'TSTM WIND', 'DOWNBURST'];
+const DAMAGE = ['TSTM WND DMG', 'TSTM WIND DMG', 'TREES DOWN'];
 const TYPES = new Map([
   ['HAIL', 'hail'],
-  ['TSTM WND GST', 'wind'],
-  ['TSTM WND DMG', 'wind'],
+  ...[...GUSTS, ...DAMAGE].map((text) => [text, 'wind']),
   ['TORNADO', 'tornado'],
+  ['LANDSPOUT', 'tornado'],
 ]);
-const WIND_BASES = { M: 'measured', E: 'estimated' };
-const COLUMNS = [
-  ...['VALID', 'TYPETEXT', 'MAG', 'REMARK', 'SOURCE'],
-  ...['LAT', 'LON', 'CITY', 'COUNTY', 'STATE'],
-];
-
-/**
- * The service quotes nothing, so a `"` is an inch mark and no CSV parser fits. A spreadsheet that
- * saves the file again does quote, and its cells are told by what it had to quote them for.
- */
-function cellSplitter({ delimiter, quoted }) {
-  const cell = new RegExp(
-    `(?:^|[${delimiter}])(?:"((?:[^"]|"")*)"(?=[${delimiter}]|$)|([^${delimiter}]*))`,
-    'g',
-  );
-  const unquote = (inner) =>
-    quoted || !inner || inner.includes('"') || inner.includes(delimiter)
-      ? inner.replaceAll('""', '"')
-      : `"${inner}"`;
-  return (text) =>
-    text.includes('"')
-      ? [...text.matchAll(cell)].map(([, inner, plain]) => plain ?? unquote(inner))
-      : text.split(delimiter);
-}
-
-/** The service leaves commas in a place's name as they are, which pushes the later cells along. */
-function realigned(cells, column, width) {
-  const surplus = cells.length - width;
-  const candidates = cells.slice(column.STATE, column.STATE + surplus + 1);
-  const inCity = Math.max(
-    0,
-    candidates.findIndex((cell) => /^[A-Z]{2}$/.test(cell)),
-  );
-  const join = (at, extra) => cells.splice(at, extra + 1, cells.slice(at, at + extra + 1).join());
-  join(column.CITY, inCity);
-  join(column.REMARK, surplus - inCity);
-  return cells;
-}
+const AREA_CODE = /^[A-Z]{2}([CZ])\d{3}$/i;
 
 function timeOf(valid, spelled) {
   const digits = /^(\d{4})(\d\d)(\d\d)(\d\d)(\d\d)(?:\.0+)?$/.exec(valid);
@@ -75,6 +38,13 @@ const withCommas = (remark) =>
     /@|:\/\//.test(word) ? word.replace(/_$/, ',') : word.replaceAll('_', ','),
   );
 
+/** COUNTY can hold the code of a county, or of a zone such as a stretch of sea. */
+function countyIn(cell) {
+  const [, area] = AREA_CODE.exec(cell('COUNTY')) ?? [];
+  if (!area) return cell('COUNTY');
+  return area.toUpperCase() === 'C' && cell('UGCNAME') !== 'None' ? cell('UGCNAME') : '';
+}
+
 function rowOf(cell) {
   const typeText = cell('TYPETEXT').toUpperCase();
   const type = TYPES.get(typeText);
@@ -92,22 +62,15 @@ function rowOf(cell) {
     // The rows have no id, so one is made of what was seen, when and where.
     id: `lsr-${hash('sha1', Object.values(facts).join()).slice(0, 16)}`,
     state: stateIn(cell('STATE')),
-    county: cell('COUNTY'),
+    county: countyIn(cell),
     comment: withCommas(cell('REMARK')),
     windBasis: facts.windMph && WIND_BASES[cell('QUALIFIER').toUpperCase()],
     typeText,
+    office: cell('WFO').toUpperCase(),
     place: cell('CITY').toUpperCase(),
     reporter: cell('SOURCE').toUpperCase(),
   };
 }
-
-const reportOf = (row) => ({
-  ...row,
-  county: countyName(row.county, row.state),
-  source: 'LSR',
-  preliminary: true,
-  recordNumber: null,
-});
 
 /** Of rows with the same facts, the one with the fullest remark. */
 function withoutRepeats(rows) {
@@ -115,37 +78,15 @@ function withoutRepeats(rows) {
   return new Map(fullestLast.map((row) => [row.id, row]));
 }
 
-async function eachRow(file, skipped, onRow) {
-  const column = columnsOf(file, COLUMNS);
-  const width = file.names.length;
-  const split = cellSplitter(file);
-  const input = Readable.from(file.bytes());
-  let line = 0;
-  let lastShortLine;
-  for await (const text of createInterface({ input, crlfDelay: Infinity })) {
-    line += 1;
-    const written = split(text);
-    if (line <= file.headerLine || !written.some((cell) => cell.trim())) continue;
-    lastShortLine = written.length < width ? line : undefined;
-    if (lastShortLine) {
-      skipped.addUnreadable(line, `${written.length} of ${width} columns`);
-    } else if (columnName(written[column.VALID]) !== 'VALID') {
-      const cells = written.length > width ? realigned(written, column, width) : written;
-      onRow((name) => cells[column[name]]?.trim() ?? '', line);
-    }
-  }
-  if (lastShortLine) throw new Error(`line ${lastShortLine} ends early: the file is cut off`);
-}
-
 /**
- * Reads Local Storm Reports as the Iowa Environmental Mesonet writes them.
- * @returns {Promise<{ reports: object[], withdrawnIds: string[],
- *   skipped: ReturnType<typeof skippedRows> }>} `withdrawnIds` are those of corrected rows
+ * Reads Local Storm Reports as the Iowa Environmental Mesonet writes them. Impossible rows are
+ * still among `rows`, since a correction may mean one, and so are corrections into other types.
+ * @returns {Promise<{ rows: object[], skipped: ReturnType<typeof skippedRows> }>}
  */
-export async function readLsr(file, now) {
+export async function readLsr(file) {
   const rows = [];
   const skipped = skippedRows();
-  await eachRow(file, skipped, (cell, line) => {
+  await eachLsrRow(file, skipped, (cell, line) => {
     const row = rowOf(cell);
     if (!row.type && !timesCorrected(row)) return skipped.add('of other event types');
     if (Number.isNaN(row.time)) {
@@ -155,9 +96,19 @@ export async function readLsr(file, now) {
     if (rows.push(row) > MAX_REPORTS) throw new Error('it holds over 500,000 reports: split it');
   });
   skipped.refuseIfMisread(rows.length);
+  return { rows, skipped };
+}
 
-  // Corrections come first: one may mean an impossible row, or turn hail into rain.
-  const corrected = correctedRows(rows);
+/**
+ * The reports that stand among the rows read, once they and `heldRows` have corrected one another.
+ * @returns {{ reports: object[], withdrawnIds: string[] }} a report's `firstId` is the id that it
+ *   had before any correction
+ */
+export function standingReports({ rows, skipped }, heldRows, now) {
+  const all = [...rows, ...heldRows];
+  const meant = matchCorrections(all);
+  const corrected = new Set([...meant.values()].flat());
+  const firstIdOf = (row) => (meant.get(row)?.length ? firstIdOf(meant.get(row)[0]) : row.id);
   const sound = [];
   for (const row of rows) {
     const flaw = row.type ? flawOf(row, now) : 'of other event types';
@@ -167,6 +118,17 @@ export async function readLsr(file, now) {
   }
   const byId = withoutRepeats(sound);
   skipped.add('repeated', sound.length - byId.size);
-  const withdrawnIds = [...corrected].map(({ id }) => id).filter((id) => !byId.has(id));
-  return { reports: [...byId.values()].map(reportOf), withdrawnIds, skipped };
+  // A correction of the remark alone has the id of its row.
+  const standingIds = new Set(all.filter((row) => !corrected.has(row)).map(({ id }) => id));
+  return {
+    reports: [...byId.values()].map((row) => ({
+      ...row,
+      firstId: firstIdOf(row),
+      county: countyName(row.county, row.state),
+      source: 'LSR',
+      preliminary: true,
+      recordNumber: null,
+    })),
+    withdrawnIds: [...corrected].map(({ id }) => id).filter((id) => !standingIds.has(id)),
+  };
 }

@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileOf } from '../../../testing/archiveTest.js';
 import { lsrCsv } from '../../../testing/stormFiles.js';
-import { readLsr } from './lsr.js';
+import { readLsr, standingReports } from './lsr.js';
 import { openStormFile } from './stormFile.js';
 
 async function read(content) {
   const file = await openStormFile(fileOf('lsr.csv', content));
-  const { reports, skipped } = await readLsr(file, Date.parse('2024-09-10T18:00Z'));
+  const { rows, skipped } = await readLsr(file);
+  const { reports } = standingReports({ rows, skipped }, [], Date.parse('2024-09-10T18:00Z'));
   return { reports, skipped: skipped.describe() };
 }
 
@@ -16,7 +17,7 @@ const valuesOf = async (field, reports) =>
 const at = (clock) => `2024-05-03T${clock}Z`;
 const CORRECTS = 'Corrects previous hail report from Norman.';
 
-test('reads UTC, mph and "None", and keeps four kinds of report', async () => {
+test('reads UTC, mph and "None", and keeps storms on land', async () => {
   const { reports, skipped } = await read(
     lsrCsv([
       { type: 'wind', windMph: 60 },
@@ -49,17 +50,89 @@ test('remarks keep their quotes and links, and get their commas back', async () 
   assert.deepEqual(await valuesOf('comment', reports), remarks.toSorted());
 });
 
-test("a comma in a place's name moves no other value", async () => {
-  const csv = lsrCsv([{ comment: 'Dents.', cells: { CITY: 'Norman, East' } }]);
-  const [{ county, state, comment }] = (await read(csv)).reports;
-  assert.deepEqual([county, state, comment], ['Cleveland', 'OK', 'Dents.']);
+test('a landspout is a tornado and a downburst is wind, in any letter case', async () => {
+  const types = ['LANDSPOUT', 'Landspout', 'downburst', 'Tstm Wind Gst', 'WATERSPOUT'];
+  const reports = types.map((type, index) => ({ type, time: at(`22:0${index}`) }));
+  assert.deepEqual(await valuesOf('type', reports), ['tornado', 'tornado', 'wind', 'wind']);
+});
+
+test('a gust is measured or estimated, if it says so and has a speed', async () => {
+  const gusts = [
+    { windMph: 60, windBasis: 'measured' },
+    { windMph: 61, windBasis: 'estimated' },
+    { windMph: 62, cells: { QUALIFIER: 'U' } },
+    { windBasis: 'measured' },
+  ];
+  const { reports } = await read(lsrCsv(gusts.map((gust) => ({ ...gust, type: 'wind' }))));
+  assert.deepEqual(
+    reports.map(({ windBasis }) => windBasis ?? null),
+    ['measured', 'estimated', null, null],
+  );
+});
+
+test("a zone's code is no county, and a county's code gives its name", async () => {
+  const reports = [
+    { cells: { COUNTY: 'GMZ355', UGCNAME: 'Coastal waters' } },
+    { sizeIn: 2, cells: { COUNTY: 'OKC027', UGCNAME: 'Cleveland' } },
+  ];
+  assert.deepEqual(await valuesOf('county', reports), ['', 'Cleveland']);
+});
+
+const COMMAS = [
+  [{ CITY: 'Norman, East' }, ['NORMAN, EAST', 'Cleveland', 'PUBLIC']],
+  [{ CITY: 'Norman,OK' }, ['NORMAN,OK', 'Cleveland', 'PUBLIC']],
+  [{ COUNTY: 'Cleveland, East' }, ['NORMAN', 'Cleveland, East', 'PUBLIC']],
+  [{ COUNTY: 'Cleveland,East' }, ['NORMAN', 'Cleveland,East', 'PUBLIC']],
+  [{ SOURCE: 'Fire,EMS' }, ['NORMAN', 'Cleveland', 'FIRE,EMS']],
+  [{ CITY: 'A, B', COUNTY: 'C, D', SOURCE: 'E, F' }, ['A, B', 'C, D', 'E, F']],
+];
+test('a comma in a place, a county or a source moves no other value', async () => {
+  const gust = { type: 'wind', windMph: 60, windBasis: 'measured', comment: 'Dents, holes.' };
+  for (const [cells, expected] of COMMAS) {
+    const [{ place, county, reporter, ...rest }] = (await read(lsrCsv([{ ...gust, cells }])))
+      .reports;
+    assert.deepEqual(
+      [place, county, reporter, rest.state, rest.comment, rest.windBasis],
+      [...expected, 'OK', gust.comment, 'measured'],
+    );
+  }
 });
 
 test('a report sent twice is one, with the fuller remark', async () => {
   assert.deepEqual(await valuesOf('comment', [{ comment: 'Dents.' }, {}]), ['Dents.']);
 });
 
+const corrects = (what) => CORRECTS.replace('previous', `${what} of previous`);
+const DAY_BEFORE = '2024-05-02T21:10Z';
 const CORRECTIONS = [
+  ['that names the time', [{}, { time: at('22:25'), comment: corrects('time') }], [1]],
+  [
+    'that names the location, across a state line',
+    [{}, { lat: 37.1, state: 'KS', comment: corrects('location'), cells: { CITY: 'Caney' } }],
+    [1],
+  ],
+  ['of both', [{}, { lat: 36, time: at('23:00'), comment: corrects('time and location') }], [1]],
+  ['of the date', [{ time: '2024-05-01T22:00Z' }, { comment: CORRECTS }], [1]],
+  [
+    'reaches no further than 48 hours',
+    [{ time: '2024-05-01T21:59Z' }, { comment: CORRECTS }],
+    [1, 1],
+  ],
+  [
+    "of the time spares the day before's hail",
+    [{ time: DAY_BEFORE }, {}, { time: at('22:25'), comment: corrects('time') }],
+    [1, 1],
+  ],
+  [
+    "that fits no row of its storm spares the day before's hail",
+    [{ time: DAY_BEFORE }, { sizeIn: 2, time: at('21:00') }, { comment: CORRECTS }],
+    [1, 1, 2],
+  ],
+  [
+    'of the time spares a report of its new minute',
+    [{ time: at('21:00') }, { sizeIn: 2 }, { comment: corrects('time') }],
+    [1, 2],
+  ],
   ['of the size', [{ sizeIn: 2.75 }, { sizeIn: 1.75, comment: CORRECTS }], [1.75]],
   ['of the time', [{}, { time: at('22:25'), comment: CORRECTS }], [1]],
   ['of the place', [{}, { lat: 36, comment: CORRECTS, cells: { CITY: 'Perry' } }], [1]],

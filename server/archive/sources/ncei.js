@@ -1,9 +1,10 @@
 import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
 import { isInCoverageBox } from '../../../core/geo.js';
-import { columnName, numberIn, stateIn, utcTime } from './cells.js';
+import { WIND_BASES, columnName, numberIn, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
 import { eachCsvRow } from './csvRows.js';
 import { FIRST_YEAR } from './nceiFiles.js';
+import { layoutOf } from './nceiLayouts.js';
 import { flawOf, skippedRows } from './skippedRows.js';
 import { columnsOf } from './stormFile.js';
 
@@ -14,39 +15,29 @@ const TYPES = new Map([
   ['THUNDERSTORM_WIND', 'wind'],
   ['TORNADO', 'tornado'],
 ]);
-const WIND_BASES = { M: 'measured', E: 'estimated' };
-const COLUMNS = [
-  ...['EVENT_ID', 'EVENT_TYPE', 'MAGNITUDE', 'EVENT_NARRATIVE'],
-  ...['BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'CZ_TIMEZONE'],
-  ...['STATE', 'CZ_NAME', 'BEGIN_LAT', 'BEGIN_LON'],
-];
 
 /** Rows are in local standard time all year, with the offset in the zone's name: "CST-6". */
-function beginningOf(cell) {
-  const yearMonth = numberIn(cell('BEGIN_YEARMONTH'));
-  const [year, month] = [Math.floor(yearMonth / 100), yearMonth % 100];
-  const clock = numberIn(cell('BEGIN_TIME'));
-  const day = numberIn(cell('BEGIN_DAY'));
+function timeOf([year, month, day], cell) {
+  const clock = numberIn(cell('BEGIN_TIME').replace(/^(\d\d?):(\d\d)(:00)?$/, '$1$2'));
   const wall = utcTime(year, month, day, Math.floor(clock / 100), clock % 100);
   const offset = Number(/^[A-Z]+(-?\d+)$/i.exec(cell('CZ_TIMEZONE'))?.[1]);
-  return { year, month, day, time: Number.isInteger(clock) ? wall - offset * HOUR_MS : NaN };
+  return Number.isInteger(clock) ? wall - offset * HOUR_MS : NaN;
 }
 
-function rowOf(cell) {
+function rowOf(layout, cell, line) {
   const type = TYPES.get(columnName(cell('EVENT_TYPE')));
   const magnitude = numberIn(cell('MAGNITUDE'));
-  const { year, month, day, time } = beginningOf(cell);
+  const dateParts = layout.dateIn(cell, line);
   return {
-    year,
-    month,
-    day,
-    time,
+    year: dateParts[0],
+    date: dateFromParts(...dateParts),
+    time: timeOf(dateParts, cell),
     type,
     sizeIn: type === 'hail' && magnitude > 0 ? magnitude : null,
     windMph: type === 'wind' && magnitude > 0 ? Math.round(magnitude * MPH_PER_KNOT) : null,
     lat: numberIn(cell('BEGIN_LAT')),
     lon: numberIn(cell('BEGIN_LON')),
-    state: stateIn(cell('STATE')),
+    state: stateIn(cell(layout.stateColumn)),
   };
 }
 
@@ -65,10 +56,10 @@ function windDetailsOf({ type, windMph }, cell) {
 }
 
 // Object.assign, because a spread is several times slower here.
-const reportOf = (row, cell) =>
+const reportOf = (layout, row, cell) =>
   Object.assign(row, windDetailsOf(row, cell), {
     id: `ncei-${row.year}-${cell('EVENT_ID')}`,
-    county: countyName(cell('CZ_NAME'), row.state),
+    county: countyName(cell(layout.countyColumn), row.state),
     // A copy: a cell is a slice of the file's text, and would keep all of that in memory.
     comment: Buffer.from(cell('EVENT_NARRATIVE')).toString(),
     source: 'NCEI',
@@ -77,8 +68,8 @@ const reportOf = (row, cell) =>
   });
 
 /** Calls `onRow(cell, line)` for each data row. A row of the wrong length fails the whole file. */
-function eachRow(file, onRow) {
-  const column = columnsOf(file, COLUMNS);
+function eachRow(file, required, onRow) {
+  const column = columnsOf(file, required);
   const width = file.names.findLastIndex(Boolean) + 1;
   return eachCsvRow(file, (cells, line) => {
     if (!cells.some((cell) => cell.trim())) return;
@@ -93,33 +84,34 @@ function eachRow(file, onRow) {
   });
 }
 
-function problemOf(row, cell) {
+function problemOf({ dateColumns, example }, row, cell) {
   if (!cell('EVENT_ID')) return 'no EVENT_ID';
   if (!Number.isNaN(row.time)) return undefined;
-  const parts = ['BEGIN_YEARMONTH', 'BEGIN_DAY', 'BEGIN_TIME', 'CZ_TIMEZONE'].map(cell);
-  return `"${parts.join(' ')}" is not a time like "202405 3 1930 CST-6"`;
+  const parts = [...dateColumns, 'BEGIN_TIME', 'CZ_TIMEZONE'].map(cell);
+  return `"${parts.join(' ')}" is not a time like "${example}"`;
 }
 
-function tally(years, { year, month, day, state }) {
+function tally(years, { year, date, state }) {
   if (!years.has(year)) {
-    const rowsByMonth = Array(12).fill(0);
-    years.set(year, { year, reports: [], states: new Set(), rowsByMonth, lastDate: '' });
+    years.set(year, { year, reports: [], states: new Set(), dates: new Set(), rowCount: 0 });
   }
   const totals = years.get(year);
-  const date = dateFromParts(year, month, day);
-  totals.rowsByMonth[month - 1] += 1;
+  totals.rowCount += 1;
+  totals.dates.add(date);
   if (state) totals.states.add(state);
-  if (date > totals.lastDate) totals.lastDate = date;
   return totals;
 }
 
 /**
- * Reads an NCEI Storm Events details file, or several joined. Rows of every event type count
- * toward a year's `states`, `rowsByMonth` and `lastDate`, which show how much of the year the file holds.
+ * Reads a file of NCEI's Storm Events, or several joined. Rows of every event type count toward a
+ * year's `states`, `dates` and `rowCount`, which show how much of the year the file holds.
  * @returns {Promise<{ years: { year: number, reports: object[], states: Set<string>,
- *   rowsByMonth: number[], lastDate: string }[], skipped: ReturnType<typeof skippedRows> }>}
+ *   dates: Set<string>, rowCount: number }[], skipped: ReturnType<typeof skippedRows>,
+ *   fromSearchPage: boolean, rowCount: number }>}
  */
 export async function readNcei(file, now) {
+  const layout = layoutOf(file);
+  let rowCount = 0;
   const years = new Map();
   const seen = new Map();
   const skipped = skippedRows();
@@ -138,16 +130,19 @@ export async function readNcei(file, now) {
     reports.push(report);
   }
 
-  await eachRow(file, (cell, line) => {
-    const row = rowOf(cell);
-    const year = row.year >= FIRST_YEAR && row.time <= now ? tally(years, row) : undefined;
+  await eachRow(file, layout.columns, (cell, line) => {
+    rowCount += 1;
+    const row = rowOf(layout, cell, line);
+    // Before the rest is judged, since older rows name their zones in another way.
+    if (row.year < FIRST_YEAR) return skipped.add('before 2015');
+    const year = row.time <= now ? tally(years, row) : undefined;
     if (!row.type) return skipped.add('of other event types');
-    const problem = row.state && problemOf(row, cell);
+    const problem = row.state && problemOf(layout, row, cell);
     if (problem) return skipped.addUnreadable(line, problem);
     skipped.checkNumbers(line, row, ['BEGIN_LAT', 'BEGIN_LON', 'MAGNITUDE'].map(cell));
-    const flaw = flawOf(row, now) ?? (year ? undefined : 'before 2015');
-    return flaw ? skipped.add(flaw) : keep(reportOf(row, cell), year, line);
+    const flaw = flawOf(row, now);
+    return flaw ? skipped.add(flaw) : keep(reportOf(layout, row, cell), year, line);
   });
   skipped.refuseIfMisread(seen.size);
-  return { years: [...years.values()], skipped };
+  return { years: [...years.values()], skipped, fromSearchPage: layout.fromSearchPage, rowCount };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { fileOf } from '../../../testing/archiveTest.js';
-import { nceiCsv } from '../../../testing/stormFiles.js';
+import { nceiCsv, searchPageCsv } from '../../../testing/stormFiles.js';
 import { readNcei } from './ncei.js';
 import { openStormFile } from './stormFile.js';
 
@@ -16,6 +16,38 @@ test('reads standard time and knots', async () => {
   const cells = { BEGIN_YEARMONTH: 202405, BEGIN_DAY: 4, BEGIN_TIME: 30, MAGNITUDE: '52.00' };
   const [{ time, windMph, sizeIn }] = (await read(nceiCsv([{ type: 'wind', cells }]))).reports;
   assert.deepEqual([time, windMph, sizeIn], [Date.parse('2024-05-04T06:30Z'), 60, null]);
+});
+
+test('reads the basis of a gust, and the rating and end of a tornado', async () => {
+  const track = { type: 'tornado', endLat: 35.3, endLon: -97.3 };
+  const { reports } = await read(
+    nceiCsv([
+      { type: 'wind', windMph: 60, cells: { MAGNITUDE_TYPE: 'MS' } },
+      { type: 'wind', windMph: 60, windBasis: 'estimated', endLat: 35.3, endLon: -97.3 },
+      { ...track, rating: 'EF3' },
+      { ...track, rating: 'EFU', endLon: 97.3 },
+    ]),
+  );
+  assert.deepEqual(
+    reports.map(({ windBasis, rating, endLon }) => [windBasis, rating, endLon].join()),
+    ['measured,,', 'estimated,,', ',EF3,-97.3', ',,'],
+  );
+});
+
+const EVENTS = [
+  { time: '2024-05-04T06:30Z', comment: 'Big, loud' },
+  { type: 'tornado', rating: 'EF1', endLat: 35.3, endLon: -97.3, state: 'LA', county: 'Caddo' },
+];
+
+test("the search page's CSV gives the same reports as a yearly file", async () => {
+  const old = { time: '1999-05-04T18:00Z', cells: { CZ_TIMEZONE: 'CST' } };
+  const csv = searchPageCsv([...EVENTS, old, old, old]);
+  const { reports } = await read(nceiCsv(EVENTS));
+  assert.deepEqual(await read(csv), { reports, skipped: '3 before 2015' });
+  for (const date of ['5/4/2024,30', '5/4/24,0:30', '2024-05-04 00:00:00,0030']) {
+    assert.deepEqual((await read(csv.replace('05/04/2024,30', date))).reports, reports, date);
+  }
+  await assert.rejects(read(csv.replace('05/04/2024', '24/05/2024')), /line 2 has the day first/);
 });
 
 test('full-width letters and digits read as plain ones', async () => {

@@ -1,4 +1,5 @@
 import { addDays, dateFromParts } from '../../../core/dates.js';
+import { earlier } from '../../../core/ranges.js';
 import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 
 export const FIRST_YEAR = Number(FIRST_STORM_DAY.slice(0, 4));
@@ -22,40 +23,24 @@ export function newestEditions(indexHtml) {
   return [...byYear.values()].sort((a, b) => b.year - a.year);
 }
 
-// In the years since 2015, January has had reports from 10 states or more and June from 47 or
-// more, there have been over 19,000 by the end of August, the quietest month has had 52, and no
-// month's last report came before the 18th.
-const STATES_IN_WINTER = 8;
-const STATES_BY_JUNE = 45;
-const REPORTS_BY_AUGUST = 15_000;
-const ROWS_IN_A_MONTH = 10;
-const LATE_IN_A_MONTH = 15;
-const ENOUGH_TO_JUDGE = 100;
-const ROWS_IN_A_SMALL_FILE = 500;
-
-const monthOf = (date) => Number(date.slice(5, 7));
-
-/** Whether one year of a file has the spread and size of NCEI's whole list up to its last month. */
-export function looksNationwide({ reports, states, lastDate }, hasNceiName) {
-  const has = (type) => reports.some((report) => report.type === type);
-  const endsEarly = hasNceiName && monthOf(lastDate) < 6;
-  return (
-    reports.length >= (monthOf(lastDate) < 8 ? ENOUGH_TO_JUDGE : REPORTS_BY_AUGUST) &&
-    states.size >= (endsEarly ? STATES_IN_WINTER : STATES_BY_JUNE) &&
-    has('hail') &&
-    has('wind')
-  );
+/** The edition of a year that an imported file is, if it is named as NCEI's download of that year. */
+export function editionOf(fileName, year) {
+  const [named] = nceiFilesIn(fileName);
+  return named?.year === year && /\.gz$/i.test(fileName) ? named.edition : undefined;
 }
 
-/**
- * Whether one year of a file is NCEI's whole list, and not an extract or the start of a cut-off
- * file. Only then does a day without reports mean that none were made. A quiet January is too
- * small to judge, so a file of that size is taken at its name.
- */
-export function isNationwide(file, hasNceiName) {
-  const rowsAfterJanuary = file.rowsByMonth.slice(1).reduce((sum, rows) => sum + rows);
-  const isSmall = file.reports.length < ENOUGH_TO_JUDGE && rowsAfterJanuary < ROWS_IN_A_SMALL_FILE;
-  return looksNationwide(file, hasNceiName) || (hasNceiName && isSmall);
+// Since 2015, January has had reports from 10 states or more, and June from 47 or more.
+const STATES_A_MONTH = 3;
+
+const monthsIn = ({ dates }) => Number([...dates].sort().at(-1).slice(5, 7));
+
+export const isTooSmallToJudge = ({ reports, rowCount }) => reports.length < 100 && rowCount < 500;
+
+/** Whether rows were plainly taken out of one year of a file, whatever its name says. */
+export function isFiltered(file) {
+  const has = (type) => file.reports.some((report) => report.type === type);
+  const isNationwide = file.states.size >= STATES_A_MONTH * monthsIn(file);
+  return !isTooSmallToJudge(file) && !(isNationwide && has('hail') && has('wind'));
 }
 
 function lastDateOfMonth(year, month) {
@@ -63,17 +48,19 @@ function lastDateOfMonth(year, month) {
 }
 
 /**
- * The calendar dates that one year of a nationwide file holds: each month up to its last. Where
- * there is enough to judge by, a month with a few stray rows or one that stops early is left out.
+ * The calendar dates that a year's whole file holds: each month up to its last. A month with no
+ * rows in one of its halves is left out, so that a stray row does not pass for a calm month.
  */
 export function datesHeld(file, today) {
-  const { year, rowsByMonth, lastDate } = file;
-  const stopsEarly = Number(lastDate.slice(8)) < LATE_IN_A_MONTH;
-  const isFull = (month) =>
-    rowsByMonth[month - 1] >= ROWS_IN_A_MONTH && !(month === monthOf(lastDate) && stopsEarly);
-  const judged = file.reports.length >= ENOUGH_TO_JUDGE && file.states.size >= STATES_IN_WINTER;
-  return Array.from({ length: monthOf(lastDate) }, (_, index) => index + 1)
-    .filter((month) => !judged || isFull(month))
+  const { year } = file;
+  const dates = [...file.dates];
+  const hasRows = (from, to) => dates.some((date) => from <= date && date <= to);
+  const isJudged = !isTooSmallToJudge(file) && !isFiltered(file);
+  return Array.from({ length: monthsIn(file) }, (_, index) => index + 1)
     .map((month) => ({ from: dateFromParts(year, month, 1), to: lastDateOfMonth(year, month) }))
-    .map(({ from, to }) => ({ from, to: to > today ? today : to }));
+    .filter(
+      ({ from, to }) =>
+        !isJudged || (hasRows(from, addDays(from, 14)) && hasRows(addDays(from, 15), to)),
+    )
+    .map(({ from, to }) => ({ from, to: earlier(to, today) }));
 }

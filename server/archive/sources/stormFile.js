@@ -49,6 +49,7 @@ function headerIn(text) {
 function whyUnknown(head) {
   if (!head.trim()) return 'it is empty';
   if (/^\s*</.test(head)) return 'it is a web page, not storm reports';
+  if (head.startsWith('PK')) return 'it is a zip file or a workbook: give the reports as CSV';
   if (head.includes('\0')) return 'it is not UTF-8 text: save it as "CSV UTF-8"';
   return 'no header row of an NCEI details file (EVENT_ID, EVENT_TYPE) or of Local Storm Reports (VALID, TYPETEXT)';
 }
@@ -67,6 +68,15 @@ export async function openStormFile(file) {
     if (header) return { ...header, headerLine: index + 1, gzipped, bytes };
   }
   throw unknownFormat(whyUnknown(head));
+}
+
+/** The Mesonet's zip names each file in it for the times asked for, and a zip starts with a name. */
+export async function refuseIfReportShapefile(file) {
+  const start = await buffer(createReadStream(file, { end: 127 }));
+  if (!/^PK.{28}([\w -]+\/)?lsr[_.]/is.test(start.toString('latin1'))) return;
+  throw new Error(
+    "it is the Iowa Environmental Mesonet's shapefile of Local Storm Reports. Ask for the CSV form (fmt=csv), or import the .csv in this zip",
+  );
 }
 
 /** Where each of the `required` columns stands, by name. */

@@ -1,19 +1,16 @@
-import { addDays } from '../../../core/dates.js';
+import { HOUR_MS, addDays } from '../../../core/dates.js';
+import { isWithin } from '../../../core/ranges.js';
 import { stormDayOf } from '../../../core/stormDay.js';
-import { isWithin, stormDayEnd } from '../coverage.js';
-import { markUpdated, refuseIfShrunk } from './writer.js';
+import { stormDayEnd } from '../coverage.js';
+import { standingReports } from '../sources/lsr.js';
+import { CORRECTION_REACH_DAYS } from '../sources/lsrCorrections.js';
+import { isShrunk, markUpdated } from './writer.js';
 
-/** Below this, one withdrawn report could halve a day. */
-const BUSY_DAY = 10;
+/** How long the feed must keep giving a day under half of its reports before that is believed. */
+const SHRINK_DOUBT_MS = HOUR_MS;
 
 export function* eachDay({ from, to }) {
   for (let day = from; day <= to; day = addDays(day, 1)) yield day;
-}
-
-function withdraw({ db, reports }, ids) {
-  const note = db.prepare('INSERT OR IGNORE INTO withdrawn VALUES (?)');
-  for (const id of ids) note.run(id);
-  reports.remove(ids);
 }
 
 /** Notes that the feed has answered for these storm days, with reports or without. */
@@ -25,47 +22,106 @@ export function recordFeedDays({ db, ledger, changedDays }, days, askedAt) {
     const isWhole = (time) => time >= stormDayEnd(day);
     if (isWhole(askedAt) !== isWhole(before.get(day))) changedDays.add(day);
   }
-  markUpdated(db, askedAt);
+  if (days.length) markUpdated(db, askedAt);
 }
 
-/** Replaces whole storm days with the feed's answer for them. */
-export function storeFeedWindow(archive, file, { window, askedAt, force }) {
+function byStormDay(rows) {
+  const days = new Map();
+  for (const row of rows) {
+    const day = stormDayOf(row.time);
+    if (!days.has(day)) days.set(day, []);
+    days.get(day).push(row);
+  }
+  return days;
+}
+
+/**
+ * Keeps a file's rows, in place of those held for `replacedDays` and beside those of other days,
+ * and takes out every report that has been corrected, whichever file it came in.
+ * @returns {object[]} the file's reports that stand
+ */
+function applyCorrections({ db, reports }, file, replacedDays, now) {
+  const select = db.prepare('SELECT rows FROM feed_rows WHERE storm_day = ?').pluck();
+  const heldOn = (day) => (replacedDays.has(day) ? [] : JSON.parse(select.get(day) ?? '[]'));
+  const fresh = byStormDay(file.rows);
+  const around = (day) => ({
+    from: addDays(day, -CORRECTION_REACH_DAYS),
+    to: addDays(day, CORRECTION_REACH_DAYS),
+  });
+  const nearbyDays = new Set([...fresh.keys()].flatMap((day) => [...eachDay(around(day))]));
+  const standing = standingReports(file, [...nearbyDays].flatMap(heldOn), now);
+
+  const store = db.prepare('INSERT OR REPLACE INTO feed_rows VALUES (?, ?)');
+  for (const day of new Set([...replacedDays, ...fresh.keys()])) {
+    const rows = [...heldOn(day), ...(fresh.get(day) ?? [])].map((row) => JSON.stringify(row));
+    store.run(day, `[${[...new Set(rows)]}]`);
+  }
+  const note = db.prepare('INSERT OR IGNORE INTO withdrawn VALUES (?)');
+  for (const id of standing.withdrawnIds) note.run(id);
+  reports.remove(standing.withdrawnIds);
+  return standing.reports;
+}
+
+function noteFirstIds(db, reports) {
+  const note = db.prepare('UPDATE reports SET first_id = ? WHERE id = ?');
+  for (const { id, firstId } of reports) if (firstId !== id) note.run(firstId, id);
+}
+
+/** @returns {number | undefined} since when the feed has given the day too few rows, if it has */
+function shrunkSince(db, day, hasShrunk, askedAt) {
+  const forget = db.prepare('DELETE FROM shrunken_days WHERE storm_day = ?');
+  const note = db.prepare(`
+    INSERT INTO shrunken_days VALUES (?, ?)
+    ON CONFLICT DO UPDATE SET since = min(since, excluded.since) RETURNING since`);
+  const since = hasShrunk ? note.pluck().get(day, askedAt) : undefined;
+  if (askedAt - since < SHRINK_DOUBT_MS) return since;
+  forget.run(day);
+  return undefined;
+}
+
+/**
+ * Replaces whole storm days with the feed's answer for them. A day that has shrunk is in doubt: it
+ * takes what is new, loses nothing, and does not count as answered.
+ * @returns {{ stored: object[], doubted: { day: string, since: number }[] }}
+ */
+export function storeFeedWindow(archive, file, { window, askedAt, force, now }) {
   const { db, ledger, reports } = archive;
   const heldOn = db.prepare('SELECT id FROM reports WHERE storm_day = ? AND preliminary').pluck();
-  withdraw(archive, file.withdrawnIds);
-  const days = new Map(
-    [...eachDay(window)]
-      .filter((day) => !isWithin(ledger.finalDays, day))
-      .map((day) => [day, { heldIds: heldOn.all(day), fresh: [] }]),
+  const rowsOn = byStormDay(file.rows);
+  const days = [...eachDay(window)]
+    .filter((day) => !isWithin(ledger.finalDays, day))
+    .map((day) => {
+      const hasShrunk = !force && isShrunk(heldOn.all(day).length, rowsOn.get(day)?.length ?? 0);
+      return { day, since: shrunkSince(db, day, hasShrunk, askedAt) };
+    });
+  const doubted = days.filter(({ since }) => since !== undefined);
+  const answered = days.filter((each) => !doubted.includes(each)).map(({ day }) => day);
+
+  const rows = days.flatMap(({ day }) => rowsOn.get(day) ?? []);
+  file.skipped.add('outside the days asked for', file.rows.length - rows.length);
+  const stored = applyCorrections(archive, { ...file, rows }, new Set(answered), now);
+  reports.replace(
+    answered.flatMap((day) => heldOn.all(day)),
+    stored,
   );
-  for (const report of file.reports) days.get(stormDayOf(report.time))?.fresh.push(report);
-  const heldIds = [...days.values()].flatMap((day) => day.heldIds);
-  const fresh = [...days.values()].flatMap((day) => day.fresh);
-  if (!force) {
-    refuseIfShrunk(`${window.from} to ${window.to}`, heldIds.length, fresh.length);
-    for (const [day, each] of days) {
-      if (each.heldIds.length >= BUSY_DAY)
-        refuseIfShrunk(day, each.heldIds.length, each.fresh.length);
-    }
-  }
-  reports.replace(heldIds, fresh);
-  recordFeedDays(archive, days.keys(), askedAt);
-  file.skipped.add('outside the days asked for', file.reports.length - fresh.length);
-  return fresh;
+  noteFirstIds(db, stored);
+  recordFeedDays(archive, answered, askedAt);
+  return { stored, doubted };
 }
 
 /**
  * Adds a file's reports and answers for no day: nothing in it shows whether it was asked for one
  * state or all, or where it should have ended.
  */
-export function addPreliminary(archive, file) {
+export function addPreliminary(archive, file, now) {
   const { db, ledger, reports } = archive;
-  withdraw(archive, file.withdrawnIds);
+  const read = applyCorrections(archive, file, new Set(), now);
   const isWithdrawn = db.prepare('SELECT 1 FROM withdrawn WHERE id = ?');
-  const standing = file.reports.filter(({ id }) => !isWithdrawn.get(id));
+  const standing = read.filter(({ id }) => !isWithdrawn.get(id));
   const wanted = standing.filter(({ time }) => !isWithin(ledger.finalDays, stormDayOf(time)));
-  file.skipped.add('replaced by a correction', file.reports.length - standing.length);
+  file.skipped.add('replaced by a correction', read.length - standing.length);
   file.skipped.add('on days that have final reports', standing.length - wanted.length);
   reports.add(wanted);
+  noteFirstIds(db, wanted);
   return wanted;
 }

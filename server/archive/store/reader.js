@@ -33,7 +33,7 @@ export function openReader({ dataDir, clock, loading }) {
     SELECT storm_day AS date, report_count AS reportCount, max_hail_in AS maxHailIn, states
     FROM storm_days WHERE storm_day <= ? ORDER BY storm_day DESC LIMIT ?`);
   const recordsBetween = db.prepare(`
-    SELECT record FROM reports
+    SELECT record, coalesce(first_id, id) AS firstId FROM reports
     WHERE storm_day BETWEEN ? AND ? AND served AND time BETWEEN ? AND ? ORDER BY storm_day, time`);
   let seen = {};
   let index = {};
@@ -89,7 +89,7 @@ export function openReader({ dataDir, clock, loading }) {
     reportsBetween: inOneView(({ from, to }) =>
       recordsBetween
         .all(stormDayOf(from), stormDayOf(to), from, to)
-        .map(({ record }) => JSON.parse(record)),
+        .map(({ record, firstId }) => ({ ...JSON.parse(record), firstId })),
     ),
 
     close: () => db.close(),

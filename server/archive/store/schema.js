@@ -64,6 +64,12 @@ const MIGRATIONS = [
   CREATE INDEX reports_lacking_tracks ON reports (lacks_track) WHERE lacks_track;
   UPDATE final_years SET intact = 0;
 
+  -- The id that a preliminary report had before it was corrected.
+  ALTER TABLE reports ADD first_id TEXT;
+
+  -- Each preliminary day's rows as read, in JSON, for a correction that comes in another file.
+  CREATE TABLE feed_rows (storm_day TEXT PRIMARY KEY, rows TEXT NOT NULL);
+
   -- The storm days for which the feed now gives under half of the reports held, and since when.
   CREATE TABLE shrunken_days (storm_day TEXT PRIMARY KEY, since INTEGER NOT NULL);
 

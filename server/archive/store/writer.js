@@ -1,6 +1,5 @@
 import { clockInState } from '../../../core/localTime.js';
 import { stormDayOf } from '../../../core/stormDay.js';
-import { withCommas } from '../../../core/units.js';
 import { stormDayEnd } from '../coverage.js';
 import { storeDayPoints } from './dayPoints.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
@@ -96,6 +95,9 @@ function dropSuperseded(db, changedDays) {
     for (const stormDay of reports.pluck().all(range)) changedDays.add(stormDay);
     const days = db.prepare(`DELETE FROM feed_days WHERE ${between} RETURNING storm_day`);
     for (const stormDay of days.pluck().all(range)) changedDays.add(stormDay);
+    for (const table of ['feed_rows', 'shrunken_days']) {
+      db.prepare(`DELETE FROM ${table} WHERE ${between}`).run(range);
+    }
   }
 }
 
@@ -157,10 +159,4 @@ export function changeArchive(dataDir, now, change) {
 
 export const markUpdated = (db, now) => db.prepare('UPDATE archive SET updated_at = ?').run(now);
 
-export function refuseIfShrunk(period, heldCount, newCount) {
-  if (newCount * 2 >= heldCount) return;
-  const [held, offered] = [heldCount, newCount].map(withCommas);
-  throw new Error(
-    `it would replace the ${held} reports of ${period} with ${offered}, under half as many. If that is right, use --force`,
-  );
-}
+export const isShrunk = (heldCount, newCount) => newCount * 2 < heldCount;
