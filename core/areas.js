@@ -54,6 +54,12 @@ export function withArea(areas, { officeCode, name, point }, now) {
   return [...areas, area];
 }
 
+/** An area is a whole region, so a place in a town lends it only the town's name. */
+export function areaNameOf({ label, precision }) {
+  const parts = label.split(', ');
+  return parts.length > 2 && precision !== 'city' ? parts.slice(1).join(', ') : label;
+}
+
 export const tidyAreaName = (text) =>
   [...text.trim().replace(/\s+/g, ' ')].slice(0, MAX_AREA_NAME_LENGTH).join('');
 

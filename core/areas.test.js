@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { activeAreas, mayAddArea, subscriptionChanges, subscriptionOf, withArea } from './areas.js';
+import {
+  activeAreas,
+  areaNameOf,
+  mayAddArea,
+  subscriptionChanges,
+  subscriptionOf,
+  withArea,
+} from './areas.js';
 
 const NOW = Date.parse('2024-05-21T18:00Z');
 const one = withArea([], { officeCode: 'OUN', name: '  My   house ' }, NOW);
@@ -23,6 +30,17 @@ test('a new area has a tidy name, a rough point, and nothing opted in', () => {
     },
   ]);
   assert.deepEqual([two[1].lat, two[1].lon], [36.04, -95.99]);
+});
+
+test('an area is named for a town, and never for a house', () => {
+  for (const [precision, label, name = label] of [
+    ['address', '412 Maple St, Norman, OK 73069', 'Norman, OK 73069'],
+    ['point', '412 Maple St, Norman, OK 73069', 'Norman, OK 73069'],
+    ['zip', 'Norman, OK 73069'],
+    ['city', 'Wakefield, Sussex County, VA'],
+  ]) {
+    assert.equal(areaNameOf({ label, precision }), name);
+  }
 });
 
 test('the same office twice is one area', () => {

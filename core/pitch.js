@@ -1,6 +1,6 @@
 import { RADIANS } from './geo.js';
 
-const STEEPEST_DEG = 60;
+export const STEEPEST_DEG = 60;
 const HOLD_MS = 1500;
 const HOLD_SPREAD_DEG = 0.3;
 // An accelerometer at rest jitters by about as much as the hold allows, so samples are averaged.

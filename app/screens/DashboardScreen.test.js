@@ -66,7 +66,7 @@ test('the last search becomes the area in one tap, and the server gets only a ro
   const asked = jest.fn(() => ({ ...risk(15), officeCodes: ['OUN'] }));
   await openDashboard({ '/offices': asked, '/hail-risk': asked }, { records: { recents } });
   await press('Use 412 Maple St');
-  await findPicture(/^Hail risk 15%, 412 Maple St/);
+  await findPicture(/^Hail risk 15%, Norman, OK 73069/);
   expect(asked.mock.calls.map(([params]) => params)).toEqual(
     Array(2).fill({ lat: 35.22, lon: -97.44 }),
   );

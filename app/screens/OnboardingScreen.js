@@ -5,32 +5,37 @@ import { Mark } from '../components/shared/Mark';
 import { Page } from '../components/shared/Page';
 import { RoundIcon } from '../components/shared/RoundIcon';
 import { Text } from '../components/shared/Text';
+import { useLayout } from '../context/useLayout';
 import { changeSettings } from '../context/useSettings';
 import { useDeviceLocation } from '../hooks/shared/useDeviceLocation';
 import { BellIcon, LocateFixedIcon, MapIcon, SearchIcon } from '../styles/icons';
 
 const LINES = [
-  [SearchIcon, 'Search an address for hail since 2015.'],
-  [BellIcon, "See today's risk, and get storm warnings."],
+  [SearchIcon, 'Look up hail at an address.'],
+  [BellIcon, 'Get storm warnings.'],
   [MapIcon, COVERAGE_NOTE],
 ];
+
+// A shorter screen needs the room for the buttons.
+const MARK_FROM_HEIGHT = 760;
 
 const finish = () => changeSettings({ isOnboarded: true });
 
 export function OnboardingScreen() {
   const { locate, isLocating } = useDeviceLocation();
+  const { height } = useLayout();
   return (
     <Page title={PRODUCT_NAME}>
-      <View style={styles.mark}>
-        <Mark size={110} />
-      </View>
+      {height >= MARK_FROM_HEIGHT && (
+        <View style={styles.mark}>
+          <Mark size={150} />
+        </View>
+      )}
       <View style={styles.lines}>
         {LINES.map(([icon, words]) => (
           <View key={words} style={styles.line}>
-            <RoundIcon icon={icon} />
-            <Text kind="row" style={styles.words}>
-              {words}
-            </Text>
+            <RoundIcon icon={icon} size={32} />
+            <Text style={styles.words}>{words}</Text>
           </View>
         ))}
       </View>
@@ -40,7 +45,7 @@ export function OnboardingScreen() {
       <View style={styles.block}>
         <Button
           title="Use my location"
-          note="For the map, risk and forecast where you are"
+          note="For the map, risk and forecast"
           icon={LocateFixedIcon}
           busy={isLocating}
           onPress={() => locate({ quietly: true }).then(finish)}
@@ -53,7 +58,7 @@ export function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   mark: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  lines: { gap: 14 },
+  lines: { gap: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   words: { flex: 1 },
   block: { gap: 6 },

@@ -66,8 +66,8 @@ async function withBackup(t) {
 test('hail that comes after a restore is no rewrite of a digest that a phone has', async (t) => {
   const { rig, inbox, file } = await withBackup(t);
   const norman = { lat: 35.22, lon: -97.44, county: 'Cleveland', state: 'OK' };
-  const hail = (id) => ({
-    id,
+  const hail = (firstId) => ({
+    firstId,
     type: 'hail',
     sizeIn: 1,
     occurredAtUtc: '2024-05-21T21:30Z',

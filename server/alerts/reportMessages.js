@@ -10,19 +10,22 @@ import { digestText, summaryText } from './wording.js';
 // Older hail is history: an import or a late report of it tells nobody.
 const DIGEST_WINDOW_MS = 12 * HOUR_MS;
 
-const reportKey = (report) => `report:${report.id}`;
+// A correction is the same hail under a new `id`.
+const reportKey = ({ firstId }) => `report:${firstId}`;
+const eachOnce = (reports) => [...new Map(reports.map((each) => [each.firstId, each])).values()];
 
 /** One message to each office for the hail that has been reported since the last call. */
 export async function sendDigests({ clock, services, finder, mailbox }) {
   const now = clock();
-  const fresh = services.archive
-    .reportsBetween({ from: now - DIGEST_WINDOW_MS, to: now })
-    .filter((report) => report.type === 'hail' && !mailbox.isSettled(reportKey(report)));
+  const recent = services.archive.reportsBetween({ from: now - DIGEST_WINDOW_MS, to: now });
+  const fresh = eachOnce(recent).filter(
+    (report) => report.type === 'hail' && !mailbox.isSettled(reportKey(report)),
+  );
   if (fresh.length === 0 || finder.mappedOffices().length === 0) return;
 
   for (const [office, reports] of await finder.groupByOffice(fresh)) {
     // After a restore these may overlap a digest that a phone has, so it is told which they are.
-    const counted = reports.map(({ id, sizeIn }) => ({ id, sizeIn }));
+    const counted = reports.map(({ firstId, sizeIn }) => ({ id: firstId, sizeIn }));
     const key = `reportDigest:${office}:${hash('sha1', JSON.stringify(counted)).slice(0, 16)}`;
     const digest = {
       key,
@@ -53,7 +56,7 @@ export async function sendSummaries(parts) {
     if (!complete && !overdue) continue;
     if (!byDueTime.has(dueAt)) {
       const reports = services.archive.reportsBetween({ from: dueAt - DAY_MS, to: dueAt - 1 });
-      byDueTime.set(dueAt, await finder.groupByOffice(reports));
+      byDueTime.set(dueAt, await finder.groupByOffice(eachOnce(reports)));
     }
     const reports = byDueTime.get(dueAt).get(office) ?? [];
     const figures = reports.length > 0 ? reportFigures(reports) : {};

@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { writeCountyFile } from '../../testing/alertFiles.js';
-import { alertsRig, areaWith } from '../../testing/alertsRig.js';
+import { FAR_FUTURE, alertsRig, areaWith } from '../../testing/alertsRig.js';
+import { testServices } from '../../testing/services.js';
+import { startStandIn } from '../../testing/standIn.js';
+import { lsrReplies } from '../../testing/stormFiles.js';
 
 const NORMAN = { lat: 35.22, lon: -97.44, county: 'Cleveland', state: 'OK' };
 const TULSA = { lat: 36.15, lon: -95.95, county: 'Tulsa', state: 'OK' };
 const EIGHT_PM = '2024-05-22T01:00Z';
 
 const report = (time, sizeIn, where = NORMAN, type = 'hail') => ({
-  id: `${time}/${sizeIn}/${where.county}/${type}`,
+  firstId: `${time}/${sizeIn}/${where.county}/${type}`,
   occurredAtUtc: `2024-05-${time}:00.000Z`,
   type,
   sizeIn,
@@ -39,6 +42,37 @@ test('a digest gives the count and largest size of the new hail in each area', a
   rig.world.reports.push(report('21T21:10', 1.5));
   await rig.alerts.sendDigests();
   assert.deepEqual(figures(inbox).slice(2), [['OUN', 1, 1.5]]);
+});
+
+test('hail whose size an office corrects is counted once', async (t) => {
+  const now = Date.parse('2024-05-21T22:00Z');
+  const feed = [{ time: '2024-05-21T21:30Z', sizeIn: 1 }];
+  const standIn = await startStandIn(lsrReplies(feed));
+  t.after(standIn.close);
+  const { alerts, archive } = testServices(t, { upstream: standIn.url, now });
+  await alerts.importFile(writeCountyFile());
+  const { pushToken } = alerts.installs.register('phone', {
+    proUntil: FAR_FUTURE,
+    newsOptIn: false,
+  });
+  alerts.installs.subscribe('phone', areaWith('OUN'));
+  async function readFeed() {
+    await archive.syncRecent();
+    await alerts.sendDigests();
+  }
+  await readFeed();
+  feed.push(
+    { ...feed[0], sizeIn: 1.75, comment: 'Corrects previous hail report from Norman.' },
+    { time: '2024-05-21T21:50Z', sizeIn: 0.88 },
+  );
+  await readFeed();
+  assert.deepEqual(
+    figures(() => alerts.messagesFor(pushToken, 0).messages),
+    [
+      ['OUN', 1, 1],
+      ['OUN', 1, 0.88],
+    ],
+  );
 });
 
 test('old reports and sample reports send nothing', async (t) => {

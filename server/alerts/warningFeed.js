@@ -61,6 +61,8 @@ const detailsOf = (alert) => ({
   threat: threatOf(alert.parameters),
 });
 
+export const isTornado = ({ event }) => event === EVENT_BY_PHENOMENON.TO;
+
 export const isInForce = ({ endsAt }, now) => endsAt === null || endsAt > now;
 
 /**

@@ -1,7 +1,7 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../../core/dates.js';
 import { unavailable } from '../errors.js';
-import { WARNINGS_URL, isInForce, readWarnings } from './warningFeed.js';
+import { WARNINGS_URL, isInForce, isTornado, readWarnings } from './warningFeed.js';
 import { endedWarningText, warningText } from './wording.js';
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
@@ -25,13 +25,14 @@ export function createWarnings({ clock, upstream, sample }, mailbox) {
   }
 
   /** Sent at every poll, so that a warning also reaches someone who opts in while it is in force. */
-  async function mail({ warnings, polledAt }) {
+  async function mail({ warnings, polledAt }, previous) {
     const inForce = warnings.map(messageOf);
-    const keys = new Set(inForce.map(({ key }) => key));
+    // It takes two polls to end one: a poll can fall between the two parts of a partial cancel.
+    const listed = new Set([...warnings, ...(previous?.warnings ?? [])].map(keyOf));
     const ended = mailbox
       .openWarnings()
-      .filter(({ key }) => !keys.has(key))
-      .map((open) => ({ ...open, endsAt: polledAt, ...endedWarningText(open, polledAt) }));
+      .filter(({ key }) => previous && !listed.has(key))
+      .map((open) => ({ ...open, endsAt: polledAt, ...endedWarningText(open, previous.polledAt) }));
     for (const message of [...inForce, ...ended]) {
       mailbox.send({ kind: 'warning', ...message });
       await letRequestsIn();
@@ -40,11 +41,12 @@ export function createWarnings({ clock, upstream, sample }, mailbox) {
 
   async function poll() {
     const reply = await upstream.json(WARNINGS_URL, { timeoutMs: 20_000 });
+    const previous = latest;
     latest = { warnings: readWarnings(reply, clock()), polledAt: clock() };
-    if (!sample) await mail(latest);
+    if (!sample) await mail(latest, previous);
   }
 
-  /** `checkedAt` is when the feed last answered. Warnings are newest first. */
+  /** `checkedAt` is when the feed last answered. Tornado warnings come first, then the newest. */
   function check(offices) {
     const now = clock();
     if (!latest || now - latest.polledAt > STALE_AFTER_MS) {
@@ -52,7 +54,7 @@ export function createWarnings({ clock, upstream, sample }, mailbox) {
     }
     const active = latest.warnings
       .filter((warning) => offices.includes(warning.office) && isInForce(warning, now))
-      .sort((a, b) => b.sentAt - a.sentAt);
+      .sort((a, b) => isTornado(b) - isTornado(a) || b.sentAt - a.sentAt);
     return {
       activeCount: active.length,
       checkedAt: new Date(latest.polledAt).toISOString(),

@@ -66,6 +66,7 @@ test('an extension, an upgrade and a cancellation each come again under the same
   assert.deepEqual(upgraded.threat, { hailIn: 2.75, windMph: 80, tornado: 1, damage: 2 });
 
   rig.restart();
+  assert.deepEqual(await arrivalsAfter([]), []);
   const [ended] = await arrivalsAfter([]);
   assert.deepEqual(
     [ended.title, ended.body, ended.stale],
@@ -82,7 +83,7 @@ test('an extension, an upgrade and a cancellation each come again under the same
 test('a warning that runs out is left as it was, and one that comes back is in force', async (t) => {
   const { rig, inbox, message } = await setUp(t);
   const warning = message('NEW.KOUN.TO.W.0001');
-  for (const messages of [[warning], [], [warning]]) await rig.poll(messages);
+  for (const messages of [[warning], [], [], [warning]]) await rig.poll(messages);
   const [back] = inbox();
   assert.deepEqual([back.title, back.stale], ['Tornado Warning', false]);
   rig.world.now += 45 * MINUTE_MS;
@@ -127,6 +128,8 @@ test('a partial cancel leaves the warning in force, in either order', async (t) 
     await rig.poll(messages);
     assert.equal(count(), 1);
   }
+  await rig.poll([first, cancel]);
+  assert.equal(inbox()[0].stale, false, 'the rest may be a poll behind');
   await rig.poll([first, cancel]);
   assert.deepEqual([count(), inbox().map(({ stale }) => stale)], [0, [true]]);
 });

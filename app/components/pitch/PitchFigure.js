@@ -1,18 +1,24 @@
 import { StyleSheet, View } from 'react-native';
+import { STEEPEST_DEG } from '../../../core/pitch.js';
 import { Hero } from '../shared/Hero';
 import { Text } from '../shared/Text';
 import { RoofDrawing } from './RoofDrawing';
 
+function statusOf({ rise, heldAt }) {
+  if (rise === null) return `Pitch is read up to ${STEEPEST_DEG}°`;
+  return heldAt ? `Held at ${rise} in 12` : 'Keep still to hold the reading';
+}
+
 export function PitchFigure({ reading }) {
   const { angleDeg, rise, heldAt } = reading;
-  const angle = angleDeg.toFixed(1);
+  const angle = `${angleDeg.toFixed(1)}°`;
   return (
     <View style={styles.figure}>
       <RoofDrawing angleDeg={angleDeg} />
       {rise === null ? (
-        <Hero figure={angle} unit="°" caption="Too steep" />
+        <Hero figure={angle} caption="Too steep" />
       ) : (
-        <Hero figure={rise} unit="/12" caption={`${angle}°`} />
+        <Hero figure={rise} unit="/12" caption={angle} />
       )}
       <Text
         role="status"
@@ -21,7 +27,7 @@ export function PitchFigure({ reading }) {
         bold={Boolean(heldAt)}
         centered
       >
-        {heldAt ? `Held at ${rise} in 12` : 'Keep still to hold the reading'}
+        {statusOf(reading)}
       </Text>
     </View>
   );

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     borderRadius: RADIUS.group,
   },
-  message: { flex: 1, paddingVertical: 12 },
+  message: { flex: 1, marginVertical: 12 },
   action: { justifyContent: 'center', paddingLeft: 12 },
 });

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { mayAddArea } from '../../../core/areas.js';
+import { areaNameOf, mayAddArea } from '../../../core/areas.js';
 import { OFFICE_BY_CODE } from '../../../core/offices.js';
 import { findOfficeCodes } from '../../api/alerts';
 import { usePlan } from '../../context/PlanContext';
@@ -27,7 +27,7 @@ export function useAddArea(onAdded) {
   const withinLimit = useAreaLimit();
 
   function addOffice(officeCode, place = OFFICE_BY_CODE.get(officeCode).town) {
-    const name = place.label;
+    const name = areaNameOf(place);
     const twin = areas.find((area) => area.officeCode === officeCode);
     if (twin) {
       showToast({ message: `Your area "${twin.name}" already covers ${name}.` });

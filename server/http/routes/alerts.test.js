@@ -29,17 +29,21 @@ async function setUp(t, serviceOptions, appOptions) {
 
 test('/alerts/check is a 503 until a poll succeeds', async (t) => {
   const warning = alertMessage('NEW.KOUN.TO.W.0001', { at: Date.now() });
-  const standIn = await startStandIn({ [WARNINGS_PATH]: alertsReply([warning]) });
+  const newer = alertMessage('NEW.KTSA.FF.W.0001', { at: Date.now() + 1 });
+  const standIn = await startStandIn({ [WARNINGS_PATH]: alertsReply([newer, warning]) });
   t.after(standIn.close);
   const { services, call } = await setUp(t, { upstream: standIn.url });
   assert.equal((await call('GET', '/alerts/check?areas=OUN')).status, 503);
   await services.alerts.pollWarnings();
   const reply = await call('GET', '/alerts/check?areas=oun,%20TSA');
-  assert.equal(reply.activeCount, 1);
+  assert.equal(reply.activeCount, 2);
   assert.equal(Date.parse(reply.checkedAt), services.alerts.warningsPolledAt());
   assert.deepEqual(
     reply.warnings.map(({ areaId, title }) => [areaId, title]),
-    [['OUN', 'Tornado Warning']],
+    [
+      ['OUN', 'Tornado Warning'],
+      ['TSA', 'Flash Flood Warning'],
+    ],
   );
 });
 
