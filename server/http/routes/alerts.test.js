@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { distanceMi } from '../../../core/geo.js';
 import { OFFICES } from '../../../core/offices.js';
 import { writeCountyFile } from '../../../testing/alertFiles.js';
-import { areaWith } from '../../../testing/alertsRig.js';
+import { FAR_FUTURE, areaWith } from '../../../testing/alertsRig.js';
 import { runHailServer } from '../../../testing/hailServer.js';
 import { testApp, testServices } from '../../../testing/services.js';
 import { startStandIn } from '../../../testing/standIn.js';
@@ -135,7 +135,13 @@ test('one client can add only so many installs an hour', async (t) => {
   assert.deepEqual(statuses.slice(-3), [200, 429, 200]);
 });
 
-test('the demo runs no job that sends a message', (t) => {
-  const names = alertsJobs(testServices(t, { sample: true })).map(({ name }) => name);
-  assert.deepEqual(names, ['old messages']);
+test("the demo's warnings are counted, and its weather is mailed to nobody", async (t) => {
+  const services = testServices(t, { sample: true, now: Date.parse('2024-05-22T01:30Z') });
+  const { alerts } = services;
+  await services.archive.loadSample();
+  const { pushToken } = alerts.installs.register('phone', { ...FREE, proUntil: FAR_FUTURE });
+  for (const { code } of OFFICES) alerts.installs.subscribe('phone', areaWith(code));
+  for (const job of alertsJobs(services)) await job.run();
+  assert.ok(alerts.checkWarnings(OFFICES.map(({ code }) => code)).activeCount > 0);
+  assert.deepEqual(alerts.messagesFor(pushToken, 0).messages, []);
 });
