@@ -27,7 +27,7 @@ export function explain(error) {
     return 'The disk is full. What was stored before is intact: free some space and try again.';
   }
   if (isDamage(error)) {
-    return `${error.file ?? 'A database in the data folder'} is damaged (${error.message}). Move it away and start again: all but alerts.db is downloaded anew, and alerts.db is restored from your backup.`;
+    return `${error.file ?? 'A database in the data folder'} is damaged (${error.message}). Move it away and start again: all but alerts.db is downloaded anew, and \`hail-server restore FILE\` brings that back.`;
   }
   if (/^SQLITE_IOERR/.test(error.code)) {
     return `${error.file ?? 'A database in the data folder'} could not be read or written (${error.code}): the disk may be full, over its quota or failing. What was stored before is intact.`;

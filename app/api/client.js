@@ -2,6 +2,8 @@ import axios from 'axios';
 import Constants from 'expo-constants';
 
 const TIMEOUT_MS = 8000;
+/** These are about the form of a request, and their messages are written for a programmer. */
+const OUR_FAULTS = [400, 401, 413, 415];
 
 /** Empty in the browser build, which the backend itself serves. */
 export const API_URL = (Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/, '');
@@ -9,7 +11,8 @@ export const API_URL = (Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/
 /** `message` is fit to show. With no `status`, our server never answered. */
 export class ApiError extends Error {
   constructor({ status, data, timedOut = false } = {}) {
-    super(data?.message ?? "Couldn't reach the server.");
+    const said = OUR_FAULTS.includes(status) ? 'Something went wrong. Try again.' : data?.message;
+    super(said ?? "Couldn't reach the server.");
     this.status = status;
     this.data = data;
     this.timedOut = timedOut;

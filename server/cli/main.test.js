@@ -4,6 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { runHailServer, startHailServer } from '../../testing/hailServer.js';
 import { startStandIn } from '../../testing/standIn.js';
 import { tempDir } from '../../testing/tempDir.js';
@@ -16,6 +17,20 @@ test('serve answers on an empty folder, logs no query, and stops cleanly on SIGT
   assert.equal(history.status, 503);
   assert.match((await history.json()).message, /aren't available yet/);
   assert.doesNotMatch(server.output, /35\.2226|Maple/);
+});
+
+test('with no network it says so once, with the time', async (t) => {
+  const hangUp = (request, response) => response.destroy();
+  const standIn = await startStandIn(new Proxy({}, { get: () => hangUp }));
+  t.after(standIn.close);
+  const server = await startHailServer(['--upstream', standIn.url]);
+  t.after(server.stop);
+  const metrics = async () => (await fetch(`${server.url}/metrics`)).text();
+  while (!/failures{name="Radar hail archive"} [1-9]/.test(await metrics())) await sleep(50);
+  const [serving, ...others] = server.output.trim().split('\n');
+  assert.match(serving, /^20\d\d-\d\d-\d\dT[\d:.]+Z Serving at http/);
+  assert.equal(others.length, 1, server.output);
+  assert.match(others[0], /^20\S+Z .*Is the network up/);
 });
 
 test('a connection that sends nothing does not keep it from stopping', async () => {

@@ -11,13 +11,11 @@ import { importFiles } from './importFiles.js';
 const STOP_GRACE_MS = 2000;
 
 /** All that the demo's first screens ask for, so that none of them meets a server still loading. */
-export async function loadSample(services) {
-  services.mesh.refuseIfReal();
-  await services.archive.loadSample();
-  await services.mesh.loadSample();
-  await services.places.loadSample();
-  const { weather, alerts } = services;
+export async function loadSample({ archive, mesh, places, weather, alerts }) {
+  mesh.refuseIfReal();
   await Promise.all([
+    archive.loadSample().then(mesh.loadSample),
+    places.loadSample(),
     weather.refreshGuidance(),
     weather.refreshOutlooks(),
     alerts.downloadCounties(),

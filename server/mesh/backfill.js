@@ -17,6 +17,7 @@ function sizeOf(days) {
 export function createBackfill({ clock, log }, source, heldDays, since) {
   let work = null;
   let lastOutcome;
+  let hasSaidSize = false;
 
   function endedDays() {
     const [first, today] = [since, stormDayOf(clock())].map(dayNumberOf);
@@ -43,12 +44,6 @@ export function createBackfill({ clock, log }, source, heldDays, since) {
     const ended = endedDays();
     const wanted = ended.filter((day) => held.get(day) !== null).map(stormDayNumbered);
     const total = withCommas(wanted.length);
-    if (wanted.length > 0 && lastOutcome === undefined) {
-      log.info(
-        `Radar hail: storm days to fetch: ${total}, about ${sizeOf(wanted.length)}. --radar-since limits this.`,
-      );
-    }
-    lastOutcome ??= '';
     let loaded = 0;
     work = {
       daysLoaded: ended.length - wanted.length,
@@ -57,6 +52,13 @@ export function createBackfill({ clock, log }, source, heldDays, since) {
     };
     try {
       await fetchAll(wanted, (stormDay, isLoaded) => {
+        // Only once the source answers: with no network, the log has one line in all.
+        if (!hasSaidSize) {
+          log.info(
+            `Radar hail: storm days to fetch: ${total}, about ${sizeOf(wanted.length)}. --radar-since limits this.`,
+          );
+        }
+        hasSaidSize = true;
         work.left -= 1;
         if (!isLoaded) return;
         work.daysLoaded += 1;

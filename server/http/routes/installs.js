@@ -68,10 +68,7 @@ export async function installRoutes(app, { services, rateLimit }) {
       const installId = secretOf(request);
       const counted = countNewInstall && !installs.isRegistered(installId);
       if (counted && (await countNewInstall(request)).isExceeded) {
-        throw new Refusal(
-          429,
-          `Over ${NEW_INSTALLS_AN_HOUR} new installs an hour from one client.`,
-        );
+        throw new Refusal(429, 'Too many new phones from this network. Try again in an hour.');
       }
       return installs.register(installId, request.body);
     },
