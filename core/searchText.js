@@ -4,7 +4,8 @@ import { STATE_BY_CODE } from './states.js';
 // A character takes up to 9 bytes in a URL, and Node refuses a request whose head is over 16 KB.
 export const MAX_QUERY_LENGTH = 1500;
 
-const LINE_BREAKS = /[\n\r\u2028\u2029]/;
+// A tab parts the cells of a row.
+const LINE_BREAKS = /[\n\r\t\u2028\u2029]/;
 // Pasted text carries direction marks and zero-width spaces. Half an emoji cannot go in a URL.
 const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ud800-\udfff\ufeff]/g;
 const WORDS = /[a-z0-9\u00c0-\u024f]+/gi;

@@ -43,6 +43,15 @@ export function clearIf(isClear, results) {
   return results;
 }
 
+export const unconfirmed = (results) => results.map(({ clear, ...result }) => result);
+
+const nameOf = ({ address, label }) => `${address} ${label}`;
+
+export const distinct = (results) =>
+  results
+    .filter((result, at) => results.findIndex((other) => nameOf(other) === nameOf(result)) === at)
+    .slice(0, MAX_RESULTS);
+
 /** The tables put a few numbers on two blocks. The label of the second says where it lies. */
 export function tellTwinsApart(results) {
   return results.map((result) => {

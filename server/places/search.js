@@ -1,12 +1,16 @@
 import { isInCoverageBox } from '../../core/geo.js';
-import { searchAddress, searchStreets } from './addressSearch.js';
-import { readEndings, zipOf } from './query/ending.js';
-import { findHouse } from './query/house.js';
-import { readPoint } from './query/point.js';
-import { reworded, withoutClutter } from './query/rewordings.js';
+import { searchStreets } from './addressSearch.js';
+import { searchHouses } from './houseSearch.js';
+import { readEndings } from './query/ending.js';
+import { withLinksRead } from './query/links.js';
+import { readText } from './query/locality.js';
+import { withSpacePut } from './query/missingSpace.js';
+import { findPoint } from './query/point.js';
+import { spanOf } from './query/spans.js';
 import { isPlainSuffix } from './query/streetName.js';
+import { tidy } from './query/tidy.js';
 import { splitWords } from './query/words.js';
-import { MAX_RESULTS, clearIf, pointResult } from './results.js';
+import { MAX_RESULTS, clearIf, pointResult, unconfirmed } from './results.js';
 import { searchTowns, searchZips } from './townSearch.js';
 
 /**
@@ -18,61 +22,58 @@ import { searchTowns, searchZips } from './townSearch.js';
  * @property {ReturnType<typeof import('./streets/marks.js').createMarker>} markStreets
  */
 
-const ZIP_THEN_STATE = /(?<=[a-z],? )(\d{5}),? ([a-z]{2})$/i;
+const ONLY_ZIP = /^\s*(?:(\d{1,5})|(\d{5})[ -]?\d{1,4})\s*$/;
+const NUMBERED = /\d|\bone\b/i;
 
-/** "Norman 73069 OK" in the usual order. */
-const withZipLast = ({ zipWithCode }, text) =>
-  text.replace(ZIP_THEN_STATE, (typed, zip, state) =>
-    zipWithCode(zip)?.state === state.toUpperCase() ? `${state} ${zip}` : typed,
-  );
-
-function searchWithoutHouse(tables, query, near) {
-  const { words } = query;
+function townsNamed({ gazetteer }, { words }, near) {
   const endings = readEndings(words);
-  const towns = endings[0].zip ? [] : searchTowns(tables.gazetteer, words, endings, near);
-  const looksLikeStreet = words.some((word, at) => at > 0 && isPlainSuffix(word));
-  if (towns.length > 0 && (towns[0].clear || !looksLikeStreet)) return towns;
-  const streets = searchStreets(tables, query, near, {
-    looksLikeStreet: looksLikeStreet && towns.length === 0,
-  });
-  return [...streets, ...towns].slice(0, MAX_RESULTS);
+  return endings[0].zip ? [] : searchTowns(gazetteer, words, endings, near);
 }
 
-/** "73069 Norman": the ZIP, unless a house there has that number. */
-function searchZipFirst(tables, { words: [zip, ...rest] }) {
-  const results = searchStreets(tables, { words: [...rest, zip], breaks: [] }, undefined, {});
-  return results[0]?.clear && results[0].precision === 'zip' ? results : [];
+const looksLikeStreet = ({ words }) => words.some((word, at) => at > 0 && isPlainSuffix(word));
+
+const isOnlyTown = (query, towns) =>
+  towns.length > 0 && (towns[0].clear || !looksLikeStreet(query));
+
+/** A street, a corner or a landmark, or a town among other words. */
+function searchWithoutHouse(tables, { query, localities, near }) {
+  const locality =
+    localities.find((each) => each?.isFirm) ?? localities.findLast((each) => each?.hasZip);
+  const span = locality ? spanOf(query, 0, locality.start, locality) : query;
+  const towns = townsNamed(tables, span, near);
+  const isStreet = looksLikeStreet(span) && towns.length === 0;
+  const streets = isOnlyTown(span, towns) ? [] : searchStreets(tables, span, near, { isStreet });
+  const results = [...streets, ...towns].slice(0, MAX_RESULTS);
+  return span.isGuess ? unconfirmed(results) : results;
 }
 
-function searchWords(tables, text, near) {
-  const query = splitWords(withZipLast(tables.gazetteer, text));
-  const { words } = query;
-  if (words.length === 0) return [];
-  if (words.length === 1 && /^\d{1,5}$/.test(words[0]))
-    return searchZips(tables.gazetteer, words[0], near);
-  const house = findHouse(query);
-  if (!house) return searchWithoutHouse(tables, query, near);
-  const results = searchAddress(tables, query, house, near);
-  const zips =
-    zipOf(words[0]) && results[0]?.precision !== 'address' ? searchZipFirst(tables, query) : [];
-  if (zips.length > 0) return zips;
+function searchWords(tables, query, near) {
+  if (query.words.length === 0) return [];
+  const text = withSpacePut(readText(tables.gazetteer, query, near));
+  const houses = searchHouses(tables, text);
   // What looked like a house may be a part of a name, as in "One Loudoun" or "A1A".
-  return results.length > 0 || /^\d+$/.test(words[0])
-    ? results
-    : searchWithoutHouse(tables, query, near);
+  const isHouse = /^\d+$/.test(query.words[0]) && !text.localities.some((each) => each?.isFirm);
+  return houses.length > 0 || isHouse ? houses : searchWithoutHouse(tables, text);
 }
-
-const unconfirmed = (results) => results.map(({ clear, ...result }) => result);
-
-const exactness = ([first]) => (first ? 1 + ['street', 'address'].indexOf(first.precision) : -1);
 
 function searchText(tables, text, near) {
-  const results = searchWords(tables, text, near);
-  const other = !results[0]?.clear && reworded(text);
-  if (!other) return results;
-  const others = searchWords(tables, other.text, near);
-  if (exactness(others) < exactness(results) + Number(other.guess)) return results;
-  return other.guess ? unconfirmed(others) : others;
+  const [, started, zip = started] = ONLY_ZIP.exec(text) ?? [];
+  if (zip) return searchZips(tables.gazetteer, zip, near);
+  // Most keystrokes are of a town, and need nothing more.
+  const typed = splitWords(text);
+  if (typed.words.length === 0) return [];
+  const towns = NUMBERED.test(text) ? [] : townsNamed(tables, typed, near);
+  return isOnlyTown(typed, towns) ? towns : searchWords(tables, splitWords(tidy(text)), near);
+}
+
+/** Beside an address, coordinates may be only the middle of a map, so a house that is found wins. */
+function searchPoint(tables, { point, rest }) {
+  const locality = tables.gazetteer.localityAt(point);
+  const others = /\d/.test(rest) ? searchText(tables, rest, locality ? point : undefined) : [];
+  const houses = others.filter(({ precision, standIn }) => precision === 'address' || standIn);
+  const points = locality ? [pointResult(point, locality)] : [];
+  const results = houses[0]?.standIn ? [...points, ...houses] : [...houses, ...points];
+  return clearIf(houses.length === 0, results.slice(0, MAX_RESULTS));
 }
 
 /** A result's own label finds that result, even among equals. */
@@ -87,12 +88,10 @@ function withLabelFirst(results, text) {
  * @param {{ lat: number, lon: number }} [near]
  * @returns {import('../../core/place.js').Place[]} the best first
  */
-export function search(tables, text, near) {
-  const point = readPoint(text);
-  if (point) {
-    const locality = tables.gazetteer.localityAt(point);
-    return clearIf(true, locality ? [pointResult(point, locality)] : []);
-  }
+export function search(tables, typed, near) {
+  const text = withLinksRead(typed);
+  const found = findPoint(text);
+  if (found) return searchPoint(tables, found);
   const center = near && isInCoverageBox(near) ? near : undefined;
-  return withLabelFirst(searchText(tables, withoutClutter(text), center), text.trim());
+  return withLabelFirst(searchText(tables, text, center), typed.trim());
 }

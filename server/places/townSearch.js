@@ -1,6 +1,6 @@
 import { EXACT, STARTED, Shortlist } from './gazetteer/nameIndex.js';
 import { DOMINANCE } from './gazetteer/townNames.js';
-import { keyOf } from './query/words.js';
+import { keyOf, withPossessive } from './query/words.js';
 import { MAX_RESULTS, clearIf, townResult, zipResult } from './results.js';
 
 const MIN_TYPO_LETTERS = 4;
@@ -10,7 +10,9 @@ const LIKELY_WEIGHT = 10_000;
 function keysOf(words, open) {
   const key = keyOf(words);
   const asTyped = open ? keyOf(words.slice(0, -1)) + words.at(-1) : key;
-  return asTyped === key ? [key] : [key, asTyped];
+  const possessive = withPossessive(words);
+  const keys = asTyped === key ? [key] : [key, asTyped];
+  return possessive ? [...keys, keyOf(possessive)] : keys;
 }
 
 /**

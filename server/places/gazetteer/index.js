@@ -1,5 +1,6 @@
 import { distanceMi, isInCoverageBox } from '../../../core/geo.js';
 import { countiesAround } from './counties.js';
+import { indexCounties } from './countyNames.js';
 import { indexByLocation, leastBy } from './grid.js';
 import { NameIndex } from './nameIndex.js';
 import { loadTables } from './snapshot.js';
@@ -23,6 +24,7 @@ function open() {
     places: zips,
     weights: zips.map(({ hasArea, postalTown }) => (hasArea ? postalTown.population : 1)),
   });
+  const countiesByName = indexCounties(counties, zips);
   const townsAround = indexByLocation(towns);
 
   function nearestTown(point, state) {
@@ -59,6 +61,7 @@ function open() {
     counties,
     townIndex: new NameIndex(names),
     zipIndex,
+    countiesNamed: (key) => countiesByName.get(key),
     zipWithCode: (code) => zipIndex.first(String(code).padStart(5, '0')),
     zipsAround: indexByLocation(zips.filter(({ hasArea }) => hasArea)),
     localityAt,

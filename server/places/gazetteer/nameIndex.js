@@ -64,6 +64,12 @@ export class NameIndex {
     return node ? this.places[this.tree.start[node]] : undefined;
   }
 
+  /** The places that have this very key; undefined if no key even starts with it. */
+  named(key) {
+    const node = this.tree.find(key);
+    return node ? this.places.slice(this.tree.start[node], this.tree.wholeEnd[node]) : undefined;
+  }
+
   /** @param {{ states?: string[], near?: object, started?: boolean }} wish */
   collect(key, wish, shortlist) {
     const node = this.tree.find(key);

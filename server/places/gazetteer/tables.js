@@ -1,6 +1,7 @@
 import { distanceMi } from '../../../core/geo.js';
 import { keyOf, splitWords } from '../query/words.js';
 import { countiesAround, readCounties } from './counties.js';
+import { countyLabel } from './countyNames.js';
 import { addTo, leastBy } from './grid.js';
 import { censusPlaces, populatedPlaces, postalCodes } from './sources.js';
 import { DOMINANCE, radiusMi } from './townNames.js';
@@ -118,7 +119,7 @@ function tellNamesakesApart(byName, counties) {
       const county = countiesAround(counties, town, STRAY_ZIP_MI).find(
         ({ state }) => state === town.state,
       );
-      if (county) town.countyName = `${county.name} ${town.state === 'LA' ? 'Parish' : 'County'}`;
+      if (county) town.countyName = countyLabel(county);
     }
   }
 }

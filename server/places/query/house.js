@@ -1,6 +1,4 @@
-import { routeKind } from './routes.js';
-import { isPlainSuffix } from './streetName.js';
-import { isUnitWord } from './unit.js';
+import { isStreetWord } from './streetPart.js';
 
 /**
  * A house number is counted within its series: 3456 in "n12w" for Wisconsin's N12 W3456, 15 in
@@ -10,6 +8,7 @@ import { isUnitWord } from './unit.js';
  * @typedef {object} House
  * @property {string} text as a label shows it
  * @property {HouseNumber[]} numbers what it may mean; none for a PO box
+ * @property {boolean} [isGuess] it stands for a block, or is the first of two
  * @property {number} next the place of the word after it
  */
 
@@ -17,6 +16,7 @@ const NUMBER = /^(\d{1,4}-|[nsew]\d{1,4}[nsew]|\d{1,3}[nsew]|[a-z]{1,2})?(\d{1,7
 const GRID_HALF = /^[nsew]\d+$/;
 const BOX =
   /^(?:(?:po|p o|post office|(?:rr|hc|rural route) \d+) ?)?(?:box|pob) ?(?:# )?\d+[a-z]?\b/;
+const STARTS_BOX = /^(p|pob?\d*|post|box\d*|rr|hc|rural)$/;
 const WIDEST_SPAN = 50;
 
 /** @returns {HouseNumber} for any text that ends in digits, as the Census ranges do */
@@ -37,19 +37,6 @@ function meanings(series, digits) {
   return [{ series, number }, ...(!series && digits.length > 2 ? [hyphenated] : [])];
 }
 
-function houseAt(words, at) {
-  const taken = GRID_HALF.test(words[at]) && GRID_HALF.test(words[at + 1]) ? 2 : 1;
-  const typed = words.slice(at, at + taken).join('');
-  const found = NUMBER.exec(typed === 'one' ? '1' : typed);
-  if (!found) return null;
-  const half = words[at + taken] === '1/2';
-  return {
-    text: found[0].toUpperCase() + (half ? ' 1/2' : ''),
-    numbers: meanings(found[1] ?? '', found[2]),
-    next: at + taken + Number(half),
-  };
-}
-
 function boxText(typed) {
   const [box, route] = typed
     .toUpperCase()
@@ -58,21 +45,32 @@ function boxText(typed) {
   return `${route ? `${typed.startsWith('hc') ? 'HC' : 'RR'} ${route}` : 'PO'} Box ${box}`;
 }
 
-/** Whether a house follows a name or a unit, as in "Acme Roofing, 412 Maple St". */
-function followsOtherText({ words, breaks }, at) {
-  if (isUnitWord(words[at - 1]) || breaks.includes(at + 1)) return false;
-  if (breaks.includes(at)) return words.length - at > 2;
-  return !routeKind([words[at - 1]]) && words.slice(at + 2).some(isPlainSuffix);
+/** How many words after a number widen it: "400 block of", "412 and 414". */
+function wideningLength(number, [first, second]) {
+  if (/^(block|blk)$/.test(first)) return second === 'of' ? 2 : 1;
+  const isNeighbor = (word) =>
+    word > number && word - number <= WIDEST_SPAN && (word - number) % 2 === 0;
+  if (/^(and|or|to)$/.test(first)) return isNeighbor(second) ? 2 : 0;
+  return number >= 100 && isNeighbor(first) && !isStreetWord(second) ? 1 : 0;
 }
 
-/** @returns {House | null} the house or PO box that a query names */
-export function findHouse(query) {
-  const { words } = query;
-  const box = BOX.exec(words.slice(0, 6).join(' '));
-  if (box) return { text: boxText(box[0]), numbers: [], next: box[0].split(' ').length };
-  for (let at = 0; at < words.length - 1; at += 1) {
-    const house = /\d|^one$/.test(words[at]) && houseAt(words, at);
-    if (house && (at === 0 || followsOtherText(query, at))) return house;
-  }
-  return null;
+/** @returns {House | null} the house or PO box that may start at this word */
+export function houseAt({ words, breaks }, at) {
+  const box = STARTS_BOX.test(words[at]) && BOX.exec(words.slice(at, at + 6).join(' '));
+  if (box) return { text: boxText(box[0]), numbers: [], next: at + box[0].split(' ').length };
+  const taken = GRID_HALF.test(words[at]) && GRID_HALF.test(words[at + 1]) ? 2 : 1;
+  const typed = taken === 2 ? words[at] + words[at + 1] : words[at];
+  const found = NUMBER.exec(typed === 'one' ? '1' : typed);
+  if (!found) return null;
+  const half = words[at + taken] === '1/2';
+  const end = at + taken + Number(half);
+  const widening = breaks.includes(end)
+    ? 0
+    : wideningLength(Number(typed), words.slice(end, end + 2));
+  return {
+    text: found[0].toUpperCase() + (half ? ' 1/2' : ''),
+    numbers: meanings(found[1] ?? '', found[2]),
+    isGuess: widening > 0,
+    next: end + widening,
+  };
 }

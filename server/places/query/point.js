@@ -1,26 +1,57 @@
-const DEGREES = String.raw`([-+]?\d{1,3}(?:\.\d+)?)\s*°?\s*(?:(\d{1,2}(?:\.\d+)?)\s*['′’]\s*)?(?:(\d{1,2}(?:\.\d+)?)\s*["″”]\s*)?`;
-const POINT = new RegExp(String.raw`^${DEGREES}([ns])?[\s,;/]+${DEGREES}([ew])?$`, 'i');
+import { isInCoverageBox } from '../../../core/geo.js';
 
-const LABELS_AND_BRACKETS = /\b(lat(itude)?|lo?ng|lon(gitude)?)\b[:=]?|[()[\]@]|\.\s*$/gi;
-const LETTERS_FIRST = /^([ns]) ?(\d.*?)[ ,]+([ew]) ?(\d.*)$/i;
+const SIXTIETHS = String.raw`([0-5]?\d(?:\.\d+)?)`;
+const WHOLE_DEGREES = String.raw`(\d{1,3})(?: ?(?:°|deg|d|:) ?|[ -])${SIXTIETHS}(?:(?: ?(?:'|min|m|:) ?|[ -])${SIXTIETHS})?(?: ?(?:"|'|sec|s(?=[nw])))?`;
+const ANGLE = String.raw`([-+]?)(?:${WHOLE_DEGREES}|(\d{1,3}(?:[.,]\d{3,}|\.\d+)?)(?: ?°)?)`;
+const SIDE = String.raw`(north|south|east|west|[nsew])`;
+const BETWEEN = String.raw`(?:[ ,;/+&]{1,4}|(?=-)|(?<=[nsew]))`;
+const pair = (half) => new RegExp(String.raw`(?<![\w.,])${half}${BETWEEN}${half}(?!\w)`, 'g');
+// Each half has seven groups: its side, before or after the five of its angle.
+const PAIRS = [pair(`${SIDE} ?${ANGLE}()`), pair(`()${ANGLE}(?: ?${SIDE})?`)];
 
-function toDegrees([degrees, minutes = 0, seconds = 0, side = '']) {
-  const size = Math.abs(degrees) + minutes / 60 + seconds / 3600;
-  return degrees.startsWith('-') || /[sw]/i.test(side) ? -size : size;
+const LABELS = /["']?\b(lat(itude)?|lo?ng|lon(gitude)?)\b["']? ?[:=]?/g;
+const ANY_POINT = /\d(\.\d|,\d{3}|\s*[°º˚]|[\s,]+[−–-]\d|\D{0,4}n\b[\s,]*\d)|\bn ?\d+\D\d/i;
+
+const plainSigns = (text) =>
+  text
+    .toLowerCase()
+    .replace(/[º˚]/g, '°')
+    .replace(/[″”“]|['′’]{2}/g, '"')
+    .replace(/[′’‘]/g, "'")
+    .replace(/[−–]/g, '-')
+    .replace(LABELS, ' ')
+    .replace(/\s+/g, ' ');
+
+function readHalf([before, sign, whole, minutes = 0, seconds = 0, decimal, after]) {
+  const side = (before || after)?.[0];
+  const size = Number(whole ?? decimal.replace(',', '.')) + minutes / 60 + seconds / 3600;
+  return {
+    degrees: sign === '-' || side === 's' || side === 'w' ? -size : size,
+    // Unlike "35 N 97 W", which is a house in Utah.
+    isFine: whole ? Boolean(side || sign || seconds) : /[.,]/.test(decimal),
+  };
 }
 
-/** "35.22, -97.44", or the same with degrees, minutes and compass letters; else null. */
-export function readPoint(text) {
-  if (!/\d(\.\d|\s*°|[\s,]+[−-]\d)/.test(text)) return null;
-  const plain = text
-    .replace(LABELS_AND_BRACKETS, ' ')
-    .trim()
-    .replace(/\s+/g, ' ')
-    .replace(/[−–]/g, '-')
-    .replace(LETTERS_FIRST, '$2$1 $4$3');
-  const found = POINT.exec(plain);
-  if (!found) return null;
-  const [first, second] = [found.slice(1, 5), found.slice(5, 9)].map(toDegrees);
-  // GIS programs put the longitude first. Here it is always the negative one.
-  return first < 0 && second > 0 ? { lat: second, lon: first } : { lat: first, lon: second };
+/**
+ * Coordinates in a text: decimal, or degrees and minutes with signs or compass letters.
+ * @returns {{ point: { lat: number, lon: number }, rest: string } | undefined} `rest` is the text
+ *   around them
+ */
+export function findPoint(typed) {
+  if (!ANY_POINT.test(typed)) return undefined;
+  const text = plainSigns(typed);
+  for (const pattern of PAIRS) {
+    pattern.lastIndex = 0;
+    for (let found; (found = pattern.exec(text)); pattern.lastIndex = found.index + 1) {
+      const halves = [found.slice(1, 8), found.slice(8)].map(readHalf);
+      // GIS programs put the longitude first. Here it is always the negative one.
+      const [lon, lat] = halves.map(({ degrees }) => degrees).sort((a, b) => a - b);
+      const rest = `${text.slice(0, found.index)},${text.slice(pattern.lastIndex)}`;
+      const isMeant = /\w/.test(rest)
+        ? halves.every(({ isFine }) => isFine) && isInCoverageBox({ lat, lon })
+        : halves.some(({ isFine }) => isFine) || /°|[ ,]-/.test(text);
+      if (isMeant) return { point: { lat, lon }, rest };
+    }
+  }
+  return undefined;
 }

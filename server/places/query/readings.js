@@ -3,9 +3,10 @@ import { EXACT, STARTED } from '../gazetteer/nameIndex.js';
 import { townFits } from '../gazetteer/townNames.js';
 import { readEndings } from './ending.js';
 import { routeKind } from './routes.js';
-import { looksComplete } from './streetName.js';
-import { isStreetWord, streetsIn } from './streetPart.js';
+import { isPlainSuffix, looksComplete } from './streetName.js';
+import { isStreetWord, streetLength, streetsIn } from './streetPart.js';
 import { townsBefore } from './townPart.js';
+import { DIRECTIONS } from './words.js';
 
 /**
  * One way to divide a query into a street and where it lies.
@@ -16,6 +17,7 @@ import { townsBefore } from './townPart.js';
  * @property {{ place: object, quality: number }[]} towns empty if none was typed
  * @property {number} townLetters how much of the town was typed
  * @property {object} [zip]
+ * @property {object} [county] typed in place of a town
  * @property {string[]} [states]
  * @property {boolean} doubtful a part of the query was left out, or disagrees with the rest
  * @property {boolean} leftOut words after the street were ignored
@@ -30,6 +32,7 @@ const COST = {
   farFromZip: 2,
   noState: 0.5,
   noTown: 1,
+  spellsState: 1,
   townWord: -0.05,
 };
 
@@ -39,30 +42,42 @@ function townCost([{ quality }], wordCount, isBound) {
 }
 
 /** The ways in which a town, or none, can come before an Ending. The street stops at `start`. */
-function townChoices({ gazetteer, query, from, near, stateDisagrees }, ending, zip) {
+function townChoices({ gazetteer, query, near, stateDisagrees }, ending, zip) {
   const { end, states, wholeState } = ending;
   const bound = { ...ending, states: states ?? (zip && [zip.state]) };
-  const named = townsBefore(gazetteer, query, from, bound, zip ?? near);
+  const named = query.county ? [] : townsBefore(gazetteer, query, bound, zip ?? near);
   const [longest] = named;
-  const choices = named.map(({ start, towns }) => {
+  const isBound = Boolean(wholeState || zip);
+  const choices = named.map(({ start, towns, spellsState }) => {
     const fitting = zip ? towns.filter(({ place }) => townFits(place, zip)) : towns;
     const doubtful = fitting.length === 0;
+    const isNamed =
+      query.breaks.includes(start) ||
+      (towns[0].quality === EXACT && isBound && start === longest.start);
     return {
       start,
       towns: doubtful ? towns : fitting,
       doubtful,
-      overlaps: start > longest.start && longest.start > from && longest.towns[0].quality === EXACT,
-      cost: townCost(towns, end - start, wholeState || zip) + (doubtful ? COST.farFromZip : 0),
+      overlaps: start > longest.start && longest.start > 0 && longest.towns[0].quality === EXACT,
+      cost:
+        townCost(towns, end - start, isBound) +
+        (doubtful ? COST.farFromZip : 0) +
+        (spellsState ? COST.spellsState : 0),
       // The MI of "Canton Township, MI" is not the start of Minneapolis.
-      mayLeaveOut: (atComma) => atComma && query.breaks.includes(start) && !ending.endsInState,
+      mayLeaveOut: (isEvident) => isEvident && isNamed && !ending.endsInState,
     };
   });
 
   // With no town before it, "Ct" or "NE" belongs to the street.
-  const couldBeStreet = isStreetWord(query.words[end]) && !query.breaks.includes(end);
-  if (states && (!wholeState || (couldBeStreet && !zip))) return choices;
+  const couldBeStreet =
+    isStreetWord(query.words[end]) &&
+    !query.breaks.includes(end) &&
+    (DIRECTIONS.has(query.words[end]) || !isPlainSuffix(query.words[end - 1]));
+  if (states && (!wholeState || (couldBeStreet && !zip && !query.county))) return choices;
   // What is left out before a state may be a town that our tables lack.
-  const mayLeaveOut = () => (zip ? !stateDisagrees : Boolean(states) && !longest);
+  const isTownRead =
+    longest && (longest.towns[0].quality === EXACT || longest.start <= streetLength(query, 0));
+  const mayLeaveOut = () => (zip ? !stateDisagrees : Boolean(states) && !isTownRead);
   return [
     ...choices,
     {
@@ -77,19 +92,20 @@ function townChoices({ gazetteer, query, from, near, stateDisagrees }, ending, z
 }
 
 function readingsWith(context, ending) {
-  const { query, from, typedZip } = context;
+  const { query, typedZip } = context;
   const { end, states } = ending;
   const zip = states && !states.includes(typedZip?.state) ? undefined : typedZip;
   const zipIgnored = Boolean(ending.zip) && !zip;
   if (zipIgnored && !ending.wholeState) return [];
   return townChoices(context, ending, zip).flatMap((town) =>
-    streetsIn(query, from, town.start, town.mayLeaveOut).map(({ street, cost, leftOut }) => ({
+    streetsIn(query, town.start, town.mayLeaveOut).map(({ street, cost, leftOut }) => ({
       street,
-      open: ending.open && from + street.length === end,
-      complete: looksComplete(street) || query.breaks.includes(from + street.length),
+      open: ending.open && street.length === end,
+      complete: looksComplete(street) || query.breaks.includes(street.length),
       towns: town.towns,
       townLetters: query.words.slice(town.start, end).join('').length,
       zip,
+      county: query.county,
       states,
       doubtful: town.doubtful || leftOut || zipIgnored,
       leftOut,
@@ -105,19 +121,22 @@ const takesLongNumbers = (words) =>
   words.length <= 3 && /^(county|private|township)$/.test(routeKind(words));
 
 /**
- * Reads a query from the right: ZIP, state, town. What is left, from `from` on, is the street.
+ * Reads a Span from the right: ZIP, state, town. What is left is the street.
  * @returns {{ readings: Reading[], typedZip?: object }} the likeliest reading first
  */
-export function readingsOf(gazetteer, query, from, near) {
+export function readingsOf(gazetteer, query, near) {
   const { words } = query;
-  const mayBeZip = (at) => at >= from && !takesLongNumbers(words.slice(from, at));
-  const endings = readEndings(words, mayBeZip).filter(({ end }) => end >= from);
+  const mayBeZip = (at) => !takesLongNumbers(words.slice(0, at));
+  const endings = readEndings(words, mayBeZip).map((ending) => ({
+    ...ending,
+    open: ending.open && !query.isCut,
+  }));
   const typedZip = endings[0]?.zip && gazetteer.zipWithCode(endings[0].zip);
   const typedStates = endings
     .filter(({ end, wholeState }) => wholeState && !isStreetWord(words[end]))
     .map(({ states }) => states[0]);
   const stateDisagrees = typedStates.length > 0 && !typedStates.includes(typedZip?.state);
-  const context = { gazetteer, query, from, near, typedZip, stateDisagrees };
+  const context = { gazetteer, query, near, typedZip, stateDisagrees };
   const readings = endings.flatMap((ending) => readingsWith(context, ending));
   const outside = stateDisagrees && !typedStates.some((code) => STATE_BY_CODE.has(code));
   return {

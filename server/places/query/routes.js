@@ -53,6 +53,9 @@ const MODIFIERS = new Map(
 const GLUED = /^(us|sr|sh|cr|fm|rm|i|ih|hwy|rt|rte)(\d+[a-z]?)$/;
 const MOST_KIND_WORDS = 4;
 
+export const isGluedRoute = (word) => GLUED.test(word);
+export const isModifier = (word) => MODIFIERS.has(word);
+
 /** The kind of numbered road that some words name: "Co Rd", "Texas", "GA Hwy". */
 export function routeKind(words) {
   const kind = KINDS.get(keyOf(words));

@@ -88,6 +88,12 @@ export function keyOf(words) {
   return key;
 }
 
+/** The words with a lone S joined to the one before, whose apostrophe was typed as a space. */
+export function withPossessive(words) {
+  const at = words.indexOf('s', 1);
+  return at > 0 ? words.toSpliced(at - 1, 2, `${words[at - 1]}s`) : undefined;
+}
+
 /** Whether one letter added, dropped, changed or swapped with the next turns `a` into `b`. */
 export function oneEditApart(a, b) {
   if (a === b || Math.abs(a.length - b.length) > 1) return false;

@@ -42,6 +42,7 @@ export function createAreas({ zips, zipsAround }) {
     zipsOfTown,
     ofTown: (town) => towns.memo(town),
     ofZip: (zip) => areaOf(zip.hasArea ? [zip] : [zip, ...zipsOfTown(zip.postalTown)]),
+    ofCounty: (county) => areaOf(county.zips),
     ofState: (code) => states.memo(code),
     around: ({ lat, lon }) => surroundings.memo(`${lat.toFixed(1)},${lon.toFixed(1)}`),
     everywhere: { zips: null, first: 0, last: 99_999 },

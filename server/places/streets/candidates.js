@@ -1,5 +1,6 @@
 import { distanceMi } from '../../../core/geo.js';
 import { EXACT } from '../gazetteer/nameIndex.js';
+import { remoteness } from '../gazetteer/townNames.js';
 import { ROUTE_MARK } from '../query/routes.js';
 import { findCorrected, findNamed, findStarted } from './findStreets.js';
 import { CONFLICT, UNCONFIRMED } from './nameMatch.js';
@@ -23,15 +24,16 @@ const MOST_CORRECTIONS = 3;
 const ELSEWHERE = 6;
 const MILES_PER_COST = 8;
 
-/** Where each reading says to look: its ZIP, else its towns, else its state, else by the map. */
+/** Where each reading says to look: its ZIP, else its towns or county, else by the map. */
 function searchesFor({ areas }, readings, near) {
   return readings
     .filter(({ street, zipDisagrees }) => street.length > 0 && !zipDisagrees)
     .flatMap((reading) => {
-      const { zip, towns } = reading;
+      const { zip, towns, county } = reading;
       if (zip) return { reading, area: areas.ofZip(zip), match: towns[0] };
       if (towns.length > 0)
         return towns.map((match) => ({ reading, area: areas.ofTown(match.place), match }));
+      if (county) return { reading, area: areas.ofCounty(county) };
       return near ? { reading, area: areas.around(near) } : [];
     })
     .slice(0, MOST_SEARCHES);
@@ -51,8 +53,13 @@ function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) 
   if (!zip) return [];
   const town = match?.place;
   if (reading.states && !town && !reading.states.includes(zip.state)) return [];
-  const located = reading.zip ? reading.zip === zip : match?.quality === EXACT;
-  const away = !reading.zip && !town && near ? distanceMi(near, middleOf(street.ranges)) : 0;
+  const located = reading.zip
+    ? reading.zip === zip
+    : match?.quality === EXACT || Boolean(reading.county);
+  const away =
+    !reading.zip && !town && !reading.county && near
+      ? distanceMi(near, middleOf(street.ranges))
+      : 0;
   return {
     street,
     zip,
@@ -65,12 +72,24 @@ function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) 
 }
 
 /**
+ * The words left out before a state may name a hamlet that our tables lack. That is believed only
+ * of a street outside every town, with a name of its own.
+ */
+const isInHamlet = ({ street, zip }) =>
+  !street.core.startsWith(ROUTE_MARK) &&
+  street.name.split(' ').length > 2 &&
+  !street.before &&
+  !street.after &&
+  [zip.postalTown, ...zip.towns].every((town) => remoteness(town, middleOf(street.ranges)) > 1);
+
+/**
  * The streets that the readings may mean. A name is corrected, or looked for far from the map,
  * only when no street has it as typed.
- * @param {{ numbers?: object[], near?: object, asTyped?: boolean }} options
+ * @param {{ numbers?: object[], near?: object, asTyped?: boolean, isCut?: boolean }} options
+ *   `isCut` when words after the street were dropped, which may have named an unknown town
  * @returns {Candidate[]}
  */
-export function findCandidates(tables, readings, { numbers = [], near, asTyped }) {
+export function findCandidates(tables, readings, { numbers = [], near, asTyped, isCut }) {
   const { store, areas } = tables;
   const number = numbers[0]?.number;
   const searches = searchesFor(tables, readings, near);
@@ -94,8 +113,8 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped }
 
   const unplaced = readings
     .filter(
-      ({ street, zip, towns, zipDisagrees, leftOut }) =>
-        street.length > 0 && !zip && towns.length === 0 && !zipDisagrees && !leftOut,
+      ({ street, zip, towns, county, zipDisagrees }) =>
+        street.length > 0 && !zip && !county && towns.length === 0 && !zipDisagrees,
     )
     .map((reading) => ({
       reading,
@@ -108,5 +127,23 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped }
     ...each,
     corrected: true,
   }));
-  return [...found, ...corrections, ...run(unplaced, named).filter(holdsHouse)];
+  const afar = run(unplaced, named).filter(holdsHouse);
+  const isOnlyOne = afar.every(({ zip }) => zip === afar[0].zip);
+  const isBelieved = (each) =>
+    each.reading.leftOut
+      ? isOnlyOne && isInHamlet(each)
+      : isOnlyOne || !isCut || each.reading.states;
+  return [...found, ...corrections, ...afar.filter(isBelieved)];
+}
+
+/** Each street once. Among stretches of one, that whose numbers come nearest goes first. */
+export function rankStreets(candidates, number, most) {
+  const gap = ({ street }) => (number ? Math.max(street.low - number, number - street.high, 0) : 0);
+  const size = ({ street }) => street.ranges.length;
+  const ranked = candidates.toSorted(
+    (a, b) => a.cost - b.cost || gap(a) - gap(b) || size(b) - size(a),
+  );
+  const key = ({ street }) => `${street.zip} ${street.name}`;
+  const seen = new Set();
+  return ranked.filter((each) => !seen.has(key(each)) && seen.add(key(each))).slice(0, most);
 }

@@ -3,7 +3,7 @@ import { leastBy } from '../gazetteer/grid.js';
 import { ORDINALS, isOrdinal, withDigits } from '../query/numberWords.js';
 import { ROUTE_MARK, startedRouteKinds } from '../query/routes.js';
 import { splitsOf } from '../query/streetName.js';
-import { DIRECTIONS, SUFFIXES, keyOf, oneEditApart } from '../query/words.js';
+import { DIRECTIONS, SUFFIXES, keyOf, oneEditApart, withPossessive } from '../query/words.js';
 import { CONFLICT, addsDirection, continuesName, nameCost } from './nameMatch.js';
 
 const STARTED = 2.5;
@@ -41,13 +41,13 @@ function withSplits(store, area, splits, extra) {
   );
 }
 
-/** The name as typed. "412 B Maple St" is tried without its B too. */
+/** The name as typed. Failing that, "B Maple St" without its B, and "Krista S Way" as Krista's. */
 export function findNamed(store, area, words) {
   const found = withSplits(store, area, splitsOf(words), 0);
+  if (found.length > 0) return found;
   const lettered = words.length > 2 && /^[a-d]$/.test(words[0]);
-  return found.length === 0 && lettered
-    ? withSplits(store, area, splitsOf(words.slice(1)), 1)
-    : found;
+  const other = lettered ? words.slice(1) : withPossessive(words);
+  return other ? withSplits(store, area, splitsOf(other), 1) : [];
 }
 
 /** What the cores may start with, if the last word is a half-typed part of one. */

@@ -1,0 +1,54 @@
+import { stateCodeOf } from './ending.js';
+import { localityAt, readText } from './locality.js';
+import { isStreetWord } from './streetPart.js';
+
+const LOOK_BACK = 3;
+const LOOK_AHEAD = 6;
+const MOST_TRIED = 12;
+
+const withWordParted = ({ words, breaks }, at, parts) => ({
+  words: words.toSpliced(at, 1, ...parts),
+  breaks: breaks.map((each) => (each > at ? each + 1 : each)),
+});
+
+/** Where a space may be missing: after a suffix or a direction, or before a state's code. */
+function partings(word) {
+  const found = [];
+  for (let cut = 1; cut <= word.length - 2; cut += 1) {
+    const parts = [word.slice(0, cut), word.slice(cut)];
+    const beforeState = cut === word.length - 2 && cut > 2 && stateCodeOf(parts[1]);
+    if (beforeState || (cut < word.length - 2 && isStreetWord(parts[0]))) found.push(parts);
+  }
+  return found;
+}
+
+/**
+ * The Text with a space put back, where that brings out a town and its state or ZIP: "StSaint Paul
+ * MN", "NormanOK".
+ */
+export function withSpacePut(text) {
+  const { gazetteer, query, localities, near } = text;
+  if (localities.some((each) => each?.isFirm && each.hasTown)) return text;
+  const { words } = query;
+  const isTown = (at) =>
+    localities
+      .slice(Math.max(0, at - LOOK_BACK), at + 1)
+      .some((each) => each?.hasTown && each.end > at);
+  const tried = words
+    .flatMap((word, at) =>
+      isStreetWord(word) || isTown(at) ? [] : partings(word).map((parts) => ({ at, parts })),
+    )
+    .slice(-MOST_TRIED);
+  const found = tried.find(({ at, parts }) => {
+    const before = words.slice(Math.max(0, at - LOOK_BACK), at);
+    const around = {
+      words: [...before, ...parts, ...words.slice(at + 1, at + LOOK_AHEAD)],
+      breaks: [],
+    };
+    return [...before, ...parts].some((word, start) => {
+      const locality = localityAt({ gazetteer, query: around }, start);
+      return locality?.isFirm && locality.hasTown && locality.end > before.length + 1;
+    });
+  });
+  return found ? readText(gazetteer, withWordParted(query, found.at, found.parts), near) : text;
+}

@@ -1,0 +1,162 @@
+import { leastBy } from '../gazetteer/grid.js';
+import { isLikelyTown, matchTowns } from '../townSearch.js';
+import { stateCodeOf } from './ending.js';
+import { looksComplete } from './streetName.js';
+import { isProse, isStreetWord, streetLength } from './streetPart.js';
+
+/**
+ * One address, cut from the text around it and put in the usual order: street, town, state, ZIP.
+ * @typedef {object} Span
+ * @property {string[]} words
+ * @property {number[]} breaks
+ * @property {boolean} isCut it is not the end of the text, so its last word is whole
+ * @property {object} [county] typed in place of a town
+ * @property {number} end where it stops in the text
+ * @property {boolean} [isLocated] a firm Locality follows its street
+ * @property {boolean} isTentative it counts only if the tables have its street
+ * @property {boolean} isGuess what it finds is left for the user to confirm
+ */
+
+/** How many words may lie between a house and its town. */
+const REACH = 16;
+/** The same for a street with no ending, and past a street's end for a town or state alone. */
+const SHORT_REACH = 5;
+const MOST_TYPED_AHEAD = 2;
+
+function sliceOf({ words, breaks }, from, to) {
+  return {
+    words: words.slice(from, to),
+    breaks: breaks.filter((at) => at > from && at < to).map((at) => at - from),
+  };
+}
+
+/** The words `from` to `to`, and then a Locality from anywhere in the text. */
+export function spanOf(query, from, to, locality) {
+  const { words, breaks } = sliceOf(query, from, to);
+  const isApart =
+    locality && (locality.start !== to || locality.isLed || query.breaks.includes(to));
+  const end = Math.max(to, locality?.end ?? 0);
+  return {
+    words: [...words, ...(locality?.words ?? [])],
+    breaks: isApart && words.length > 0 ? [...breaks, words.length] : breaks,
+    isCut: Boolean(locality) || end < query.words.length,
+    county: locality?.county,
+    end,
+    isTentative: false,
+    isGuess: Boolean(locality?.isGuess),
+  };
+}
+
+/** Where a line's street stops, and the Localities after it, up to the next address. */
+function surroundingsOf({ query, localities }, lines, line) {
+  const { house, from, streetEnd, numberAt } = line;
+  const isBox = house.numbers.length === 0;
+  const least = streetEnd ?? from + 1;
+  const ownEnd = numberAt ?? (isBox ? from : from + streetLength(query, from));
+  const isOwnZip = (at) => (at <= ownEnd || at === house.next) && localities[at]?.hasZip;
+  const next = lines.find(
+    (other) =>
+      other.start >= least &&
+      other.numberAt === undefined &&
+      other.house !== house &&
+      (other.standsOut || !streetEnd) &&
+      !isOwnZip(other.start),
+  );
+  const limit = Math.min(next?.start ?? query.words.length, from + REACH);
+  const lastOfStreet = Math.min(limit, ownEnd);
+  const closeLimit = (streetEnd ? lastOfStreet : from) + SHORT_REACH;
+  const following = localities
+    .slice(numberAt ? house.next : from + Number(!isBox), limit)
+    .filter((each) => each?.end > least);
+  // Right after a street, a ZIP needs nothing to back it, and "Hope IN" is a town.
+  const firm = following.find(({ start, isFirm, mayBeProse }) =>
+    isFirm ? !mayBeProse || start <= lastOfStreet : isOwnZip(start),
+  );
+  const close = following.filter(({ start }) => start <= closeLimit);
+  return { lastOfStreet, closeLimit, isLast: !next, firm, close };
+}
+
+const upTo = (query, { from, numberAt }, locality) =>
+  spanOf(query, from, numberAt ?? locality.start, locality);
+
+const tentativeIf = (isTentative, span) => ({ ...span, isTentative });
+
+function locatedSpan({ query }, line, { firm, close }) {
+  const street = query.words.slice(line.from, firm.start);
+  const isStreet = Boolean(line.streetEnd) || looksComplete(street);
+  const isPlausible =
+    isStreet || line.start === 0 || (close.includes(firm) && !street.some(isProse));
+  return {
+    ...tentativeIf(!isPlausible, upTo(query, line, firm)),
+    isLocated: isPlausible && (isStreet || (firm.isFirm && !firm.mayBeProse)),
+  };
+}
+
+/** The street with the nearest firm Locality elsewhere, or with a town or ZIP that opens the text. */
+function borrowingSpan({ query, localities }, lines, line, { lastOfStreet }) {
+  const away = ({ start, end }) => (end <= line.start ? line.start - end : start - line.from);
+  const firm = localities.filter(
+    (each) =>
+      each?.isFirm && !each.mayBeProse && (each.end <= line.start || each.start > line.from),
+  );
+  const opening = localities[0]?.end === line.start ? localities[0] : undefined;
+  const locality = leastBy(firm, away) ?? opening;
+  if (!locality) return undefined;
+  const isAnothers = lines.some(
+    ({ house, streetEnd }) =>
+      house !== line.house &&
+      streetEnd <= locality.start &&
+      locality.start - streetEnd < SHORT_REACH,
+  );
+  const isBeside = away(locality) === 0 && !isAnothers;
+  const isTrusted = (locality.isFirm || locality.hasZip) && !isAnothers;
+  return {
+    ...spanOf(query, line.from, lastOfStreet, locality),
+    end: lastOfStreet,
+    isTentative: !isTrusted || !(line.streetEnd || isBeside),
+    isGuess: !isBeside,
+  };
+}
+
+/** A town, state or ZIP that stands alone. Small towns share their names with people and things. */
+function loneLocality({ gazetteer, near }, { close }) {
+  const towns = close.filter(
+    ({ hasTown, words }) => hasTown && !(words.length === 1 && isStreetWord(words[0])),
+  );
+  const isLikely = ({ words }) => matchTowns(gazetteer, [{ words }], near).some(isLikelyTown);
+  const bound = close.find(({ binds }) => binds) ?? towns.find(isLikely);
+  return { lone: bound ?? towns[0], binds: Boolean(bound) };
+}
+
+/**
+ * Where the address that starts at a HouseLine may end, the likeliest first. The town tables decide
+ * this and the street tables do not, or a house near the map would beat the town that was named.
+ * @param {import('./locality.js').Text} text
+ * @returns {Span[]}
+ */
+export function spansOf(text, lines, line) {
+  const around = surroundingsOf(text, lines, line);
+  if (around.firm) return [locatedSpan(text, line, around)];
+
+  const { query } = text;
+  const { lone, binds } = loneLocality(text, around);
+  const borrowing = !binds && borrowingSpan(text, lines, line, around);
+  const isPlausible = Boolean(line.streetEnd) || line.start === 0;
+  // The text may end in a town or state that is half typed or misspelled.
+  const typedTo = binds ? lone.end : Math.max(around.closeLimit, lone?.end ?? 0);
+  const isBeingTyped =
+    around.isLast &&
+    line.numberAt === undefined &&
+    query.words.length <= typedTo + MOST_TYPED_AHEAD;
+  const typed = isBeingTyped && spanOf(query, line.from, query.words.length);
+  const streetAlone = spanOf(query, line.from, around.lastOfStreet);
+  // What ends like a street may be a town and its state: "Broadway Hartford CT".
+  const mayEndInState = stateCodeOf(streetAlone.words.at(-1));
+  return [
+    typed && !borrowing && tentativeIf(!isPlausible, typed),
+    lone && tentativeIf(!binds || !isPlausible, upTo(query, line, lone)),
+    borrowing,
+    typed && borrowing && tentativeIf(!isPlausible, typed),
+    !binds && streetAlone.words.length > 0 && tentativeIf(!mayEndInState, streetAlone),
+  ].filter(Boolean);
+}
