@@ -8,11 +8,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { AlertsProvider } from './components/alerts/AlertsProvider';
 import { LiveRadarProvider } from './components/layers/LiveRadarProvider';
-import { SampleFrame } from './components/shared/SampleFrame';
-import { Toast } from './components/shared/Toast';
-import { HistoryProvider } from './context/HistoryContext';
-import { MapViewProvider } from './context/MapViewContext';
-import { PlaceProvider } from './context/PlaceContext';
+import { TopStrips } from './components/shared/TopStrips';
+import { BrowsingProvider } from './context/BrowsingContext';
+import { MapCameraProvider } from './context/MapCameraContext';
 import { PlanProvider } from './context/PlanContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
@@ -41,24 +39,20 @@ const PROVIDERS = [
   QueryProvider,
   WhenReady,
   ThemeProvider,
-  SampleFrame,
+  TopStrips,
   ThemedNavigation,
   PlanProvider,
-  PlaceProvider,
+  BrowsingProvider,
   LiveRadarProvider,
-  MapViewProvider,
-  HistoryProvider,
+  MapCameraProvider,
   AlertsProvider,
 ];
 
 export function App() {
   const content = (
-    <>
-      <PortalProvider>
-        <Screens />
-      </PortalProvider>
-      <Toast />
-    </>
+    <PortalProvider>
+      <Screens />
+    </PortalProvider>
   );
   return PROVIDERS.reduceRight((inner, Provider) => <Provider>{inner}</Provider>, content);
 }

@@ -1,23 +1,16 @@
 import { distanceMi } from './geo.js';
-import { formatPoint, placeKey, placeKeyPoint } from './place.js';
+import { addressOf, formatPoint, placeKey, placeKeyPoint } from './place.js';
 
-/** How far a house can be from the point that search gave for it. Coarser kinds reach further. */
-const REACH_MI = { address: 0.5, street: 3, zip: 15, city: 25 };
-
-/** The house that a place names, if any: a town or a bare point names none. */
-function houseOf({ house, precision, label, typed, lat, lon }) {
-  if (house) return house;
-  const address = precision === 'address' ? label : typed;
-  return address && { label: address, lat, lon, reachMi: REACH_MI[precision] };
-}
+/** How far a house can be from the point that search gave for it. */
+const FARTHEST_MI = { address: 0.5, street: 3, zip: 15, city: 25 };
 
 /**
- * The address that `place` keeps when moved to `point`, or null. It is measured from where search
- * put the house, so that many small moves cannot carry an address across town.
+ * Whether `place` keeps its address when moved to `point`. It is measured from where search put
+ * the house, so that many small moves cannot carry an address across town.
  */
-export function addressKeptAt(place, point) {
-  const house = houseOf(place);
-  return house && distanceMi(house, point) <= house.reachMi ? house.label : null;
+export function keepsAddressAt(place, point) {
+  const origin = place.origin ?? place;
+  return Boolean(addressOf(place)) && distanceMi(origin, point) <= FARTHEST_MI[origin.precision];
 }
 
 /** A map's center is exact only to a pixel, and a ZIP or a town is seen from further up. */
@@ -31,11 +24,14 @@ const pointLabel = (point, town) => (town ? `Pin near ${town.label}` : formatPoi
 /** @param {{ label: string, state: string } | null} town the nearest, if the server has said */
 export function movedPin(place, to, town) {
   const point = placeKeyPoint(to);
-  const address = addressKeptAt(place, point);
   const pin = { ...point, precision: 'point', placedBy: 'hand', state: town?.state };
-  if (!address) return { ...pin, label: pointLabel(point, town) };
-  return { ...pin, label: address, house: houseOf(place), sample: place.sample };
+  if (!keepsAddressAt(place, point)) return { ...pin, label: pointLabel(point, town) };
+  return { ...pin, label: addressOf(place), origin: place.origin ?? place, sample: place.sample };
 }
+
+/** A move within one recent: of an address's pin, or of a pin that was placed and has no address. */
+export const isSameRecentAt = (place, point) =>
+  addressOf(place) ? keepsAddressAt(place, point) : Boolean(place.placedBy);
 
 export function devicePin({ accuracyM, ...fix }, town) {
   const point = placeKeyPoint(fix);
@@ -43,11 +39,17 @@ export function devicePin({ accuracyM, ...fix }, town) {
   return { ...point, label, precision: 'point', placedBy: 'device', accuracyM, state: town?.state };
 }
 
-/** Those of a later reply's `places` that are more exact than `standIn`, and in its area. */
-export const finerThan = (standIn, places) =>
-  places.filter(
-    (place) =>
-      (place.precision === 'address' ||
-        (place.precision === 'street' && standIn.precision !== 'street')) &&
-      distanceMi(standIn, place) <= REACH_MI[standIn.precision],
-  );
+/** Whether `place` is more exact than `standIn`, and in its area. */
+export const isFinerThan = (standIn, place) =>
+  Boolean(standIn.standIn) &&
+  (place.precision === 'address' ||
+    (place.precision === 'street' && standIn.precision !== 'street')) &&
+  distanceMi(standIn, place) <= FARTHEST_MI[standIn.precision];
+
+/** `standIn` with what a later search for its address says of its streets; `results` is null if that failed. */
+export function rechecked(standIn, results) {
+  const failed = standIn.pending ? { unchecked: true } : standIn;
+  const { pending, unchecked } = results?.find((result) => result.standIn) ?? failed;
+  const isSame = !pending === !standIn.pending && !unchecked === !standIn.unchecked;
+  return isSame ? standIn : { ...standIn, pending, unchecked };
+}

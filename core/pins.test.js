@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { devicePin, finerThan, hasMoved, movedPin } from './pins.js';
-import { PRECISION_WORDS, exactnessOf } from './place.js';
+import { devicePin, hasMoved, isFinerThan, isSameRecentAt, movedPin, rechecked } from './pins.js';
+import { PRECISION_WORDS, exactnessOf, standInWords } from './place.js';
 
 const north = (miles) => ({ lat: 35 + miles / 69.09, lon: -97 });
 const HOUSE = { ...north(0), label: '412 Maple St, Norman, OK', precision: 'address' };
 const ZIP = { ...north(0), label: 'Norman, OK 73069', precision: 'zip' };
-const STAND_IN = { ...ZIP, standIn: true, pending: true, typed: '9 New Ln 73069' };
+const STAND_IN = { ...ZIP, standIn: true, pending: true, address: '9 New Ln, Norman, OK 73069' };
 const TOWN = { label: 'Moore, OK', state: 'OK' };
 
 test('a pin moved a little keeps its address, and says it was placed by hand', () => {
@@ -22,10 +22,10 @@ test('a pin moved far gives up its address, also in small steps', () => {
   assert.equal(movedPin(halfway, north(0.8), null).label, '35.0116, -97.0000');
 });
 
-test('a moved stand-in takes the typed address and stops waiting for it', () => {
+test('a moved stand-in takes its address and stops waiting for it', () => {
   const pin = movedPin(STAND_IN, north(3), TOWN);
-  assert.equal(pin.label, STAND_IN.typed);
-  assert.ok(!pin.standIn && !pin.pending && !pin.typed);
+  assert.equal(pin.label, STAND_IN.address);
+  assert.ok(!pin.standIn && !pin.pending && !pin.address);
   assert.equal(movedPin(STAND_IN, north(16), TOWN).label, 'Pin near Moore, OK');
 });
 
@@ -51,8 +51,31 @@ test("a device's pin states its accuracy, rounded up", () => {
 });
 
 test('only a more exact place in the same area can replace a stand-in', () => {
-  const street = { ...north(1), precision: 'street' };
+  const street = { ...north(1), precision: 'street', standIn: true };
   const elsewhere = { ...HOUSE, ...north(200) };
-  assert.deepEqual(finerThan(STAND_IN, [HOUSE, street, ZIP, elsewhere]), [HOUSE, street]);
-  assert.deepEqual(finerThan(street, [HOUSE, street]), [HOUSE]);
+  const finer = (standIn) =>
+    [HOUSE, street, ZIP, elsewhere].filter((place) => isFinerThan(standIn, place));
+  assert.deepEqual(finer(STAND_IN), [HOUSE, street]);
+  assert.deepEqual(finer(street), [HOUSE]);
+  assert.deepEqual(finer(ZIP), []);
+});
+
+test('a nudge stays within its recent, but for a town, or an address left behind', () => {
+  const [near, far] = [north(0.1), north(0.6)];
+  const placed = [movedPin(ZIP, near, TOWN), devicePin(near, TOWN)];
+  assert.deepEqual(
+    [HOUSE, ...placed, ZIP].map((place) => isSameRecentAt(place, near)),
+    [true, true, true, false],
+  );
+  assert.equal(isSameRecentAt(HOUSE, far), false);
+});
+
+test('a stand-in takes the latest word on its streets, and stops looking when search fails', () => {
+  const stateOf = (standIn, results) => standInWords(rechecked(standIn, results)).title;
+  const notFound = { ...STAND_IN, pending: undefined };
+  assert.equal(rechecked(STAND_IN, [STAND_IN]), STAND_IN);
+  assert.equal(stateOf(STAND_IN, [notFound]), 'House not found');
+  assert.equal(stateOf(notFound, [STAND_IN]), 'Streets on their way');
+  assert.equal(stateOf(STAND_IN, null), "Couldn't check the streets");
+  assert.equal(stateOf(notFound, null), 'House not found');
 });

@@ -10,14 +10,26 @@ import { formatShortDistance } from './units.js';
  * @property {string} [state] its two-letter code; search results have it
  * @property {boolean} [clear] the one thing that the query can mean, which the Search key may choose
  * @property {boolean} [standIn] a house was asked for, and this street, ZIP or town stands in for it
- * @property {boolean} [pending] streets that may hold a better match are downloading
+ * @property {string} [address] that house, as search read it
+ * @property {boolean} [pending] streets that may hold a better match are on their way
+ * @property {boolean} [unchecked] those streets are not held, and not on their way
  * @property {boolean} [sample] from the generated street table
- * @property {string} [typed] the address that a stand-in stands in for, as the user typed it
  * @property {'hand' | 'device'} [placedBy] how a point that no search gave was placed
  * @property {number | null} [accuracyM] the radius of the device's fix
- * @property {{ label: string, lat: number, lon: number, reachMi: number }} [house] the address that
- *   a moved pin came from, and how far from there the pin may still carry its label
+ * @property {Place} [origin] where search put an address whose pin the user has moved
  */
+
+/** The house that a place names, if any: a town or a bare point names none. */
+export function addressOf(place) {
+  if (place.origin) return addressOf(place.origin);
+  return place.precision === 'address' ? place.label : (place.address ?? null);
+}
+
+export const addressIdOf = (place) =>
+  addressOf(place)
+    ?.toLowerCase()
+    .replace(/[\s,.]+/g, ' ')
+    .trim() ?? null;
 
 export const placeKey = ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
 
@@ -56,8 +68,27 @@ export const PRECISION_WORDS = {
   },
 };
 
-/** PRECISION_WORDS for one place: a point also says how it was placed. */
-export function exactnessOf({ precision, placedBy, accuracyM }, units) {
+/** Why a stand-in is not on its house: a `title` for a row, and a `detail`. */
+export function standInWords({ pending, unchecked }) {
+  if (pending) {
+    return { title: 'Streets on their way', detail: 'The streets there had not arrived yet.' };
+  }
+  if (unchecked) {
+    return {
+      title: "Couldn't check the streets",
+      detail: "The streets there couldn't be checked.",
+    };
+  }
+  return { title: 'House not found', detail: 'The house is not in the street table.' };
+}
+
+/** PRECISION_WORDS for one place. A point also says how it was placed, and a stand-in why it is one. */
+export function exactnessOf(place, units) {
+  const { precision, placedBy, accuracyM } = place;
+  if (place.standIn) {
+    const { title, detail } = PRECISION_WORDS[precision];
+    return { title, detail: `${standInWords(place).detail} ${detail}` };
+  }
   if (placedBy === 'hand') {
     return {
       title: 'Placed by hand',

@@ -1,43 +1,86 @@
-import { placeKey } from './place.js';
+import { isFinerThan } from './pins.js';
+import { addressIdOf, addressOf, placeKey } from './place.js';
 import { matchesTyped } from './searchText.js';
 
 export const MAX_RECENTS = 20;
 const MOST_ABOVE_RESULTS = 3;
 
-/** @typedef {import('./place.js').Place & { id: string, searchedAt: string }} SearchEntry */
+/**
+ * `formerKeys` are the placeKeys that its pin has had before, whose saved histories stay with it.
+ * @typedef {Place & { id: string, searchedAt: string, formerKeys: string[] }} SearchEntry
+ */
 
-export const withoutRecent = (recents, id) => recents.filter((entry) => entry.id !== id);
+/** A recent is the address that was asked for. Only a place with none is known by its point. */
+export const recentIdOf = (place) => addressIdOf(place) ?? `${placeKey(place)} ${place.label}`;
 
-/** Puts `place` first, in place of any entry at the same spot. */
-export function withRecent(recents, place, now) {
-  const entry = { ...place, id: placeKey(place), searchedAt: new Date(now).toISOString() };
-  return [entry, ...withoutRecent(recents, entry.id)].slice(0, MAX_RECENTS);
+export const historyKeysOf = (entry) => [placeKey(entry), ...entry.formerKeys];
+
+/** Whether `place` is the house that `standIn` stood in for, named perhaps more fully. */
+function isHouseOf(standIn, place) {
+  if (!standIn.standIn || place.standIn || !isFinerThan(standIn, place)) return false;
+  const words = addressIdOf(place)?.split(' ') ?? [];
+  return addressIdOf(standIn)
+    .split(' ')
+    .every((word) => words.includes(word));
 }
 
-/** Undoes a removal, unless the place has been searched again since. */
-export function withRestored(recents, entry, index) {
-  if (recents.some(({ id }) => id === entry.id)) return recents;
-  return [...recents.slice(0, index), entry, ...recents.slice(index)].slice(0, MAX_RECENTS);
+/** Whether a recent is for the same address as `place`. */
+export const isRecentOf = (entry, place) =>
+  entry.id === recentIdOf(place) || isHouseOf(entry.origin ?? entry, place);
+
+/** A search result or, where the user has moved it or it was once found better, that recent. */
+export const pinFor = (recents, result) =>
+  recents.find(
+    (entry) =>
+      isRecentOf(entry, result) && (entry.placedBy === 'hand' || isFinerThan(result, entry)),
+  ) ?? result;
+
+/** Puts `place` first, in place of its address's entry and that of the place that it is `replacing`. */
+export function withRecent(recents, place, now, replacing) {
+  const isReplaced = (entry) =>
+    isRecentOf(entry, place) || (replacing && entry.id === recentIdOf(replacing));
+  const keys = new Set(recents.filter(isReplaced).flatMap(historyKeysOf));
+  keys.delete(placeKey(place));
+  const entry = {
+    ...place,
+    id: recentIdOf(place),
+    searchedAt: new Date(now).toISOString(),
+    formerKeys: [...keys],
+  };
+  return [entry, ...recents.filter((each) => !isReplaced(each))].slice(0, MAX_RECENTS);
 }
 
-const isSame = (entry, place) =>
-  entry.id === placeKey(place) && entry.label === place.label && entry.typed === place.typed;
+/** Undoes the change from `before` to `after`, but for what has been searched again since. */
+export function withUndone(recents, before, after) {
+  const added = recents.filter((entry) => after.includes(entry) && !before.includes(entry));
+  const undone = recents.filter((entry) => !added.includes(entry));
+  const [home] = before.filter((entry) => !after.includes(entry));
+  before.forEach((entry, index) => {
+    if (after.includes(entry) || undone.some(({ id }) => id === entry.id)) return;
+    // What was saved for the pin that is being taken back stays with its recent.
+    const keys = entry === home ? added.flatMap(historyKeysOf) : [];
+    const formerKeys = [...new Set([...entry.formerKeys, ...keys])];
+    undone.splice(index, 0, { ...entry, formerKeys });
+  });
+  return undone.slice(0, MAX_RECENTS);
+}
 
 /**
- * The search list: the recents that fit what was `typed`, then the `places` not among them.
+ * The search list: the recents that fit what was `typed`, then the `results` not among them.
  * @returns {{ key: string, place: Place, isRecent: boolean }[]}
  */
-export function searchRows(recents, typed, places) {
+export function searchRows(recents, typed, results) {
+  const found = results.map((result) => pinFor(recents, result));
+  const isOutdated = (entry) =>
+    entry.standIn && found.some((place) => place !== entry && isRecentOf(entry, place));
   const fitting = recents
-    .filter((entry) => !typed || matchesTyped(`${entry.label} ${entry.typed ?? ''}`, typed))
-    .slice(0, places.length > 0 ? MOST_ABOVE_RESULTS : MAX_RECENTS);
-  const others = places.filter((place) => !fitting.some((entry) => isSame(entry, place)));
-  return [
-    ...fitting.map((place) => ({ key: place.id, place, isRecent: true })),
-    ...others.map((place) => ({
-      key: `${placeKey(place)} ${place.label}`,
-      place,
-      isRecent: false,
-    })),
-  ];
+    .filter((entry) => !typed || matchesTyped(`${entry.label} ${addressOf(entry) ?? ''}`, typed))
+    .filter((entry) => !isOutdated(entry))
+    .slice(0, results.length > 0 ? MOST_ABOVE_RESULTS : MAX_RECENTS);
+  const others = found.filter((place) => !fitting.some((entry) => isRecentOf(entry, place)));
+  return [...new Set([...fitting, ...others])].map((place) => ({
+    key: `${recentIdOf(place)} ${placeKey(place)} ${place.precision}`,
+    place,
+    isRecent: recents.includes(place),
+  }));
 }

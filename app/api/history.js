@@ -1,22 +1,31 @@
-import { HOUR_MS } from '../../core/dates.js';
+import { historyOf, mergeHistories } from '../../core/history/days.js';
 import { placeKey, placeKeyPoint } from '../../core/place.js';
+import { loadHistory } from '../services/savedHistories';
 import { request } from './client';
 
-/** `day` is the local date of the lookup, so that one day's answer never stands in for the next's. */
-export const historyQuery = (place, day) => ({
-  queryKey: ['history', placeKey(place), day],
+const WHILE_LOADING_MS = 3000;
+
+/** How far a new server is with its years, from a query's state; null once it has them. */
+export const loadingOf = ({ data, error }) =>
+  (error ? error.data?.loading : data?.coverage.loading) ?? null;
+
+/** One visit's History, with its gaps filled from the saved copy. A visit asks once. */
+export const historyQuery = (place, openedAt) => ({
+  queryKey: ['history', place && placeKey(place), openedAt],
   async queryFn({ signal }) {
-    const { rows, coverage } = await request('/history', {
+    const reply = await request('/history', {
       params: placeKeyPoint(place),
       // A cache's answer would make the fetch time false, and use a lookup while offline.
       headers: { 'Cache-Control': 'no-cache' },
       signal,
     });
-    return { rows, coverage, fetchedAt: Date.now() };
+    const saved = await loadHistory(placeKey(place), reply.coverage.sample);
+    return mergeHistories(saved, historyOf(reply, Date.now()));
   },
-  // Held for a user who has left it to see a day on the map.
-  gcTime: HOUR_MS,
-  // Rows must not change under a reader who has only switched apps.
+  // Rows must not change under a reader who has only switched apps, or seen a day on the map.
+  staleTime: Infinity,
+  retryOnMount: false,
   refetchOnWindowFocus: false,
   refetchOnReconnect: false,
+  refetchInterval: ({ state }) => loadingOf(state) !== null && WHILE_LOADING_MS,
 });

@@ -7,6 +7,9 @@ import { useClock } from './useClock';
 
 const queryKey = ['entitlement'];
 
+/** The `reason` for a history with no lookups left, which the Paywall words as the day stands. */
+export const NO_LOOKUPS = 'noLookups';
+
 const PlanContext = createContext(null);
 
 export function PlanProvider({ children }) {

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { MINUTE_MS, deviceDateOf } from '../../core/dates.js';
+import { HOUR_MS, MINUTE_MS, deviceDateOf } from '../../core/dates.js';
 
 const TICK_MS = 15_000;
 
@@ -20,3 +20,6 @@ export const useToday = () => useClock(deviceDateOf);
 
 /** The time in milliseconds, to the minute. */
 export const useNow = () => useClock((now) => now - (now % MINUTE_MS));
+
+/** For rules that turn on the hour, as US dates and storm days do. */
+export const useThisHour = () => useClock((now) => now - (now % HOUR_MS));

@@ -42,8 +42,12 @@ export const Billing = {
   },
 
   async purchase(plan) {
+    const offeredOn = await grantRecord.load();
     await reachStore();
-    await grantRecord.update((earlier) => grantFor(plan, earlier, Date.now()));
+    // If another purchase landed meanwhile, this one was a repeat of it.
+    await grantRecord.update((earlier) =>
+      earlier === offeredOn ? grantFor(plan, earlier, Date.now()) : earlier,
+    );
     return getEntitlement();
   },
 

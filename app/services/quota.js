@@ -9,6 +9,8 @@ export const quotaRecord = defineRecord({
     localDate: v.pipe(v.string(), v.isoDate()),
     used: v.pipe(v.number(), v.integer(), v.minValue(0)),
     placeKeys: v.array(v.string()),
+    addressHashes: v.array(v.number()),
   }),
   initial: UNUSED_QUOTA,
+  migrations: [(quota) => ({ ...quota, addressHashes: [] })],
 });

@@ -9,6 +9,7 @@ export const storageFaults = createSignal();
 export const moment = v.pipe(v.string(), v.isoTimestamp());
 
 const openRecords = new Map();
+const changes = createSignal();
 
 /** Keeps the items of a list, or the fields of an object, that are still good. */
 function salvage(schema, value, fallback) {
@@ -31,6 +32,15 @@ function parseStored(text) {
   }
 }
 
+/** A migration is written for whole values, so one that throws has met damage. */
+function migrated(value, migrations) {
+  try {
+    return migrations.reduce((older, migrate) => migrate(older), value);
+  } catch {
+    return value;
+  }
+}
+
 /**
  * A value kept on the device as `{ version, value }` under `hail:NAME`. Changes wait for the stored
  * value, so none can overwrite it unread.
@@ -43,7 +53,6 @@ function parseStored(text) {
 export function defineRecord({ name, title, schema, initial, migrations = [] }) {
   const key = `hail:${name}`;
   const newestVersion = migrations.length + 1;
-  const changes = createSignal();
   const unloaded = { value: initial, isLoaded: false };
 
   function state() {
@@ -62,9 +71,12 @@ export function defineRecord({ name, title, schema, initial, migrations = [] }) 
     if (text === null) return initial;
     const { version, value } = parseStored(text);
     if (version > newestVersion) throw new Error('A later release wrote this.');
-    const stored =
-      version && migrations.slice(version - 1).reduce((older, migrate) => migrate(older), value);
-    if (stored !== undefined && v.is(schema, stored)) return stored;
+    const stored = version ? migrated(value, migrations.slice(version - 1)) : undefined;
+    if (stored !== undefined && v.is(schema, stored)) {
+      // Written back, so that what a migration took out is gone from the device.
+      if (version < newestVersion) await write(stored);
+      return stored;
+    }
     storageFaults.emit(`Your ${title} on this device had damage. What was readable is kept.`);
     const rescued = salvage(schema, stored, initial);
     await write(rescued);

@@ -1,108 +1,123 @@
 import * as v from 'valibot';
-import { isFuller, latestHail } from '../../core/history/summary.js';
-import { placeKey } from '../../core/place.js';
-import { COVERAGE, DAY, reportPacking } from './packedReports';
-import { recentsRecord } from './recents';
+import { historyOf } from '../../core/history/days.js';
+import {
+  COVERAGE,
+  DAY,
+  FIGURE,
+  RANGES,
+  VERSION_1_FIELDS,
+  areWholeReports,
+  fieldsOf,
+  packerOf,
+  unpackerOf,
+} from './packedReports';
 import { defineRecord } from './records';
 
 /** For all saved histories together; past it the oldest go. Well inside what a browser holds. */
 const MOST_CHARACTERS = 2_000_000;
 
-const size = v.nullable(v.number());
-const packing = reportPacking({ distanceMi: v.number(), bearingDeg: v.number() });
+const reportsOf = ({ days }) =>
+  days.flatMap(({ hail, wind }) => [...(hail?.reports ?? []), ...(wind?.reports ?? [])]);
 
-const withReports = (history, convert) => ({
-  ...history,
-  rows: history.rows.map((row) => ({ ...row, reports: row.reports.map(convert) })),
-});
-const pack = (history) => withReports(history, packing.pack);
-const unpack = (packed) => withReports(packed, packing.unpack);
+function withReports(history, convert) {
+  const converted = (part) => ({ ...part, reports: part.reports.map(convert) });
+  const days = history.days.map(({ hail, wind, ...day }) => ({
+    ...day,
+    ...(hail && { hail: converted(hail) }),
+    ...(wind && { wind: converted(wind) }),
+  }));
+  return { ...history, days };
+}
 
-const PACKED_HISTORY = v.object({
-  fetchedAt: v.number(),
-  coverage: COVERAGE,
-  rows: v.array(
-    v.object({
-      stormDay: DAY,
-      max1: size,
-      max3: size,
-      max5: size,
-      preliminary: v.boolean(),
-      reports: v.pipe(v.array(packing.schema), v.nonEmpty()),
-    }),
-  ),
-});
+function pack(history) {
+  const fields = fieldsOf(reportsOf(history));
+  return { ...withReports(history, packerOf(fields)), fields };
+}
 
-// A damaged one is dropped whole, since a history that lacks a row would mislead.
-const bodyOf = ({ key, sample }) =>
+export function unpackHistory({ fields, ...packed }) {
+  return withReports(packed, unpackerOf(fields));
+}
+
+const reports = v.pipe(v.array(v.array(v.unknown())), v.nonEmpty());
+const OFFSET = { distanceMi: v.number(), bearingDeg: v.number() };
+
+const PACKED_HISTORY = v.pipe(
+  v.object({
+    fetchedAt: v.number(),
+    coverage: COVERAGE,
+    radarCoverage: v.nullable(v.object({ from: DAY, through: v.nullable(DAY), gaps: RANGES })),
+    hasWind: v.boolean(),
+    windGaps: RANGES,
+    zone: v.nullable(v.string()),
+    fields: v.array(v.string()),
+    days: v.array(
+      v.object({
+        stormDay: DAY,
+        hail: v.optional(v.object({ max1: FIGURE, max3: FIGURE, max5: FIGURE, reports })),
+        radar: v.optional(v.object({ atPin: FIGURE, max1: v.number() })),
+        wind: v.optional(v.object({ maxWindMph: FIGURE, nearestTornadoMi: FIGURE, reports })),
+      }),
+    ),
+  }),
+  v.check((packed) => areWholeReports(packed.fields, reportsOf(packed), OFFSET)),
+);
+
+const rowsToDays = (stored) =>
+  stored && {
+    ...historyOf(stored, stored.fetchedAt),
+    fields: [...VERSION_1_FIELDS, ...Object.keys(OFFSET)],
+  };
+
+/** A damaged one is dropped whole, since a history that lacks a day would mislead. */
+export const historyRecord = ({ key, sample }) =>
   defineRecord({
     name: `${sample ? 'sample-history' : 'history'}:${key}`,
     title: 'saved hail histories',
     schema: v.union([v.null(), PACKED_HISTORY]),
     initial: null,
+    migrations: [rowsToDays],
   });
 
-/** One entry for each saved history, newest first. A place's sample and real ones are apart. */
+/** One entry for each saved history, newest first. A point's sample and real ones are apart. */
 export const savedIndexRecord = defineRecord({
   name: 'saved-histories',
   title: 'saved hail histories',
-  schema: v.array(
-    v.object({
-      key: v.string(),
-      sample: v.boolean(),
-      characters: v.number(),
-      latest: v.nullable(
-        v.object({ stormDay: DAY, inches: size, preliminary: v.boolean(), ringMi: v.number() }),
-      ),
-    }),
-  ),
+  schema: v.array(v.object({ key: v.string(), sample: v.boolean(), characters: v.number() })),
   initial: [],
 });
 
 const isSame = (a, b) => a.key === b.key && a.sample === b.sample;
 
-export const findSavedEntry = (index, place, sample) =>
-  index.find((entry) => isSame(entry, { key: placeKey(place), sample }));
-
 /** @returns {Promise<History | null>} */
-export async function loadSavedHistory(place, sample) {
-  const packed = await bodyOf({ key: placeKey(place), sample }).load();
-  return packed && unpack(packed);
+export async function loadHistory(key, sample) {
+  const packed = await historyRecord({ key, sample }).load();
+  return packed && unpackHistory(packed);
 }
 
-/** Removes the histories whose entries pass `isGone`, and resolves to them with their keys. */
-export async function removeSavedHistories(isGone) {
+/** Erases the histories whose entries pass `isGone`, and resolves to them with their keys. */
+export async function eraseHistories(isGone) {
   const gone = (await savedIndexRecord.load()).filter(isGone);
   if (gone.length === 0) return [];
-  const removed = [];
+  const erased = [];
   for (const entry of gone) {
-    const packed = await bodyOf(entry).load();
-    if (packed) removed.push({ key: entry.key, history: unpack(packed) });
-    await bodyOf(entry).remove();
+    const history = await loadHistory(entry.key, entry.sample);
+    if (history) erased.push({ key: entry.key, history });
+    await historyRecord(entry).remove();
   }
   await savedIndexRecord.update((index) => index.filter((entry) => !gone.includes(entry)));
-  return removed;
+  return erased;
 }
 
-/** Saves `history` for the recent search with that placeKey, unless the one there is fuller. */
-export async function saveHistory(key, history) {
-  if (!(await recentsRecord.load()).some(({ id }) => id === key)) return;
+export async function storeHistory(key, history) {
   const packed = pack(history);
-  const entry = {
-    key,
-    sample: history.coverage.sample,
-    characters: JSON.stringify(packed).length,
-    latest: latestHail(history.rows),
-  };
-  const saved = await bodyOf(entry).load();
-  if (saved && (saved.fetchedAt === history.fetchedAt || isFuller(saved, history))) return;
+  const entry = { key, sample: history.coverage.sample, characters: JSON.stringify(packed).length };
   if (entry.characters > MOST_CHARACTERS) return;
 
   let total = entry.characters;
-  await removeSavedHistories(
+  await eraseHistories(
     (other) => !isSame(other, entry) && (total += other.characters) > MOST_CHARACTERS,
   );
-  if (!(await bodyOf(entry).update(() => packed))) return;
+  if (!(await historyRecord(entry).update(() => packed))) return;
   await savedIndexRecord.update((index) => [
     entry,
     ...index.filter((each) => !isSame(each, entry)),

@@ -30,6 +30,7 @@ export { default as LayersIcon } from 'lucide-react-native/icons/layers';
 export { default as LightbulbIcon } from 'lucide-react-native/icons/lightbulb';
 export { default as ListIcon } from 'lucide-react-native/icons/list';
 export { default as LocateFixedIcon } from 'lucide-react-native/icons/locate-fixed';
+export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as MapIcon } from 'lucide-react-native/icons/map';
 export { default as MapPinIcon } from 'lucide-react-native/icons/map-pin';
 export { default as MegaphoneIcon } from 'lucide-react-native/icons/megaphone';
@@ -54,4 +55,5 @@ export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle
 export { default as TriangleRightIcon } from 'lucide-react-native/icons/triangle-right';
 export { default as UserRoundIcon } from 'lucide-react-native/icons/user-round';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
+export { default as WindIcon } from 'lucide-react-native/icons/wind';
 export { default as XIcon } from 'lucide-react-native/icons/x';

@@ -75,21 +75,23 @@ export const withinFreePlan = (filter, today) => ({
 });
 
 /** The states to show once the user has gone to `state`. Several that were chosen are kept. */
-export function statesReaching(states, state) {
+export function statesIncluding(states, state) {
   if (states.includes(state)) return states;
   return states.length > 1 ? [...states, state] : [state];
 }
 
-/** All of one storm day, whose `states` come most reports first. */
-export function filterForDay(filter, { stormDay, states }, isPro) {
-  const own = filter.states.filter((state) => states.includes(state));
-  const ownFirst = [...new Set([...own, ...states])];
-  return {
-    ...FIRST_FILTER,
-    states: isPro ? ownFirst : ownFirst.slice(0, FREE_STATES),
-    singleDay: stormDay,
-  };
+/** The states in which to show a storm day. `hit` come most reports first, and the user's own lead. */
+export function statesForStorm(own, hit, isPro) {
+  const ownFirst = [...new Set([...own.filter((state) => hit.includes(state)), ...hit])];
+  return isPro ? ownFirst : ownFirst.slice(0, FREE_STATES);
 }
+
+/** All of one storm day, in those states. */
+export const filterForStorm = ({ stormDay, states }) => ({
+  ...FIRST_FILTER,
+  states,
+  singleDay: stormDay,
+});
 
 /** The list with `item` put in or taken out. The last one stays, since none would show nothing. */
 export function toggled(list, item) {

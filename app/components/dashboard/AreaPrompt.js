@@ -4,7 +4,7 @@ import { splitLabel } from '../../../core/searchText.js';
 import { useRecord } from '../../context/useRecord';
 import { useAddArea } from '../../hooks/alerts/useAddArea';
 import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
-import { recentsRecord } from '../../services/recents';
+import { recentsRecord } from '../../services/recentsRecord';
 import { MapPinIcon } from '../../styles/icons';
 import { OfficeLookup } from '../alerts/OfficeLookup';
 import { Button } from '../shared/Button';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { coverageOn, gapWarning, gapsWithin } from '../../../core/coverage.js';
-import { FREE_DAYS, LATEST_STORM_DAYS, isDayFree } from '../../../core/plan.js';
+import { LATEST_STORM_DAYS, isDayFree } from '../../../core/plan.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../../../core/stormDay.js';
 import { stormDaysQuery } from '../../api/weather';
-import { useMapView } from '../../context/MapViewContext';
 import { usePlan } from '../../context/PlanContext';
 import { useClock, useToday } from '../../context/useClock';
+import { useOpenStorm } from '../../hooks/dashboard/useOpenStorm';
 import { Appear } from '../shared/Appear';
 import { Notice, retryAction } from '../shared/Notice';
 import { Skeleton } from '../shared/Skeleton';
@@ -14,20 +14,14 @@ import { Section } from './Section';
 import { StormDayCard } from './StormDayCard';
 
 function StormDays({ days, coverage }) {
-  const { isPro, requirePro } = usePlan();
-  const { showDay } = useMapView();
+  const { isPro } = usePlan();
+  const open = useOpenStorm();
   const today = useToday();
   const stormDay = useClock(stormDayOf);
 
   // A day that no source has answered for would otherwise pass for a day without storms.
   const span = { from: days.at(-1)?.date ?? FIRST_STORM_DAY, to: stormDay };
   const warning = gapWarning(gapsWithin(coverageOn(coverage, stormDay), span));
-
-  function open({ date, states }) {
-    const show = (hasPro) => showDay({ stormDay: date, states }, hasPro);
-    if (isDayFree(date, today)) show(isPro);
-    else requirePro(`Storms older than ${FREE_DAYS} days need Pro.`, () => show(true));
-  }
 
   return (
     <>

@@ -1,30 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { textWidth } from '../../styles/type';
 
-/** A line of the table: `lead`, then a cell for each ring. Under large text the cells go below. */
-export const Columns = ({ lead, cells }) => (
-  <View style={styles.line}>
-    <View style={styles.lead}>{lead}</View>
-    <View style={styles.cells}>
-      {cells.map((cell, index) => (
-        <View key={index} style={styles.cell}>
-          {cell}
-        </View>
-      ))}
+/**
+ * A line of the hail table: `lead`, radar's cell, and past a rule a cell for each ring. Under large
+ * text the cells go below.
+ */
+export function Columns({ lead, radar, rings }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.line}>
+      <View style={styles.lead}>{lead}</View>
+      <View style={styles.cells}>
+        <View style={[styles.cell, styles.radar, { borderColor: colors.divider }]}>{radar}</View>
+        {rings.map((ring, index) => (
+          <View key={index} style={styles.cell}>
+            {ring}
+          </View>
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 4 },
-  lead: {
-    flexGrow: 1,
-    flexBasis: textWidth(104),
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-  },
-  cells: { flexDirection: 'row', gap: 6, width: textWidth(174), maxWidth: '100%' },
-  cell: { flex: 1 },
+  lead: { flexGrow: 1, flexBasis: textWidth(104) },
+  cells: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(184), flexDirection: 'row', gap: 3 },
+  cell: { flex: 1, justifyContent: 'center' },
+  radar: { marginRight: 2, borderRightWidth: 1 },
 });

@@ -1,24 +1,17 @@
-import { lookupsLeftWords } from '../../../core/quota.js';
-import { useQuota } from '../../hooks/history/useQuota';
-import { CalendarSearchIcon } from '../../styles/icons';
-import { IconButton } from '../shared/IconButton';
+import { splitLabel } from '../../../core/searchText.js';
 import { Heading, Text } from '../shared/Text';
 import { TopBar } from '../shared/TopBar';
 
-/** The title, the lookups left, and the address once that has scrolled away. */
-export function HistoryBar({ place, showsAddress, onBack, onFindDate }) {
-  const { isPro, isLoaded, left } = useQuota(place);
-  const action = onFindDate && (
-    <IconButton icon={CalendarSearchIcon} label="Go to a date" onPress={onFindDate} />
-  );
+export function HistoryBar({ place, onBack }) {
+  const { title, subtitle } = splitLabel(place);
   return (
-    <TopBar onBack={onBack} action={action}>
-      <Heading level={1} numberOfLines={1} centered>
-        {showsAddress ? place.label : 'Hail History'}
+    <TopBar onBack={onBack}>
+      <Heading level={1} aria-label={`Hail history of ${place.label}`} numberOfLines={1} centered>
+        {title}
       </Heading>
-      {!isPro && isLoaded && (
-        <Text kind="caption" tone="muted" centered>
-          {lookupsLeftWords(left)}
+      {subtitle !== '' && (
+        <Text kind="caption" tone="muted" numberOfLines={1} centered>
+          {subtitle}
         </Text>
       )}
     </TopBar>

@@ -1,109 +1,121 @@
-import { useDeferredValue, useRef, useState } from 'react';
-import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
-import { findDate } from '../../../core/history/findDate.js';
-import { yearsOf } from '../../../core/history/summary.js';
-import { readTypedDate } from '../../../core/history/typedDate.js';
-import { countOf } from '../../../core/units.js';
-import { useVisit } from '../../context/HistoryContext';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { answerOf, yearsOf } from '../../../core/history/answer.js';
+import { useQuestion } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useNow } from '../../context/useClock';
-import { useHistoryDay } from '../../hooks/history/useHistoryDay';
+import { useThisHour } from '../../context/useClock';
+import { useOpenDay } from '../../hooks/history/useOpenDay';
 import { PAGE_PADDING } from '../../styles/metrics';
-import { Button } from '../shared/Button';
+import { PlaceLinks } from '../shared/PlaceLinks';
+import { Tip } from '../shared/Tip';
 import { CoverageNotes } from './CoverageNotes';
-import { DateFinder } from './DateFinder';
+import { DayRows } from './DayRows';
+import { HailHeadings, HailRow } from './HailRow';
+import { HistoryNotices, SavedMark } from './HistoryNotices';
 import { HistoryOverview } from './HistoryOverview';
-import { HistoryTable } from './HistoryTable';
-import { TableKey } from './TableHeadings';
-import { YearChart } from './YearChart';
+import { ListChoice } from './ListChoice';
+import { PinLine } from './PinLine';
+import { QuestionField } from './QuestionField';
+import { WindHeadings, WindRow } from './WindRow';
 
-const ADDRESS_HEIGHT = 44;
+const LISTS = {
+  hail: { Headings: HailHeadings, Row: HailRow, daysOf: (answer) => answer.hailDays },
+  wind: { Headings: WindHeadings, Row: WindRow, daysOf: (answer) => answer.windDays },
+};
+const ROOM_ABOVE_START = 260;
+// A phone scrolls only as far as the content that it has already mounted.
+const MOUNT_MS = 30;
 
-/** A history as one scrolling list. A date that has rows narrows the table to them. */
-export function HistoryList({ lookup, dateField, bottomInset, onPastAddress }) {
-  const { history, stormDay, refresh } = lookup;
-  const { visit, changeVisit } = useVisit();
+/** Returns an `onLayout` for the row to which `scroller` is brought once. */
+function useStartRow(scroller) {
+  const [startY, setStartY] = useState(null);
+  useEffect(() => {
+    if (startY === null) return undefined;
+    const reveal = () =>
+      scroller.current.scrollTo({ y: startY - ROOM_ABOVE_START, animated: false });
+    const timer = setTimeout(reveal, MOUNT_MS);
+    return () => clearTimeout(timer);
+  }, [startY, scroller]);
+  return ({ nativeEvent: { layout } }) => setStartY((y) => y ?? layout.y);
+}
+
+/** A history as one scrolling page, which opens on the day that the user is back from. */
+export function HistoryList({ place, visit, history, status, refresh, bottomInset }) {
   const { colors } = useTheme();
-  const now = useNow();
-  const list = useRef(null);
-  const overview = useRef(null);
+  const question = useQuestion();
+  const now = useThisHour();
+  const opener = useOpenDay(place);
+  const scroller = useRef(null);
+  const onStartLayout = useStartRow(scroller);
+  const [startDay] = useState(visit.stormDay);
   const [isPulled, setPulled] = useState(false);
 
-  const { date, fault } = readTypedDate(visit.dateText);
-  const found = date && findDate(history, date, now);
-  const rows = found?.rows.length > 0 ? found.rows : history.rows;
-  const years = yearsOf(history, stormDay);
-  const day = useHistoryDay(history);
-  // The first screenful is drawn alone, and what lies under it a moment later.
-  const isWhole = useDeferredValue(true, Boolean(day.returnedFrom));
-
-  const scrollTo = (y) => list.current.scrollTo({ y, animated: false });
-  const setDateText = (dateText) => changeVisit({ dateText });
+  const answer = useMemo(() => answerOf(history, question, now), [history, question, now]);
+  const years = useMemo(() => yearsOf(history, now), [history, now]);
+  // The answer is drawn alone, and its rows a moment later.
+  const listed = useDeferredValue(answer, startDay ? answer : null);
+  const { Headings, Row, daysOf } = LISTS[visit.list];
 
   function pull() {
     setPulled(true);
-    refresh().finally(() => setPulled(false));
+    refresh.onPress().finally(() => setPulled(false));
   }
 
-  const header = (
-    <>
-      <View ref={overview} collapsable={false} style={styles.part}>
-        <HistoryOverview place={visit.place} lookup={lookup} askedDate={date} />
-        {isWhole && <YearChart years={years} />}
-      </View>
-      {isWhole && (
-        <View style={[styles.part, styles.finder]}>
-          <DateFinder
-            ref={dateField}
-            text={visit.dateText}
-            found={found}
-            fault={fault}
-            onChange={setDateText}
-            // At the top, the answer and its rows have room above the keyboard.
-            onFocus={() => overview.current.measure((x, y, width, height) => scrollTo(height))}
-          />
-          {rows.length > 0 && <TableKey rows={rows} />}
-        </View>
-      )}
-    </>
-  );
-
-  const footer = (
-    <View style={[styles.part, { paddingBottom: bottomInset + 32 }]}>
-      {rows.length < history.rows.length && (
-        <Button
-          title={`Show all ${countOf(history.rows.length, 'storm day')}`}
-          look="secondary"
-          onPress={() => setDateText('')}
-        />
-      )}
-      <CoverageNotes place={visit.place} history={history} />
-    </View>
-  );
-
   return (
-    <HistoryTable
-      ref={list}
-      rows={rows}
-      years={years}
-      day={day}
-      header={header}
-      footer={footer}
-      isWaiting={!isWhole}
-      // Android keeps a field focused under a closed keyboard, and "Go to a date" would do nothing.
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+    <ScrollView
+      ref={scroller}
+      stickyHeaderIndices={[1]}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      scrollEventThrottle={32}
-      onScroll={(event) => onPastAddress(event.nativeEvent.contentOffset.y > ADDRESS_HEIGHT)}
       refreshControl={
         <RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={colors.accent} />
       }
-    />
+    >
+      <View style={styles.top}>
+        <View>
+          <PinLine place={place} locality={history.locality} />
+          <QuestionField>{status.isAwaited && <SavedMark history={history} />}</QuestionField>
+        </View>
+        <HistoryNotices history={history} status={status} retry={refresh} />
+        <HistoryOverview
+          place={place}
+          answer={answer}
+          years={years}
+          refresh={!status.hasFailed && !status.loading && refresh}
+        />
+        <ListChoice answer={answer} list={visit.list} />
+      </View>
+      <View>
+        {daysOf(answer).length > 0 && (
+          <View style={[styles.headings, { backgroundColor: colors.card }]}>
+            <Headings />
+          </View>
+        )}
+      </View>
+      {listed && (
+        <DayRows
+          key={`${visit.list} ${listed.question?.label}`}
+          Row={Row}
+          days={daysOf(listed)}
+          history={history}
+          startDay={startDay}
+          onStartLayout={onStartLayout}
+          opener={opener}
+        >
+          <View style={[styles.foot, { paddingBottom: bottomInset + 32 }]}>
+            {daysOf(listed).length > 0 && <Tip name="historyDay" />}
+            <PlaceLinks point={place} />
+            <CoverageNotes place={place} history={history} />
+          </View>
+        </DayRows>
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  part: { gap: 24, paddingHorizontal: PAGE_PADDING, paddingVertical: 12 },
-  finder: { gap: 8 },
+  top: { gap: 10, paddingHorizontal: PAGE_PADDING, paddingBottom: 8 },
+  headings: { paddingHorizontal: PAGE_PADDING, paddingVertical: 6 },
+  foot: { gap: 20, padding: PAGE_PADDING },
 });

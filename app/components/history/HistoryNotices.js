@@ -1,42 +1,45 @@
-import { gapWarning } from '../../../core/coverage.js';
-import { SAMPLE_LABEL } from '../../../core/notices.js';
-import { useSampleMode } from '../../hooks/shared/useSampleMode';
-import { WifiOffIcon } from '../../styles/icons';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { savedWords } from '../../../core/history/dayWords.js';
+import { useTheme } from '../../context/ThemeContext';
+import { ClockIcon, WifiOffIcon } from '../../styles/icons';
 import { Notice } from '../shared/Notice';
+import { Text } from '../shared/Text';
 import { fetchTimeWords } from './CoverageNotes';
 
-/** What must be known before reading the rows: that they are made up, old or incomplete. */
-export function HistoryNotices({ lookup }) {
-  const { history, hasFailed, refusal, retry, fuller, isSavedChosen, chooseSaved } = lookup;
-  const isFrameMarked = useSampleMode();
-  const gaps = gapWarning(history.coverage.gaps);
-  const savedOn = fetchTimeWords(fuller ?? history);
+export const LoadingNotice = ({ loading: { yearsLoaded, yearsTotal } }) => (
+  <Notice caution icon={ClockIcon}>
+    Still loading reports{yearsTotal > 0 && `: ${yearsLoaded} of ${yearsTotal} years`}. This fills
+    in by itself.
+  </Notice>
+);
+
+/** Marks the saved copy while the server's answer is awaited. */
+export function SavedMark({ history }) {
+  const { colors } = useTheme();
   return (
-    <>
-      {history.coverage.sample && !isFrameMarked && (
-        <Notice caution>{SAMPLE_LABEL}: these storms are made up.</Notice>
-      )}
-      {hasFailed && (
-        <Notice caution icon={refusal ? undefined : WifiOffIcon} action={retry}>
-          {refusal ? `${refusal} Showing` : 'Offline – showing'} saved data from{' '}
-          {fetchTimeWords(history)}. Anything since is not covered.
-        </Notice>
-      )}
-      {gaps && (
-        <Notice caution action={!hasFailed && { ...retry, title: 'Refresh' }}>
-          {gaps}
-        </Notice>
-      )}
-      {fuller && !isSavedChosen && (
-        <Notice action={{ title: 'Show it', onPress: () => chooseSaved(true) }}>
-          Your copy saved {savedOn} covers days that the server lacks now, so it was kept.
-        </Notice>
-      )}
-      {isSavedChosen && (
-        <Notice action={{ title: 'Show latest', onPress: () => chooseSaved(false) }}>
-          This is your copy saved {savedOn}. Anything since is not covered.
-        </Notice>
-      )}
-    </>
+    <View role="status" style={styles.mark}>
+      <ActivityIndicator aria-label="Refreshing" color={colors.caution} />
+      <Text kind="tiny" tone="caution" style={styles.words}>
+        {savedWords(history.fetchedAt)}
+      </Text>
+    </View>
   );
 }
+
+/** What must be known before reading the answer: that it is old, or not all there yet. */
+export function HistoryNotices({ history, status: { loading, hasFailed, refusal }, retry }) {
+  if (loading) return <LoadingNotice loading={loading} />;
+  return (
+    hasFailed && (
+      <Notice caution icon={refusal ? undefined : WifiOffIcon} action={retry}>
+        {refusal ? `${refusal} Showing` : 'Offline – showing'} saved data from{' '}
+        {fetchTimeWords(history)}.
+      </Notice>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '40%' },
+  words: { flexShrink: 1 },
+});

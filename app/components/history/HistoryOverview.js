@@ -1,49 +1,41 @@
 import { StyleSheet, View } from 'react-native';
-import { NO_REPORT_LINE, emptyWords } from '../../../core/history/words.js';
-import { usePlan } from '../../context/PlanContext';
-import { useSharePdf } from '../../hooks/history/useSharePdf';
-import { RadarIcon, ShareIcon } from '../../styles/icons';
-import { Button } from '../shared/Button';
-import { EmptyState } from '../shared/EmptyState';
+import { answerWords } from '../../../core/history/answerWords.js';
+import { NO_REPORT_LINE } from '../../../core/history/words.js';
+import { useSend } from '../../context/BrowsingContext';
+import { useUnits } from '../../context/useSettings';
 import { Notice } from '../shared/Notice';
-import { PlaceLinks } from '../shared/PlaceLinks';
-import { LargestCard, LatestHero } from './HailSummary';
-import { HistoryNotices } from './HistoryNotices';
-import { PlaceHeading } from './PlaceHeading';
+import { Text } from '../shared/Text';
+import { AnswerHero } from './AnswerHero';
+import { NearbyDates } from './NearbyDates';
+import { RingSummary } from './RingSummary';
+import { YearChart } from './YearChart';
 
-/** The first screenful: the address, the summary and the actions. */
-export function HistoryOverview({ place, lookup, askedDate }) {
-  const { isPro } = usePlan();
-  const { share, isSharing } = useSharePdf();
-  const { history } = lookup;
-  const [latest] = history.rows;
+/** An Answer, with whatever changes it and the ways to ask another. `refresh` is offered for a gap. */
+export function HistoryOverview({ place, answer, years, refresh }) {
+  const send = useSend();
+  const words = answerWords(answer, { place, units: useUnits() });
+  const { cautions, nearby } = words;
+  const { kind, question, hail, cover } = answer;
+  const ask = (asked) => send('questionAsked', { question: asked });
+  const hasGap = cover.hail.gaps.length > 0;
   return (
-    <>
-      <View style={styles.group}>
-        <PlaceHeading place={place} />
-        <HistoryNotices lookup={lookup} />
-        {latest ? (
-          <LatestHero history={history} />
-        ) : (
-          <EmptyState icon={RadarIcon} title="No reports on record">
-            {emptyWords(history.coverage)}
-          </EmptyState>
-        )}
-      </View>
-      <View style={styles.group}>
-        {latest && <LargestCard history={history} />}
-        <Notice>{NO_REPORT_LINE}</Notice>
-        <Button
-          title="Share PDF"
-          icon={ShareIcon}
-          locked={!isPro}
-          busy={isSharing}
-          onPress={() => share({ place, history, askedDate })}
-        />
-        <PlaceLinks point={place} />
-      </View>
-    </>
+    <View style={styles.overview}>
+      <AnswerHero {...words} />
+      {!hail.largest && cover.hail.extent !== 'none' && (
+        <Text kind="caption" tone="muted" centered>
+          {NO_REPORT_LINE}
+        </Text>
+      )}
+      {cautions.length > 0 && (
+        <Notice caution action={hasGap && refresh && { ...refresh, title: 'Refresh' }}>
+          {cautions.join(' ')}
+        </Notice>
+      )}
+      {kind !== 'latest' && hail.largest && <RingSummary answer={answer} />}
+      {nearby.length > 0 && <NearbyDates dates={nearby} onAsk={ask} />}
+      {kind !== 'date' && <YearChart years={years} question={question} onAsk={ask} />}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: 12 } });
+const styles = StyleSheet.create({ overview: { gap: 10 } });

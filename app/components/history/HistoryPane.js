@@ -1,11 +1,10 @@
-import { placeKey } from '../../../core/place.js';
-import { useHistoryPane } from '../../context/HistoryContext';
+import { useSend } from '../../context/BrowsingContext';
 import { useLayout } from '../../context/useLayout';
 import { HistoryView } from './HistoryView';
 
 /** The history beside the map, in a wide window. */
 export function HistoryPane() {
-  const { place, close } = useHistoryPane();
+  const send = useSend();
   const { tabBarTop } = useLayout();
-  return <HistoryView key={placeKey(place)} onBack={close} bottomInset={tabBarTop} />;
+  return <HistoryView onBack={() => send('visitEnded')} bottomInset={tabBarTop} />;
 }

@@ -1,68 +1,39 @@
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useVisit } from '../../context/HistoryContext';
+import { StyleSheet, View } from 'react-native';
+import { placeKey } from '../../../core/place.js';
+import { useBrowsing, usePlace } from '../../context/BrowsingContext';
 import { useLayout } from '../../context/useLayout';
 import { useHistory } from '../../hooks/history/useHistory';
-import { CircleAlertIcon, WifiOffIcon } from '../../styles/icons';
-import { PAGE_PADDING } from '../../styles/metrics';
-import { EmptyState } from '../shared/EmptyState';
-import { Skeleton } from '../shared/Skeleton';
 import { HistoryBar } from './HistoryBar';
 import { HistoryList } from './HistoryList';
-import { PlaceHeading } from './PlaceHeading';
+import { NoHistory } from './NoHistory';
 
-const SKELETON_HEIGHTS = [190, 130, 50, 150];
+/** The history of the place that is being visited, for the screen and for the wide pane. */
+export function HistoryView(props) {
+  const place = usePlace();
+  const visit = useBrowsing((state) => state.visit);
+  return visit && <Visit key={placeKey(place)} place={place} visit={visit} {...props} />;
+}
 
-/** The current visit's history, for the screen and for the wide pane. */
-export function HistoryView({ onBack, bottomInset }) {
-  const { visit } = useVisit();
+function Visit({ place, visit, onBack, bottomInset }) {
   const { insets } = useLayout();
-  const lookup = useHistory();
-  const dateField = useRef(null);
-  const [isPastAddress, setPastAddress] = useState(false);
-
+  const { history, status, refresh } = useHistory(place, visit);
   return (
     <View style={styles.view}>
-      <HistoryBar
-        place={visit.place}
-        showsAddress={isPastAddress}
-        onBack={onBack}
-        onFindDate={lookup.history && (() => dateField.current?.focus())}
-      />
-      {lookup.history ? (
+      <HistoryBar place={place} history={history} onBack={onBack} />
+      {history ? (
         <HistoryList
-          lookup={lookup}
-          dateField={dateField}
+          place={place}
+          visit={visit}
+          history={history}
+          status={status}
+          refresh={refresh}
           bottomInset={bottomInset ?? insets.bottom}
-          onPastAddress={setPastAddress}
         />
       ) : (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.waiting}>
-          <PlaceHeading place={visit.place} />
-          {lookup.hasFailed ? (
-            <Failure lookup={lookup} />
-          ) : (
-            <Skeleton heights={SKELETON_HEIGHTS} label="Loading the hail history" />
-          )}
-        </ScrollView>
+        <NoHistory place={place} status={status} refresh={refresh} />
       )}
     </View>
   );
 }
 
-const Failure = ({ lookup: { refusal, retry } }) => (
-  <View role="alert">
-    <EmptyState
-      icon={refusal ? CircleAlertIcon : WifiOffIcon}
-      title="Couldn't get this history"
-      action={retry}
-    >
-      {refusal ?? "Couldn't reach the server. Check your connection."} No lookup was used.
-    </EmptyState>
-  </View>
-);
-
-const styles = StyleSheet.create({
-  view: { flex: 1 },
-  waiting: { gap: 20, paddingHorizontal: PAGE_PADDING, paddingTop: 12 },
-});
+const styles = StyleSheet.create({ view: { flex: 1 } });

@@ -1,6 +1,6 @@
-import { useMapView } from '../../context/MapViewContext';
-import { usePlace } from '../../context/PlaceContext';
+import { useIsDoing, usePlace } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useHistoryDay } from '../../hooks/history/useHistoryDay';
 import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
 import { WeatherOverlays } from '../layers/WeatherOverlays';
 import { Disc } from './pins/Disc';
@@ -15,14 +15,15 @@ const OUTLINE_MAX_ZOOM = 9;
 /** Everything that is drawn on the Map tab's canvas. */
 export function MapContents({ pins, states, zoom }) {
   const { colors } = useTheme();
-  const { place, isMoving } = usePlace();
-  const { historyDay } = useMapView();
+  const place = usePlace();
+  const isMoving = useIsDoing('moving');
+  const historyDay = useHistoryDay();
   const { position } = useDeviceLocation();
   return (
     <>
       <WeatherOverlays />
       {states && zoom < OUTLINE_MAX_ZOOM && <StatesOutline states={states} />}
-      {historyDay && <Rings day={historyDay} />}
+      {historyDay && <Rings {...historyDay} />}
       {position && (
         <Disc
           point={position}

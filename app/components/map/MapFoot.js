@@ -1,6 +1,5 @@
-import { useHistoryPane } from '../../context/HistoryContext';
-import { useMapView } from '../../context/MapViewContext';
 import { useLayout } from '../../context/useLayout';
+import { useHistoryDay } from '../../hooks/history/useHistoryDay';
 import { LayersBar } from '../layers/LayersBar';
 import { SearchDock } from '../search/SearchDock';
 import { HistoryDayCard } from './cards/HistoryDayCard';
@@ -8,12 +7,11 @@ import { HistoryDayCard } from './cards/HistoryDayCard';
 /** The column above the tab bar. A wide window has search and history in its side pane. */
 export function MapFoot() {
   const { isWide } = useLayout();
-  const { historyDay } = useMapView();
-  const isHistoryBeside = Boolean(useHistoryPane().place) && isWide;
+  const historyDay = useHistoryDay();
   return (
     <>
       <LayersBar />
-      {historyDay && !isHistoryBeside && <HistoryDayCard day={historyDay} />}
+      {historyDay && !isWide && <HistoryDayCard {...historyDay} />}
       {!historyDay && !isWide && <SearchDock />}
     </>
   );

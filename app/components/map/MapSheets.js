@@ -1,4 +1,4 @@
-import { useMapFilter } from '../../context/useMapFilter';
+import { useOwnFilter } from '../../context/useMapFilter';
 import { ReportCard } from './cards/ReportCard';
 import { ReportList } from './cards/ReportList';
 import { FilterSheet } from './filter/FilterSheet';
@@ -8,7 +8,7 @@ import { FilterSheet } from './filter/FilterSheet';
  * `{ report }`; a report that was opened from a list lies over it, so that the list keeps its place.
  */
 export function MapSheets({ sheet, onSheet, range, ageOf, onIsolate }) {
-  const filter = useMapFilter();
+  const filter = useOwnFilter();
   const close = () => onSheet(null);
   if (!sheet) return null;
   const { isFilter, list, report } = sheet;

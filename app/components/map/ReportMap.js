@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useMapView } from '../../context/MapViewContext';
-import { usePlace } from '../../context/PlaceContext';
+import { useIsDoing, usePlace, useSend } from '../../context/BrowsingContext';
+import { useMapCamera } from '../../context/MapCameraContext';
 import { useLayout } from '../../context/useLayout';
 import { changeFilter } from '../../context/useMapFilter';
 import { useLayers } from '../../hooks/layers/useLayers';
@@ -22,8 +22,10 @@ import { MapSheets } from './MapSheets';
 export function ReportMap({ view, onViewChange }) {
   const { isWide, height } = useLayout();
   const { mapStyle } = useLayers();
-  const { place, isMoving, isSearching, rest } = usePlace();
-  const { canvasRef, flyTo, closeHistoryDay } = useMapView();
+  const send = useSend();
+  const place = usePlace();
+  const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
+  const { canvasRef, flyTo } = useMapCamera();
   const [padding, setPadding] = useState({ top: 0, bottom: 0 });
   const [sheet, setSheet] = useState(null);
   const [hasOpenedReport, setOpenedReport] = useState(false);
@@ -43,10 +45,7 @@ export function ReportMap({ view, onViewChange }) {
     },
   });
 
-  function openFilter() {
-    closeHistoryDay();
-    setSheet({ isFilter: true });
-  }
+  const openFilter = () => setSheet({ isFilter: true });
 
   function isolate(singleDay) {
     tick();
@@ -57,7 +56,7 @@ export function ReportMap({ view, onViewChange }) {
   function pressMap(point) {
     pins.closeFan();
     Keyboard.dismiss();
-    if (isSearching) rest();
+    if (isSearching) send('cancelled');
     if (isMoving) flyTo({ ...point, zoom: view.zoom });
   }
 

@@ -12,8 +12,8 @@ import { Press } from '../shared/Press';
 import { Skeleton } from '../shared/Skeleton';
 import { Text } from '../shared/Text';
 
-/** The plans, with purchase and restore. `onPro` is not called once this has left the screen. */
-export function Offers({ onPro }) {
+/** The plans, with purchase and restore. */
+export function Offers() {
   const offers = useQuery({ queryKey: ['offers'], queryFn: Billing.getOffers, staleTime: 0 });
   const purchase = useMutation({ mutationFn: usePlan().purchase });
   const restore = useRestore();
@@ -29,7 +29,6 @@ export function Offers({ onPro }) {
   if (!offers.isFetchedAfterMount) return <Skeleton heights={[90, 50]} label="Loading plans" />;
 
   const chosen = offers.data.find(({ plan }) => plan === chosenPlan) ?? offers.data[0];
-  const whenGranted = { onSuccess: ({ isPro }) => isPro && onPro() };
   return (
     <View style={styles.offers}>
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
@@ -51,7 +50,7 @@ export function Offers({ onPro }) {
         }
         busy={purchase.isPending}
         disabled={restore.isPending}
-        onPress={() => purchase.mutate(chosen.plan, whenGranted)}
+        onPress={() => purchase.mutate(chosen.plan)}
       />
       <Text kind="caption" tone="muted" centered>
         Nothing is charged in this release, and nothing renews: when the time is up you are back on
@@ -63,7 +62,7 @@ export function Offers({ onPro }) {
         small
         busy={restore.isPending}
         disabled={purchase.isPending}
-        onPress={() => restore.mutate(undefined, whenGranted)}
+        onPress={() => restore.mutate()}
       />
     </View>
   );

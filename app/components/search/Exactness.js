@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { exactnessOf } from '../../../core/place.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../context/useSettings';
-import { usePinMove } from '../../hooks/search/usePinning';
+import { usePinMove } from '../../hooks/search/usePinMove';
 import { MoveIcon } from '../../styles/icons';
 import { RADIUS } from '../../styles/metrics';
 import { Press } from '../shared/Press';
@@ -11,8 +11,9 @@ import { Text } from '../shared/Text';
 /** How exact the pin is, beside the way to make it more so. */
 export function Exactness({ place }) {
   const { colors } = useTheme();
-  const { start } = usePinMove();
-  const { title, detail } = exactnessOf(place, useUnits());
+  const { start } = usePinMove(place);
+  // Why it stands in is said above, with what to do about it.
+  const { title, detail } = exactnessOf({ ...place, standIn: false }, useUnits());
   return (
     <View style={styles.row}>
       <Text kind="caption" tone="muted" style={styles.words}>

@@ -1,18 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { usePinMove } from '../../hooks/search/usePinning';
+import { usePinMove } from '../../hooks/search/usePinMove';
 import { useBackKey } from '../../hooks/shared/useBackKey';
 import { Button } from '../shared/Button';
 import { Heading, Text } from '../shared/Text';
 
 const HOW_TO = Platform.select({
-  web: "Drag or tap the map to aim the crosshair. A browser's map shows no roofs, so for an exact spot, search for its coordinates.",
+  web: 'Drag or tap the map until the crosshair is on the lot.',
   default: 'Drag or tap the map until the crosshair is on the roof.',
 });
 
 /** Takes the card's place while the map moves under the crosshair. */
-export function MovePanel() {
-  const { isBusy, pin, cancel } = usePinMove();
+export function MovePanel({ place }) {
+  const { isBusy, pin, cancel, reset } = usePinMove(place);
   useBackKey(useIsFocused() ? cancel : null);
   return (
     <ScrollView contentContainerStyle={styles.panel}>
@@ -24,6 +24,9 @@ export function MovePanel() {
         <Button title="Cancel" look="secondary" onPress={cancel} style={styles.button} />
         <Button title="Set pin" busy={isBusy} onPress={pin} style={styles.button} />
       </View>
+      {place.origin && (
+        <Button title="Back to where search put it" look="plain" small onPress={reset} />
+      )}
     </ScrollView>
   );
 }

@@ -1,9 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { splitLabel } from '../../../core/searchText.js';
-import { usePlace } from '../../context/PlaceContext';
+import { useSend } from '../../context/BrowsingContext';
 import { XIcon } from '../../styles/icons';
 import { HistoryButton } from '../history/HistoryButton';
+import { QuestionChip } from '../history/QuestionChip';
 import { Badge } from '../shared/Badge';
 import { IconButton } from '../shared/IconButton';
 import { PlaceLinks } from '../shared/PlaceLinks';
@@ -13,7 +14,7 @@ import { StandInNote } from './StandInNote';
 
 /** The pin's card. `onSearch(text)` opens the search list on that text. */
 export function PlaceCard({ place, onSearch }) {
-  const { showPlace } = usePlace();
+  const send = useSend();
   const { title, subtitle } = splitLabel(place);
   return (
     <ScrollView role="region" aria-label="Chosen place" contentContainerStyle={styles.card}>
@@ -27,10 +28,16 @@ export function PlaceCard({ place, onSearch }) {
             {place.sample && <Badge title={SAMPLE_LABEL} />}
           </View>
         </View>
-        <IconButton icon={XIcon} label="Close place" tone="muted" onPress={() => showPlace(null)} />
+        <IconButton
+          icon={XIcon}
+          label="Close place"
+          tone="muted"
+          onPress={() => send('placeClosed')}
+        />
       </View>
-      {place.typed && <StandInNote key={place.typed} place={place} onSearch={onSearch} />}
+      {place.address && <StandInNote key={place.address} place={place} onSearch={onSearch} />}
       <Exactness place={place} />
+      <QuestionChip />
       <HistoryButton place={place} />
       <PlaceLinks point={place} />
     </ScrollView>

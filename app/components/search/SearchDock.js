@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
-import { usePlace } from '../../context/PlaceContext';
+import { useIsDoing, usePlace } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
 import { useSearchBox } from '../../hooks/search/useSearchBox';
@@ -14,7 +14,8 @@ import { SearchList } from './SearchList';
 
 /** Search on a phone: the field, with its list or the pin's card above it. */
 export function SearchDock() {
-  const { place, isSearching, isMoving } = usePlace();
+  const place = usePlace();
+  const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
   const { tabBarTop } = useLayout();
   const input = useRef(null);
   const box = useSearchBox(input);
@@ -23,7 +24,7 @@ export function SearchDock() {
   if (isMoving) {
     return (
       <Panel>
-        <MovePanel />
+        <MovePanel place={place} />
       </Panel>
     );
   }

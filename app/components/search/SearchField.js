@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
-import { usePlace } from '../../context/PlaceContext';
+import { useIsDoing } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { ChevronLeftIcon, SearchIcon, XIcon } from '../../styles/icons';
 import { FLOATING_SHADOW, RADIUS, TOUCH_TARGET } from '../../styles/metrics';
@@ -11,7 +11,7 @@ const LABEL = 'Address, city or ZIP';
 /** `box` comes from useSearchBox. `floating` gives the field a ground for use over the map. */
 export function SearchField({ ref, box, floating }) {
   const { colors } = useTheme();
-  const { isSearching } = usePlace();
+  const isSearching = useIsDoing('searching');
   const ground = {
     backgroundColor: floating ? colors.raised : colors.card,
     borderColor: isSearching ? colors.accent : 'transparent',

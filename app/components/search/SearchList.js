@@ -1,25 +1,44 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { placeKey } from '../../../core/place.js';
-import { usePlace } from '../../context/PlaceContext';
+import { placeKey, standInWords } from '../../../core/place.js';
+import { usePlace } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useRecents } from '../../hooks/search/useRecents';
 import { ArrowUpLeftIcon, ClockIcon, XIcon } from '../../styles/icons';
-import { LatestHail } from '../history/LatestHail';
+import { QuestionChip } from '../history/QuestionChip';
+import { SavedFigure } from '../history/SavedFigure';
 import { Appear } from '../shared/Appear';
 import { Text } from '../shared/Text';
 import { PlaceRow } from './PlaceRow';
 import { SearchStarters } from './SearchStarters';
 import { SearchStatus } from './SearchStatus';
 
+const DOUBLE_TAP_MS = 500;
+
 /** What goes with the field: ways to start, then recents, then suggestions. */
 export function SearchList({ box }) {
   const { colors } = useTheme();
-  const { place } = usePlace();
+  const place = usePlace();
+  const { remove } = useRecents();
   const { typed } = box.search;
+
+  // A removal slides another row under the finger, which a double tap would hit.
+  const [isSliding, setSliding] = useState(false);
+  useEffect(() => {
+    const timer = isSliding && setTimeout(setSliding, DOUBLE_TAP_MS, false);
+    return () => clearTimeout(timer);
+  }, [isSliding]);
+
+  function removeRow(entry) {
+    setSliding(true);
+    remove(entry);
+  }
+
   return (
-    <>
+    <View>
       {/* Keyed, so that a slow location fix cannot replace a place chosen meanwhile. */}
       {!typed && <SearchStarters key={place && placeKey(place)} box={box} />}
+      <QuestionChip style={styles.question} />
       <SearchStatus box={box} />
       {box.rows.map((row, index) => {
         const Row = row.isRecent ? RecentRow : ResultRow;
@@ -31,44 +50,50 @@ export function SearchList({ box }) {
               typed={typed}
               isActive={row === box.activeRow}
               onPress={() => box.choose(row.place)}
-              onFill={box.fill}
+              box={box}
+              onRemove={removeRow}
             />
           </Appear>
         );
       })}
-    </>
+      {isSliding && <View style={StyleSheet.absoluteFill} />}
+    </View>
   );
 }
 
 const Caution = (props) => <Text kind="caption" tone="caution" {...props} />;
 
-function RecentRow({ place, ...props }) {
-  const { remove } = useRecents();
-  const action = { icon: XIcon, label: `Remove ${place.label}`, onPress: () => remove(place) };
+function RecentRow({ place, onRemove, ...props }) {
+  const label = `Remove ${place.address ?? place.label}`;
+  const action = { icon: XIcon, label, onPress: () => onRemove(place) };
   return (
     <PlaceRow place={place} icon={ClockIcon} action={action} {...props}>
-      {place.typed && <Caution>In place of “{place.typed}”</Caution>}
-      <LatestHail place={place} />
+      {place.standIn && (
+        <Caution>
+          In place of {place.address}. {standInWords(place).title}.
+        </Caution>
+      )}
+      <SavedFigure place={place} />
     </PlaceRow>
   );
 }
 
-function ResultRow({ place, onFill, ...props }) {
+function ResultRow({ place, box, ...props }) {
   // A stand-in's label would put a town where the user typed a house.
   const action = !place.standIn && {
     icon: ArrowUpLeftIcon,
     label: `Put ${place.label} in the field`,
-    onPress: () => onFill(place.label),
+    onPress: () => box.fill(place.label),
   };
+  const words = place.pending ? 'Still looking for the house…' : standInWords(place).title;
   return (
     <PlaceRow place={place} action={action} {...props}>
-      {place.standIn && (
-        <Caution>{place.pending ? 'Still looking for the house…' : 'House not found'}</Caution>
-      )}
+      {place.standIn && <Caution>{words}</Caution>}
     </PlaceRow>
   );
 }
 
 const styles = StyleSheet.create({
+  question: { margin: 4 },
   divider: { height: StyleSheet.hairlineWidth, marginLeft: 56, marginRight: 8 },
 });

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { usePlace } from '../../context/PlaceContext';
+import { useIsDoing, usePlace } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
 import { useSearchBox } from '../../hooks/search/useSearchBox';
@@ -15,7 +15,8 @@ import { SearchList } from './SearchList';
 export function SearchPane() {
   const { colors } = useTheme();
   const { insets, tabBarTop } = useLayout();
-  const { place, isMoving } = usePlace();
+  const place = usePlace();
+  const isMoving = useIsDoing('moving');
   const input = useRef(null);
   const box = useSearchBox(input);
   return (
@@ -33,7 +34,11 @@ export function SearchPane() {
       >
         {place && !box.search.typed && (
           <View style={[styles.card, { backgroundColor: colors.card }]}>
-            {isMoving ? <MovePanel /> : <PlaceCard place={place} onSearch={box.fill} />}
+            {isMoving ? (
+              <MovePanel place={place} />
+            ) : (
+              <PlaceCard place={place} onSearch={box.fill} />
+            )}
           </View>
         )}
         {!isMoving && <SearchList box={box} />}

@@ -1,8 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SAMPLE_ADDRESS } from '../../../core/notices.js';
+import { devicePin } from '../../../core/pins.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useDevicePin } from '../../hooks/search/usePinning';
-import { useSampleMode } from '../../hooks/shared/useSampleMode';
+import { useIsSample } from '../../context/useIsSample';
+import { usePointPin } from '../../hooks/search/usePointPin';
+import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
 import { LocateFixedIcon, SparklesIcon } from '../../styles/icons';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';
@@ -10,8 +12,9 @@ import { Heading, Text } from '../shared/Text';
 
 /** Shown before anything is typed. A new user also learns what can be. */
 export function SearchStarters({ box }) {
-  const isSample = useSampleMode();
-  const device = useDevicePin(box.choose);
+  const isSample = useIsSample();
+  const { locate } = useDeviceLocation();
+  const device = usePointPin(locate, (fix, town) => box.choose(devicePin(fix, town)));
   return (
     <>
       {box.isNewUser && (
@@ -23,13 +26,7 @@ export function SearchStarters({ box }) {
           </Text>
         </View>
       )}
-      {isSample && (
-        <Starter
-          icon={SparklesIcon}
-          title={`Try ${SAMPLE_ADDRESS}`}
-          onPress={() => box.fill(SAMPLE_ADDRESS)}
-        />
-      )}
+      {isSample && <SampleStarter box={box} />}
       <Starter
         icon={LocateFixedIcon}
         title={device.isBusy ? 'Finding your location…' : 'Use my location'}
@@ -39,6 +36,14 @@ export function SearchStarters({ box }) {
     </>
   );
 }
+
+export const SampleStarter = ({ box }) => (
+  <Starter
+    icon={SparklesIcon}
+    title={`Try ${SAMPLE_ADDRESS}`}
+    onPress={() => box.fill(SAMPLE_ADDRESS)}
+  />
+);
 
 function Starter({ icon, title, busy, onPress }) {
   const { colors } = useTheme();

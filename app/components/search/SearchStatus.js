@@ -1,35 +1,44 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { COVERAGE_NOTE } from '../../../core/notices.js';
 import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
-import { countOf } from '../../../core/units.js';
+import { countOf, withCommas } from '../../../core/units.js';
+import { useIsSample } from '../../context/useIsSample';
 import { WifiOffIcon } from '../../styles/icons';
-import { Notice, retryAction } from '../shared/Notice';
+import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
+import { SampleStarter } from './SearchStarters';
 
-const NO_MATCH_HELP =
-  'Check the spelling, or add the town and state or the ZIP. We cover the lower 48 states and DC.';
+const NO_MATCH_HELP = `Check the spelling, or add the town and state or the ZIP. ${COVERAGE_NOTE}`;
+
+// Search always finds the town or ZIP of a house, so with no result it has been given none.
+const lacksTown = ({ typed }) => /(^|[\s,])\d+[a-z]?\s+\w/i.test(typed);
 
 function summaryOf({ search, rows, mustChoose }) {
   if (search.status === 'loading') return 'Searching…';
   if (search.status !== 'answered') return rows.length > 0 ? 'Recent' : '';
-  if (rows.length === 0) return 'No match';
+  if (rows.length === 0) return lacksTown(search) ? 'Add the town or ZIP code' : 'No match';
   const count = countOf(rows.length, 'result');
   if (!mustChoose) return count;
   return `${count}. ${rows.length === 1 ? 'Choose it if it is right.' : 'Choose the one you mean.'}`;
 }
 
-function troubleOf({ status, typed, query }) {
+function troubleOf({ status, typed, query }, isUnchecked) {
   if (status === 'tooLong') {
-    return `That is ${typed.length} characters, and a search takes up to ${MAX_QUERY_LENGTH}. Keep just the address.`;
+    return `That is ${withCommas(typed.length)} characters, and a search takes up to ${withCommas(MAX_QUERY_LENGTH)}. Keep just the address.`;
   }
-  return query.isError ? query.error.message : '';
+  if (query.isError) return query.error.message;
+  return isUnchecked ? "Couldn't get the streets there." : '';
 }
 
 /** The line above the rows, which a screen reader also speaks, and any trouble. */
 export function SearchStatus({ box }) {
   const { search, rows, activeRow, mustChoose } = box;
   const summary = summaryOf(box);
-  const trouble = troubleOf(search);
+  const isSample = useIsSample();
+  const [best] = search.status === 'answered' ? search.places : [];
+  const trouble = troubleOf(search, best?.unchecked && !isSample);
+  const retry = { title: 'Retry', busy: search.query.isFetching, onPress: search.retry };
   const isEmpty = search.status === 'answered' && rows.length === 0;
   const isAsking = mustChoose && search.status === 'answered' && !isEmpty;
 
@@ -45,11 +54,17 @@ export function SearchStatus({ box }) {
         <Notice
           caution
           icon={search.query.error?.isUnreachable ? WifiOffIcon : undefined}
-          action={search.query.isError && retryAction(search.query)}
+          action={search.status !== 'tooLong' && retry}
           style={styles.trouble}
         >
           {trouble}
         </Notice>
+      )}
+      {isSample && best?.standIn && (
+        <>
+          <Notice style={styles.trouble}>The demo has only sample streets.</Notice>
+          <SampleStarter box={box} />
+        </>
       )}
       <Text
         role="status"
@@ -60,7 +75,7 @@ export function SearchStatus({ box }) {
       >
         {summary}
       </Text>
-      {isEmpty && (
+      {isEmpty && !lacksTown(search) && (
         <Text kind="label" tone="muted" style={styles.help}>
           {NO_MATCH_HELP}
         </Text>

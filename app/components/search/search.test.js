@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { withRecent } from '../../../core/recents.js';
-import { recentsRecord } from '../../services/recents';
+import { recentsRecord } from '../../services/recentsRecord';
 import { TAB_BAR_HEIGHT } from '../../styles/metrics';
 import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
 
@@ -16,8 +16,9 @@ const town = (label, lat, lon) => ({ label, lat, lon, precision: 'city', state: 
 const WICHITA = town('Wichita, KS', 37.69, -97.34);
 const FALLS = town('Wichita Falls, TX', 33.91, -98.49);
 const NORMAN = town('Norman, OK', 35.22, -97.44);
-const TYPED = '412 maple st norman';
-const STAND_IN = { ...NORMAN, standIn: true };
+const TYPED = 'Pat 405-555-0142, 412 maple st norman';
+const ADDRESS = '412 Maple St, Norman, OK';
+const STAND_IN = { ...NORMAN, standIn: true, address: ADDRESS };
 const HOUSE = { ...town('412 Maple St, Norman, OK', 35.23, -97.45), precision: 'address' };
 
 const clear = (place) => [{ ...place, clear: true }];
@@ -133,7 +134,7 @@ test('the bar sits on the keyboard, and one tap chooses while it is up', async (
   await cardSays('Norman');
 });
 
-test('a pin moved far gives up its address, and one outside coverage is refused', async () => {
+test('a pin moved far says that it gives up its address, and one outside coverage is refused', async () => {
   Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true, android: true };
   const locality = ({ lat }) => {
     if (lat < 30) throw { status: 404, data: { message: 'Outside.' } };
@@ -150,10 +151,14 @@ test('a pin moved far gives up its address, and one outside coverage is refused'
     await press('Set pin');
   }
   await setPinAt(27, -102);
-  await screen.findByText(/outside the lower 48/);
+  await screen.findByText(/no reports for that spot/);
   await setPinAt(35.34, -97.49);
   await cardSays('Pin near Moore');
   expect(await savedLabels()).toEqual(['Pin near Moore, OK', HOUSE.label]);
+  await screen.findByText('Too far from 412 Maple St to keep its address');
+  await press('Undo');
+  await cardSays('412 Maple St');
+  expect(await savedLabels()).toEqual([HOUSE.label]);
 });
 
 test('Set pin during a glide takes the point under the crosshair', async () => {
@@ -188,6 +193,7 @@ test('recents survive a restart with no server, and a removal can be undone', as
   await press('Remove Wichita, KS');
   expect(await savedLabels()).toEqual([NORMAN.label, FALLS.label]);
   await press('Undo');
+  await findRow('Wichita Kansas');
   expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label, FALLS.label]);
   fireEvent.press(await findRow('Wichita Falls'));
   await cardSays('Wichita Falls');
@@ -217,9 +223,10 @@ test('a recent that was only a stand-in becomes exact when it is opened later', 
   await renderApp({ routes: { '/geocode': [STAND_IN] } });
   type(TYPED);
   fireEvent.press(await findRow('Norman'));
-  await cardSays(`Couldn't find the house at “${TYPED}”`);
+  await cardSays(`Couldn't find the house at ${ADDRESS}`);
+  expect(await AsyncStorage.getItem('hail:recents')).not.toMatch(/Pat|555/);
 
-  answerWith({ '/geocode': ({ q }) => (q === TYPED ? clear(HOUSE) : []) });
+  answerWith({ '/geocode': ({ q }) => (q === ADDRESS ? clear(HOUSE) : []) });
   await restartApp();
   type('412 map');
   fireEvent.press(await findRow('Norman'));
@@ -227,19 +234,33 @@ test('a recent that was only a stand-in becomes exact when it is opened later', 
   expect(await savedLabels()).toEqual([HOUSE.label]);
 });
 
-test('the wait for an exact address ends, and an unsure match is left to the user', async () => {
+test('the looking stops when search fails, Retry retries, and an unsure match is left to the user', async () => {
   await renderApp({ routes: { '/geocode': [{ ...STAND_IN, pending: true }] } });
   type(TYPED);
   fireEvent.press(await findRow('Norman'));
-  await cardSays(/^Looking for the house/);
-  const now = Date.now;
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 121_000);
-  await cardSays(/Still no exact spot/);
+  await cardSays(/Its streets are on their way/);
+  answerWith({});
+  await cardSays(`Couldn't check the streets for ${ADDRESS}`);
+  expect(await recentsRecord.load()).toMatchObject([{ unchecked: true, pending: undefined }]);
 
-  answerWith({ '/geocode': [HOUSE] });
+  const geocode = jest.fn(() => [HOUSE]);
+  answerWith({ '/geocode': geocode });
   await retry();
   await press('Show');
   await findRow('412 Maple St');
+  expect(geocode.mock.calls[0][0]).toMatchObject({ q: ADDRESS, retry: true });
   expect(await savedLabels()).toEqual([NORMAN.label]);
-  clock.mockRestore();
+});
+
+test('a house with no town asks for one, and streets that failed offer Retry in the list', async () => {
+  const geocode = ({ q }) => (q === TYPED ? [{ ...STAND_IN, unchecked: true }] : []);
+  await renderApp({ routes: { '/geocode': geocode } });
+  type('1212 prosp');
+  await screen.findByText('Add the town or ZIP code');
+  type(TYPED);
+  await screen.findByText("Couldn't check the streets");
+  expect(screen.queryByText('House not found')).toBeNull();
+  answerWith({ '/geocode': [HOUSE] });
+  await retry();
+  await findRow('412 Maple St');
 });

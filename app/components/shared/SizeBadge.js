@@ -10,7 +10,7 @@ export function SizeBadge({ inches, bare }) {
   const units = useUnits();
   const { ground, ink } = SIZE_COLORS[sizeStep(inches)];
   return (
-    <View style={[styles.badge, { backgroundColor: ground }]}>
+    <View style={[styles.badge, bare && styles.bare, { backgroundColor: ground }]}>
       <Text kind="label" bold centered style={{ color: ink }}>
         {bare ? sizeParts(inches, units).value : formatSize(inches, units)}
       </Text>
@@ -20,4 +20,5 @@ export function SizeBadge({ inches, bare }) {
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: 8, paddingVertical: 4, borderRadius: 8 },
+  bare: { paddingHorizontal: 0 },
 });

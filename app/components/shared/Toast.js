@@ -1,21 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { useShownToast, useToast } from '../../context/ToastContext';
-import { useLayout } from '../../context/useLayout';
+import { useToast } from '../../context/ToastContext';
 import { XIcon } from '../../styles/icons';
-import { FLOATING_SHADOW, PAGE_PADDING, RADIUS } from '../../styles/metrics';
+import { RADIUS } from '../../styles/metrics';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Press } from './Press';
 import { Text } from './Text';
 
-/** At the top, since the keyboard, the search bar and the tabs all claim the bottom. */
-export function Toast() {
-  const toast = useShownToast();
+export function Toast({ toast }) {
   const showToast = useToast();
   const { colors } = useTheme();
-  const { insets } = useLayout();
-  if (!toast) return null;
 
   function act() {
     showToast(null);
@@ -23,8 +18,8 @@ export function Toast() {
   }
 
   return (
-    <View style={[styles.strip, { top: insets.top + 8 }]}>
-      <Appear style={[styles.toast, FLOATING_SHADOW, { backgroundColor: colors.text }]}>
+    <View style={styles.strip}>
+      <Appear style={[styles.toast, { backgroundColor: colors.text }]}>
         <Text
           kind="label"
           tone="page"
@@ -53,13 +48,7 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    position: 'absolute',
-    left: PAGE_PADDING,
-    right: PAGE_PADDING,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  strip: { alignItems: 'center', padding: 6 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
 import { shownItems } from '../../../core/inbox.js';
 import { useToast } from '../../context/ToastContext';
 import { useNow } from '../../context/useClock';
+import { useIsSample } from '../../context/useIsSample';
 import { useRecord } from '../../context/useRecord';
-import { useSettings } from '../../context/useSettings';
 import { changeItem, inboxRecord } from '../../services/inbox';
 import { useAreas } from './useAreas';
 
@@ -11,7 +11,7 @@ export function useInbox() {
   const { value, isLoaded } = useRecord(inboxRecord);
   const areas = useAreas();
   const now = useNow();
-  const items = shownItems(value, { now, isSample: useSettings().serverIsSample }).map((item) => ({
+  const items = shownItems(value, { now, isSample: useIsSample() }).map((item) => ({
     ...item,
     areaName: areas.find(({ id }) => id === item.areaId)?.name ?? item.areaName,
   }));

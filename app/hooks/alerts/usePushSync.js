@@ -3,6 +3,7 @@ import { subscriptionOf } from '../../../core/areas.js';
 import { MINUTE_MS } from '../../../core/dates.js';
 import { healthQuery } from '../../api/health';
 import { usePlan } from '../../context/PlanContext';
+import { useIsSample } from '../../context/useIsSample';
 import { FetchingPush } from '../../services/push/fetchingPush';
 import { ScriptedPush } from '../../services/push/scriptedPush';
 import { syncPush } from '../../services/push/sync';
@@ -12,7 +13,8 @@ import { useBackgroundFetch } from './useBackgroundFetch';
 /** Syncs at open, on each change, and every 5 minutes in the foreground. Returns the query. */
 export function usePushSync() {
   // The server's word in this run, not the remembered one: a real user never gets the script.
-  const isScripted = useQuery(healthQuery).data?.coverage.sample === true;
+  const isHeardFrom = useQuery(healthQuery).data !== undefined;
+  const isScripted = useIsSample() && isHeardFrom;
   const subscriptions = useAreas().map(subscriptionOf);
   const newsOptIn = useNewsOptIn();
   const { expiresAt } = usePlan().entitlement;

@@ -1,31 +1,17 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { FREE_DAYS, isDayFree } from '../../../core/plan.js';
-import { useVisit } from '../../context/HistoryContext';
-import { useMapView } from '../../context/MapViewContext';
-import { usePlan } from '../../context/PlanContext';
-import { useToday } from '../../context/useClock';
+import { useMemo } from 'react';
+import { useBrowsing, usePlace } from '../../context/BrowsingContext';
+import { useVisitHistory } from './useVisitHistory';
 
-/** Opens a row's day on the map. `returnedFrom` is the storm day that the user is back from. */
-export function useHistoryDay({ coverage }) {
-  const { visit, changeVisit } = useVisit();
-  const { showHistoryDay } = useMapView();
-  const { isPro, openPaywall } = usePlan();
-  const today = useToday();
-  const [returnedFrom] = useState(visit.leftFor);
-
-  const arrive = useEffectEvent(() => returnedFrom && changeVisit({ leftFor: null }));
-  useEffect(() => void arrive(), []);
-
-  const isLocked = (row) => !isPro && !isDayFree(row.stormDay, today);
-
-  function open(row) {
-    const show = () => {
-      changeVisit({ leftFor: row.stormDay });
-      showHistoryDay({ place: visit.place, row, coverage });
-    };
-    if (!isLocked(row)) return show();
-    return openPaywall(`The map of a storm more than ${FREE_DAYS} days old needs Pro.`, show);
-  }
-
-  return { open, isLocked, returnedFrom };
+/** `{ place, history, day }` while the map shows one Day of a history, and else null. */
+export function useHistoryDay() {
+  const place = usePlace();
+  const visit = useBrowsing((state) => (state.activity === 'day' ? state.visit : null));
+  const { history } = useVisitHistory(visit && place, visit);
+  return useMemo(() => {
+    if (!visit || !history) return null;
+    const { stormDay } = visit;
+    // A refresh can take away a day of the saved copy while it is on the map.
+    const day = history.days.find((each) => each.stormDay === stormDay) ?? { stormDay };
+    return { place, history, day };
+  }, [place, history, visit]);
 }

@@ -1,52 +1,33 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { deviceDateOf } from '../../../core/dates.js';
-import { placeKey } from '../../../core/place.js';
-import { FREE_LOOKUPS_A_DAY } from '../../../core/plan.js';
-import { lookupsLeftWords, mayLookUp } from '../../../core/quota.js';
-import { healthQuery } from '../../api/health';
-import { useVisit } from '../../context/HistoryContext';
-import { useMapView } from '../../context/MapViewContext';
-import { usePlan } from '../../context/PlanContext';
+import { signalQuery } from '../../api/health';
+import { useBrowsing, useSend } from '../../context/BrowsingContext';
+import { NO_LOOKUPS, usePlan } from '../../context/PlanContext';
 import { quotaRecord } from '../../services/quota';
-import { loadSavedHistory } from '../../services/savedHistories';
-import { useSampleMode } from '../shared/useSampleMode';
+import { useLookups } from './useLookups';
+import { useSavedHistory } from './useSavedHistory';
 
-const NO_LOOKUPS_REASON = `${lookupsLeftWords(0)}. The free ${FREE_LOOKUPS_A_DAY} come back at midnight, and Pro has no limit.`;
+/** `open` starts a visit to the history of `place`, or opens the Paywall. `cost` tells beforehand. */
+export function useOpenHistory(place) {
+  const send = useSend();
+  const { openPaywall } = usePlan();
+  const { costOf } = useLookups();
+  const hasSavedCopy = Boolean(useSavedHistory(place));
+  const isVisiting = useBrowsing((state) => state.visit !== null);
+  const costWith = (signal, latest) =>
+    costOf({ place, hasSavedCopy, server: signal?.isError ? 'failed' : 'unasked', ...latest });
 
-const isAt = (place, other) => other?.place && placeKey(other.place) === placeKey(place);
+  const turnsOnSignal = hasSavedCopy && costWith() === 'locked';
+  const signal = useQuery({ ...signalQuery, enabled: turnsOnSignal && !isVisiting });
 
-/** Returns `(place)`, which starts a visit or, with no lookups left, opens the Paywall. */
-export function useStartHistory() {
-  const queryClient = useQueryClient();
-  const { isPro, openPaywall } = usePlan();
-  const { visit, startVisit } = useVisit();
-  const isSample = useSampleMode();
+  async function open() {
+    const start = (cost) => send('historyOpened', { place, openedAt: Date.now(), cost });
+    const latest = { quota: await quotaRecord.load(), today: deviceDateOf(Date.now()) };
+    const isPromised = signal.isError && !isVisiting;
+    const cost = costWith(turnsOnSignal && !isPromised ? await signal.refetch() : signal, latest);
+    if (cost === 'locked') openPaywall(NO_LOOKUPS, () => start('lookup'));
+    else start(cost);
+  }
 
-  const isOffline = () =>
-    queryClient.fetchQuery({ ...healthQuery, staleTime: 0, retry: false }).then(
-      () => false,
-      () => true,
-    );
-
-  return async function startHistory(place) {
-    const day = deviceDateOf(Date.now());
-    const dateText = isAt(place, visit) ? visit.dateText : '';
-    const start = (mayAsk) => startVisit({ place, day, mayAsk, dateText });
-    if (isPro || mayLookUp(await quotaRecord.load(), place, day)) return start(true);
-    // Offline, a saved history is no lookup, so it opens with none left.
-    if ((await loadSavedHistory(place, isSample)) && (await isOffline())) return start(false);
-    return openPaywall(NO_LOOKUPS_REASON, () => start(true));
-  };
-}
-
-/**
- * Returns `(place)` for the map's pin and cards. While the place's history or one of its days is
- * showing, nothing on screen says what a lookup costs, so its visit goes on for free.
- */
-export function useOpenHistory() {
-  const { showVisit, pane } = useVisit();
-  const { historyDay } = useMapView();
-  const startHistory = useStartHistory();
-  return (place) =>
-    isAt(place, historyDay) || isAt(place, pane) ? showVisit() : startHistory(place);
+  return { cost: costWith(signal), open };
 }

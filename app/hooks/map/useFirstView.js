@@ -2,11 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { COVERAGE_CENTRE } from '../../../core/geo.js';
 import { healthQuery } from '../../api/health';
-import { useMapView } from '../../context/MapViewContext';
-import { usePlace } from '../../context/PlaceContext';
-import { useMapFilter } from '../../context/useMapFilter';
+import { usePlace } from '../../context/BrowsingContext';
+import { useMapCamera } from '../../context/MapCameraContext';
+import { useIsSample } from '../../context/useIsSample';
+import { useShownFilter } from '../../context/useMapFilter';
 import { filterRecord } from '../../services/mapFilter';
-import { recentsRecord } from '../../services/recents';
+import { recentsRecord } from '../../services/recentsRecord';
 import { boundsOfStates, nearestState } from '../../services/stateShapes';
 import { useDeviceLocation } from '../shared/useDeviceLocation';
 
@@ -28,12 +29,12 @@ async function chooseFirstState(position, isSample) {
  * that of the last search, else the middle one or the demo's.
  */
 export function useFirstView() {
-  const filter = useMapFilter();
-  const { place } = usePlace();
-  const { flyTo } = useMapView();
+  const filter = useShownFilter();
+  const place = usePlace();
+  const { flyTo } = useMapCamera();
   const { position, isPending } = useDeviceLocation();
   const health = useQuery(healthQuery);
-  const isSample = health.data?.coverage.sample;
+  const isSample = useIsSample();
   const canChoose = !isPending && (position !== null || health.isFetched);
   const hasFilter = Boolean(filter);
 

@@ -5,9 +5,9 @@ import { isTooMany, reportNotices } from '../../../core/map/reportNotices.js';
 import { stormDayOf } from '../../../core/stormDay.js';
 import { reportsQuery } from '../../api/reports';
 import { useClock, useToday } from '../../context/useClock';
+import { useIsSample } from '../../context/useIsSample';
 import { useUnits } from '../../context/useSettings';
 import { loadSavedReports, saveReports } from '../../services/savedReports';
-import { useSampleMode } from '../shared/useSampleMode';
 import { useIsOverdue } from './useIsOverdue';
 
 const NONE = [];
@@ -15,7 +15,7 @@ const NONE = [];
 const OVERDUE = { isUnreachable: true, message: "The server isn't answering." };
 
 function useSavedCopy(isNeeded) {
-  const isSample = useSampleMode();
+  const isSample = useIsSample();
   const { data } = useQuery({
     queryKey: ['saved-reports', isSample],
     queryFn: () => loadSavedReports(isSample),

@@ -1,55 +1,49 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { MINUTE_MS } from '../../../core/dates.js';
-import { finerThan } from '../../../core/pins.js';
+import { useEffect, useEffectEvent } from 'react';
+import { isFinerThan, rechecked } from '../../../core/pins.js';
 import { formatNear } from '../../../core/searchText.js';
-import { ASK_AGAIN_MS, awaitsStreets, geocodeQuery } from '../../api/geocode';
-import { usePlace } from '../../context/PlaceContext';
+import { geocodeQuery, retryStreets } from '../../api/geocode';
+import { useIsDoing, useSend } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
-import { useGoToPlace } from './usePinning';
-
-const WAIT_MS = 2 * MINUTE_MS;
-
-const lastAnswerAt = (state) => Math.max(state.dataUpdatedAt, state.errorUpdatedAt);
+import { replaceRecent } from '../../services/recents';
+import { useGoToPlace } from './useGoToPlace';
 
 /**
- * Asks again for the address that `standIn` stands in for, and moves the pin and its recent search
- * there once search is sure of it. It rests during another search or screen, so that a history
- * being read never loses its pin.
- * @returns {{ status: 'looking' | 'late' | 'several' | 'missing', retry: Function }}
+ * Asks again for the address that `standIn` stands in for. Once search is sure of the house, the
+ * pin and its recent move there; until then they carry the latest word on its streets. It rests
+ * during any other activity, so that a history being read never loses its pin.
  */
 export function useExactAddress(standIn) {
-  const goToPlace = useGoToPlace();
+  const send = useSend();
   const showToast = useToast();
-  const { isSearching } = usePlace();
-  const isInView = useIsFocused() && !isSearching;
-  const [deadline, setDeadline] = useState(() => Date.now() + WAIT_MS);
+  const { showHouse } = useGoToPlace();
+  const isResting = useIsDoing('resting');
+  const isInView = useIsFocused() && isResting;
+  const asked = [standIn.address, formatNear(standIn)];
+  const query = useQuery({ ...geocodeQuery(...asked), enabled: isInView, staleTime: 0 });
+  const finer = query.data?.filter((place) => isFinerThan(standIn, place)) ?? [];
 
-  const isPending = (places) => (places ? awaitsStreets(places) : standIn.pending);
-  const query = useQuery({
-    ...geocodeQuery(standIn.typed, formatNear(standIn)),
-    enabled: isInView,
-    staleTime: 0,
-    refetchInterval: ({ state }) =>
-      isPending(state.data) && lastAnswerAt(state) < deadline && ASK_AGAIN_MS,
+  const follow = useEffectEvent(() => {
+    const house = finer.find((place) => place.clear);
+    if (house) {
+      showHouse(standIn, house);
+      return showToast({ message: `Moved the pin to ${house.label}` });
+    }
+    const latest = rechecked(standIn, query.isError ? null : query.data);
+    if (latest === standIn) return undefined;
+    send('pinReplaced', { from: standIn, to: latest });
+    return replaceRecent(standIn, latest);
   });
+  const isSettled = isInView && query.isFetchedAfterMount && !query.isFetching;
+  useEffect(() => void (isSettled && follow()), [isSettled, query.data]);
 
-  const finer = finerThan(standIn, query.data ?? []);
-  const found = isInView && finer.find((place) => place.clear);
-  const upgrade = useEffectEvent((place) => {
-    goToPlace(place, { replacing: standIn });
-    showToast({ message: `Moved the pin to ${place.label}` });
-  });
-  useEffect(() => void (found && upgrade(found)), [found]);
-
-  function retry() {
-    setDeadline(Date.now() + WAIT_MS);
-    query.refetch();
-  }
-
-  if (found || isPending(query.data)) {
-    return { status: found || lastAnswerAt(query) < deadline ? 'looking' : 'late', retry };
-  }
-  return { status: finer.length > 0 ? 'several' : 'missing', retry };
+  return {
+    hasUnsureMatch: finer.length > 0 && !finer.some((place) => place.clear),
+    retry: {
+      title: 'Retry',
+      busy: query.isFetching,
+      onPress: () => retryStreets(query, ...asked),
+    },
+  };
 }

@@ -1,7 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { rechecked } from '../../../core/pins.js';
 import { MAX_QUERY_LENGTH, cleanQuery } from '../../../core/searchText.js';
-import { geocodeQuery } from '../../api/geocode';
+import { geocodeQuery, retryStreets } from '../../api/geocode';
 
 const NONE = [];
 
@@ -9,25 +9,31 @@ const isAskable = (typed) => typed.length > 0 && typed.length <= MAX_QUERY_LENGT
 
 function statusOf(typed, query) {
   if (!isAskable(typed)) return typed ? 'tooLong' : 'idle';
-  if (query.data) return 'answered';
+  if (query.data && !query.isPlaceholderData) return 'answered';
   return query.isError ? 'failed' : 'loading';
+}
+
+function placesOf({ data, isPlaceholderData, errorUpdateCount, isError }) {
+  if (!data || (isPlaceholderData && errorUpdateCount > 0)) return NONE;
+  // Nobody is looking any more once the server has gone quiet.
+  return isError ? data.map((place) => rechecked(place, null)) : data;
 }
 
 /**
  * Suggestions for `text`, ranked around `near` (from `formatNear`) if given. While the status is
  * `loading`, `places` is the list for an earlier text; a failure drops that list.
  * @returns {{ status: 'idle' | 'tooLong' | 'loading' | 'answered' | 'failed', typed: string,
- *   places: Place[], query: object, answerTo: (text: string) => Promise<Place[]> }}
+ *   places: Place[], query: object, retry: Function, answerTo: (text: string) => Promise<Place[]> }}
  */
 export function usePlaceSearch(text, near) {
   const queryClient = useQueryClient();
   const typed = cleanQuery(text);
-  const query = useQuery({ ...geocodeQuery(typed, near), enabled: isAskable(typed) });
-  const status = statusOf(typed, query);
-
-  const [kept, setKept] = useState(NONE);
-  const places = status === 'loading' ? kept : (query.data ?? NONE);
-  if (places !== kept) setKept(places);
+  const query = useQuery({
+    ...geocodeQuery(typed, near),
+    enabled: isAskable(typed),
+    initialData: isAskable(typed) ? undefined : NONE,
+    placeholderData: keepPreviousData,
+  });
 
   /** Waits for the reply to this very text. A failure gives no places, and shows in `status`. */
   async function answerTo(latestText) {
@@ -36,5 +42,6 @@ export function usePlaceSearch(text, near) {
     return queryClient.fetchQuery(geocodeQuery(latest, near)).catch(() => NONE);
   }
 
-  return { status, typed, places, query, answerTo };
+  const retry = () => (query.isError ? query.refetch() : retryStreets(query, typed, near));
+  return { status: statusOf(typed, query), typed, places: placesOf(query), query, retry, answerTo };
 }

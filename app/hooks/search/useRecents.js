@@ -1,29 +1,29 @@
-import { withRestored, withoutRecent } from '../../../core/recents.js';
+import { addressOf } from '../../../core/place.js';
 import { splitLabel } from '../../../core/searchText.js';
-import { usePlace } from '../../context/PlaceContext';
+import { useSend } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
 import { useRecord } from '../../context/useRecord';
-import { recentsRecord } from '../../services/recents';
+import { clearRecents, removeRecent } from '../../services/recents';
+import { recentsRecord } from '../../services/recentsRecord';
 
-/** `remove(entry)` offers an undo. `clear` also drops the pin, and resolves to whether it saved. */
+/** `remove(entry)` offers an undo. `clear` also drops the pin, and any such offer. */
 export function useRecents() {
   const { value: recents, isLoaded } = useRecord(recentsRecord);
-  const { showPlace } = usePlace();
+  const send = useSend();
   const showToast = useToast();
 
   function remove(entry) {
-    const index = recents.findIndex(({ id }) => id === entry.id);
-    const undo = () => recentsRecord.update((current) => withRestored(current, entry, index));
-    recentsRecord.update((current) => withoutRecent(current, entry.id));
+    const { title } = splitLabel({ ...entry, label: addressOf(entry) ?? entry.label });
     showToast({
-      message: `Removed ${splitLabel(entry).title}`,
-      action: { title: 'Undo', onPress: undo },
+      message: `Removed ${title}`,
+      action: { title: 'Undo', onPress: removeRecent(entry) },
     });
   }
 
   function clear() {
-    showPlace(null);
-    return recentsRecord.update(() => []);
+    send('placeClosed');
+    showToast(null);
+    clearRecents();
   }
 
   return { recents, isLoaded, remove, clear };

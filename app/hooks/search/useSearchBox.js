@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { searchRows } from '../../../core/recents.js';
 import { formatNear } from '../../../core/searchText.js';
-import { useMapView } from '../../context/MapViewContext';
-import { usePlace } from '../../context/PlaceContext';
+import { useIsDoing, useSend } from '../../context/BrowsingContext';
+import { useMapCamera } from '../../context/MapCameraContext';
 import { useBackKey } from '../shared/useBackKey';
-import { useGoToPlace } from './usePinning';
+import { useGoToPlace } from './useGoToPlace';
 import { usePlaceSearch } from './usePlaceSearch';
 import { useRecents } from './useRecents';
 
@@ -13,10 +13,11 @@ const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
 /** What the search field and its list share. `input` is a ref to the field. */
 export function useSearchBox(input) {
-  const { isSearching, startSearching, rest } = usePlace();
-  const { getCenter } = useMapView();
+  const send = useSend();
+  const isSearching = useIsDoing('searching');
+  const { getCenter } = useMapCamera();
   const { recents, isLoaded } = useRecents();
-  const goToPlace = useGoToPlace();
+  const { choose: goToPlace } = useGoToPlace();
   const isFocused = useIsFocused();
   const [{ text, near, activeKey, mustChoose }, setDraft] = useState({ text: '' });
   const search = usePlaceSearch(isSearching ? text : '', near);
@@ -24,25 +25,25 @@ export function useSearchBox(input) {
   const activeIndex = rows.findIndex(({ key }) => key === activeKey);
 
   // Replaced by each edit, choice and close, so that a Search key still waiting knows it is too late.
-  const wish = useRef({ text: '' });
+  const latestEdit = useRef({ text: '' });
 
   function type(typed) {
-    wish.current = { text: typed };
+    latestEdit.current = { text: typed };
     setDraft({ text: typed, near: formatNear(getCenter()) });
-    startSearching();
+    send('searchOpened');
   }
 
   function choose(place) {
-    wish.current = { text: '' };
+    latestEdit.current = { text: '' };
     setDraft({ text: '' });
     goToPlace(place);
   }
 
   async function submit() {
     if (activeIndex >= 0) return choose(rows[activeIndex].place);
-    const asked = wish.current;
+    const asked = latestEdit.current;
     const [best] = await search.answerTo(asked.text);
-    if (wish.current !== asked) return undefined;
+    if (latestEdit.current !== asked) return undefined;
     return best?.clear ? choose(best) : setDraft((draft) => ({ ...draft, mustChoose: true }));
   }
 
@@ -60,11 +61,12 @@ export function useSearchBox(input) {
     type(typed);
   }
 
+  const close = () => send('cancelled');
   const isOpen = isSearching && isFocused;
-  useBackKey(isOpen ? rest : null);
+  useBackKey(isOpen ? close : null);
   useEffect(() => {
     if (isOpen) return;
-    wish.current = { ...wish.current };
+    latestEdit.current = { ...latestEdit.current };
     input.current?.blur();
   }, [isOpen, input]);
 
@@ -75,10 +77,10 @@ export function useSearchBox(input) {
     activeRow: isOpen && rows[activeIndex],
     mustChoose,
     isNewUser: isLoaded && recents.length === 0,
-    open: () => type(wish.current.text),
+    open: () => type(latestEdit.current.text),
     type,
     fill,
-    close: rest,
+    close,
     choose,
     submit,
     pressKey,

@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { largestWords } from '../../../../core/history/words.js';
-import { SAMPLE_LABEL } from '../../../../core/notices.js';
 import { countOf } from '../../../../core/units.js';
+import { useSend } from '../../../context/BrowsingContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { useOpenHistory } from '../../../hooks/history/useOpenHistory';
 import { useBackKey } from '../../../hooks/shared/useBackKey';
 import { ChevronLeftIcon } from '../../../styles/icons';
 import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
@@ -12,14 +11,14 @@ import { Button } from '../../shared/Button';
 import { Heading, Text } from '../../shared/Text';
 
 /** Takes the search bar's place while the map shows one day of a history. */
-export function HistoryDayCard({ day: { place, row, coverage } }) {
+export function HistoryDayCard({ place, day }) {
   const { colors } = useTheme();
-  const openHistory = useOpenHistory();
-  const goBack = () => openHistory(place);
+  const send = useSend();
+  const goBack = () => send('historyResumed');
+  const row = day.hail ?? { reports: [], max5: null };
   // In a browser that key is Escape, which would fire for an open sheet as well.
   useBackKey(useIsFocused() && Platform.OS === 'android' ? goBack : null);
   const facts = [
-    coverage.sample && SAMPLE_LABEL,
     countOf(row.reports.length, `${row.preliminary ? 'preliminary ' : ''}hail report`),
   ];
   return (

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { usePlace } from '../../../context/PlaceContext';
+import { useIsDoing, usePlace } from '../../../context/BrowsingContext';
 import { useLayout } from '../../../context/useLayout';
 import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
 
@@ -43,7 +43,8 @@ function usePadding(onPadding, onClearing) {
  */
 export function MapChrome({ controls, legend, notices, foot, onPadding }) {
   const { isWide, insets, tabBarTop } = useLayout();
-  const { place, isSearching, isMoving } = usePlace();
+  const place = usePlace();
+  const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
   const [isRoomy, setRoomy] = useState(true);
   const measure = usePadding(onPadding, (height) => setRoomy(height >= ROOMY_CLEARING));
   const isListOpen = isSearching && !isWide;

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
 import { OUTER_RING_MI } from '../../../../core/history/rows.js';
 import { narrowingLabel, periodLabel, statesLabel } from '../../../../core/map/filter.js';
-import { useMapView } from '../../../context/MapViewContext';
+import { useBrowsing, useIsDoing, useSend } from '../../../context/BrowsingContext';
+import { useMapCamera } from '../../../context/MapCameraContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { changeFilter, useMapFilter } from '../../../context/useMapFilter';
+import { useLayout } from '../../../context/useLayout';
+import { changeFilter, useIncludeState, useShownFilter } from '../../../context/useMapFilter';
 import { useUnits } from '../../../context/useSettings';
 import { useDeviceLocation } from '../../../hooks/shared/useDeviceLocation';
 import { LocateFixedIcon, SlidersHorizontalIcon, XIcon } from '../../../styles/icons';
@@ -16,9 +18,8 @@ const LOCATED_ZOOM = 10;
 
 /** The top row: what the map shows, then Layers and Locate. */
 export function MapControls({ onFilter }) {
-  const filter = useMapFilter();
-  const { historyDay } = useMapView();
-  const isOneDay = Boolean(historyDay ?? filter?.singleDay);
+  const filter = useShownFilter();
+  const isOneDay = useIsDoing('day') || Boolean(filter?.singleDay);
   return (
     <View style={[styles.row, isOneDay && styles.wrapping]}>
       {isOneDay ? <DayChip /> : filter && <FilterPill filter={filter} onPress={onFilter} />}
@@ -47,11 +48,22 @@ function FilterPill({ filter, onPress }) {
   );
 }
 
+/** Beside the map, the history stays when its day goes. */
+function useCloseHistoryDay() {
+  const send = useSend();
+  const { isWide } = useLayout();
+  return () => send(isWide ? 'historyResumed' : 'visitEnded');
+}
+
 function DayChip() {
-  const filter = useMapFilter();
+  const filter = useShownFilter();
   const units = useUnits();
-  const { historyDay, closeHistoryDay } = useMapView();
-  const day = historyDay?.row.stormDay ?? filter.singleDay;
+  const send = useSend();
+  const closeHistoryDay = useCloseHistoryDay();
+  const historyDay = useBrowsing(({ activity, visit }) => activity === 'day' && visit.stormDay);
+  const isStorm = useBrowsing((state) => state.stormView !== null);
+  const closeDay = () => (isStorm ? send('stormClosed') : changeFilter({ singleDay: null }));
+  const day = historyDay || filter.singleDay;
   const detail = historyDay
     ? `Within ${OUTER_RING_MI} miles`
     : joined(statesLabel(filter.states), narrowingLabel(filter, units));
@@ -62,21 +74,23 @@ function DayChip() {
         icon={XIcon}
         label="Show all days"
         style={styles.close}
-        onPress={historyDay ? closeHistoryDay : () => changeFilter({ singleDay: null })}
+        onPress={historyDay ? closeHistoryDay : closeDay}
       />
     </Pill>
   );
 }
 
 function LocateButton() {
-  const { flyTo, reach, closeHistoryDay } = useMapView();
+  const { flyTo } = useMapCamera();
+  const includeState = useIncludeState();
+  const closeHistoryDay = useCloseHistoryDay();
   const { locate, isLocating } = useDeviceLocation();
 
   async function goToDevice() {
     const position = await locate();
     if (!position) return;
     closeHistoryDay();
-    reach(position);
+    includeState(position);
     flyTo({ lat: position.lat, lon: position.lon, zoom: LOCATED_ZOOM });
   }
 

@@ -1,7 +1,7 @@
 import { isWithin } from '../../../../core/mercator.js';
 import { STATE_BY_CODE } from '../../../../core/states.js';
-import { useMapView } from '../../../context/MapViewContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { useIncludeState } from '../../../context/useMapFilter';
 import { boundsOfStates, stateAt } from '../../../services/stateShapes';
 import { Notice, retryAction } from '../../shared/Notice';
 import { Tip } from '../../shared/Tip';
@@ -20,7 +20,7 @@ function strayedInto(view, states) {
 
 /** Whatever must be said about the reports or, when nothing must, the `tip`. */
 export function MapNotices({ shown: { notices, query, states }, view, tip, onFilter }) {
-  const { reach } = useMapView();
+  const includeState = useIncludeState();
   // Together they make one card.
   const square = { borderRadius: 0 };
   const plain = { ...square, backgroundColor: useTheme().colors.raised };
@@ -36,7 +36,10 @@ export function MapNotices({ shown: { notices, query, states }, view, tip, onFil
   return (
     <>
       {strayed && (
-        <Notice action={{ title: 'Show', onPress: () => reach({ state: strayed }) }} style={plain}>
+        <Notice
+          action={{ title: 'Show', onPress: () => includeState({ state: strayed }) }}
+          style={plain}
+        >
           Reports in {STATE_BY_CODE.get(strayed).name} are not shown.
         </Notice>
       )}

@@ -2,9 +2,11 @@ import { useRef, useState } from 'react';
 import { MIN_SIZES_IN, toggled } from '../../../../core/map/filter.js';
 import { REPORT_TYPES, TYPE_NAMES } from '../../../../core/reportTypes.js';
 import { formatSize } from '../../../../core/units.js';
+import { useBrowsing } from '../../../context/BrowsingContext';
 import { changeFilter } from '../../../context/useMapFilter';
 import { useUnits } from '../../../context/useSettings';
 import { Chip, Chips } from '../../shared/Chip';
+import { Notice } from '../../shared/Notice';
 import { Sheet } from '../../shared/Sheet';
 import { Choice } from './Choice';
 import { PeriodChoice } from './PeriodChoice';
@@ -12,6 +14,7 @@ import { StateChoice } from './StateChoice';
 
 export function FilterSheet({ filter, onClose }) {
   const units = useUnits();
+  const isLive = useBrowsing(({ activity, stormView }) => activity !== 'day' && !stormView);
   // Kept out here, since the sheet's content goes while the Paywall is on top.
   const [picking, setPicking] = useState(null);
   const scroller = useRef(null);
@@ -24,7 +27,8 @@ export function FilterSheet({ filter, onClose }) {
 
   return (
     <Sheet title="Filter" half scrollRef={scroller} onClose={onClose}>
-      <StateChoice states={filter.states} picking={picking} onPicking={pick} />
+      {!isLive && <Notice>The filter applies once you close this day.</Notice>}
+      <StateChoice isLive={isLive} states={filter.states} picking={picking} onPicking={pick} />
       <PeriodChoice filter={filter} />
       <Choice title="Reports">
         <Chips label="Reports" role="group">

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { statesLabel, toggled } from '../../../../core/map/filter.js';
 import { STATES } from '../../../../core/states.js';
-import { useMapView } from '../../../context/MapViewContext';
+import { useMapCamera } from '../../../context/MapCameraContext';
 import { usePlan } from '../../../context/PlanContext';
 import { changeFilter } from '../../../context/useMapFilter';
 import { boundsOfStates } from '../../../services/stateShapes';
@@ -13,9 +13,9 @@ import { Choice } from './Choice';
 const ALL = STATES.map(({ code }) => code);
 
 /** `picking` is null, "one" to change to a single state, or "several". */
-export function StateChoice({ states, picking, onPicking }) {
+export function StateChoice({ states, isLive, picking, onPicking }) {
   const { isPro, requirePro } = usePlan();
-  const { flyTo } = useMapView();
+  const { flyTo } = useMapCamera();
   const isSeveral = picking === 'several' && isPro;
   const hasAll = states.length === ALL.length;
   const moreTitle = states.length > 1 ? 'Add or remove' : 'Add a state';
@@ -23,7 +23,7 @@ export function StateChoice({ states, picking, onPicking }) {
 
   function choose(chosen) {
     changeFilter({ states: chosen });
-    flyTo({ bounds: boundsOfStates(chosen) });
+    if (isLive) flyTo({ bounds: boundsOfStates(chosen) });
     if (!isSeveral) onPicking(null);
   }
 

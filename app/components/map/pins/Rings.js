@@ -8,7 +8,7 @@ import { MapCircle, MapMarker } from '../../canvas/overlays';
 import { Text } from '../../shared/Text';
 
 /** A history's three rings, with their names. */
-export function Rings({ day: { place, row } }) {
+export function Rings({ place, day }) {
   const { colors, isDark } = useTheme();
   const center = placeKeyPoint(place);
   return RINGS_MI.map((miles) => (
@@ -20,7 +20,7 @@ export function Rings({ day: { place, row } }) {
         fill={`${colors.accent}0F`}
       />
       <MapMarker
-        point={ringLabelPoint(center, miles, row.reports)}
+        point={ringLabelPoint(center, miles, day.hail?.reports ?? [])}
         height={20}
         label={`${miles}-mile ring`}
       >

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addressOf, exactnessOf, isSpot, standInWords } from '../../../core/place.js';
+import { lookupsLeftWords } from '../../../core/quota.js';
+import { useTheme } from '../../context/ThemeContext';
+import { useUnits } from '../../context/useSettings';
+import { useLookups } from '../../hooks/history/useLookups';
+import { InfoIcon } from '../../styles/icons';
+import { Press } from '../shared/Press';
+import { Text } from '../shared/Text';
+
+/** How exact the pin is, as a line that opens, and the lookups left. */
+export function PinLine({ place, locality }) {
+  const { colors } = useTheme();
+  const { left } = useLookups();
+  const [isOpen, setOpen] = useState(false);
+  const { title, detail } = exactnessOf(place, useUnits());
+  const tone = isSpot(place) ? 'muted' : 'caution';
+  return (
+    <View>
+      <View style={styles.line}>
+        <Press aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.kind}>
+          <Text kind="caption" tone={tone} bold={!isSpot(place)} style={styles.title}>
+            {place.sample ? 'Made-up address' : title}
+          </Text>
+          <InfoIcon size={15} color={colors[tone]} />
+        </Press>
+        {left !== null && (
+          <Text kind="caption" tone="muted">
+            {lookupsLeftWords(left)}
+          </Text>
+        )}
+      </View>
+      {(isOpen || place.standIn) && (
+        <Text kind="caption" tone={tone} style={styles.detail}>
+          {place.standIn && `In place of ${place.address}. `}
+          {isOpen && locality && !addressOf(place) && `Near ${locality.town}, ${locality.county}. `}
+          {isOpen ? detail : `${standInWords(place).title}.`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  kind: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
+  title: { flexShrink: 1 },
+  detail: { marginTop: -8, marginBottom: 8 },
+});

@@ -1,0 +1,140 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { readQuestion, usualQuestions } from '../../../core/history/question.js';
+import { useQuestion, useSend } from '../../context/BrowsingContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useToday } from '../../context/useClock';
+import { CalendarSearchIcon, XIcon } from '../../styles/icons';
+import { RADIUS, TOUCH_TARGET } from '../../styles/metrics';
+import { TYPE } from '../../styles/type';
+import { Chip, Chips } from '../shared/Chip';
+import { IconButton } from '../shared/IconButton';
+import { Text } from '../shared/Text';
+
+/** Takes the question, typed or tapped, and shows it as a chip. The children stand beside it. */
+export function QuestionField({ children }) {
+  const { colors } = useTheme();
+  const send = useSend();
+  const question = useQuestion();
+  const today = useToday();
+  const input = useRef(null);
+  const [isFocused, setFocused] = useState(false);
+  // The offers outlast the focus, since a browser takes that away before a tap on one lands.
+  const [offeredFor, setOfferedFor] = useState(undefined);
+  const [typed, setTyped] = useState(null);
+  const draft = typed?.question === question ? typed : null;
+  const text = draft?.text ?? question?.label ?? '';
+
+  function type(words) {
+    const read = { question: null, ...readQuestion(words, today) };
+    setTyped({ ...read, text: words });
+    send('questionAsked', read);
+  }
+
+  function ask(chosen) {
+    setTyped(null);
+    setOfferedFor(undefined);
+    input.current.blur();
+    send('questionAsked', { question: chosen });
+  }
+
+  function focus() {
+    setFocused(true);
+    setOfferedFor(question);
+  }
+
+  function blur() {
+    setFocused(false);
+    if (!draft?.fault) setTyped(null);
+  }
+
+  const ink = question ? colors.accentText : colors.text;
+  const ground = {
+    backgroundColor: question ? colors.tint : colors.card,
+    borderColor: isFocused ? colors.accent : 'transparent',
+  };
+  return (
+    <View style={styles.control}>
+      <View style={styles.line}>
+        <View style={[styles.field, ground]}>
+          <View style={styles.icon}>
+            <CalendarSearchIcon size={20} color={colors.accent} />
+          </View>
+          <TextInput
+            ref={input}
+            aria-label="Date or period"
+            placeholder={isFocused ? '6/13/2018, June 2018, 2018–2020' : 'Any date'}
+            placeholderTextColor={colors.muted}
+            value={text}
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={2}
+            onChangeText={type}
+            onFocus={focus}
+            onBlur={blur}
+            onSubmitEditing={() => setOfferedFor(undefined)}
+            style={[styles.input, { color: ink }]}
+          />
+          {text !== '' && (
+            <IconButton
+              icon={XIcon}
+              label="Clear the date"
+              tone="muted"
+              onPress={() => ask(null)}
+            />
+          )}
+        </View>
+        {children}
+      </View>
+      {draft?.fault && (
+        // Half a date is no mistake, so it turns red only once the typing ends.
+        <Text
+          kind="caption"
+          tone={isFocused ? 'muted' : 'danger'}
+          role={isFocused ? undefined : 'alert'}
+        >
+          {draft.fault}
+        </Text>
+      )}
+      {offeredFor === question && !draft?.fault && (
+        <Chips label="Periods">
+          {usualQuestions(today).map((usual) => (
+            <Chip
+              key={usual.label}
+              title={usual.label}
+              selected={usual.label === question?.label}
+              onPress={() => ask(usual)}
+            />
+          ))}
+        </Chips>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+  },
+  icon: { position: 'absolute', width: TOUCH_TARGET, alignItems: 'center', pointerEvents: 'none' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingLeft: TOUCH_TARGET,
+    paddingVertical: 0,
+    // No lineHeight: iOS sets a one-line field's text off center with one.
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

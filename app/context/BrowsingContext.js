@@ -1,0 +1,39 @@
+import { createContext, use, useState, useSyncExternalStore } from 'react';
+import { AT_LAUNCH, afterEvent } from '../../core/browsing.js';
+import { createSignal } from '../services/signal';
+
+const BrowsingContext = createContext(null);
+
+// Not useReducer: each reader draws again only for the part that it selects.
+function createStore() {
+  const changes = createSignal();
+  let state = AT_LAUNCH;
+  return {
+    subscribe: changes.subscribe,
+    read: () => state,
+    send(type, details) {
+      state = afterEvent(state, { type, ...details });
+      changes.emit();
+    },
+  };
+}
+
+export function BrowsingProvider({ children }) {
+  const [store] = useState(createStore);
+  return <BrowsingContext value={store}>{children}</BrowsingContext>;
+}
+
+/** A part of the Browsing state (core/browsing.js). `select` must not make a new object. */
+export function useBrowsing(select) {
+  const { subscribe, read } = use(BrowsingContext);
+  return useSyncExternalStore(subscribe, () => select(read()));
+}
+
+/** Returns `send(type, details)`, for the events of core/browsing.js. */
+export const useSend = () => use(BrowsingContext).send;
+
+export const usePlace = () => useBrowsing((state) => state.place);
+
+export const useIsDoing = (activity) => useBrowsing((state) => state.activity === activity);
+
+export const useQuestion = () => useBrowsing((state) => state.question);
