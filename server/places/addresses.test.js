@@ -40,7 +40,7 @@ const COUNTIES = {
     ['I- 35'],
     ['Duffy St'],
   ]),
-  27003: streetsOf({ zip: '55433', lat: 45.165, lon: -93.32 }, [['Quinn St NW']]),
+  27003: streetsOf({ zip: '55433', lat: 45.165, lon: -93.32 }, [['Quinn St NW'], ['Grey St']]),
   48277: streetsOf({ zip: '75462', lat: 33.66, lon: -95.5 }, [
     ['Co Rd 31200', { first: 10_200 }],
     ['FM 195'],

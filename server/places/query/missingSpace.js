@@ -14,7 +14,7 @@ const withWordParted = ({ words, breaks }, at, parts) => ({
 /** Where a space may be missing: after a suffix or a direction, or before a state's code. */
 function partings(word) {
   const found = [];
-  for (let cut = 1; cut <= word.length - 2; cut += 1) {
+  for (let cut = 2; cut <= word.length - 2; cut += 1) {
     const parts = [word.slice(0, cut), word.slice(cut)];
     const beforeState = cut === word.length - 2 && cut > 2 && stateCodeOf(parts[1]);
     if (beforeState || (cut < word.length - 2 && isStreetWord(parts[0]))) found.push(parts);

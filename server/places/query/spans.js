@@ -54,12 +54,13 @@ function surroundingsOf({ query, localities }, lines, line) {
   const least = streetEnd ?? from + 1;
   const ownEnd = numberAt ?? (isBox ? from : from + streetLength(query, from));
   const isOwnZip = (at) => (at <= ownEnd || at === house.next) && localities[at]?.hasZip;
+  const mayNumberStreet = (at) => line.start === 0 && at === from + 1 && !query.breaks.includes(at);
   const next = lines.find(
     (other) =>
       other.start >= least &&
       other.numberAt === undefined &&
       other.house !== house &&
-      (other.standsOut || !streetEnd) &&
+      (other.standsOut || (!streetEnd && !mayNumberStreet(other.start))) &&
       !isOwnZip(other.start),
   );
   const limit = Math.min(next?.start ?? query.words.length, from + REACH);
@@ -119,9 +120,11 @@ function borrowingSpan({ query, localities }, lines, line, { lastOfStreet }) {
 }
 
 /** A town, state or ZIP that stands alone. Small towns share their names with people and things. */
-function loneLocality({ gazetteer, near }, { close }) {
+function loneLocality({ gazetteer, query, near }, { close }) {
+  const isInStreet = ({ start, end }) =>
+    isStreetWord(query.words[end]) && !query.breaks.includes(start) && !query.breaks.includes(end);
   const towns = close.filter(
-    ({ hasTown, words }) => hasTown && !(words.length === 1 && isStreetWord(words[0])),
+    (each) => each.hasTown && !isInStreet(each) && !each.words.every(isStreetWord),
   );
   const isLikely = ({ words }) => matchTowns(gazetteer, [{ words }], near).some(isLikelyTown);
   const bound = close.find(({ binds }) => binds) ?? towns.find(isLikely);

@@ -1,14 +1,7 @@
-import streetTypes from 'street-types';
 import { ROUTE_MARK } from './routes.js';
 import { splitsOf } from './streetName.js';
-import { DIRECTIONS, SUFFIXES } from './words.js';
+import { DIRECTIONS, SHORT_SUFFIXES, SUFFIXES } from './words.js';
 
-const SHORT_SUFFIXES = new Map(
-  streetTypes.map(({ suffix, standardAbbr }) => [
-    suffix.trim().toLowerCase(),
-    standardAbbr.trim().toLowerCase(),
-  ]),
-);
 const ROUTE_NAMES = {
   highway: 'Hwy ',
   road: 'Rd ',

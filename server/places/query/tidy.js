@@ -16,9 +16,12 @@ const REWRITES = [
   [/(?<=\d) ?(&|and) ?½/gi, '½'],
   // A missing space: "5thAve", "412Maple", "Hwy90", "OK73069".
   [new RegExp(String.raw`(?<=\d(?:st|nd|rd|th))(?=${SHORT_SUFFIX}\b)`, 'gi'), ' '],
-  [/(?<=\d)(?=[a-z]{3})|(?<=[a-z]{3})(?=\d)|(?<=[a-z]{2})(?=\d{5}\b)/gi, ' '],
+  [/(?<=\d)(?![dhnrst]{3}\b)(?=[a-z]{3})|(?<=[a-z]{3})(?=\d)|(?<=[a-z]{2})(?=\d{5}\b)/gi, ' '],
   // The same, where capitals show it: "MapleSt", "NWBlaine", "200E Main", but not "McKinley".
-  [/(?<=[a-z])(?<!\b(?:Ma?c|D[aeiu]|L[ae]))(?=[A-Z])|(?<=\b[NSEW]{1,2})(?=[A-Z][a-z]{2})/g, ' '],
+  [
+    /(?<=[A-Za-z][a-z])(?<!\b(?:Ma?c|D[aeiu]|L[ae]))(?=[A-Z])|(?<=\b[NS]?([NSEW]))(?!\1)(?=[A-Z][a-z]{2})/g,
+    ' ',
+  ],
   [/(?<=\b\d{3,})(?=[nsew] [a-z])/gi, ' '],
   // A corner.
   [/\b(corner|intersection) of\b/gi, ''],

@@ -71,6 +71,11 @@ export const SUFFIXES = spellings([
   'avenue avenida',
 ]);
 
+/** The post office's abbreviation of each suffix. */
+export const SHORT_SUFFIXES = new Map(
+  streetTypes.map((type) => postalSpellings(type).split(' ', 2)),
+);
+
 const NAME_WORDS = new Map([
   ...SUFFIXES,
   ...DIRECTIONS,

@@ -2,7 +2,8 @@ import { distanceMi } from '../../../core/geo.js';
 import { EXACT } from '../gazetteer/nameIndex.js';
 import { remoteness } from '../gazetteer/townNames.js';
 import { ROUTE_MARK } from '../query/routes.js';
-import { findCorrected, findNamed, findStarted } from './findStreets.js';
+import { findCorrected } from './corrections.js';
+import { findNamed, findStarted } from './findStreets.js';
 import { CONFLICT, UNCONFIRMED } from './nameMatch.js';
 import { locateNumber, middleOf } from './ranges.js';
 

@@ -61,6 +61,7 @@ export function openStreetStore(file) {
       )
       .pluck();
   const [starting, ending] = [spellings('core', 'byStart'), spellings('reversed', 'byEnd')];
+  const anyWithCore = db.prepare('SELECT 1 FROM streets WHERE core = ? LIMIT 1');
   const rangesInZip = db.prepare('SELECT ranges FROM streets WHERE zip = ?').pluck();
   const page = db.prepare(`SELECT id, ranges FROM streets INDEXED BY byCounty
     WHERE county = ? AND id > ? ORDER BY id LIMIT ?`);
@@ -109,6 +110,7 @@ export function openStreetStore(file) {
     coresEnding: (end, { zips }, lengths) =>
       ending.all({ start: reverse(end), zips, ...lengths }).map(reverse),
 
+    hasCore: (core) => Boolean(anyWithCore.get(core)),
     rangesInZip: (code) => rangesInZip.all(Number(code)),
     pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
     withIds: (ids) => withIds.all(JSON.stringify(ids)),
