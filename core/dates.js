@@ -22,9 +22,19 @@ export const MONTH_NAMES = [
 const midnightUtc = (date) => Date.parse(`${date}T00:00:00Z`);
 const twoDigits = (number) => String(number).padStart(2, '0');
 
-export const utcDateOf = (time) => new Date(time).toISOString().slice(0, 10);
-
 export const dateFromParts = (year, month, day) => `${year}-${twoDigits(month)}-${twoDigits(day)}`;
+
+// toISOString is slow, and the same days are asked for again and again.
+const recentDates = Array(8192);
+
+export function utcDateOf(time) {
+  const day = Math.floor(time / DAY_MS);
+  const slot = day & (recentDates.length - 1);
+  if (recentDates[slot]?.day !== day) {
+    recentDates[slot] = { day, date: new Date(time).toISOString().slice(0, 10) };
+  }
+  return recentDates[slot].date;
+}
 
 /** The date on the wall calendar of the machine that runs this. */
 export function deviceDateOf(time) {

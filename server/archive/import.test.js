@@ -30,6 +30,14 @@ test("NCEI's own file is not read again once it is in, unless forced", async (t)
   assert.equal(await load(...file, FORCE), summary);
 });
 
+test('files that are read side by side land in the order given', async (t) => {
+  const { load, brief } = await archiveTest(t);
+  const slow = nceiCsv([{ recordNumber: 1, sizeIn: 1 }, ...nationwideReports(2023, 5000)]);
+  const files = [slow, 'no storms', nceiCsv([{ recordNumber: 1, sizeIn: 2 }])];
+  await Promise.allSettled(files.map((content) => load('extract.csv', content)));
+  assert.deepEqual(await brief(), ['2024-05-03 NCEI 2']);
+});
+
 test('storm days after the clock are not listed', async (t) => {
   const { load, services } = await archiveTest(t);
   await load(FILE_2023, nceiCsv([hail('2023-05-03T22:00Z'), hail('2023-05-04T22:00Z')]));

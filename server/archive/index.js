@@ -1,11 +1,12 @@
 import { basename } from 'node:path';
 import { DAY_MS } from '../../core/dates.js';
 import { unavailable } from '../errors.js';
-import { runInTurn } from '../worker.js';
+import { runInTurn, runInWorker } from '../worker.js';
 import { nceiFilesIn } from './sources/nceiFiles.js';
 import { openReader } from './store/reader.js';
 import { createReportSearch } from './store/reportSearch.js';
 import { createSync } from './sync.js';
+import { createTurns } from './turns.js';
 
 const LOAD_FILE = new URL('./loadFile.js', import.meta.url);
 const LOAD_SAMPLE = new URL('./sample/loadSample.js', import.meta.url);
@@ -22,9 +23,9 @@ export function openArchive(surroundings) {
   let nceiFailed = false;
   let nceiCheckedAt = -Infinity;
 
-  const inWorker = (module, task, input) =>
-    runInTurn(module, task, { ...input, dataDir, now: clock() });
-  const load = (task, input) => inWorker(LOAD_FILE, task, input);
+  const withSetting = (input) => ({ ...input, dataDir, now: clock() });
+  const load = (task, input) => runInTurn(LOAD_FILE, task, withSetting(input));
+  const inOrder = createTurns();
   const sources = createSync(surroundings, reader.ledger, load);
   const isSample = () => surroundings.sample || reader.ledger().sample;
   const isEmpty = () => reader.ledger().updatedAt === null;
@@ -110,12 +111,15 @@ export function openArchive(surroundings) {
       return reader.stormDays(limit);
     },
 
+    /** Several can be under way at once. They land in the order of the calls. */
     async importFile(file, { force } = {}) {
       refuseIfSample();
       if (!force && holdsEdition(basename(file))) {
         return 'this edition is loaded already (--force reads it again)';
       }
-      return load('importFile', { file, force });
+      return inOrder((turn) =>
+        runInWorker(LOAD_FILE, 'importFile', withSetting({ file, force, turn })),
+      );
     },
 
     /** Fetches every new NCEI file and every preliminary day. Rejects if any of it failed. */
@@ -137,7 +141,7 @@ export function openArchive(surroundings) {
     },
 
     /** Generates sample storms up to now, adding to those that the folder has. */
-    loadSample: () => inWorker(LOAD_SAMPLE, 'loadSample'),
+    loadSample: () => runInTurn(LOAD_SAMPLE, 'loadSample', withSetting()),
 
     close: reader.close,
   };

@@ -7,7 +7,8 @@ import { editionOf } from './sources/nceiFiles.js';
 import { openStormFile } from './sources/stormFile.js';
 import { storeFinalYear } from './store/finalYears.js';
 import { addPreliminary, storeFeedWindow } from './store/preliminaryDays.js';
-import { changeArchive } from './store/writer.js';
+import { changeArchive, prepareForStore } from './store/writer.js';
+import { waitFor } from './turns.js';
 
 const SEARCH_PAGE_ROWS = 500;
 
@@ -20,11 +21,13 @@ function summaryOf(reports, skipped, notes = []) {
   return [left ? `${counts} (skipped: ${left})` : counts, ...notes.filter(Boolean)].join('; ');
 }
 
-const changeRealArchive = ({ dataDir, now }, change) =>
-  changeArchive(dataDir, now, (archive) => {
+function changeRealArchive({ dataDir, now, turn }, change) {
+  if (turn) waitFor(turn);
+  return changeArchive(dataDir, now, (archive) => {
     if (archive.ledger.sample) throw new Error(`${dataDir} holds sample data`);
     return change(archive);
   });
+}
 
 function extractNote({ years, fromSearchPage, rowCount }, stored) {
   if (!stored.length && years.some(({ reports }) => reports.length)) {
@@ -39,6 +42,7 @@ function extractNote({ years, fromSearchPage, rowCount }, stored) {
 
 function storeYears(task, read, origin) {
   const { years, skipped } = read;
+  for (const { reports } of years) prepareForStore(reports);
   const outcomes = changeRealArchive(task, (archive) =>
     years.map((each) => {
       const edition = read.fromSearchPage ? undefined : editionOf(basename(task.file), each.year);

@@ -23,23 +23,34 @@ async function filesAt(path) {
     .map((file) => ({ file, named: false }));
 }
 
+const serviceFor = (file) => SERVICE_BY_ENDING.find(([ending]) => ending.test(file))?.[1];
+
 async function importFile(services, file, options) {
-  const [, service] = SERVICE_BY_ENDING.find(([ending]) => ending.test(file)) ?? [];
+  const service = serviceFor(file);
   if (!service) throw unknownFormat('not a .csv, .csv.gz, .grib2.gz, .zip or .dbx file');
   if (service === 'places') await refuseIfReportShapefile(file);
   return services[service].importFile(file, options);
 }
 
-/** Loads every file that it can, and throws at the end if any failed. */
-export async function importFiles(services, paths, { force }) {
+/**
+ * Loads every file that it can, and throws at the end if any failed. With `readAhead`, storm files
+ * are read side by side, which takes memory that a process about to serve should not.
+ */
+export async function importFiles(services, paths, { force, readAhead }) {
   const { log } = services;
   const files = (await Promise.all(paths.map(filesAt))).flat();
+  const load = (file) => importFile(services, file, { force });
+  const begun = files.map(({ file }) =>
+    readAhead && serviceFor(file) === 'archive' ? load(file) : undefined,
+  );
+  // Their failures are awaited below, and must not count as unhandled until then.
+  Promise.allSettled(begun);
   let loaded = 0;
   let failed = 0;
   for (const [index, { file, named }] of files.entries()) {
     const heading = `[${index + 1}/${files.length}] ${basename(file)}`;
     try {
-      log.info(`${heading}: ${await importFile(services, file, { force })}`);
+      log.info(`${heading}: ${await (begun[index] ?? load(file))}`);
       loaded += 1;
     } catch (error) {
       const passedOver = error.code === 'UNKNOWN_FORMAT' && !named;

@@ -2,13 +2,8 @@ import { DAY_MS, utcDateOf } from '../../../core/dates.js';
 import { bearingDeg, distanceMi } from '../../../core/geo.js';
 import { jsonList, jsonWith } from '../../jsonText.js';
 
-const stormDays = new Map();
-
-/** The date of a grid's `day`. Each is written once, since that is slow. */
-export function stormDayAt(day) {
-  if (!stormDays.has(day)) stormDays.set(day, utcDateOf(day * DAY_MS));
-  return stormDays.get(day);
-}
+/** The date of a grid's `day`. */
+export const stormDayAt = (day) => utcDateOf(day * DAY_MS);
 
 export const spotAt = ({ lats, lons }, slot) => ({ lat: lats[slot], lon: lons[slot] });
 

@@ -3,6 +3,18 @@ import { STATES } from '../../../core/states.js';
 export const columnName = (cell) =>
   cell.normalize('NFKC').replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
 
+/** For a reading of a cell that has few values, and would else be worked out for every row. */
+export function remembering(read) {
+  const known = new Map();
+  return (cell) => {
+    if (!known.has(cell)) {
+      if (known.size > 10_000) known.clear();
+      known.set(cell, read(cell));
+    }
+    return known.get(cell);
+  };
+}
+
 const STATE_CODES = new Map(
   STATES.flatMap(({ code, name }) => [
     [code, code],
@@ -11,7 +23,7 @@ const STATE_CODES = new Map(
 );
 
 /** From a name or a code; undefined outside the lower 48 and DC. */
-export const stateIn = (cell) => STATE_CODES.get(cell) ?? STATE_CODES.get(columnName(cell));
+export const stateIn = remembering((cell) => STATE_CODES.get(columnName(cell)));
 
 /** Both sources mark how a wind speed is known with one of these letters. */
 export const WIND_BASES = { M: 'measured', E: 'estimated' };
@@ -20,6 +32,7 @@ const PLAIN_NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 
 /** NaN for anything but a plain number. No measurement reaches 1,000, so a comma is a decimal one. */
 export function numberIn(cell) {
+  if (!cell) return NaN;
   if (PLAIN_NUMBER.test(cell)) return Number(cell);
   const text = cell.normalize('NFKC').trim().replace(',', '.').replace('−', '-');
   return PLAIN_NUMBER.test(text) ? Number(text) : NaN;

@@ -1,14 +1,17 @@
 import { createRequire } from 'node:module';
 import { STATE_BY_CODE } from '../../../core/states.js';
+import { remembering } from './cells.js';
 
 const { counties } = createRequire(import.meta.url)('us-atlas/counties-10m.json').objects;
 
-const keyOf = (stateFips, name) =>
-  stateFips +
+const lettersOf = remembering((name) =>
   name
     .normalize('NFD')
     .toUpperCase()
-    .replace(/[^A-Z]/g, '');
+    .replace(/[^A-Z]/g, ''),
+);
+
+const keyOf = (stateFips, name) => stateFips + lettersOf(name);
 
 const CENSUS_NAMES = new Map(
   counties.geometries.map(({ id, properties: { name } }) => [keyOf(id.slice(0, 2), name), name]),

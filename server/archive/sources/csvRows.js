@@ -9,7 +9,8 @@ async function* textWithLineFeeds(bytes) {
   let endedInReturn = false;
   for await (const chunk of bytes) {
     const text = decoder.decode(chunk, { stream: true });
-    yield (endedInReturn ? text.replace(/^\n/, '') : text).replace(/\r\n?/g, '\n');
+    const rest = endedInReturn ? text.replace(/^\n/, '') : text;
+    yield rest.includes('\r') ? rest.replace(/\r\n?/g, '\n') : rest;
     endedInReturn = text.endsWith('\r');
   }
 }
@@ -24,7 +25,7 @@ async function* afterLine(count, texts) {
 
 function lineBreaksIn(cells) {
   let count = 0;
-  for (const cell of cells) if (cell.includes('\n')) count += cell.split('\n').length - 1;
+  for (const cell of cells) if (cell && cell.includes('\n')) count += cell.split('\n').length - 1;
   return count;
 }
 

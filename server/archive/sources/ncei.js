@@ -1,6 +1,6 @@
 import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
 import { isInCoverageBox } from '../../../core/geo.js';
-import { WIND_BASES, columnName, numberIn, stateIn, utcTime } from './cells.js';
+import { WIND_BASES, columnName, numberIn, remembering, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
 import { eachCsvRow } from './csvRows.js';
 import { FIRST_YEAR } from './nceiFiles.js';
@@ -16,16 +16,20 @@ const TYPES = new Map([
   ['TORNADO', 'tornado'],
 ]);
 
+const typeIn = remembering((cell) => TYPES.get(columnName(cell)));
+const offsetIn = remembering((cell) => Number(/^[A-Z]+(-?\d+)$/i.exec(cell)?.[1]));
+const clockIn = remembering((cell) => numberIn(cell.replace(/^(\d\d?):(\d\d)(:00)?$/, '$1$2')));
+
 /** Rows are in local standard time all year, with the offset in the zone's name: "CST-6". */
 function timeOf([year, month, day], cell) {
-  const clock = numberIn(cell('BEGIN_TIME').replace(/^(\d\d?):(\d\d)(:00)?$/, '$1$2'));
+  const clock = clockIn(cell('BEGIN_TIME'));
   const wall = utcTime(year, month, day, Math.floor(clock / 100), clock % 100);
-  const offset = Number(/^[A-Z]+(-?\d+)$/i.exec(cell('CZ_TIMEZONE'))?.[1]);
+  const offset = offsetIn(cell('CZ_TIMEZONE'));
   return Number.isInteger(clock) ? wall - offset * HOUR_MS : NaN;
 }
 
 function rowOf(layout, cell, line) {
-  const type = TYPES.get(columnName(cell('EVENT_TYPE')));
+  const type = typeIn(cell('EVENT_TYPE'));
   const magnitude = numberIn(cell('MAGNITUDE'));
   const dateParts = layout.dateIn(cell, line);
   return {

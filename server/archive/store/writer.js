@@ -5,13 +5,13 @@ import { storeDayPoints } from './dayPoints.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
 /** A report as it is served: the StormReport of the API. */
-function recordOf(report, stormDay) {
+function recordOf(report) {
   const { date, label } = clockInState(report.time, report.state);
   return JSON.stringify({
     id: report.id,
     type: report.type,
     occurredAtUtc: new Date(report.time).toISOString(),
-    stormDay,
+    stormDay: report.stormDay,
     localDate: date,
     localTimeLabel: label,
     sizeIn: report.sizeIn,
@@ -27,35 +27,32 @@ function recordOf(report, stormDay) {
   });
 }
 
+/** The part of adding reports that needs no database, and so can be done before the transaction. */
+export function prepareForStore(reports) {
+  for (const report of reports.sort((a, b) => a.time - b.time)) {
+    report.stormDay ??= stormDayOf(report.time);
+    report.record ??= recordOf(report);
+  }
+  return reports;
+}
+
 /** Changes reports, and notes the storm days on which anything differs. */
 function reportEditor(db, changedDays) {
-  const dayHeld = db.prepare('SELECT storm_day FROM reports WHERE id = ?').pluck();
   const erase = db.prepare('DELETE FROM reports WHERE id = ? RETURNING storm_day').pluck();
   const isHeld = db.prepare(`
     SELECT 1 FROM reports WHERE id = ?
       AND (record, wind_basis, rating, end_lat, end_lon, lacks_track) IS (?, ?, ?, ?, ?, ?)`);
-  const insert = db.prepare(`
-    INSERT OR REPLACE INTO reports
+  const insertIfNew = db.prepare(`
+    INSERT INTO reports
       (id, preliminary, served, storm_day, time, type, state, size_in, wind_mph, lat, lon,
        record, wind_basis, rating, end_lat, end_lon, lacks_track)
-    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`);
+    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`);
 
   function add(reports) {
-    for (const report of reports.toSorted((a, b) => a.time - b.time)) {
-      const { id, preliminary, time, type, state, sizeIn, windMph, lat, lon } = report;
-      const { windBasis, rating, endLat, endLon, lacksTrack = false } = report;
-      const stormDay = stormDayOf(time);
-      const whole = [
-        recordOf(report, stormDay),
-        windBasis,
-        rating,
-        endLat,
-        endLon,
-        Number(lacksTrack),
-      ];
-      const heldOn = dayHeld.get(id);
-      if (heldOn && isHeld.get(id, whole)) continue;
-      insert.run(
+    for (const report of prepareForStore(reports)) {
+      const { id, preliminary, stormDay, time, type, state, sizeIn, windMph, lat, lon } = report;
+      const { record, windBasis, rating, endLat, endLon, lacksTrack = false } = report;
+      const searched = [
         id,
         Number(preliminary),
         stormDay,
@@ -66,9 +63,15 @@ function reportEditor(db, changedDays) {
         windMph,
         lat,
         lon,
-        whole,
-      );
-      changedDays.add(stormDay).add(heldOn ?? stormDay);
+      ];
+      const served = [record, windBasis, rating, endLat, endLon, Number(lacksTrack)];
+      const insert = () => insertIfNew.run(...searched, ...served).changes;
+      if (!insert()) {
+        if (isHeld.get(id, ...served)) continue;
+        remove([id]);
+        insert();
+      }
+      changedDays.add(stormDay);
     }
   }
 
