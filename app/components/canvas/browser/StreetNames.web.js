@@ -1,10 +1,8 @@
-import { use, useEffect } from 'react';
-import { createPortal } from 'react-dom';
+import { use } from 'react';
 import { streetLabels } from '../../../../core/map/streetLabels.js';
 import { useTheme } from '../../../context/ThemeContext';
-import { mapColorsFor } from '../../../styles/mapColors';
-import { FONTS } from '../../../styles/type';
-import { LeafletContext, useLayer } from './useLayer';
+import { GroundName } from './GroundName';
+import { LeafletContext } from './useLayer';
 
 const STRAIGHT_WITHIN_PX = 4;
 
@@ -27,35 +25,17 @@ function labelsIn({ leaflet, map }, streets, { bounds: { south, north, west, eas
   );
 }
 
-function StreetName({ name, lat, lng, tiltDeg }) {
-  const { colors, isDark } = useTheme();
-  const marker = useLayer((leaflet) =>
-    leaflet.marker([lat, lng], {
-      pane: 'names',
-      interactive: false,
-      keyboard: false,
-      icon: leaflet.divIcon({
-        className: '',
-        html: document.createElement('div'),
-        iconSize: [0, 0],
-      }),
-    }),
-  );
-  useEffect(() => void marker.setLatLng([lat, lng]), [marker, lat, lng]);
-  const style = {
-    position: 'absolute',
-    transform: `translate(-50%, -50%) rotate(${tiltDeg}deg)`,
-    whiteSpace: 'nowrap',
-    color: colors.text,
-    font: `12px ${FONTS.regular}`,
-    WebkitTextStroke: `3px ${mapColorsFor(isDark).land}`,
-    paintOrder: 'stroke',
-  };
-  return createPortal(<span style={style}>{name}</span>, marker.options.icon.options.html);
-}
-
 export function StreetNames({ streets, view }) {
-  return labelsIn(use(LeafletContext), streets, view).map((label) => (
-    <StreetName key={label.name} {...label} />
+  const { colors } = useTheme();
+  return labelsIn(use(LeafletContext), streets, view).map(({ name, lat, lng, tiltDeg }) => (
+    <GroundName
+      key={name}
+      point={{ lat, lon: lng }}
+      size={12}
+      color={colors.text}
+      transform={`translate(-50%, -50%) rotate(${tiltDeg}deg)`}
+    >
+      {name}
+    </GroundName>
   ));
 }

@@ -1,49 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { use, useEffect, useState } from 'react';
-import { createPortal } from 'react-dom';
 import { townsBox, townsWithRoom } from '../../../../core/map/townLabels.js';
 import { boundsAround } from '../../../../core/mercator.js';
 import { townsQuery } from '../../../api/towns';
-import { useTheme } from '../../../context/ThemeContext';
-import { mapColorsFor } from '../../../styles/mapColors';
-import { FONTS } from '../../../styles/type';
-import { LeafletContext, useLayer } from './useLayer';
+import { GroundName } from './GroundName';
+import { LeafletContext } from './useLayer';
 
 const CITY_POPULATION = 100_000;
+// A pin stands on the point itself.
+const BELOW = 'translate(-50%, 10px)';
 
 function viewOf(map) {
   const { lat, lng: lon } = map.getCenter();
   const { x: width, y: height } = map.getSize();
   const zoom = map.getZoom();
   return { zoom, bounds: boundsAround({ lat, lon, zoom }, { width, height }) };
-}
-
-function TownName({ town: { name, lat, lon, population } }) {
-  const { label, land } = mapColorsFor(useTheme().isDark);
-  const marker = useLayer((leaflet) =>
-    leaflet.marker([lat, lon], {
-      pane: 'names',
-      interactive: false,
-      keyboard: false,
-      icon: leaflet.divIcon({
-        className: 'town-name',
-        html: document.createElement('div'),
-        iconSize: [0, 0],
-      }),
-    }),
-  );
-  const style = {
-    color: label,
-    font: `${population >= CITY_POPULATION ? 12.5 : 11}px ${FONTS.regular}`,
-    WebkitTextStroke: `3px ${land}`,
-    paintOrder: 'stroke',
-  };
-  const words = (
-    <span aria-hidden style={style}>
-      {name}
-    </span>
-  );
-  return createPortal(words, marker.options.icon.options.html);
 }
 
 export function TownNames() {
@@ -56,6 +27,13 @@ export function TownNames() {
   }, [map]);
   const { data: towns = [] } = useQuery(townsQuery(townsBox(view)));
   return townsWithRoom(towns, view.zoom).map((town) => (
-    <TownName key={`${town.name} ${town.lat} ${town.lon}`} town={town} />
+    <GroundName
+      key={`${town.name} ${town.lat} ${town.lon}`}
+      point={town}
+      size={town.population >= CITY_POPULATION ? 12.5 : 11}
+      transform={BELOW}
+    >
+      {town.name}
+    </GroundName>
   ));
 }

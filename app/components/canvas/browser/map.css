@@ -19,13 +19,6 @@
   opacity: 0.6;
 }
 
-/* Below its point, where a pin stands. */
-.town-name > div {
-  position: absolute;
-  transform: translate(-50%, 8px);
-  white-space: nowrap;
-}
-
 .leaflet-control-scale .leaflet-control-scale-line {
   border: solid;
   border-width: 0 0 1.5px;
