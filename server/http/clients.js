@@ -5,7 +5,7 @@ import { Refusal } from '../errors.js';
 const WITH_PORT = /^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/;
 
 /** Who is asking: an IPv4 address, or an IPv6 network, since one line has a whole /64. */
-export const clientOf = ({ ip = '' }) => rateLimiter.normalizeIP(ip.replace(WITH_PORT, '$1$2'));
+export const clientOf = (ip = '') => rateLimiter.normalizeIP(ip.replace(WITH_PORT, '$1$2'));
 
 /**
  * The limiter's own store forgets a client once 5,000 others have come. This one holds every
@@ -37,7 +37,7 @@ export const limitRate = (app, max) =>
     max,
     timeWindow: '1 minute',
     store: WindowCounts,
-    keyGenerator: clientOf,
+    keyGenerator: ({ ip }) => clientOf(ip),
     errorResponseBuilder: (request, { after }) =>
       new Refusal(429, `Too many requests. Try again in ${after}.`),
   });

@@ -50,7 +50,7 @@ export function largeReplyTurns({ atOnce, perClient, maxWaiting, waitMs, stallMs
 
   return async (request, reply) => {
     if (request.raw.destroyed) throw busy();
-    const turn = { client: clientOf(request) };
+    const turn = { client: clientOf(request.ip) };
     const begun = new Promise((resolve, reject) => {
       turn.proceed = resolve;
       if (hasRoomFor(turn)) return begin(turn);

@@ -1,5 +1,6 @@
 import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
 import { badRequest, notFound } from '../../errors.js';
+import { clientOf } from '../clients.js';
 import { boolean, latitude, listOf, longitude, number, object, text } from '../schemas.js';
 
 const NEAR = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
@@ -47,7 +48,8 @@ export async function placesRoutes(app, { services: { places } }) {
       // A reply changes as soon as its streets arrive, and the query is someone's home.
       config: { cache: 'no-store' },
     },
-    ({ query: { q, near, retry }, ip }) => places.search(q, readNear(near), { client: ip, retry }),
+    ({ query: { q, near, retry }, ip }) =>
+      places.search(q, readNear(near), { client: clientOf(ip), retry }),
   );
 
   app.get(

@@ -1,6 +1,7 @@
 import { MOST_STREET_DEGREES } from '../../../core/map/streetBox.js';
 import { badRequest } from '../../errors.js';
 import { MOST_TOWNS } from '../../places/largestTowns.js';
+import { clientOf } from '../clients.js';
 import { boolean, integer, latitude, listOf, longitude, number, object, text } from '../schemas.js';
 
 const box = object({ south: latitude, north: latitude, west: longitude, east: longitude });
@@ -55,6 +56,7 @@ export async function townsRoutes(app, { services: { places } }) {
         },
       },
     },
-    ({ query, ip }) => places.streetsWithin(readBox(query, MOST_STREET_DEGREES), { client: ip }),
+    ({ query, ip }) =>
+      places.streetsWithin(readBox(query, MOST_STREET_DEGREES), { client: clientOf(ip) }),
   );
 }
