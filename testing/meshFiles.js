@@ -1,10 +1,11 @@
 // MRMS MESH files as NOAA writes them, from a few patches of hail.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { GRID, columnAt, rowAt } from '../server/mesh/grid.js';
 import { dayFile, gridUrl } from '../server/mesh/source.js';
 import { writePng } from '../server/tiles/png.js';
+import { sharedData } from './sharedData.js';
 import { tempDir } from './tempDir.js';
 
 export const NO_HAIL = -1;
@@ -12,6 +13,7 @@ export const NO_COVERAGE = -3;
 
 const PARAMETER_BY_MINUTES = { 1440: 34, 60: 30 };
 const FAINT_MM = 5;
+const TIME_AT = 28;
 
 function section(number, length, write) {
   const bytes = Buffer.alloc(length);
@@ -45,6 +47,15 @@ function picture(patches, background, bits) {
   return writePng({ format: `${bits}-bit grey`, ...GRID, scanlines });
 }
 
+/** A copy of a message with another time, such as a recorded one as the storm day of a test. */
+export function endingAt(message, endsAt) {
+  const [year, ...rest] = new Date(endsAt).toISOString().split(/\D/, 6).map(Number);
+  const copy = Buffer.from(message);
+  copy.writeUInt16BE(year, TIME_AT);
+  copy.set(rest, TIME_AT + 2);
+  return copy;
+}
+
 /**
  * A GRIB2 message. With no patches it is a constant field, which is quickest to write and to read.
  * @param {object} grid
@@ -61,14 +72,9 @@ export function meshMessage({
   bits = patches.length ? 16 : 0,
 }) {
   const data = bits ? picture(patches, background, bits) : Buffer.alloc(0);
-  const [year, ...rest] = new Date(endsAt).toISOString().split(/\D/, 6).map(Number);
   const micro = (degrees) => Math.round(degrees * 1e6);
   const body = Buffer.concat([
-    section(1, 21, (bytes) => {
-      bytes.writeUInt16BE(161, 5);
-      bytes.writeUInt16BE(year, 12);
-      bytes.set(rest, 14);
-    }),
+    section(1, 21, (bytes) => bytes.writeUInt16BE(161, 5)),
     section(3, 72, (bytes) => {
       const { width, height, north, west, step } = GRID;
       const numbers = {
@@ -98,7 +104,7 @@ export function meshMessage({
   ]);
   const head = Buffer.concat([Buffer.from('GRIB'), Buffer.from([0, 0, 209, 2]), Buffer.alloc(8)]);
   head.writeBigUInt64BE(BigInt(head.length + body.length), 8);
-  return Buffer.concat([head, body]);
+  return endingAt(Buffer.concat([head, body]), endsAt);
 }
 
 /** Patches for hail of `inches` that reaches so many cells each way, inside the echo of a storm. */
@@ -108,7 +114,16 @@ export const hailCore = ({ lat, lon, inches, reach = 0 }) => [
 ];
 
 /** For a stand-in's replies: the gzipped file at NOAA's address for it. */
-export const meshReply = (grid) => ({ [meshPath(grid)]: gzipSync(meshMessage(grid)) });
+export const meshReply = (grid, message = meshMessage(grid)) => ({
+  [meshPath(grid)]: gzipSync(message),
+});
+
+/** Replies with one message as the file of each of some storm days. */
+export const meshDayReplies = (stormDays, message = meshMessage({ endsAt: 0 })) =>
+  Object.assign(
+    {},
+    ...stormDays.map(dayFile).map((file) => meshReply(file, endingAt(message, file.endsAt))),
+  );
 
 export const meshPath = ({ minutes = 1440, endsAt }) =>
   gridUrl({ minutes, endsAt }).replace('https://', '');
@@ -126,4 +141,13 @@ export function writeMeshFolder(coresByDay, dir = tempDir()) {
     writeFileSync(join(dir, path.split('/').at(-1)), bytes);
   }
   return dir;
+}
+
+const RECORDED_STAMPS = { '2024-02-27': '20240228-100000', '2025-05-17': '20250518-000000' };
+export const RECORDED_DAYS = Object.keys(RECORDED_STAMPS);
+
+/** A real 24-hour message as that storm day's. Each in truth ends some hours before 12Z. */
+export function recordedGrid(stormDay) {
+  const file = sharedData(`mesh/MRMS_MESH_Max_1440min_00.50_${RECORDED_STAMPS[stormDay]}.grib2`);
+  return endingAt(readFileSync(file), dayFile(stormDay).endsAt);
 }

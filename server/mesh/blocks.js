@@ -6,7 +6,7 @@
 import { SWATH_SCALE } from '../../core/radarHail.js';
 import { SIDE, blockOf, placeInBlock } from './grid.js';
 
-export const NO_RADAR = 1;
+export const NO_RADAR = 2;
 export const LEAST_VALUE = SWATH_SCALE[0].fromIn * 100;
 export const MOST_VALUE = 0xfff;
 export const PLACES = SIDE * SIDE;
@@ -52,17 +52,13 @@ export function createSwaths() {
   const open = new Map();
   const blocks = new Map();
 
-  function raise(block, place, value) {
-    let values = open.get(block);
-    if (!values) open.set(block, (values = new Uint16Array(PLACES)));
-    if (value > values[place]) values[place] = value;
-  }
-
   return {
-    raiseCell: (row, column, value) =>
-      raise(blockOf(row, column), placeInBlock(row, column), value),
-    raiseBlock: (block, runs) =>
-      eachCell(runs, 0, runs.length, (place, value) => raise(block, place, value)),
+    raiseCell(row, column, value) {
+      const [block, place] = [blockOf(row, column), placeInBlock(row, column)];
+      let values = open.get(block);
+      if (!values) open.set(block, (values = new Uint16Array(PLACES)));
+      if (value > values[place]) values[place] = value;
+    },
     /**
      * Stores the blocks that are open, which must get no more cells.
      * @returns {Map<number, Uint8Array>} all the stored blocks so far
@@ -73,4 +69,20 @@ export function createSwaths() {
       return blocks;
     },
   };
+}
+
+function merged(runs, otherRuns) {
+  const values = new Uint16Array(PLACES);
+  const raise = (place, value) => (values[place] = Math.max(values[place], value));
+  for (const each of [runs, otherRuns]) eachCell(each, 0, each.length, raise);
+  return encode(values);
+}
+
+/** A map of `[block, runs]` entries. Where a block comes twice, each cell has its larger value. */
+export function largestOf(entries) {
+  const blocks = new Map();
+  for (const [block, runs] of entries) {
+    blocks.set(block, blocks.has(block) ? merged(blocks.get(block), runs) : runs);
+  }
+  return blocks;
 }

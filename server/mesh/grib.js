@@ -74,30 +74,26 @@ function checkGrid(section) {
   }
 }
 
-async function eachPackedRow(picture, bits, onRow) {
-  const packed = new Uint16Array(GRID.width);
+async function eachRowOfCodes(picture, bits, onRow) {
   // A field that is the same everywhere takes no bits, and has no picture.
   if (bits === 0) {
-    for (let row = 0; row < GRID.height; row += 1) onRow(packed, row);
+    const codes = new Uint16Array(GRID.width);
+    for (let row = 0; row < GRID.height; row += 1) onRow(codes, row);
     return;
   }
   const { width, height, eachRow } = readPng(picture, `${bits}-bit grey`);
   if (width !== GRID.width || height !== GRID.height) {
     throw new Error(`its picture is ${width} x ${height}, and does not fill its grid`);
   }
-  const target = bits === 8 ? packed : Buffer.from(packed.buffer);
-  const mustSwap = bits === 16 && endianness() === 'LE';
-  await eachRow((bytes, row) => {
-    target.set(bytes);
-    if (mustSwap) target.swap16();
-    onRow(packed, row);
-  });
+  const Codes = bits === 8 ? Uint8Array : Uint16Array;
+  await eachRow(({ buffer, byteOffset }, row) => onRow(new Codes(buffer, byteOffset, width), row));
 }
 
 /**
- * A field's values, whatever its product.
- * @returns {{ bits: number, mmOf: (packed: number) => number, eachRow: Function }}
- *   `eachRow(onRow)` streams the packed numbers, north to south, in an array that is used again
+ * A field's values, whatever its product. A cell's code is its packed bytes as this machine reads
+ * them, which spares turning 24 million of them around.
+ * @returns {{ bits: number, mmOf: (code: number) => number, eachRow: Function }}
+ *   `eachRow(onRow)` streams the codes, north to south, in arrays that are used again
  */
 export function readField(bytes) {
   const { 3: grid, 5: packing, 6: bitmap, 7: data } = sectionsOf(bytes);
@@ -108,10 +104,12 @@ export function readField(bytes) {
   }
   const reference = packing.readFloatBE(11);
   const [step, divisor] = [2 ** signed(packing, 15, 2), 10 ** signed(packing, 17, 2)];
+  const isTurned = bits === 16 && endianness() === 'LE';
+  const packedOf = (code) => (isTurned ? ((code & 255) << 8) | (code >> 8) : code);
   return {
     bits,
-    mmOf: (packed) => (reference + packed * step) / divisor,
-    eachRow: (onRow) => eachPackedRow(data.subarray(5), bits, onRow),
+    mmOf: (code) => (reference + packedOf(code) * step) / divisor,
+    eachRow: (onRow) => eachRowOfCodes(data.subarray(5), bits, onRow),
   };
 }
 

@@ -1,5 +1,6 @@
 // NOAA's MRMS grid, and the blocks in which we keep it.
-import { MILES_PER_DEGREE, RADIANS, haversineMi } from '../../core/geo.js';
+import { haversineMi } from '../../core/geo.js';
+import { boundsWithinMiles } from '../../core/mercator.js';
 
 /** `north` and `west` are the centre of the first cell. Rows run south, and columns east. */
 export const GRID = { width: 7000, height: 3500, north: 54.995, west: -129.995, step: 0.01 };
@@ -14,14 +15,21 @@ export const columnAt = (lon) => Math.floor((parts(lon) - parts(GRID.west)) / ST
 export const latOfRow = (row) => (parts(GRID.north) - row * STEP) / PARTS;
 export const lonOfColumn = (column) => (parts(GRID.west) + column * STEP) / PARTS;
 
+/** The rows and columns that bounds in degrees reach. */
+export const boxOf = ({ north, south, west, east }) => ({
+  top: rowAt(north),
+  bottom: rowAt(south),
+  left: columnAt(west),
+  right: columnAt(east),
+});
+
 /** The cells whose centre lies within `miles` of a point. */
-export function cellsWithin({ lat, lon }, miles) {
-  const tall = miles / MILES_PER_DEGREE;
-  const wide = tall / Math.cos(lat * RADIANS);
+export function cellsWithin(point, miles) {
+  const { top, bottom, left, right } = boxOf(boundsWithinMiles(point, miles));
   const cells = [];
-  for (let row = rowAt(lat + tall); row <= rowAt(lat - tall); row += 1) {
-    for (let column = columnAt(lon - wide); column <= columnAt(lon + wide); column += 1) {
-      const away = haversineMi(lat, lon, latOfRow(row), lonOfColumn(column));
+  for (let row = top; row <= bottom; row += 1) {
+    for (let column = left; column <= right; column += 1) {
+      const away = haversineMi(point.lat, point.lon, latOfRow(row), lonOfColumn(column));
       if (away <= miles) cells.push({ row, column });
     }
   }

@@ -11,6 +11,7 @@ import { MAX_FILE_BYTES, TOO_LARGE, openGridFile } from './gridFile.js';
 import { openReader } from './reader.js';
 import { createRunningDay } from './runningDay.js';
 import { createSource } from './source.js';
+import { statesBlocks } from './statesBlocks.js';
 import { dayNumberOf } from './store.js';
 
 const LOAD_GRID = new URL('./loadGrid.js', import.meta.url);
@@ -24,7 +25,8 @@ export function openMesh(surroundings, services) {
   const heldDays = () => reader.ledger().held;
 
   // Not in turn with the heavy tasks: a grid takes little memory, and there are thousands.
-  const load = (grid) => runInWorker(LOAD_GRID, 'loadGrid', { ...grid, dataDir });
+  const load = (grid) =>
+    runInWorker(LOAD_GRID, 'loadGrid', { ...grid, dataDir, asked: statesBlocks() });
   const source = createSource(surroundings, load);
   const since = later(radarSince, FIRST_RADAR_DAY);
   const backfill = createBackfill(surroundings, source, heldDays, since);

@@ -1,6 +1,7 @@
 import { openReplaceable } from '../database.js';
 import { eachCell } from './blocks.js';
-import { BLOCKS_ACROSS, SIDE, columnOf, rowOf } from './grid.js';
+import { SIDE, columnOf, rowOf } from './grid.js';
+import { blocksListed, eachSquare } from './overview.js';
 import { openStoreFile, storeFile } from './store.js';
 
 // Many blocks as one row: a row for each costs several times as much to hand to JavaScript.
@@ -18,6 +19,14 @@ function eachGathered([keys, lengths, bytes], visit, rows) {
   });
 }
 
+const touching =
+  ({ top, bottom, left, right }) =>
+  (block) => {
+    const row = rowOf(block, 0);
+    const column = columnOf(block, 0);
+    return row + SIDE > top && row <= bottom && column + SIDE > left && column <= right;
+  };
+
 /** Reads the store, which workers and other processes write. */
 export function openReader({ dataDir, log }) {
   const db = openReplaceable(storeFile(dataDir), openStoreFile, log);
@@ -26,11 +35,10 @@ export function openReader({ dataDir, log }) {
   const ofBlock = db.prepare(`SELECT ${gathered('day')} FROM blocks WHERE block = ?`).raw();
   const ofDay = db
     .prepare(
-      `SELECT ${gathered('block')} FROM blocks INDEXED BY blocks_by_day
-       WHERE day = @day AND block BETWEEN @first AND @last
-         AND block % ${BLOCKS_ACROSS} BETWEEN @west AND @east`,
+      `SELECT ${gathered('block')} FROM json_each(?) CROSS JOIN blocks ON block = value AND day = ?`,
     )
     .raw();
+  const overviewOn = db.prepare('SELECT overview FROM overviews WHERE day = ?').pluck();
   let ledger;
 
   return {
@@ -54,16 +62,16 @@ export function openReader({ dataDir, log }) {
     /** `visit(day, place, value)` for a block's cells on every day, in the `rows` that have a bit. */
     eachCellOfBlock: (block, rows, visit) => eachGathered(ofBlock.get(block), visit, rows),
 
-    /** `visit(row, column, value)` for a day's cells in the blocks that a box of cells touches. */
-    eachCellOfDay(day, { top, bottom, left, right }, visit) {
-      const [north, south, west, east] = [top, bottom, left, right].map((cell) =>
-        Math.floor(cell / SIDE),
-      );
-      const [first, last] = [north * BLOCKS_ACROSS, (south + 1) * BLOCKS_ACROSS - 1];
-      eachGathered(ofDay.get({ day, first, last, west, east }), (block, place, value) =>
+    /** `visit(row, column, value)` for a held day's cells in the blocks that a box of cells touches. */
+    eachCellOfDay(day, box, visit) {
+      const blocks = blocksListed(overviewOn.get(day)).filter(touching(box));
+      eachGathered(ofDay.get(JSON.stringify(blocks), day), (block, place, value) =>
         visit(rowOf(block, place), columnOf(block, place), value),
       );
     },
+
+    /** The same, from the day's overview: far quicker, and rough. */
+    eachSquareOfDay: (day, box, visit) => eachSquare(overviewOn.get(day), touching(box), visit),
 
     close: () => db.close(),
   };

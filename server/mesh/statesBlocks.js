@@ -23,8 +23,7 @@ function reachByRow(rings) {
   return reach;
 }
 
-/** A 1 for each block that is in the lower 48 or DC, or next to one that is. */
-export function statesBlocks() {
+function markStates() {
   const atlas = createRequire(import.meta.url)('us-atlas/states-10m.json');
   const near = new Uint8Array(BLOCK_COUNT);
   for (const state of atlas.objects.states.geometries.filter(({ id }) => stateOfCounty(id))) {
@@ -37,3 +36,8 @@ export function statesBlocks() {
   }
   return near;
 }
+
+let marked;
+
+/** A 1 for each block that is in the lower 48 or DC, or next to one that is. */
+export const statesBlocks = () => (marked ??= markStates());

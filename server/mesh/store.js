@@ -2,7 +2,8 @@ import { join } from 'node:path';
 import { addDays, daysBetween } from '../../core/dates.js';
 import { FIRST_RADAR_DAY } from '../../core/radarHail.js';
 import { openDatabase } from '../database.js';
-import { createSwaths } from './blocks.js';
+import { largestOf } from './blocks.js';
+import { blocksListed, overviewOf } from './overview.js';
 import { joined } from './spans.js';
 
 const MIGRATIONS = [
@@ -18,7 +19,7 @@ const MIGRATIONS = [
      runs BLOB NOT NULL,
      PRIMARY KEY (block, day)
    ) WITHOUT ROWID;
-   CREATE INDEX blocks_by_day ON blocks (day, block);`,
+   CREATE TABLE overviews (day INTEGER PRIMARY KEY, overview BLOB NOT NULL);`,
 ];
 
 export const dayNumberOf = (stormDay) => daysBetween(FIRST_RADAR_DAY, stormDay);
@@ -31,20 +32,15 @@ export const storeFile = (dataDir) => join(dataDir, 'mesh.db');
 export const openStoreFile = (file) => openDatabase(file, MIGRATIONS);
 
 function dayWriter(db) {
-  const heldDay = db.prepare('SELECT spans FROM days WHERE day = ?');
-  const heldRuns = db.prepare('SELECT runs FROM blocks WHERE block = ? AND day = ?').pluck();
+  const heldDay = db.prepare(
+    'SELECT spans, overview FROM days JOIN overviews USING (day) WHERE day = ?',
+  );
+  const takeBlock = db
+    .prepare('DELETE FROM blocks WHERE block = ? AND day = ? RETURNING runs')
+    .pluck();
+  const putBlock = db.prepare('INSERT INTO blocks VALUES (?, ?, ?)');
+  const putOverview = db.prepare('REPLACE INTO overviews VALUES (?, ?)');
   const putDay = db.prepare('REPLACE INTO days VALUES (?, ?, ?)');
-  const putBlock = db.prepare('REPLACE INTO blocks VALUES (?, ?, ?)');
-  const clear = db.prepare('DELETE FROM blocks WHERE day = ?');
-
-  function withHeld(day, block, runs) {
-    const held = heldRuns.get(block, day);
-    if (!held) return runs;
-    const swaths = createSwaths();
-    swaths.raiseBlock(block, held);
-    swaths.raiseBlock(block, runs);
-    return swaths.close().get(block);
-  }
 
   /**
    * A final day replaces what was held. Part of a day is added to the other parts, cell by cell,
@@ -52,12 +48,12 @@ function dayWriter(db) {
    */
   return function saveDay({ stormDay, blocks, final, span, sample = false }) {
     const day = dayNumberOf(stormDay);
-    const { spans = '[]' } = heldDay.get(day) ?? {};
+    const { spans = '[]', overview = [] } = heldDay.get(day) ?? {};
     if (!final && spans === null) return false;
-    if (final) clear.run(day);
-    for (const [block, runs] of blocks) {
-      putBlock.run(block, day, final ? runs : withHeld(day, block, runs));
-    }
+    const held = blocksListed(overview).map((block) => [block, takeBlock.get(block, day)]);
+    const kept = final ? blocks : largestOf([...held, ...blocks]);
+    kept.forEach((runs, block) => putBlock.run(block, day, runs));
+    putOverview.run(day, overviewOf(kept));
     putDay.run(day, final ? null : JSON.stringify(joined([...JSON.parse(spans), span])), +sample);
     return true;
   };

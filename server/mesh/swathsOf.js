@@ -5,9 +5,9 @@ const MM_A_HUNDREDTH = 0.254;
 const NO_COVERAGE_MM = -3;
 const NO_ECHO_MM = -1;
 
-// Kinds of cell, below the values that are stored.
+// Kinds of cell that are not stored.
 const CLEAR = 0;
-const FAINT = 2;
+const FAINT = 1;
 const IMPOSSIBLE = 0xffff;
 
 // Hail falls inside a wider echo of smaller sizes. Interference and clutter stand in clear air.
@@ -26,12 +26,20 @@ function kindOf(mm) {
 function clearAround(rows, kinds, column) {
   let clear = 0;
   const last = Math.min(GRID.width - 1, column + REACH);
-  for (const packed of rows) {
+  for (const codes of rows) {
     for (let at = Math.max(0, column - REACH); at <= last; at += 1) {
-      if (kinds[packed[at]] === CLEAR) clear += 1;
+      if (kinds[codes[at]] === CLEAR) clear += 1;
     }
   }
   return clear;
+}
+
+/** The first column, from the even one `column` on, of a pair of cells that are not both `code`. */
+function pastPairsOf(code, pairs, column) {
+  const both = (code << 16) | code;
+  let pair = column >> 1;
+  while (pair < pairs.length && pairs[pair] === both) pair += 1;
+  return pair << 1;
 }
 
 /**
@@ -41,28 +49,37 @@ function clearAround(rows, kinds, column) {
  * @param {ReturnType<typeof import('./grib.js').readField>} field
  */
 export async function swathsOf({ bits, mmOf, eachRow }, asked) {
-  const kinds = new Uint16Array(2 ** bits).map((_, packed) => kindOf(mmOf(packed)));
+  const kinds = new Uint16Array(2 ** bits).map((_, code) => kindOf(mmOf(code)));
   const swaths = createSwaths();
   const rows = Array.from({ length: WINDOW }, () => new Uint16Array(GRID.width));
   let dropped = 0;
 
-  function sift(row) {
-    const packed = rows[row % WINDOW];
-    for (let column = 0; column < GRID.width; column += 1) {
-      const kind = kinds[packed[column]];
-      if (kind === CLEAR || kind === FAINT) continue;
-      if (kind === IMPOSSIBLE) throw new Error(`it has a size of ${mmOf(packed[column])} mm`);
-      if (kind === NO_RADAR) {
-        if (asked[blockOf(row, column)]) swaths.raiseCell(row, column, kind);
-      } else if (clearAround(rows, kinds, column) > MOST_CLEAR_AROUND) dropped += 1;
+  /** The cells of a row from `from` up to `to`, which all have one code. */
+  function siftRun(row, from, to, code) {
+    const kind = kinds[code];
+    if (kind === CLEAR || kind === FAINT) return;
+    if (kind === IMPOSSIBLE) throw new Error(`it has a size of ${mmOf(code)} mm`);
+    for (let column = from; column < to; column += 1) {
+      if (kind === NO_RADAR && !asked[blockOf(row, column)]) column |= SIDE - 1;
+      else if (kind !== NO_RADAR && clearAround(rows, kinds, column) > MOST_CLEAR_AROUND)
+        dropped += 1;
       else swaths.raiseCell(row, column, kind);
+    }
+  }
+
+  function sift(row) {
+    const codes = rows[row % WINDOW];
+    const pairs = new Int32Array(codes.buffer);
+    for (let from = 0, to; from < GRID.width; from = to) {
+      to = from % 2 ? pastPairsOf(codes[from], pairs, from + 1) : from + 1;
+      siftRun(row, from, to, codes[from]);
     }
     if (row % SIDE === SIDE - 1) swaths.close();
   }
 
   // The grid's two outermost rows, far into Canada and Mexico, have no window and are left out.
-  await eachRow((packed, row) => {
-    rows[row % WINDOW].set(packed);
+  await eachRow((codes, row) => {
+    rows[row % WINDOW].set(codes);
     if (row >= WINDOW - 1) sift(row - REACH);
   });
   return { blocks: swaths.close(), dropped };

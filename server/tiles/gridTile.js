@@ -11,7 +11,7 @@ const OPACITY = 190;
 
 /**
  * Along one side of a tile, the grid cell nearest to each pixel's centre, grouped by block.
- * @returns {Map<number, { pixel: number, cell: number }[]>}
+ * @returns {Map<number, { first: number, cells: number[] }>} the cells of the pixels from `first` on
  */
 function cellsByBlock(cellAt) {
   const byBlock = new Map();
@@ -19,10 +19,19 @@ function cellsByBlock(cellAt) {
     const cell = Math.round(cellAt((pixel + 0.5) / TILE));
     if (cell < 0) continue;
     const block = Math.floor(cell / BLOCK);
-    if (!byBlock.has(block)) byBlock.set(block, []);
-    byBlock.get(block).push({ pixel, cell: cell % BLOCK });
+    if (!byBlock.has(block)) byBlock.set(block, { first: pixel, cells: [] });
+    byBlock.get(block).cells.push(cell % BLOCK);
   }
   return byBlock;
+}
+
+function draw(scanlines, indices, rows, columns) {
+  const { cells } = columns;
+  rows.cells.forEach((row, down) => {
+    const to = (rows.first + down) * (TILE + 1) + 1 + columns.first;
+    for (let at = 0; at < cells.length; at += 1)
+      scanlines[to + at] = indices[row * BLOCK + cells[at]];
+  });
 }
 
 /**
@@ -30,14 +39,13 @@ function cellsByBlock(cellAt) {
  * @param {object} picture
  * @param {{ north: number, west: number, step: number }} picture.grid its first cell's centre, and
  *   the degrees from cell to cell
- * @param {number} picture.level the scale to read: level n has every 2^n-th row and column
  * @param {(across: number, down: number) => Uint8Array | undefined} picture.cellsOf the palette
- *   indices of a block at that level, or none where it is clear
+ *   indices of a block, or none where it is clear
  * @param {Uint8Array} picture.palette red, green and blue for each index
  * @param {number} picture.firstDrawn lower indices are clear
  */
-export function gridTile({ grid, level, cellsOf, palette, firstDrawn }, { z, x, y }) {
-  const step = grid.step * 2 ** level;
+export function gridTile({ grid, cellsOf, palette, firstDrawn }, { z, x, y }) {
+  const { step } = grid;
   const inTile = (part) => pointAt((x + part) / 2 ** z, (y + part) / 2 ** z);
   const columns = cellsByBlock((part) => (inTile(part).lon - grid.west) / step);
   const rows = cellsByBlock((part) => (grid.north - inTile(part).lat) / step);
@@ -46,12 +54,7 @@ export function gridTile({ grid, level, cellsOf, palette, firstDrawn }, { z, x, 
   for (const [down, blockRows] of rows) {
     for (const [across, blockColumns] of columns) {
       const cells = cellsOf(across, down);
-      if (!cells) continue;
-      for (const row of blockRows) {
-        const from = row.cell * BLOCK;
-        const to = row.pixel * (TILE + 1) + 1;
-        for (const { pixel, cell } of blockColumns) scanlines[to + pixel] = cells[from + cell];
-      }
+      if (cells) draw(scanlines, cells, blockRows, blockColumns);
     }
   }
   const opacities = new Uint8Array(palette.length / 3).fill(OPACITY, firstDrawn);

@@ -10,6 +10,8 @@ const FORMATS = {
   '16-bit grey': Buffer.from([16, 0, 0, 0, 0]),
 };
 const PIECE_BYTES = 256 * 1024;
+const WORD = 4;
+const FILTER_AT = WORD - 1;
 
 function chunk(type, data) {
   const bytes = Buffer.alloc(data.length + 12);
@@ -64,46 +66,64 @@ function paeth(left, up, upLeft) {
   return fromUp <= fromUpLeft ? up : upLeft;
 }
 
-/** One byte of every pixel, `step` apart, is filtered against that byte of its neighbours alone. */
-function unfilter(filter, line, above, first, step) {
-  let left = 0;
+function unfilterBytes(filter, line, above, step, from, to) {
   if (filter === 1) {
-    for (let at = first; at < line.length; at += step) line[at] = left = (line[at] + left) & 255;
+    for (let at = from; at < to; at += 1) line[at] += line[at - step];
   } else if (filter === 2) {
-    for (let at = first; at < line.length; at += step) line[at] += above[at];
+    for (let at = from; at < to; at += 1) line[at] += above[at];
   } else if (filter === 3) {
-    for (let at = first; at < line.length; at += step) {
-      line[at] = left = (line[at] + ((left + above[at]) >> 1)) & 255;
+    for (let at = from; at < to; at += 1) line[at] += (line[at - step] + above[at]) >> 1;
+  } else {
+    for (let at = from; at < to; at += 1) {
+      line[at] += paeth(line[at - step], above[at], above[at - step]);
     }
-  } else if (filter === 4) {
-    for (let at = first, upLeft = 0; at < line.length; at += step) {
-      const up = above[at];
-      line[at] = left = (line[at] + (up === upLeft ? left : paeth(left, up, upLeft))) & 255;
-      upLeft = up;
-    }
-  } else if (filter !== 0) {
-    throw new Error('it is damaged');
   }
 }
 
+// Most of a weather grid is one value. Where the pixels to the left and above are all alike, every
+// filter predicts that value, so four bytes with nothing to add are settled at once.
+function unfilter(line, above, step) {
+  const filter = line.bytes[FILTER_AT];
+  line.bytes[FILTER_AT] = 0;
+  if (filter > 4) throw new Error('it is damaged');
+  if (filter === 0) return;
+  const [words, wordsAbove, pixelBits] = [line.words, above.words, 8 * step];
+  for (let at = 1; at < words.length;) {
+    const left = words[at - 1];
+    if (left === ((left << pixelBits) | (left >>> (32 - pixelBits)))) {
+      while (at < words.length && words[at] === 0 && wordsAbove[at] === left) words[at++] = left;
+    }
+    const from = at;
+    do at += 1;
+    while (at < words.length && words[at] !== 0);
+    const to = Math.min(at, words.length);
+    unfilterBytes(filter, line.bytes, above.bytes, step, from * WORD, to * WORD);
+  }
+}
+
+/** A line's first word ends in its filter byte, which is cleared to stand for "left of the edge". */
+function emptyLine(length) {
+  const words = new Int32Array(1 + Math.ceil(length / WORD));
+  return { words, bytes: new Uint8Array(words.buffer) };
+}
+
 async function eachRow(data, { width, height }, pixelBytes, onRow) {
-  let line = new Uint8Array(width * pixelBytes + 1);
-  let above = new Uint8Array(line.length);
-  let filled = 0;
+  const length = width * pixelBytes;
+  const end = WORD + length;
+  let [line, above] = [emptyLine(length), emptyLine(length)];
+  let filled = FILTER_AT;
   let row = 0;
   const inflate = createInflate({ chunkSize: PIECE_BYTES });
   for await (const piece of inflate.end(Buffer.concat(data))) {
     for (let at = 0; at < piece.length;) {
       if (row === height) throw new Error('it has more rows than it declares');
-      const count = piece.copy(line, filled, at);
+      const count = piece.copy(line.bytes, filled, at, at + end - filled);
       at += count;
       filled += count;
-      if (filled === line.length) {
-        for (let byte = 1; byte <= pixelBytes; byte += 1) {
-          unfilter(line[0], line, above, byte, pixelBytes);
-        }
-        onRow(line.subarray(1), row);
-        [line, above, filled, row] = [above, line, 0, row + 1];
+      if (filled === end) {
+        unfilter(line, above, pixelBytes);
+        onRow(line.bytes.subarray(WORD, end), row);
+        [line, above, filled, row] = [above, line, FILTER_AT, row + 1];
       }
     }
   }

@@ -6,6 +6,6 @@ export function cutTile(frame, tile) {
   // At this level a cell is still under half a pixel wide.
   const level = Math.max(0, TOP_LEVEL - tile.z);
   const cellsOf = (across, down) => frame.cellsOf(blockKey(level, across, down));
-  const { palette } = frame;
-  return gridTile({ grid: MOSAIC, level, cellsOf, palette, firstDrawn: WEAKEST_INDEX }, tile);
+  const grid = { ...MOSAIC, step: MOSAIC.step * 2 ** level };
+  return gridTile({ grid, cellsOf, palette: frame.palette, firstDrawn: WEAKEST_INDEX }, tile);
 }
