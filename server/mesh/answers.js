@@ -2,11 +2,11 @@ import { MINUTE_MS, formatDate } from '../../core/dates.js';
 import { placeKeyPoint } from '../../core/place.js';
 import { unionOf } from '../../core/ranges.js';
 import { stormDayOf } from '../../core/stormDay.js';
-import { notFound } from '../errors.js';
+import { explain, isStorageFault, notFound } from '../errors.js';
 import { coverageOf, rangesOf, timesOverdue } from './coverage.js';
 import { GRID } from './grid.js';
 import { pointHistory } from './pointHistory.js';
-import { dayNumberOf, stormDayNumbered } from './store.js';
+import { dayNumberOf, storeFile, stormDayNumbered } from './store.js';
 import { swathCells, swathTile } from './swath.js';
 
 const isoSpan = ({ from, to }) => ({
@@ -15,8 +15,9 @@ const isoSpan = ({ from, to }) => ({
 });
 
 /** What the routes ask of the store. */
-export function createAnswers(reader, { clock }) {
+export function createAnswers(reader, { clock, dataDir, log }) {
   let known;
+  let faultSaid;
 
   /** Worked out again when the store changes, and each minute. */
   function standing() {
@@ -58,9 +59,21 @@ export function createAnswers(reader, { clock }) {
     return { stormDay, preliminary: spans !== null, lacking };
   }
 
+  /** A store that can't be read is one long gap, so that the storm reports are still served. */
+  const orGap = (read, empty) => (input) => {
+    try {
+      return read(input);
+    } catch (error) {
+      if (!isStorageFault(error)) throw error;
+      const fault = explain(Object.assign(error, { file: storeFile(dataDir) }));
+      if (fault !== faultSaid) log.warn((faultSaid = fault));
+      return { ...empty, ...coverageOf(new Map(), clock()) };
+    }
+  };
+
   return {
-    coverage: () => standing().coverage,
-    historyAt: reader.atOnce(historyAt),
+    coverage: orGap(() => standing().coverage),
+    historyAt: orGap(reader.atOnce(historyAt), { days: [] }),
     day: describe,
     tile: reader.atOnce((stormDay, tile) => ({
       ...describe(stormDay),

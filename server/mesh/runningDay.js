@@ -7,7 +7,7 @@ import { dayNumberOf } from './store.js';
 
 const FILES_EVERY_MS = 2 * MINUTE_MS;
 /** A file is published some minutes after its time, and a few never are. */
-const STEPS_TO_TRY = [0, -1, -2, -3, 1, 2];
+const STEPS_TO_TRY = [0, -1, -2, -3, -4, -5, 1, 2];
 /** A file that is this late is asked for once an hour, and not at every poll. */
 const LATE_MS = 30 * MINUTE_MS;
 

@@ -107,14 +107,21 @@ function emptyLine(length) {
   return { words, bytes: new Uint8Array(words.buffer) };
 }
 
+async function* inflated(data) {
+  try {
+    yield* createInflate({ chunkSize: PIECE_BYTES }).end(Buffer.concat(data));
+  } catch (cause) {
+    throw new Error('it is damaged', { cause });
+  }
+}
+
 async function eachRow(data, { width, height }, pixelBytes, onRow) {
   const length = width * pixelBytes;
   const end = WORD + length;
   let [line, above] = [emptyLine(length), emptyLine(length)];
   let filled = FILTER_AT;
   let row = 0;
-  const inflate = createInflate({ chunkSize: PIECE_BYTES });
-  for await (const piece of inflate.end(Buffer.concat(data))) {
+  for await (const piece of inflated(data)) {
     for (let at = 0; at < piece.length;) {
       if (row === height) throw new Error('it has more rows than it declares');
       const count = piece.copy(line.bytes, filled, at, at + end - filled);

@@ -27,12 +27,21 @@ test('undoes all five row filters as libpng does', async () => {
   assert.deepEqual(await indicesOf(png), await sharp(png).extractChannel(0).raw().toBuffer());
 });
 
-test('undoes them on 16-bit greys too', async () => {
-  const { height, scanlines } = noise((random) => random() * 5);
-  const format = '16-bit grey';
-  const png = writePng({ format, width: SIZE.width / 2, height, scanlines });
-  const greys = await sharp(png).toColourspace('grey16').raw({ depth: 'ushort' }).toBuffer();
-  assert.deepEqual(await indicesOf(png, format), greys.swap16());
+test('undoes them on greys that are mostly flat, at both depths and any width', async () => {
+  const random = seededRandom(8);
+  for (let round = 0; round < 60; round += 1) {
+    const [width, height, pixelBytes] = [1 + round, 40, 1 + (round % 3 ? 1 : 0)];
+    const stride = width * pixelBytes + 1;
+    const scanlines = Uint8Array.from({ length: stride * height }, (_, at) => {
+      if (at % stride === 0) return random() * 5;
+      return random() < (at % stride <= pixelBytes ? 0.2 : 0.01) ? 1 + random() * 3 : 0;
+    });
+    const format = `${8 * pixelBytes}-bit grey`;
+    const png = writePng({ format, width, height, scanlines });
+    const [space, depth] = pixelBytes === 2 ? ['grey16', 'ushort'] : ['b-w', 'uchar'];
+    const greys = await sharp(png).toColourspace(space).raw({ depth }).toBuffer();
+    assert.deepEqual(await indicesOf(png, format), pixelBytes === 2 ? greys.swap16() : greys);
+  }
 });
 
 test('names what is wrong with a picture', async () => {
