@@ -20,6 +20,12 @@ const typeIn = remembering((cell) => TYPES.get(columnName(cell)));
 const offsetIn = remembering((cell) => Number(/^[A-Z]+(-?\d+)$/i.exec(cell)?.[1]));
 const clockIn = remembering((cell) => numberIn(cell.replace(/^(\d\d?):(\d\d)(:00)?$/, '$1$2')));
 
+/** A spreadsheet can respell a number, and the same event would then come in twice. */
+function eventIdIn(cell) {
+  const written = cell('EVENT_ID').normalize('NFKC');
+  return /\dE\+/i.test(written) ? '' : written.replace(/[.,]0{1,2}$|[.,\s]/g, '');
+}
+
 /** Rows are in local standard time all year, with the offset in the zone's name: "CST-6". */
 function timeOf([year, month, day], cell) {
   const clock = clockIn(cell('BEGIN_TIME'));
@@ -33,6 +39,7 @@ function rowOf(layout, cell, line) {
   const magnitude = numberIn(cell('MAGNITUDE'));
   const dateParts = layout.dateIn(cell, line);
   return {
+    recordNumber: eventIdIn(cell),
     year: dateParts[0],
     date: dateFromParts(...dateParts),
     time: timeOf(dateParts, cell),
@@ -62,13 +69,12 @@ function windDetailsOf({ type, windMph }, cell) {
 // Object.assign, because a spread is several times slower here.
 const reportOf = (layout, row, cell) =>
   Object.assign(row, windDetailsOf(row, cell), {
-    id: `ncei-${row.year}-${cell('EVENT_ID')}`,
+    id: `ncei-${row.year}-${row.recordNumber}`,
     county: countyName(cell(layout.countyColumn), row.state),
     // A copy: a cell is a slice of the file's text, and would keep all of that in memory.
     comment: Buffer.from(cell('EVENT_NARRATIVE')).toString(),
     source: 'NCEI',
     preliminary: false,
-    recordNumber: cell('EVENT_ID'),
   });
 
 /** Calls `onRow(cell, line)` for each data row. A row of the wrong length fails the whole file. */
@@ -89,7 +95,7 @@ function eachRow(file, required, onRow) {
 }
 
 function problemOf({ dateColumns, example }, row, cell) {
-  if (!cell('EVENT_ID')) return 'no EVENT_ID';
+  if (!row.recordNumber) return `EVENT_ID "${cell('EVENT_ID')}" is not like 1090443`;
   if (!Number.isNaN(row.time)) return undefined;
   const parts = [...dateColumns, 'BEGIN_TIME', 'CZ_TIMEZONE'].map(cell);
   return `"${parts.join(' ')}" is not a time like "${example}"`;

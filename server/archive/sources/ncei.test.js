@@ -50,6 +50,18 @@ test("the search page's CSV gives the same reports as a yearly file", async () =
   await assert.rejects(read(csv.replace('05/04/2024', '24/05/2024')), /line 2 has the day first/);
 });
 
+test('an event keeps its number however a spreadsheet spelled it, or is left out', async () => {
+  const spellings = ['1090443', '1090443.0', '1,090,443', '1.09044E+06'];
+  const { reports, skipped } = await read(
+    nceiCsv(spellings.map((recordNumber) => ({ recordNumber }))),
+  );
+  assert.deepEqual(
+    reports.map(({ id }) => id),
+    ['ncei-2024-1090443'],
+  );
+  assert.match(skipped, /2 repeated; 1 unreadable.*EVENT_ID "1.09044E\+06"/);
+});
+
 test('full-width letters and digits read as plain ones', async () => {
   const cells = { EVENT_TYPE: 'Ｈａｉｌ', MAGNITUDE: '１.７５' };
   const [{ type, sizeIn }] = (await read(nceiCsv([{ cells }]))).reports;
