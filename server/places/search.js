@@ -19,7 +19,7 @@ import { searchTowns, searchZips } from './townSearch.js';
  * @property {ReturnType<typeof import('./gazetteer/index.js').loadGazetteer>} gazetteer
  * @property {ReturnType<typeof import('./streets/store.js').openStreetStore>} store
  * @property {ReturnType<typeof import('./streets/areas.js').createAreas>} areas
- * @property {ReturnType<typeof import('./streets/marks.js').createMarker>} markStreets
+ * @property {ReturnType<typeof import('./downloads/marks.js').createMarker>} markStreets
  */
 
 const ONLY_ZIP = /^\s*(?:(\d{1,5})|(\d{5})[ -]?\d{1,4})\s*$/;

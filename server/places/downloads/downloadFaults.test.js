@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { WEB_PAGE, everyCounty, online, settled, stateOf, until } from '../../../testing/census.js';
 import { addrfeatPath, addrfeatZip } from '../../../testing/streetFiles.js';
 import { surgeUsers } from '../../../testing/surge.js';
-import { TIGER_YEAR } from './census.js';
-import { DOWNLOAD_LIMITS } from './downloads.js';
+import { TIGER_YEAR } from '../streets/census.js';
+import { DOWNLOAD_LIMITS } from './queue.js';
 
 const NORMAN = '412 Maple St, Norman, OK 73069';
 const WICHITA = '412 Maple St, Wichita, KS 67202';

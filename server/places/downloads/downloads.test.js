@@ -10,7 +10,7 @@ import {
   writeAddrfeatZip,
 } from '../../../testing/streetFiles.js';
 import { tempDir } from '../../../testing/tempDir.js';
-import { TIGER_YEAR } from './census.js';
+import { TIGER_YEAR } from '../streets/census.js';
 
 const MAPLE = '412 Maple St, Norman, OK 73069';
 const CLEVELAND = addrfeatPath('40027');

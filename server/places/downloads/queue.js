@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../core/dates.js';
 import { explain } from '../../errors.js';
-import { isMissing, isWorthAnotherTry } from './census.js';
+import { isMissing, isWorthAnotherTry } from '../streets/census.js';
 import { createWaitingList } from './waitingList.js';
 
 export const DOWNLOAD_LIMITS = {

@@ -1,5 +1,5 @@
 import { explain, isStorageFault } from '../../errors.js';
-import { TIGER_YEAR, isMissing, isWorthAnotherTry } from './census.js';
+import { TIGER_YEAR, isMissing, isWorthAnotherTry } from '../streets/census.js';
 
 const MOST_FAILURES_IN_A_ROW = 3;
 
