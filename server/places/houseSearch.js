@@ -1,57 +1,65 @@
 // Which of the numbers in a text is the house: the street tables judge between them.
 import { searchAddress } from './addressSearch.js';
 import { houseLinesIn } from './query/houseLines.js';
-import { spansOf } from './query/spans.js';
+import { isLocated, spansOf } from './query/spans.js';
 import { distinct, unconfirmed } from './results.js';
 
-const MOST_LINES = 6;
+const MOST_LINES = 4;
 
-const exactness = ({ results: [first] }) => ['street', 'address'].indexOf(first.precision);
-
-/** What the likeliest end of a line finds, if any finds anything. */
+/** What the likeliest end of a line finds; an empty list if none finds anything. */
 function searchLine(tables, text, lines, line) {
   for (const span of spansOf(text, lines, line)) {
     const found = searchAddress(tables, span, line.house, text.near);
-    const [first] = found.results;
-    const isTentative = line.isTentative || span.isTentative;
     const isConfirmed = found.isInTables && (line.streetEnd || !found.isCorrected);
-    if (!first || (isTentative && !isConfirmed)) continue;
+    const isTentative = line.isTentative || span.isTentative;
+    if (found.results.length === 0 || (isTentative && !isConfirmed)) continue;
     const results = line.isGuess || span.isGuess ? unconfirmed(found.results) : found.results;
-    return { ...found, results, line, end: span.end, isLocated: Boolean(span.isLocated) };
+    return { results, where: found.where, line, end: span.end };
   }
   return [];
 }
 
-const looksLikeAddress = ({ isLocated, line }) => isLocated || line.cost === 0;
+const exactness = ({ results: [first] }) => ['street', 'address'].indexOf(first.precision);
 
 const overlap = (one, other) => one.line.start < other.end && other.line.start < one.end;
 
+/** Lines that share words are rivals: one with its town wins, then the one that the tables know. */
+function winnersAmong(tables, text, lines, some) {
+  const byTown = (a, b) => b.hasTown - a.hasTown;
+  const ranked = some
+    .toSorted((a, b) => byTown(a, b) || a.cost - b.cost)
+    .slice(0, MOST_LINES)
+    .flatMap((line) => searchLine(tables, text, lines, line))
+    .sort((a, b) => byTown(a.line, b.line) || exactness(b) - exactness(a));
+  const winners = [];
+  for (const each of ranked) if (!winners.some((other) => overlap(each, other))) winners.push(each);
+  return winners.sort((a, b) => a.line.start - b.line.start);
+}
+
 /**
- * Lines that share words are rivals, and the one that the tables know best wins. Lines that don't
- * are separate addresses, such as a customer's and the office's: all are given, in the order of
- * the text, and none is clear.
+ * Separate addresses, such as a customer's and the office's, are all given in the order of the
+ * text, and none is clear.
+ * @param {import('./query/locality.js').Text} text
  * @returns {object[]} empty if the text names no house, or none that can be placed
  */
 export function searchHouses(tables, text) {
-  const lines = houseLinesIn(text);
-  const ranked = lines
-    .toSorted((a, b) => a.cost - b.cost)
-    .slice(0, MOST_LINES)
-    .flatMap((line) => searchLine(tables, text, lines, line))
-    .sort((a, b) => b.isLocated - a.isLocated || exactness(b) - exactness(a));
-  const winners = [];
-  for (const each of ranked.some(looksLikeAddress) ? ranked.filter(looksLikeAddress) : ranked)
-    if (!winners.some((other) => overlap(each, other))) winners.push(each);
+  const lines = houseLinesIn(text).map((line, at, all) => ({
+    ...line,
+    hasTown: isLocated(text, all, line),
+  }));
+  const isLikely = ({ hasTown, cost }) => hasTown || cost === 0;
+  const likely = winnersAmong(tables, text, lines, lines.filter(isLikely));
+  const others = lines.filter((line) => !isLikely(line));
+  const winners = likely.length > 0 ? likely : winnersAmong(tables, text, lines, others);
   if (winners.length === 0) return [];
 
-  winners.sort((a, b) => a.line.start - b.line.start);
   const lists = winners.map(({ results, where }) =>
     where ? tables.markStreets(results, where) : results,
   );
   const firsts = distinct(lists.map(([first]) => first));
   if (firsts.length > 1) return unconfirmed(distinct([...firsts, ...lists.flat()]));
-  const hasUnplaced = lines.some(
-    (line) => line.cost === 0 && line.streetEnd <= winners[0].line.start,
+  const followsUnplaced = lines.some(
+    ({ cost, streetEnd }) => cost === 0 && streetEnd <= winners[0].line.start,
   );
-  return hasUnplaced ? unconfirmed(lists[0]) : lists[0];
+  return followsUnplaced ? unconfirmed(lists[0]) : lists[0];
 }

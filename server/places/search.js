@@ -57,12 +57,13 @@ function searchWords(tables, query, near) {
 }
 
 function searchText(tables, text, near) {
-  const [, started, zip = started] = ONLY_ZIP.exec(text) ?? [];
-  if (zip) return searchZips(tables.gazetteer, zip, near);
+  const isNumbered = NUMBERED.test(text);
+  const zip = isNumbered && ONLY_ZIP.exec(text);
+  if (zip) return searchZips(tables.gazetteer, zip[1] ?? zip[2], near);
   // Most keystrokes are of a town, and need nothing more.
   const typed = splitWords(text);
   if (typed.words.length === 0) return [];
-  const towns = NUMBERED.test(text) ? [] : townsNamed(tables, typed, near);
+  const towns = isNumbered ? [] : townsNamed(tables, typed, near);
   return isOnlyTown(typed, towns) ? towns : searchWords(tables, splitWords(tidy(text)), near);
 }
 

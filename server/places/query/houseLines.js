@@ -70,12 +70,14 @@ function numberLast({ query, localities }, at, house) {
   const { words, breaks } = query;
   const isLocated = Boolean(localities[house.next]?.isFirm);
   if (house.numbers.length === 0 || isUnitWord(words[at - 1]) || localities[at]?.binds) return [];
+  if (!isLocated && !looksComplete(words.slice(Math.max(0, at - 3), at))) return [];
   const first = Math.max(0, at - MOST_WORDS_BEFORE, breaks.findLast((each) => each < at) ?? 0);
   const lines = [];
   for (let from = first; from < at; from += 1) {
     const street = words.slice(from, at);
-    if (readRoute([...street, words[at]]) && !readRoute(street)) break;
-    const isStreet = looksComplete(street) && (street.some(isPlainSuffix) || readRoute(street));
+    const isRoute = !/^\d/.test(street[0]) && readRoute(street);
+    if (!isRoute && !/^\d/.test(street[0]) && readRoute([...street, words[at]])) break;
+    const isStreet = looksComplete(street) && (street.some(isPlainSuffix) || isRoute);
     if (!isStreet && !isLocated) continue;
     lines.push({
       house,

@@ -12,7 +12,7 @@ import { isProse, isStreetWord, streetLength } from './streetPart.js';
  * @property {boolean} isCut it is not the end of the text, so its last word is whole
  * @property {object} [county] typed in place of a town
  * @property {number} end where it stops in the text
- * @property {boolean} [isLocated] a firm Locality follows its street
+ 
  * @property {boolean} isTentative it counts only if the tables have its street
  * @property {boolean} isGuess what it finds is left for the user to confirm
  */
@@ -82,15 +82,13 @@ const upTo = (query, { from, numberAt }, locality) =>
 
 const tentativeIf = (isTentative, span) => ({ ...span, isTentative });
 
-function locatedSpan({ query }, line, { firm, close }) {
+/** How much the words before a line's firm Locality look like a street. */
+function streetBefore({ query }, line, { firm, close }) {
   const street = query.words.slice(line.from, firm.start);
-  const isStreet = Boolean(line.streetEnd) || looksComplete(street);
+  const hasEnding = Boolean(line.streetEnd) || looksComplete(street);
   const isPlausible =
-    isStreet || line.start === 0 || (close.includes(firm) && !street.some(isProse));
-  return {
-    ...tentativeIf(!isPlausible, upTo(query, line, firm)),
-    isLocated: isPlausible && (isStreet || (firm.isFirm && !firm.mayBeProse)),
-  };
+    hasEnding || line.start === 0 || (close.includes(firm) && !street.some(isProse));
+  return { hasEnding, isPlausible };
 }
 
 /** The street with the nearest firm Locality elsewhere, or with a town or ZIP that opens the text. */
@@ -131,6 +129,15 @@ function loneLocality({ gazetteer, query, near }, { close }) {
   return { lone: bound ?? towns[0], binds: Boolean(bound) };
 }
 
+/** Whether a line and the firm Locality after it read as an address, whatever the streets say. */
+export function isLocated(text, lines, line) {
+  const around = surroundingsOf(text, lines, line);
+  const { firm } = around;
+  if (!firm) return false;
+  const { hasEnding, isPlausible } = streetBefore(text, line, around);
+  return hasEnding || (isPlausible && firm.isFirm && !firm.mayBeProse);
+}
+
 /**
  * Where the address that starts at a HouseLine may end, the likeliest first. The town tables decide
  * this and the street tables do not, or a house near the map would beat the town that was named.
@@ -139,9 +146,12 @@ function loneLocality({ gazetteer, query, near }, { close }) {
  */
 export function spansOf(text, lines, line) {
   const around = surroundingsOf(text, lines, line);
-  if (around.firm) return [locatedSpan(text, line, around)];
-
   const { query } = text;
+  if (around.firm) {
+    const { isPlausible } = streetBefore(text, line, around);
+    return [tentativeIf(!isPlausible, upTo(query, line, around.firm))];
+  }
+
   const { lone, binds } = loneLocality(text, around);
   const borrowing = !binds && borrowingSpan(text, lines, line, around);
   const isPlausible = Boolean(line.streetEnd) || line.start === 0;

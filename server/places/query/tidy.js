@@ -3,6 +3,8 @@
 const SHORT_SUFFIX = '(?:st|street|ave?|avenue|rd|road|dr|ln|pl|ct|blvd|way|ter|cir)';
 
 const REWRITES = [
+  // Too long for a word.
+  [/\w{40,}/g, ','],
   // Numbers that are no house: an e-mail address, a phone, a date, a time, a sum.
   [/(?<![\w.+-])[\w.+-]+@[a-z][\w.-]*/gi, ','],
   [/(?<!\w)((\+?1[ .-]?)?(\(\d{3}\) ?|\d{3}[ .-])\d{3}[ .-]|\d{3}-)\d{4}(?![\w-])/g, ','],
