@@ -46,7 +46,6 @@ export function openAlerts(surroundings, services) {
     officesAt,
     pollWarnings: warnings.poll,
     checkWarnings: warnings.check,
-    warningsPolledAt: warnings.polledAt,
     importFile: countyTable.importFile,
     downloadCounties: countyTable.download,
     sendOutlooks: unlessSample(sendOutlooks),

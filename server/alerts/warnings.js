@@ -68,5 +68,5 @@ export function createWarnings({ clock, upstream, sample }, mailbox) {
     };
   }
 
-  return { poll, check, polledAt: () => latest?.polledAt ?? null };
+  return { poll, check };
 }
