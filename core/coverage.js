@@ -30,7 +30,7 @@ export const formatRange = ({ from, to }) =>
 
 export const GAP_MEANING = 'Any reports from then are missing here.';
 
-const MOST_GAPS_NAMED = 2;
+export const MOST_GAPS_NAMED = 2;
 
 /** Names a few gaps, and counts many. */
 export const formatGaps = (gaps) =>
@@ -42,16 +42,24 @@ export const formatGaps = (gaps) =>
 export const gapWarning = (gaps) =>
   gaps.length > 0 ? `No data for ${formatGaps(gaps)}. ${GAP_MEANING}` : null;
 
-/** What the data covers, a sentence for each source and for each gap. */
-export function coverageLines({ finalThrough, preliminaryThrough, gaps, sample }) {
+/** How far each source of reports reaches, a sentence for each. */
+export function sourceLines({ finalThrough, preliminaryThrough }) {
   const hasPreliminary = preliminaryThrough && preliminaryThrough > (finalThrough ?? '');
   return [
-    sample && 'Sample data: these storms are made up.',
     finalThrough
       ? `Final reports through ${shortDate(finalThrough)}.`
       : 'No final reports are loaded.',
     hasPreliminary &&
       `Preliminary reports through ${shortDate(preliminaryThrough)}. They can arrive late or change.`,
+  ].filter(Boolean);
+}
+
+/** What the data covers, a sentence for each source and for each gap. */
+export function coverageLines(coverage) {
+  const { gaps, sample } = coverage;
+  return [
+    sample && 'Sample data: these storms are made up.',
+    ...sourceLines(coverage),
     ...gaps.map((gap) => `No data for ${formatRange(gap)}.`),
     gaps.length === 0 && `No gaps since ${shortDate(FIRST_STORM_DAY)}.`,
   ].filter(Boolean);

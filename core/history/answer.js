@@ -171,7 +171,11 @@ export function answerOf(history, question, now) {
     today,
     ...found,
     radarDays,
-    largestRadar: bestOf(radarDays, ({ radar }) => (radar.atPin ?? 0) * 1000 + radar.max1),
+    largestRadar: bestOf(
+      radarDays,
+      ({ radar }) => radar.atPin ?? 0,
+      ({ radar }) => radar.max1,
+    ),
     ...rowsOf(history, [found, ...around], radarDays),
     neighbours: around.filter(({ date }) => date <= today),
     cover,
@@ -186,6 +190,14 @@ export function answerOf(history, question, now) {
         }
       : latestFacts(history, cover.hail.gaps)),
   };
+}
+
+/** The one `report` that leads an Answer, or else the `day` whose estimate does; null if neither. */
+export function leadOf({ kind, latest, hail, largestRadar }) {
+  if (kind === 'latest') return latest && { ...latest, stormDay: latest.day.stormDay };
+  if (hail.largest) return { report: hail.largest, stormDay: hail.largest.stormDay };
+  const isWorthIt = largestRadar && isRadarDay(largestRadar);
+  return isWorthIt ? { day: largestRadar, stormDay: largestRadar.stormDay } : null;
 }
 
 /** Whether radar can speak for a storm day, so that no estimate there means a low one. */

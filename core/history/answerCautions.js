@@ -1,23 +1,28 @@
 // What could be missing from an Answer, in words.
 import { formatGaps, gapWarning } from '../coverage.js';
-import { addDays, formatDate } from '../dates.js';
+import { formatDate } from '../dates.js';
 import { FIRST_RADAR_DAY } from '../radarHail.js';
-import { without } from '../ranges.js';
+import { later, without } from '../ranges.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
-import { monthAndDay, savedWords, shortDate } from './dayWords.js';
+import { savedWords, shortDate } from './dayWords.js';
 
-const from = (gaps, first) => without(gaps, [{ from: '1000-01-01', to: addDays(first, -1) }]);
+const since = (gaps, first) =>
+  gaps.filter(({ to }) => to >= first).map(({ from, to }) => ({ from: later(from, first), to }));
 
-function gapCautions({ kind, question, cover }) {
-  const { extent, gaps } = cover.hail;
-  const inRecord = from(gaps, FIRST_STORM_DAY);
-  const lacksOnlySmallHours = question && inRecord.length === 1 && inRecord[0].to < question.from;
+/** "the early hours of Jun 1", when the storm day before a Question is all that it lacks. */
+function smallHoursWords(question, gaps) {
+  const isAll = question && gaps.length === 1 && gaps[0].to < question.from;
+  return isAll ? `the early hours of ${shortDate(question.from)}` : null;
+}
+
+function gapCautions({ question, cover }) {
+  const { gaps } = cover.hail;
+  const inRecord = since(gaps, FIRST_STORM_DAY);
+  const smallHours = smallHoursWords(question, inRecord);
   return [
     gaps[0]?.from < FIRST_STORM_DAY &&
       `The record begins on the morning of ${formatDate(FIRST_STORM_DAY)}.`,
-    lacksOnlySmallHours && extent === 'part'
-      ? `No data for the early hours of ${(kind === 'date' ? monthAndDay : shortDate)(question.from)}.`
-      : gapWarning(inRecord),
+    smallHours ? `No data for ${smallHours}.` : gapWarning(inRecord),
   ];
 }
 
@@ -36,12 +41,17 @@ export function cautionsOf(answer) {
 }
 
 /** Where radar cannot speak for what was asked, or null. */
-export function radarGapWords({ cover: { radar } }) {
+export function radarGapWords({ question, cover: { radar } }) {
   if (radar.gaps.length === 0) return null;
-  const gaps = from(radar.gaps, FIRST_RADAR_DAY);
+  const gaps = since(radar.gaps, FIRST_RADAR_DAY);
   const early = radar.gaps[0].from < FIRST_RADAR_DAY && `before ${shortDate(FIRST_RADAR_DAY)}`;
   if (radar.extent === 'none' && gaps.length > 0) return 'Radar is not available.';
-  const when = [early, gaps.length > 0 && `for ${formatGaps(gaps)}`].filter(Boolean).join(', or ');
+  const when = [
+    early,
+    gaps.length > 0 && `for ${smallHoursWords(question, gaps) ?? formatGaps(gaps)}`,
+  ]
+    .filter(Boolean)
+    .join(', or ');
   return `Radar is not available ${when}.`;
 }
 

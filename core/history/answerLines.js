@@ -1,7 +1,7 @@
 // The lines under an Answer's figure, and the dates around it.
 import { countOf } from '../units.js';
 import { radarGapWords, windGapWords } from './answerCautions.js';
-import { clockAtPin } from './atPin.js';
+import { clockAtPin, leadingWindOf } from './atPin.js';
 import {
   hailReportWords,
   joined,
@@ -63,7 +63,7 @@ function askedHailLine(answer, { units }) {
   }
   if (reports.length < 2) return null;
   const count = countOf(reports.length, 'report');
-  if (closest === largest) return line('hail', `${count}. This was also the closest`);
+  if (closest === largest) return line('hail', `${count}, none closer than this one`);
   const when = answer.kind === 'period' && shortDate(dateOf(closest, answer));
   return closestLine(closest, `${count}. Closest`, units, when);
 }
@@ -84,7 +84,7 @@ function askedRadarLines(answer, leadingDay, options) {
 
 function askedWindLines(answer, { units }) {
   const { kind, wind, cover } = answer;
-  const lines = [wind.tornado, wind.gust].filter(Boolean).map((report) => {
+  const lines = leadingWindOf(wind).map((report) => {
     const when =
       kind === 'date'
         ? timeWords(report, answer.zone, answer.question.from)

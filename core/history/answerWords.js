@@ -4,10 +4,9 @@ import { addMonths, daysBetween, formatDate } from '../dates.js';
 import { everydayName } from '../hailSizes.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
 import { countOf, formatSize, sizeParts } from '../units.js';
-import { NOTABLE } from './answer.js';
+import { NOTABLE, leadOf } from './answer.js';
 import { cautionsOf } from './answerCautions.js';
 import { dateOf, linesOf, nearbyOf, radarWhen } from './answerLines.js';
-import { isRadarDay } from './atPin.js';
 import { capitalized, joined, shortDate, timeWords } from './dayWords.js';
 import {
   estimateFigure,
@@ -26,14 +25,6 @@ export function ageWords(date, today) {
   const estimate = Math.round(days / 30.44);
   const months = addMonths(date, estimate) > today ? estimate - 1 : estimate;
   return `${months < 24 ? countOf(months, 'month') : countOf(Math.floor(months / 12), 'year')} ago`;
-}
-
-/** The one report or estimate that leads an Answer, and its Day's name. */
-function leadOf({ kind, latest, hail, largestRadar }) {
-  if (kind === 'latest') return latest && { ...latest, stormDay: latest.day.stormDay };
-  if (hail.largest) return { report: hail.largest, stormDay: hail.largest.stormDay };
-  const isWorthIt = largestRadar && isRadarDay(largestRadar);
-  return isWorthIt ? { day: largestRadar, stormDay: largestRadar.stormDay } : null;
 }
 
 function figureOf({ report, day }, { place, units }) {
@@ -61,8 +52,9 @@ function detailOf({ report, day }, answer, { units }) {
       day.radar.preliminary && 'preliminary',
     );
   }
+  const when = kind === 'date' ? timeWords(report, zone, question.from) : shortDate(date);
   return joined(
-    kind === 'date' ? timeWords(report, zone, question.from) : shortDate(date),
+    question && answer.hail.reports.length > 1 ? `Largest: ${when}` : when,
     age,
     formatOffset(report),
     report.sizeIn === null && 'no size given',
@@ -94,8 +86,8 @@ function askedHeadline({ kind, question, hail, cover, isFuture }) {
   if (hail.largest && isDate) return `Hail reported ${NEARBY} ${when}`;
   if (hail.largest) {
     const days = countOf(hail.dayCount, 'storm day');
-    const largest = hail.dayCount > 1 ? '. The largest:' : '';
-    return `Hail reported ${NEARBY} on ${isWhole ? days : `at least ${days}`}${largest}`;
+
+    return `Hail reported ${NEARBY} on ${isWhole ? days : `at least ${days}`}`;
   }
   if (isFuture) return `${subject} is in the future`;
   if (cover.hail.extent === 'none') return `${subject} is not covered`;

@@ -35,18 +35,17 @@ function reportsWithin({ days, zone }, kind, range) {
   });
 }
 
-/** The item that scores highest, and the first of those that tie; null when there are none. */
-export const bestOf = (items, scoreOf) =>
-  items.reduce((best, item) => (!best || scoreOf(item) > scoreOf(best) ? item : best), null);
-
-// Reports come newest day first and then nearest first, which settles ties.
-export const largestOf = (reports) => bestOf(reports, ({ sizeIn }) => sizeIn ?? 0);
-
-function closestOf(reports) {
-  const least = bestOf(reports, ({ distanceMi }) => -distanceMi)?.distanceMi;
-  return largestOf(reports.filter(({ distanceMi }) => distanceMi === least));
+/** The item that scores highest. Each further score settles ties, and then the first item wins. */
+export function bestOf(items, ...scores) {
+  const leadOver = (a, b) => scores.map((scoreOf) => scoreOf(a) - scoreOf(b)).find(Boolean);
+  return items.reduce((best, item) => (!best || leadOver(item, best) > 0 ? item : best), null);
 }
 
+const size = ({ sizeIn, windMph }) => sizeIn ?? windMph ?? 0;
+const nearness = ({ distanceMi }) => -distanceMi;
+
+export const largestOf = (reports) => bestOf(reports, size, nearness);
+const closestOf = (reports) => bestOf(reports, nearness, size);
 const dayCountOf = (reports) => new Set(reports.map(({ stormDay }) => stormDay)).size;
 
 /**
@@ -72,14 +71,20 @@ export function hailWithin(history, range) {
 }
 
 /** The strongest gust and the closest tornado among wind and tornado reports. */
-export function windFactsOf(reports) {
+function windFactsOf(reports) {
   const ofType = (type) => reports.filter((report) => report.type === type);
   return {
     reports,
     dayCount: dayCountOf(reports),
-    gust: bestOf(ofType('wind'), ({ windMph }) => windMph ?? 0),
+    gust: largestOf(ofType('wind')),
     tornado: closestOf(ofType('tornado')),
   };
+}
+
+/** The closest tornado and the strongest gust, as far as there are any. */
+export function leadingWindOf({ reports }) {
+  const { tornado, gust } = windFactsOf(reports);
+  return [tornado, gust].filter(Boolean);
 }
 
 export const windWithin = (history, range) => windFactsOf(reportsWithin(history, 'wind', range));

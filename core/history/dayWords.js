@@ -1,7 +1,7 @@
 // One report or one storm day in a few words, for the screen, the day's map and the PDF.
 import { deviceDateOf, formatDate } from '../dates.js';
 import { formatSize, formatSpeed } from '../units.js';
-import { RADAR_DAY_IN, clockAtPin, windFactsOf } from './atPin.js';
+import { RADAR_DAY_IN, clockAtPin, leadingWindOf } from './atPin.js';
 import { estimateWords } from './radarWords.js';
 import { formatOffset } from './rows.js';
 
@@ -45,10 +45,8 @@ export const windReportWords = (report, units) =>
   `${windKindWords(report, units)}, ${windOffsetWords(report)}`;
 
 /** The closest tornado and the strongest gust of a Day's `wind`, a line each. */
-export function windLines({ reports }, units) {
-  const { tornado, gust } = windFactsOf(reports);
-  return [tornado, gust].filter(Boolean).map((report) => windReportWords(report, units));
-}
+export const windLines = (wind, units) =>
+  leadingWindOf(wind).map((report) => windReportWords(report, units));
 
 export const savedWords = (savedAt) => `Saved ${shortDate(deviceDateOf(savedAt))}`;
 

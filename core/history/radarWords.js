@@ -36,7 +36,8 @@ export function estimateFigure(inches, units) {
  * @param {boolean} isAvailable whether radar can speak for the day
  */
 export function radarCell({ radar }, isAvailable, units) {
-  if (!radar && !isAvailable) return { text: 'n/a', spoken: 'radar not available', inches: null };
+  if (!radar?.atPin && !isAvailable)
+    return { text: 'n/a', spoken: 'radar not available', inches: null };
   const inches = radar?.atPin ?? null;
   const spoken = `radar estimate ${estimateWords(inches, units)}`;
   return { text: estimateFigure(inches, units), spoken, inches };

@@ -26,11 +26,11 @@ export const formatOffset = ({ distanceMi, bearingDeg }) =>
   `${formatDistance(distanceMi)} ${distanceMi < 0.05 ? 'away' : compassPoint(bearingDeg)}`;
 
 /** For each ring: its largest size, and whether it holds any report, with a size or not. */
-export const ringsOf = (row) =>
+export const ringsOf = (hail) =>
   RINGS_MI.map((ringMi) => ({
     ringMi,
-    inches: row[`max${ringMi}`],
-    hasReport: row.reports[0].distanceMi <= ringMi,
+    inches: hail?.[`max${ringMi}`] ?? null,
+    hasReport: hail?.reports[0].distanceMi <= ringMi,
   }));
 
 /** The nearest of the day's largest reports; the nearest of all when none has a size. */

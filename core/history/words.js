@@ -6,10 +6,10 @@ import { OUTER_RING_MI, formatOffset, largestReportOf, localDatesOf, ringsOf } f
 export const NO_REPORT_LINE =
   'No report does not mean no hail. A report nearby does not show that hail fell on the property.';
 
-/** What a dash means in a table of `rows`. */
-export function dashWords(rows) {
+/** What a dash means in a table of each Day's `hail`. */
+export function dashWords(hails) {
   const isUnsized = ({ inches, hasReport }) => hasReport && inches === null;
-  const exception = rows.flatMap(ringsOf).some(isUnsized)
+  const exception = hails.flatMap(ringsOf).some(isUnsized)
     ? ', unless marked "no size": then hail was reported without one'
     : '';
   return `A dash means no report within that distance${exception}.`;

@@ -1,58 +1,109 @@
+import { MOST_GAPS_NAMED, formatRange } from '../../coverage.js';
 import { utcDateOf } from '../../dates.js';
+import { markSvg } from '../../mark.js';
 import { DISCLAIMER, PRODUCT_NAME, SAMPLE_LABEL } from '../../notices.js';
 import { countOf } from '../../units.js';
-import { findDate } from '../findDate.js';
-import { dashWords, emptyWords } from '../words.js';
-import { askedBlocks, factBlocks, summaryBlock, titleBlock, utcStamp } from './frontPage.js';
-import { EM, LINE, PAGE_PIXELS, heading, linesFor, paginate, paragraph } from './layout.js';
-import { markup } from './markup.js';
+import { answerOf } from '../answer.js';
+import { windGapWords } from '../answerCautions.js';
+import { NEARBY } from '../words.js';
+import { answerBlock, evidenceBlocks } from './answerSection.js';
+import { LONGEST_LABEL, searchedBlocks, titleBlocks, utcStamp } from './frontPage.js';
+import {
+  PAGE_PIXELS,
+  TYPE,
+  countFitting,
+  fact,
+  heading,
+  heightOf,
+  linesFor,
+  paginate,
+  text,
+} from './layout.js';
+import { clipped, markup } from './markup.js';
 import { METHOD } from './method.js';
-import { styleSheet } from './styles.js';
-import { rowBlocks, table } from './table.js';
+import { hailRows, windRows } from './reportTables.js';
+import { INK, SAMPLE_STRIP_HEIGHT, styleSheet } from './styles.js';
+import { withTables } from './table.js';
 
-const LONGEST_LABEL = 300;
 const LONGEST_NAME_PART = 80;
-const HEADER_LABEL_WIDTH = PAGE_PIXELS.width - 190;
-const SAMPLE_STRIP_HEIGHT = 30;
+const HEADER_LABEL_WIDTH = PAGE_PIXELS.width - 200;
 // For the header's rule, and so that a rounding error cannot spill a page onto a blank one.
 const SLACK = 20;
+const GAPS_A_BLOCK = 30;
 
-const clipped = (text) =>
-  text?.length > LONGEST_LABEL ? `${text.slice(0, LONGEST_LABEL - 1)}…` : text;
-
-function tableBlocks({ rows, coverage }, sizeColors) {
-  if (rows.length === 0) return [heading('Storm days'), paragraph(emptyWords(coverage))];
-  const note = `Newest first, with the largest size in inches and then each report. ${dashWords(rows)}`;
-  const blocks = rowBlocks(rows, sizeColors);
-  const opening = heading(`${countOf(rows.length, 'storm day')} with hail reported within 5 miles`);
-  return [opening, { ...paragraph(note), keepsNext: true }, ...blocks];
+/** A table's rows or, when it has none, its heading and a line that says so as carefully as it must. */
+function rowsOr(rows, title, { extent }, lacking) {
+  if (rows.length > 0) return rows;
+  const none = {
+    full: `No report ${NEARBY} since 2015.`,
+    part: `No report ${NEARBY} on the days that the data covers.`,
+    none: 'Not available.',
+  };
+  return [heading(title), text('body', `${none[extent]} ${lacking ?? ''}`)];
 }
 
-/** Puts each run of rows into a table of its own. */
-function pageBody(blocks) {
-  const runs = [];
-  for (const block of blocks) {
-    if (block.isRow && runs.at(-1)?.isRow) runs.at(-1).contents.push(block.content);
-    else runs.push({ isRow: block.isRow, contents: [block.content] });
-  }
-  return runs.map(({ isRow, contents }) => (isRow ? table(contents) : contents));
+function wholeHistoryBlocks(whole, context) {
+  const { hailDays, windDays, cover } = whole;
+  const titled = (subject, days) => `${subject} since 2015: ${countOf(days.length, 'storm day')}`;
+  const hail = hailRows(titled('Hail', hailDays), hailDays, context);
+  const wind = windRows(titled('Wind and tornadoes', windDays), windDays, context);
+  return [
+    ...rowsOr(hail, 'Hail', cover.hail),
+    ...rowsOr(
+      wind,
+      'Wind and tornadoes',
+      cover.wind,
+      cover.wind.extent === 'none' ? null : windGapWords(whole),
+    ),
+  ];
 }
 
-function pagesOf(blocks, { label, sample, now }) {
-  const labelLines = linesFor(label, { width: HEADER_LABEL_WIDTH, em: EM.widest });
-  const taken = (labelLines + 1) * LINE + (sample ? SAMPLE_STRIP_HEIGHT : 0) + SLACK;
-  return paginate(blocks, PAGE_PIXELS.height - taken).map(
-    (page, index, { length }) => markup`<section><header>
-      <div><b>${label}</b><br><span class="muted">${PRODUCT_NAME}</span></div>
-      <div><b>Page ${index + 1} of ${length}</b><br><span class="muted">${utcStamp(now)}</span></div>
-    </header>${
-      sample && markup`<div class="sample caution">${SAMPLE_LABEL}: these storms are made up</div>`
-    }${pageBody(page)}</section>`,
+/** Page one only counts the gaps when there are many. */
+function gapBlocks({
+  cover: {
+    hail: { gaps },
+  },
+}) {
+  if (gaps.length <= MOST_GAPS_NAMED) return [];
+  const lists = Array.from({ length: Math.ceil(gaps.length / GAPS_A_BLOCK) }, (_, part) =>
+    gaps
+      .slice(part * GAPS_A_BLOCK, (part + 1) * GAPS_A_BLOCK)
+      .map(formatRange)
+      .join('; '),
   );
+  return [heading('Storm days with no data'), ...lists.map((list) => text('small', list))];
 }
+
+const closingBlocks = () => [
+  heading('Method'),
+  ...METHOD.map(([name, words]) => ({ ...fact(name, words), keepsNext: true })),
+  heading('Disclaimer'),
+  text('small', DISCLAIMER),
+];
+
+/** Page one holds as much of the evidence as leaves room for what was searched. */
+function pagesOf({ top, evidence, searched, rest }, room) {
+  const left = room - heightOf([...top, ...searched]);
+  const more = text('kicker', 'Continued on the next page', { tone: 'muted' });
+  const fitsWhole = countFitting(evidence, left) === evidence.length;
+  const count = fitsWhole ? evidence.length : countFitting(evidence, left - more.height);
+  const isCut = evidence[count]?.table && evidence[count].table === evidence[count - 1]?.table;
+  const front = [...top, ...evidence.slice(0, count), ...(isCut ? [more] : []), ...searched];
+  return [...paginate(front, room), ...paginate([...evidence.slice(count), ...rest], room)];
+}
+
+const MARK = { markup: markSvg({ ink: INK.accent, stone: INK.text }) };
+
+const pageOf = (content, index, count, { label, sample, now }) =>
+  markup`<section><header>${MARK}
+    <div><b>${PRODUCT_NAME}</b><br><span class="muted">${label}</span></div>
+    <div><b>Page ${index + 1} of ${count}</b><br><span class="muted">${utcStamp(now)}</span></div>
+  </header>${
+    sample && markup`<div class="sample caution">${SAMPLE_LABEL}: these storms are made up</div>`
+  }${content}</section>`;
 
 /** Without an extension, and with no character that a file system or a URI treats specially. */
-function fileNameOf(label, sample, now) {
+function fileNameOf({ label, sample, now }) {
   const letters = label.normalize('NFD').replace(/[\u0300-\u036f']/g, '');
   const words = letters.replace(/[^A-Za-z0-9.-]+/g, ' ').slice(0, LONGEST_NAME_PART);
   return [sample && SAMPLE_LABEL, 'Hail history', words.trim(), utcDateOf(now)]
@@ -62,32 +113,41 @@ function fileNameOf(label, sample, now) {
 
 /**
  * A history as a page of HTML to print on US Letter.
- * @param {object} content
- * @param {string} [content.askedDate]
+ * @param {object} content a `place`, its `history`, the `question` and `now`, and:
+ * @param {boolean} [content.isShort] leaves out the days that the question does not ask about
+ * @param {object} [content.claim] any of CLAIM_FIELDS
+ * @param {Object<string, Swath>} [content.swaths] for the storm days of `swathDaysOf`
  * @param {string[]} content.sizeColors one for each of SIZE_STEPS
  * @param {number} content.marginPoints 0 where the printer adds the margins itself
  * @returns {{ name: string, html: string }}
  */
-export function historyDocument({ place, history, askedDate, now, sizeColors, marginPoints }) {
-  const label = clipped(place.label);
-  const { sample } = history.coverage;
-  const found = askedDate && findDate(history, askedDate, now);
-  const blocks = [
-    titleBlock(label),
-    ...factBlocks({ ...place, typed: clipped(place.typed) }, history, now),
-    ...(found ? askedBlocks(found) : []),
-    heading('Summary'),
-    summaryBlock(history.rows, found?.rows ?? [], sizeColors),
-    ...tableBlocks(history, sizeColors),
-    heading('Method'),
-    ...METHOD.map(([name, text]) => ({ ...paragraph(text, name), keepsNext: true })),
-    heading('Disclaimer'),
-    paragraph(DISCLAIMER),
-  ];
-  const name = fileNameOf(label, sample, now);
+export function historyDocument(content) {
+  const context = { claim: {}, swaths: {}, ...content };
+  const { place, history, question, now, isShort, marginPoints } = context;
+  const answer = answerOf(history, question, now);
+  const whole = answerOf(history, null, now);
+  const header = {
+    label: clipped(place.label, LONGEST_LABEL),
+    sample: history.coverage.sample,
+    now,
+  };
+  const headerLines = 1 + linesFor(header.label, TYPE.body, HEADER_LABEL_WIDTH);
+  const taken = headerLines * TYPE.body.line + (header.sample ? SAMPLE_STRIP_HEIGHT : 0) + SLACK;
+  const parts = {
+    top: [...titleBlocks(context), answerBlock(answer, context)],
+    evidence: evidenceBlocks(answer, context),
+    searched: searchedBlocks(answer, whole, context),
+    rest: [
+      ...(isShort ? [] : wholeHistoryBlocks(whole, context)),
+      ...gapBlocks(whole),
+      ...closingBlocks(),
+    ],
+  };
+  const pages = withTables(pagesOf(parts, PAGE_PIXELS.height - taken));
+  const name = fileNameOf(header);
   const page = markup`<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1"><title>${name}</title>
     <style>${styleSheet(marginPoints)}</style></head>
-    <body>${pagesOf(blocks, { label, sample, now })}</body></html>`;
+    <body>${pages.map((each, index) => pageOf(each, index, pages.length, header))}</body></html>`;
   return { name, html: page.markup };
 }

@@ -1,24 +1,64 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FETCHED_AT, HOUSE, historyOf, historyRow, manyRows } from '../../../testing/histories.js';
+import {
+  FETCHED_AT,
+  HOUSE,
+  TORNADO,
+  hailOnlyHistory,
+  historyRow,
+  historyWith,
+  manyRows,
+  radarRow,
+  windRow,
+} from '../../../testing/histories.js';
+import { DISCLAIMER } from '../../notices.js';
+import { answerOf } from '../answer.js';
+import { answerWords } from '../answerWords.js';
+import { mergeHistories } from '../days.js';
+import { dateQuestion, yearQuestion } from '../question.js';
 import { historyDocument } from './document.js';
+import { swathDaysOf } from './swaths.js';
+
+const MAY_3 = '2024-05-03';
+const HISTORY = historyWith({
+  hail: [historyRow(MAY_3, [{ comment: 'Dented gutters.' }]), ...manyRows(71).slice(20)],
+  wind: [windRow(MAY_3, [TORNADO]), windRow('2016-07-04')],
+  radar: [radarRow('2025-05-17', 1.94), radarRow(MAY_3)],
+});
 
 const documentOf = (content) =>
   historyDocument({
     place: HOUSE,
-    history: historyOf(manyRows(71)),
+    history: HISTORY,
+    question: null,
     now: FETCHED_AT + 3_600_000,
     sizeColors: ['#111', '#222', '#333', '#444', '#555'],
     marginPoints: 36,
     ...content,
   });
-const pagesOf = (content) => documentOf(content).html.split('<section>').slice(1);
+const plain = (html) =>
+  html
+    .replace(/<[^>]*>/g, ' ')
+    .replaceAll('&#39;', "'")
+    .replace(/\s+/g, ' ');
+const pagesOf = (content) => documentOf(content).html.split('<section>').slice(1).map(plain);
+const textOf = (content) => pagesOf(content).join(' ');
 
 test('outside text stays text', () => {
-  const hostile = '</title><b onclick="x">';
+  const odd = '</title><b onclick="x">';
   const { html } = documentOf({
-    place: { ...HOUSE, label: `A & B <Lot 2> ${hostile}`, typed: hostile },
-    history: historyOf([historyRow('2024-05-03', [{ recordNumber: hostile, source: hostile }])]),
+    place: {
+      ...HOUSE,
+      label: `A & B <Lot 2> ${odd}`,
+      precision: 'point',
+      standIn: true,
+      address: odd,
+    },
+    claim: { claimNumber: odd, insured: odd, preparer: odd },
+    history: historyWith({
+      hail: [historyRow(MAY_3, [{ recordNumber: odd, source: odd, comment: odd }])],
+      locality: { town: odd, county: odd, state: odd },
+    }),
   });
   assert.ok(html.includes('A &amp; B &lt;Lot 2&gt;'));
   assert.doesNotMatch(html, /<Lot|<b onclick/);
@@ -31,31 +71,118 @@ test('the file name is readable and safe', () => {
   assert.ok(nameFor('W'.repeat(999)).length < 120);
 });
 
-test('it gives both times in UTC, the date asked about and every gap, and no verdict', () => {
-  const gaps = [1, 2, 3].map((month) => ({ from: `2016-0${month}-01`, to: `2016-0${month}-02` }));
-  const { html } = documentOf({ history: historyOf([], { gaps }), askedDate: '2016-02-01' });
+test("page one has the screen's whole answer, and what was searched", () => {
+  const history = {
+    ...HISTORY,
+    coverage: { ...HISTORY.coverage, gaps: [{ from: '2024-07-01', to: '2024-07-31' }] },
+  };
+  for (const question of [
+    null,
+    yearQuestion(2024),
+    ...[MAY_3, '2024-05-04', '2024-08-01'].map(dateQuestion),
+  ]) {
+    const [page] = pagesOf({ history, question });
+    const words = answerWords(answerOf(history, question, FETCHED_AT), {
+      place: HOUSE,
+      units: 'us',
+    });
+    const lines = [...words.lines, ...words.nearby].map(({ text }) => text);
+    for (const part of [words.headline, words.detail ?? '', ...words.cautions, ...lines]) {
+      assert.ok(page.includes(part), part);
+    }
+    assert.match(page, /Storm days Jan 1, 2015 to Jun 1, 2025.*No data for Jul 1, 2024 to Jul 31/);
+    assert.match(page, /Data fetched 2025-06-01 18:00 UTC. Generated 2025-06-01 19:00 UTC/);
+  }
+});
+
+test("a date's own reports are on page one, the largest first, and a neighbour's are named as such", () => {
+  const crowd = [...Array(40).fill({}), { sizeIn: 3, distanceMi: 4, comment: 'Windshields.' }];
+  const history = historyWith({ hail: [historyRow(MAY_3, crowd)] });
   assert.match(
-    html,
-    /Data fetched<\/dt><dd[^>]*>2025-06-01 18:00 UTC.*Generated<\/dt><dd[^>]*>2025-06-01 19:00 UTC/s,
+    pagesOf({ history, question: dateQuestion(MAY_3) })[0],
+    /Reports on May 3, 2024 .*? Hail, 3.00 in 4.0 mi NE 5:00 PM CDT NCEI 240503040 Windshields.*Continued.*What was searched/,
   );
-  assert.match(html, /Date asked about: February 1, 2016.*falls in a gap/s);
-  assert.equal(html.match(/No data for \w+ 1, 2016/g).length, 3);
-  assert.match(html, /on the days that the data covers/);
-  assert.doesNotMatch(html + documentOf().html, /certif|verif|proof|\bprove/i);
+  const [next] = pagesOf({ question: dateQuestion('2024-05-04') });
+  assert.match(next, /No report within 5 miles on May 4.*Reports of the day before, May 3.*Dented/);
+});
+
+test('the whole history is the default, and the short form keeps the method and disclaimer', () => {
+  const question = dateQuestion(MAY_3);
+  const [whole, short] = [false, true].map((isShort) => textOf({ question, isShort }));
+  const reports = HISTORY.days.flatMap(({ hail, wind }) =>
+    [hail, wind].flatMap((part) => part?.reports ?? []),
+  );
+  for (const { recordNumber, stormDay } of reports) {
+    assert.ok(whole.includes(` ${recordNumber} `));
+    assert.equal(short.includes(` ${recordNumber} `), stormDay === MAY_3);
+  }
+  assert.match(whole, /May 17, 2025 ~1.9 — — — Radar only/);
+  assert.ok(
+    short.includes('12:00 UTC to 11:59 UTC') &&
+      short.includes('MRMS MESH') &&
+      short.includes(DISCLAIMER),
+  );
+  assert.doesNotMatch(whole, /certif|verif|proof|\bprove/i);
+});
+
+test('missing data never reads as calm weather', () => {
+  const gaps = [1, 2, 3].map((month) => ({ from: `2016-0${month}-01`, to: `2016-0${month}-02` }));
+  const text = textOf({ history: hailOnlyHistory([], { gaps }) });
+  assert.match(text, /in incomplete data.*— incomplete data.*6 days in 3 gaps/);
+  assert.match(text, /on the days that the data covers.*Wind and tornadoes Not available/);
+  assert.match(text, /Jan 1, 2016 to Jan 2, 2016; Feb 1, 2016 to Feb 2, 2016; Mar 1/);
+
+  const fresh = historyWith({ coverage: { gaps: [{ from: MAY_3, to: MAY_3 }] } });
+  const [front, table] = pagesOf({ history: mergeHistories(HISTORY, fresh) });
+  assert.match(front, /Saved Jun \d, 2025/);
+  assert.match(table, /May 3, 2024 .*? Saved Jun \d, 2025/);
+});
+
+test("a swath is drawn for the answer's day and for a later one of radar's, or said to be missing", () => {
+  assert.deepEqual(swathDaysOf(answerOf(HISTORY, null, FETCHED_AT)), [MAY_3, '2025-05-17']);
+  assert.deepEqual(swathDaysOf(answerOf(HISTORY, yearQuestion(2019), FETCHED_AT)), []);
+  const cells = [{ lat: HOUSE.lat + 0.005, lon: HOUSE.lon + 0.005, inches: 0.6 }];
+  const { html } = documentOf({
+    swaths: { [MAY_3]: { cells, cellDeg: 0.01 }, '2025-05-17': { missing: 'grid' } },
+  });
+  // From the pin, 0.56 mile east and 0.69 mile north.
+  assert.deepEqual(
+    html.match(/(?<=class="swath" d=")[^"]*/g).map((d) => d.replaceAll('-0.0', '0.0')),
+    ['M0.0 0.0H13.3V-16.3H0.0z'],
+  );
+  assert.match(plain(html), /between 7 AM May 3 and 7 AM May 4.*there is no grid for this day/);
+});
+
+test('a point names its town and county, and a stand-in the house that it is not', () => {
+  assert.match(
+    pagesOf({ place: { ...HOUSE, precision: 'point' } })[0],
+    /Norman, OK \(county: Cleveland\)/,
+  );
+  const standIn = {
+    ...HOUSE,
+    label: 'Norman, OK',
+    precision: 'city',
+    standIn: true,
+    address: '9 Elm St',
+  };
+  const [page] = pagesOf({ place: standIn });
+  assert.match(page, /Searched for 9 Elm St. The pin is not on that house/);
+  assert.doesNotMatch(page, /at the house/);
 });
 
 test('each page of sample data says so', () => {
-  const history = historyOf(manyRows(71), { sample: true });
+  const history = historyWith({ hail: manyRows(71), coverage: { sample: true } });
   assert.ok(pagesOf({ history }).every((page) => page.includes('Sample data')));
   assert.match(documentOf({ history }).name, /^Sample data/);
-  assert.match(documentOf({ place: { ...HOUSE, sample: true } }).html, /address is made up/);
-  assert.doesNotMatch(documentOf().html, /Sample data/);
+  assert.match(textOf({ place: { ...HOUSE, sample: true } }), /address is made up/);
+  assert.doesNotMatch(textOf(), /Sample data/);
 });
 
 test('each page with rows has the column names, and none ends in a heading', () => {
-  for (let count = 0; count <= 80; count += 1) {
-    for (const page of pagesOf({ history: historyOf(manyRows(count)) })) {
-      assert.equal(page.includes('<td>'), page.includes('Record no.'));
+  for (let count = 0; count <= 40; count += 1) {
+    const { html } = documentOf({ history: historyWith({ hail: manyRows(count) }) });
+    for (const page of html.split('<section>').slice(1)) {
+      assert.equal(page.includes('<td'), page.includes('Source and record'));
       assert.doesNotMatch(page, /<\/h2><\/section>/);
     }
   }

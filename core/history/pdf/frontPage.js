@@ -1,111 +1,93 @@
-import { GAP_MEANING, coverageLines } from '../../coverage.js';
-import { formatDate } from '../../dates.js';
+// What stands above and below the answer on page one, so that the page can be filed alone.
+import { formatRange, gapWarning, sourceLines } from '../../coverage.js';
 import { SAMPLE_LABEL } from '../../notices.js';
 import { exactnessOf, formatPoint, isSpot } from '../../place.js';
-import { countOf } from '../../units.js';
-import { largestReportOf, ringOf, ringsOf } from '../rows.js';
-import { largestByRing } from '../summary.js';
-import {
-  NO_REPORT_LINE,
-  largestWords,
-  nearestWords,
-  nightWords,
-  sizeWords,
-  withinWords,
-} from '../words.js';
-import { EM, FIGURE_HEIGHT, LINE, PAGE_PIXELS, heading, linesFor, paragraph } from './layout.js';
-import { markup } from './markup.js';
-import { DRAWING_HEIGHT, ringDrawing } from './ringDrawing.js';
+import { FIRST_STORM_DAY, stormDayOf } from '../../stormDay.js';
+import { radarGapWords, windGapWords } from '../answerCautions.js';
+import { joined } from '../dayWords.js';
+import { RADAR_MEANING } from '../radarWords.js';
+import { NEARBY, NO_REPORT_LINE } from '../words.js';
+import { PAGE_PIXELS, fact, heading, sideBySide, text } from './layout.js';
+import { clipped } from './markup.js';
+import { swathDaysOf } from './swaths.js';
 
+export const LONGEST_LABEL = 300;
 const LONG_LABEL = 80;
-const FACT_WIDTH = PAGE_PIXELS.width - 95;
+
+/** What the user may add to a PDF. Each is printed as typed. */
+export const CLAIM_FIELDS = {
+  claimNumber: 'Claim number',
+  insured: 'Insured',
+  preparer: 'Prepared by',
+};
+export const LONGEST_CLAIM_FIELD = 120;
 
 /** "2024-05-03 22:15 UTC". */
 export const utcStamp = (time) =>
   `${new Date(time).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
 
-export function titleBlock(label) {
-  const isLong = label.length > LONG_LABEL;
-  const [fontSize, lineHeight] = isLong ? [14, 18] : [22, 27];
-  return {
-    height: 44 + linesFor(label, { fontSize, em: EM.widest }) * lineHeight,
-    content: markup`<div class="kicker">HAIL REPORT HISTORY</div><h1 class="${isLong && 'long'}">${label}</h1>`,
-  };
+// Not "X County": it may be a parish, or a city that is its own county.
+const localityWords = ({ town, county, state }) => `Near ${town}, ${state} (county: ${county})`;
+
+function claimBlocks(claim) {
+  const given = Object.entries(CLAIM_FIELDS).filter(([field]) => claim[field]?.trim());
+  if (given.length === 0) return [];
+  const width = PAGE_PIXELS.width / Object.keys(CLAIM_FIELDS).length;
+  const columns = given.map(([field, name]) => ({
+    width,
+    blocks: [
+      text('kicker', name, { tone: 'muted' }),
+      text('strong', claim[field], { width: width - 12, tone: 'typed' }),
+    ],
+  }));
+  return [sideBySide(columns, 'claim')];
 }
 
-const fact = (name, value, { em, isCaution } = {}) => ({
-  height: linesFor(value, { width: FACT_WIDTH, em }) * LINE + 3,
-  content: markup`<dl><dt>${name}</dt><dd class="${isCaution && 'caution'}">${value}</dd></dl>`,
-});
-
-export function factBlocks(place, { coverage, fetchedAt }, now) {
+export function titleBlocks({ place, history: { locality }, claim }) {
+  const label = clipped(place.label, LONGEST_LABEL);
   const { title, detail } = exactnessOf(place, 'us');
-  const source = coverage.sample
-    ? 'Generated sample storms. None of them happened.'
-    : 'NOAA NCEI Storm Events Database (final) and NWS Local Storm Reports (preliminary)';
+  const pin = `${title}. ${detail}`;
+  const near = place.precision === 'point' && locality && localityWords(locality);
+  const caution = (words) => text('strong', words, { tone: 'caution' });
+  const address = place.standIn && place.address && clipped(place.address, LONGEST_LABEL);
   return [
-    place.sample && fact(SAMPLE_LABEL, 'This address is made up.', { isCaution: true }),
-    fact('Coordinates', formatPoint(place)),
-    fact('Pin precision', `${title}. ${detail}`, { isCaution: !isSpot(place) }),
-    place.typed &&
-      fact('Searched for', `${place.typed} (the house was not found)`, { em: EM.widest }),
-    fact('Data source', source),
-    fact('Data fetched', utcStamp(fetchedAt)),
-    fact('Generated', utcStamp(now)),
-    ...coverageLines(coverage).map((line, index) => fact(index === 0 && 'Coverage', line)),
-    coverage.gaps.length > 0 && fact('', GAP_MEANING, { isCaution: true }),
+    text('kicker', 'Hail history report', { tone: 'accent' }),
+    text(label.length > LONG_LABEL ? 'longTitle' : 'title', label),
+    text(
+      'body',
+      joined(near, label !== formatPoint(place) && formatPoint(place), isSpot(place) && pin),
+      { tone: 'muted' },
+    ),
+    address && caution(`Searched for ${address}. The pin is not on that house.`),
+    !isSpot(place) && caution(pin),
+    place.sample && caution(`${SAMPLE_LABEL}: this address is made up.`),
+    ...claimBlocks(claim),
   ].filter(Boolean);
 }
 
-const largeSize = (inches) =>
-  inches === null ? '—' : markup`${inches.toFixed(2)} <small>in</small>`;
+const SOURCES =
+  'NOAA NCEI Storm Events Database (final), NWS Local Storm Reports (preliminary), and NOAA MRMS ' +
+  "MESH (radar's estimate).";
 
-const caption = (title, notes) =>
-  markup`<div><b>${title}</b>${notes.map((note) => markup`<div class="muted">${note}</div>`)}</div>`;
-
-function figure(inches, title, ...notes) {
-  return markup`<div class="figure"><b>${largeSize(inches)}</b>${caption(title, notes)}</div>`;
+/** @param {Answer} whole the answer for any date */
+export function searchedBlocks(answer, whole, { history: { coverage, fetchedAt }, now }) {
+  const { gaps } = whole.cover.hail;
+  const period = formatRange({ from: FIRST_STORM_DAY, to: stormDayOf(now) });
+  const through = sourceLines(coverage).join(' ');
+  const lacking = [radarGapWords(whole), windGapWords(whole)].filter(Boolean).join(' ');
+  return [
+    heading('What was searched'),
+    fact('Period', `Storm days ${period}, ${NEARBY} of the pin. ${through}`),
+    gaps.length > 0
+      ? fact('Gaps', gapWarning(gaps), { tone: 'caution' })
+      : fact('Gaps', 'None in the hail reports.'),
+    lacking && fact('', lacking),
+    fact(
+      'Data source',
+      coverage.sample ? 'Generated sample storms. None of them happened.' : SOURCES,
+    ),
+    fact('Dates', `Data fetched ${utcStamp(fetchedAt)}. Generated ${utcStamp(now)}.`),
+    fact('Limits', NO_REPORT_LINE),
+    swathDaysOf(answer).length > 0 && fact('', RADAR_MEANING),
+  ].filter(Boolean);
 }
-
-const dayWords = (row) =>
-  [formatDate(row.stormDay, { short: true }), nightWords(row), row.preliminary && 'Preliminary']
-    .filter(Boolean)
-    .join(' · ');
-
-function latestFigure(row) {
-  if (!row) return figure(null, 'Latest', 'No report on record');
-  const title = `Latest, ${withinWords(ringOf(largestReportOf(row)))}`;
-  return figure(row.max5, title, dayWords(row), largestWords(row));
-}
-
-function largestFigure({ ringMi, inches, row, dayCount }) {
-  const title = `Largest ${withinWords(ringMi)}`;
-  if (dayCount === 0) return figure(null, title, 'No report on record');
-  const days = `Hail of any size on ${countOf(dayCount, 'storm day')}`;
-  return figure(inches, title, row && dayWords(row), `${sizeWords(inches)}. ${days}`);
-}
-
-function askedRow(row) {
-  const sizes = ringsOf(row).map(
-    ({ ringMi, inches, hasReport }) =>
-      markup`<b>${largeSize(inches)}<span class="muted">${inches === null && hasReport && 'no size, '}within ${ringMi} mi</span></b>`,
-  );
-  const words = caption(dayWords(row), [largestWords(row), nearestWords(row)]);
-  return { height: FIGURE_HEIGHT, content: markup`<div class="figure">${sizes}${words}</div>` };
-}
-
-/** @param {object} found from findDate */
-export const askedBlocks = ({ date, sentences, rows }) => [
-  heading(`Date asked about: ${formatDate(date)}`),
-  paragraph(sentences.join(' ')),
-  ...rows.map(askedRow),
-];
-
-export const summaryBlock = (rows, markedRows, sizeColors) => ({
-  height: DRAWING_HEIGHT,
-  content: markup`<div class="summary"><div class="figures">${latestFigure(rows[0])}${largestByRing(
-    rows,
-  ).map(
-    largestFigure,
-  )}<p>${NO_REPORT_LINE}</p></div>${ringDrawing(rows, markedRows, sizeColors)}</div>`,
-});

@@ -8,39 +8,105 @@ export const PAGE_POINTS = { width: 612, height: 792, margin: 36 };
 /** The printable area in CSS pixels as WebKit lays it out; Chromium's is 720 by 960. */
 export const PAGE_PIXELS = { width: 675, height: 900 };
 
-export const LINE = 14;
-export const HEADING_HEIGHT = 36;
-export const FIGURE_HEIGHT = 54;
-export const ROW_PADDING = 9;
-export const TABLE_HEAD_HEIGHT = 38;
+/** In pixels. The style sheet makes a class of each, so that heights and styles cannot drift apart. */
+export const TYPE = {
+  title: { size: 22, line: 27, bold: true, above: 1, below: 2 },
+  longTitle: { size: 13, line: 17, bold: true, above: 1, below: 2 },
+  kicker: { size: 9, line: 13, bold: true, above: 12, below: 1 },
+  headline: { size: 15, line: 19, bold: true, above: 2, below: 2 },
+  heading: { size: 12, line: 16, bold: true, above: 13, below: 3 },
+  strong: { size: 10, line: 14, bold: true, above: 0, below: 3 },
+  body: { size: 10, line: 14, above: 0, below: 3 },
+  small: { size: 9, line: 12, above: 0, below: 2 },
+};
 
-/** Average character widths in ems: of our own sentences, and the worst for outside text. */
-export const EM = { prose: 0.56, widest: 1.05 };
+// The widest of each group, in ems, in Helvetica, Arial and Roboto.
+const WIDTHS = [
+  [/[ilj.,:;'!| ]/, 0.28],
+  [/[ftrI()/·-]/, 0.42],
+  [/[mw]/, 0.88],
+  [/[a-z\d]/, 0.57],
+  [/[A-LN-VX-Z]/, 0.78],
+  [/[ -ÿ]/, 1.02],
+];
+const WIDEST = 1.3;
+const BOLDER = 1.1;
+const emsOf = (character) => WIDTHS.find(([group]) => group.test(character))?.[1] ?? WIDEST;
 
-export const linesFor = (text, { fontSize = 10, width = PAGE_PIXELS.width, em = EM.prose } = {}) =>
-  Math.ceil((text.length * fontSize * em) / width);
+/** How many lines `words` can take at most, in one of TYPE and a width in pixels. */
+export function linesFor(words, { size, bold }, width) {
+  const room = width / size / (bold ? BOLDER : 1);
+  let [lines, used] = [1, 0];
+  for (const word of words.split(/\s+/)) {
+    const ems = [...word].reduce((sum, character) => sum + emsOf(character), 0);
+    if (used > 0 && used + ems > room) [lines, used] = [lines + 1, 0];
+    // A word longer than the line is broken, up to one character short of its end.
+    for (used += ems; used > room; used -= room - WIDEST) lines += 1;
+    used += emsOf(' ');
+  }
+  return lines;
+}
 
 /**
  * @typedef {object} Block
  * @property {number} height in CSS pixels
  * @property {object} content
- * @property {boolean} [isRow] a table's row: each run of them on a page gets the table's heading
- * @property {boolean} [keepsNext] a heading, which never ends a page
+ * @property {Table} [table] set on its rows: each run of them on a page gets the table's heading
+ * @property {boolean} [keepsNext] it never ends a page
  */
 
+export const heightOf = (blocks) => blocks.reduce((sum, { height }) => sum + height, 0);
+export const contentOf = (blocks) => blocks.map(({ content }) => content);
+
+/** @param {{ width?: number, tone?: 'muted' | 'accent' | 'caution' }} [options] */
+export function text(kind, words, { width = PAGE_PIXELS.width, tone } = {}) {
+  const { line, above, below } = TYPE[kind];
+  return {
+    height: above + linesFor(words, TYPE[kind], width) * line + below,
+    content: markup`<p class="${kind} ${tone}">${words}</p>`,
+  };
+}
+
 export const heading = (title) => ({
-  height: HEADING_HEIGHT,
-  content: markup`<h2>${title}</h2>`,
+  height: text('heading', title).height,
+  content: markup`<h2 class="heading accent">${title}</h2>`,
   keepsNext: true,
 });
 
-export const paragraph = (text, lead = '') => ({
-  height: linesFor(`${lead} ${text}`) * LINE + 4,
-  content: markup`<p>${lead && markup`<b>${lead}</b> `}${text}</p>`,
-});
+/** @param {{ width: number, blocks: Block[] }[]} columns */
+export function sideBySide(columns, className) {
+  const cells = columns.map(
+    ({ width, blocks }) => markup`<div style="width:${width}px">${contentOf(blocks)}</div>`,
+  );
+  return {
+    height: Math.max(...columns.map(({ blocks }) => heightOf(blocks))),
+    content: markup`<div class="columns ${className}">${cells}</div>`,
+  };
+}
 
-const heightAfter = (before, block) =>
-  block.height + (block.isRow && !before?.isRow ? TABLE_HEAD_HEIGHT : 0);
+const NAME_WIDTH = 92;
+
+/** A name, and beside it a value. */
+export function fact(
+  name,
+  value,
+  { kind = 'small', tone, nameWidth = NAME_WIDTH, width = PAGE_PIXELS.width } = {},
+) {
+  const column = (words, options) => ({
+    width: options.width,
+    blocks: [text(kind, words, options)],
+  });
+  return sideBySide(
+    [
+      column(name, { width: nameWidth, tone: 'muted' }),
+      column(value, { width: width - nameWidth, tone }),
+    ],
+    'fact',
+  );
+}
+
+const heightAfter = (before, { height, table }) =>
+  height + (table && table !== before?.table ? table.headHeight : 0);
 
 /** The height of a block and of all that must stay on its page. */
 function heightKept(before, blocks, index) {
@@ -48,17 +114,22 @@ function heightKept(before, blocks, index) {
   return heightAfter(before, block) + (block.keepsNext ? heightKept(block, blocks, index + 1) : 0);
 }
 
-/** Deals blocks onto pages of `room` pixels, splitting none. */
+/** How many of `blocks`, from the one at `start`, fit in `room` pixels. None is ever split. */
+export function countFitting(blocks, room, start = 0) {
+  let [index, used] = [start, 0];
+  for (; index < blocks.length; index += 1) {
+    const before = index > start ? blocks[index - 1] : null;
+    if (used + heightKept(before, blocks, index) > room) break;
+    used += heightAfter(before, blocks[index]);
+  }
+  return index - start;
+}
+
+/** Deals blocks onto pages of `room` pixels. */
 export function paginate(blocks, room) {
-  const pages = [[]];
-  let used = 0;
-  blocks.forEach((block, index) => {
-    if (used > 0 && used + heightKept(pages.at(-1).at(-1), blocks, index) > room) {
-      pages.push([]);
-      used = 0;
-    }
-    used += heightAfter(pages.at(-1).at(-1), block);
-    pages.at(-1).push(block);
-  });
+  const pages = [];
+  for (let start = 0; start < blocks.length; start += pages.at(-1).length) {
+    pages.push(blocks.slice(start, start + Math.max(1, countFitting(blocks, room, start))));
+  }
   return pages;
 }

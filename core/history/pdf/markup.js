@@ -10,3 +10,6 @@ function textOf(value) {
 export const markup = (parts, ...values) => ({
   markup: parts.map((part, index) => part + textOf(values[index])).join(''),
 });
+
+/** Outside text, cut so that no block can outgrow a page. */
+export const clipped = (text, most) => (text.length > most ? `${text.slice(0, most - 1)}…` : text);

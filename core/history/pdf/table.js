@@ -1,67 +1,93 @@
-import { formatDate } from '../../dates.js';
-import { sizeStep } from '../../hailSizes.js';
-import { countOf, formatSize } from '../../units.js';
-import { formatOffset, ringsOf } from '../rows.js';
-import { reportTimeWords } from '../words.js';
-import { LINE, ROW_PADDING } from './layout.js';
+import { PAGE_PIXELS, TYPE, contentOf, heading, heightOf, linesFor, text } from './layout.js';
 import { markup } from './markup.js';
 
-// A storm day with more goes on in a further row, so that each row fits on a page.
-const MOST_REPORTS_A_ROW = 40;
-const DAY_LINES = 2;
+export const CELL_GAP = 6;
+export const ROW_PADDING = 3;
+export const COLUMN_NAMES_HEIGHT = 18;
 
-const COLUMNS = [
-  [20.5, 'Storm day', 'Source and status'],
-  [7.5, 'Within', '1 mile'],
-  [7.5, 'Within', '3 miles'],
-  [10.5, 'Within', '5 miles'],
-  [8.5, 'Reports', 'Size'],
-  [15, '', 'From the pin'],
-  [19.5, '', 'Local time'],
-  [11, '', 'Record no.'],
-];
-
-export const table = (rows) =>
-  markup`<table><thead><tr>${COLUMNS.map(
-    ([percent, above, name]) => markup`<th style="width:${percent}%">${above}<br>${name}</th>`,
-  )}</tr></thead><tbody>${rows}</tbody></table>`;
-
-const lines = (texts) => markup`<td>${texts.map((text) => markup`<div>${text}</div>`)}</td>`;
-
-function ringCell({ inches, hasReport }, sizeColors) {
-  if (inches === null) return lines(['—', hasReport && markup`<span class="muted">no size</span>`]);
-  const dot = markup`<i class="dot" style="color:${sizeColors[sizeStep(inches)]}"></i>`;
-  return lines([markup`${dot}<b>${inches.toFixed(2)}</b>`]);
-}
-
-function sourceLine({ preliminary, reports }) {
-  const status = preliminary ? markup`<span class="caution">preliminary</span>` : 'final';
-  return markup`<span class="muted">${reports[0].source}, ${status}</span>`;
-}
-
-function rowBlock(row, start, sizeColors) {
-  const reports = row.reports.slice(start, start + MOST_REPORTS_A_ROW);
-  const count = start > 0 ? 'continued' : countOf(row.reports.length, 'report');
-  const day = markup`<b>${formatDate(row.stormDay, { short: true })}</b> <span class="muted">${count}</span>`;
-  const cells = [
-    lines([day, sourceLine(row)]),
-    ringsOf(row).map((ring) => ringCell(ring, sizeColors)),
-    lines(reports.map(({ sizeIn }) => (sizeIn === null ? 'no size' : formatSize(sizeIn, 'us')))),
-    lines(reports.map(formatOffset)),
-    lines(reports.map(reportTimeWords)),
-    lines(reports.map(({ recordNumber }) => recordNumber ?? 'none')),
+/**
+ * @typedef {{ headHeight: number, columns: [number, string][], wrap: Function }} Table
+ * @param {[number, string][]} columns each a width in percent and a name
+ * @returns {Table} `wrap(rows, isContinued)` gives a run of its rows their heading
+ */
+export function defineTable(title, columns, note) {
+  const top = (words) => [
+    heading(words),
+    ...(note ? [text('small', note, { tone: 'muted' })] : []),
   ];
+  const continued = top(`${title}, continued`);
+  const names = columns.map(
+    ([percent, name]) => markup`<th style="width:${percent}%">${name}</th>`,
+  );
   return {
-    isRow: true,
-    height: Math.max(DAY_LINES, reports.length) * LINE + ROW_PADDING,
-    content: markup`<tr>${cells}</tr>`,
+    columns,
+    headHeight: heightOf(continued) + COLUMN_NAMES_HEIGHT,
+    wrap: (rows, isContinued) =>
+      markup`${contentOf(isContinued ? continued : top(title))}<table><thead><tr>${names}</tr></thead>${rows}</table>`,
   };
 }
 
-/** A Block for each storm day, with a line for each of its reports. */
-export const rowBlocks = (rows, sizeColors) =>
-  rows.flatMap((row) =>
-    Array.from({ length: Math.ceil(row.reports.length / MOST_REPORTS_A_ROW) }, (_, part) =>
-      rowBlock(row, part * MOST_REPORTS_A_ROW, sizeColors),
-    ),
-  );
+/** @typedef {string | { words: string, bold?: boolean, tone?: string, dot?: string }} Cell */
+
+const DOT_WIDTH = 11;
+
+function cellOf(given, percent) {
+  const { words, bold, tone, dot } = typeof given === 'string' ? { words: given } : given;
+  const width = (PAGE_PIXELS.width * percent) / 100 - CELL_GAP - (dot ? DOT_WIDTH : 0);
+  const mark = dot && markup`<i class="dot" style="color:${dot}"></i>`;
+  return {
+    height: linesFor(words, { ...TYPE.body, bold }, width) * TYPE.body.line,
+    content: markup`<td class="${bold && 'bold'} ${tone}">${mark}${words}</td>`,
+  };
+}
+
+function lineOf(cells, { columns }) {
+  const blocks = cells.map((cell, index) => cellOf(cell, columns[index][0]));
+  return {
+    height: Math.max(...blocks.map(({ height }) => height)),
+    content: markup`<tr>${contentOf(blocks)}</tr>`,
+  };
+}
+
+function noteOf(note, { columns }) {
+  const { height, content } = text('small', note, {
+    tone: 'muted',
+    width: PAGE_PIXELS.width - CELL_GAP,
+  });
+  return { height, content: markup`<tr><td colspan="${columns.length}">${content}</td></tr>` };
+}
+
+/**
+ * A row that stays on one page.
+ * @param {Cell[][]} lines
+ * @param {string} [note] runs under them, across the table
+ * @returns {Block}
+ */
+export function tableRow(table, lines, note) {
+  const parts = [
+    ...lines.map((cells) => lineOf(cells, table)),
+    ...(note ? [noteOf(note, table)] : []),
+  ];
+  return {
+    table,
+    height: heightOf(parts) + 2 * ROW_PADDING + 1,
+    content: markup`<tbody>${contentOf(parts)}</tbody>`,
+  };
+}
+
+/** The content of each page, with each run of a table's rows under that table's heading. */
+export function withTables(pages) {
+  const begun = new Set();
+  return pages.map((blocks) => {
+    const runs = [];
+    for (const { table, content } of blocks) {
+      if (table && runs.at(-1)?.table === table) runs.at(-1).contents.push(content);
+      else runs.push({ table, contents: [content] });
+    }
+    return runs.map(({ table, contents }) => {
+      const isContinued = begun.has(table);
+      begun.add(table);
+      return table ? table.wrap(contents, isContinued) : contents;
+    });
+  });
+}

@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { HOUSE, historyRow, historyWith } from '../../../testing/histories.js';
+import { storedRecords } from '../../../testing/storedRecords.js';
+import { App } from '../../App';
+import { print, shareSheet } from '../../testing/mocks/printing';
+import { answerWith, press } from '../../testing/renderApp';
+import { SharePdfButton } from './SharePdfButton';
+
+jest.mock('expo-print', () => require('../../testing/mocks/printing').print);
+jest.mock('expo-sharing', () => require('../../testing/mocks/printing').sharing);
+jest.mock('expo-file-system', () => require('../../testing/mocks/printing').fileSystem);
+
+// The button alone, inside the app's own providers.
+let mockScreen;
+jest.mock('../../navigation/Screens', () => ({ Screens: () => mockScreen }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
+
+const HISTORY = historyWith({ hail: [historyRow('2024-05-03')] });
+
+async function openAt(place) {
+  mockScreen = <SharePdfButton place={place} history={HISTORY} question={null} />;
+  await AsyncStorage.multiSet(storedRecords({ pro: true }));
+  render(<App />);
+  await press('Share PDF');
+  await screen.findByLabelText('Insured');
+}
+
+async function share() {
+  await press('Create PDF');
+  await waitFor(() => expect(shareSheet.close).toBeTruthy());
+  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+  await act(async () => shareSheet.close());
+  await waitFor(() => expect(screen.queryByLabelText('Insured')).toBeNull());
+  return shareSheet.shared.at(-1);
+}
+
+test('a PDF has its margins once and a readable name, and can be made again after a failure', async () => {
+  answerWith({});
+  await openAt(HOUSE);
+  const { name, html, margins, textZoom } = await share();
+  expect(name).toMatch(/^Hail history - 412 Maple St Norman OK - [\d-]+\.pdf$/);
+  expect([html.match(/margin: (\d+)pt/)[1], margins?.top, textZoom]).toEqual(
+    Platform.OS === 'ios' ? ['0', 36, undefined] : ['36', undefined, 100],
+  );
+  expect(html).toContain('swath is missing: the server could not be reached');
+
+  answerWith({ '/radar/hail/cells': () => Promise.reject({ status: 404, data: {} }) });
+  // With no data, iOS resolves with its error instead of rejecting.
+  jest.spyOn(print, 'printToFileAsync').mockResolvedValueOnce({ reason: 'Not saved' });
+  await press('Share PDF');
+  await press('Create PDF');
+  await screen.findByText(/^Couldn't make or share the PDF/);
+  expect((await share()).html).toContain('swath is missing: there is no grid');
+});
+
+test('a claim stays with its address, and the preparer with the device', async () => {
+  const standIn = { ...HOUSE, label: 'Norman, OK', precision: 'city', standIn: true };
+  const typed = { 'Claim number': 'C-17', Insured: 'Lot 2 LLC', 'Prepared by': 'Desk 4' };
+  const values = () => Object.keys(typed).map((label) => screen.getByLabelText(label).props.value);
+  answerWith({});
+  await openAt({ ...standIn, address: '1 Elm St, Norman, OK' });
+  for (const [label, text] of Object.entries(typed)) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+  expect((await share()).html).toMatch(/C-17.*Lot 2 LLC.*Desk 4/s);
+  await press('Share PDF');
+  await waitFor(() => expect(values()).toEqual(Object.values(typed)));
+
+  screen.unmount();
+  await openAt({ ...standIn, address: '3 Elm St, Norman, OK' });
+  expect(values()).toEqual(['', '', 'Desk 4']);
+});
