@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { placeKey } from '../../core/place.js';
+import { addressIdOf, placeKey } from '../../core/place.js';
 import { defineRecord } from './records';
 
 /** Who prepares the PDFs, which is the same at every address. */
@@ -13,8 +13,7 @@ export const preparerRecord = defineRecord({
 // Held only while the app runs, so that no insured's name outlasts a cleared search on the disk.
 const claims = new Map();
 
-// Two houses can share a point, and two points a label.
-export const claimKey = (place) => `${place.address ?? place.label} ${placeKey(place)}`;
+export const claimKey = (place) => addressIdOf(place) ?? placeKey(place);
 
 /** The claim number and insured that were typed for this place. */
 export const claimAt = (place) => claims.get(claimKey(place)) ?? { claimNumber: '', insured: '' };

@@ -137,6 +137,7 @@ test('an estimate is to a tenth, and none is "not available" or "under", never z
   const history = historyWith({ radarCoverage: MAY_GAP });
   const cellOn = (stormDay) => radarCell({ stormDay }, hasRadarOn(history, stormDay), 'us').text;
   assert.deepEqual(['2020-10-13', '2024-05-03', '2024-06-03'].map(cellOn), ['n/a', 'n/a', '<0.5']);
+  assert.equal(radarCell({ radar: { atPin: null, max1: 1 } }, false, 'us').text, 'n/a');
   assert.equal(said('10/13/20', history)[1], 'Radar is not available before Oct 14, 2020.');
   assert.deepEqual(said('5/3/24', hailOnlyHistory([])).slice(1, 3), [
     'Radar is not available.',

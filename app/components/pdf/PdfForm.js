@@ -33,15 +33,7 @@ export function PdfForm({ content, preparer, onShared }) {
   const answer = question ? `The answer for ${question.label}` : 'The latest hail';
   return (
     <>
-      <View style={styles.group}>
-        <Chips label="Length">
-          <Chip title="Whole history" selected={!isShort} onPress={() => setShort(false)} />
-          <Chip title="Short form" selected={isShort} onPress={() => setShort(true)} />
-        </Chips>
-        <Text kind="caption" tone="muted">
-          {isShort ? `${answer}, with the method.` : `${answer}, then every storm day.`}
-        </Text>
-      </View>
+      {/* First, so that all three stay above a small phone's keyboard. */}
       <View style={styles.group}>
         {Object.entries(CLAIM_FIELDS).map(([field, label]) => (
           <Field
@@ -59,6 +51,15 @@ export function PdfForm({ content, preparer, onShared }) {
         ))}
         <Text kind="caption" tone="muted">
           These go in the PDF, and are never sent to our server.
+        </Text>
+      </View>
+      <View style={styles.group}>
+        <Chips label="Length">
+          <Chip title="Whole history" selected={!isShort} onPress={() => setShort(false)} />
+          <Chip title="Short form" selected={isShort} onPress={() => setShort(true)} />
+        </Chips>
+        <Text kind="caption" tone="muted">
+          {isShort ? `${answer}, with the method.` : `${answer}, then every storm day.`}
         </Text>
       </View>
       {sharing.isError && <Notice caution>Couldn't make or share the PDF. Try again.</Notice>}

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { HOUSE, historyRow, historyWith } from '../../../testing/histories.js';
 import { storedRecords } from '../../../testing/storedRecords.js';
 import { App } from '../../App';
-import { print, shareSheet } from '../../testing/mocks/printing';
+import { printer, shareSheet } from '../../testing/mocks/printing';
 import { answerWith, press } from '../../testing/renderApp';
 import { SharePdfButton } from './SharePdfButton';
 
@@ -33,7 +33,7 @@ async function openAt(place) {
 async function share() {
   await press('Create PDF');
   await waitFor(() => expect(shareSheet.close).toBeTruthy());
-  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled());
   await act(async () => shareSheet.close());
   await waitFor(() => expect(screen.queryByLabelText('Insured')).toBeNull());
   return shareSheet.shared.at(-1);
@@ -50,8 +50,7 @@ test('a PDF has its margins once and a readable name, and can be made again afte
   expect(html).toContain('swath is missing: the server could not be reached');
 
   answerWith({ '/radar/hail/cells': () => Promise.reject({ status: 404, data: {} }) });
-  // With no data, iOS resolves with its error instead of rejecting.
-  jest.spyOn(print, 'printToFileAsync').mockResolvedValueOnce({ reason: 'Not saved' });
+  printer.hasNoData = true;
   await press('Share PDF');
   await press('Create PDF');
   await screen.findByText(/^Couldn't make or share the PDF/);

@@ -10,8 +10,16 @@ const files = new Map();
 /** The files handed to the share sheet, and `close()` for the one that is open. */
 export const shareSheet = { shared: [], close: null };
 
+/** Set `hasNoData` to fail the next print. */
+export const printer = { hasNoData: false };
+
 export const print = {
   async printToFileAsync({ html, margins, textZoom }) {
+    if (printer.hasNoData) {
+      printer.hasNoData = false;
+      // iOS resolves with its error here.
+      return Platform.OS === 'ios' ? {} : Promise.reject(new Error('Could not write the PDF.'));
+    }
     const uri = `${CACHE}Print/${Math.random()}.pdf`;
     // Each platform's options record lacks the other's field.
     files.set(uri, Platform.OS === 'ios' ? { html, margins } : { html, textZoom });

@@ -168,6 +168,14 @@ test('a point names its town and county, and a stand-in the house that it is not
   const [page] = pagesOf({ place: standIn });
   assert.match(page, /Searched for 9 Elm St. The pin is not on that house/);
   assert.doesNotMatch(page, /at the house/);
+  const states = [
+    [{}, /not in the street table/],
+    [{ pending: true }, /had not arrived/],
+    [{ unchecked: true }, /couldn't be checked/],
+  ];
+  for (const [state, words] of states) {
+    assert.match(pagesOf({ place: { ...standIn, ...state } })[0], words);
+  }
 });
 
 test('each page of sample data says so', () => {
