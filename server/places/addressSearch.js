@@ -1,9 +1,10 @@
 import { EXACT } from './gazetteer/nameIndex.js';
 import { townFits } from './gazetteer/townNames.js';
 import { readingsOf } from './query/readings.js';
+import { whereabouts } from './query/whereabouts.js';
 import { oneEditApart } from './query/words.js';
 import { MAX_RESULTS, addressResult, clearIf, streetResult, tellTwinsApart } from './results.js';
-import { areaResults, differs, standIns, whereabouts } from './standIns.js';
+import { areaResults, differs, standIns } from './standIns.js';
 import { placeOnBorder } from './streets/borders.js';
 import { findCandidates, rankStreets } from './streets/candidates.js';
 import { placeHouse, standsAlone } from './streets/placeHouse.js';

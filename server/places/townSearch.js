@@ -22,16 +22,16 @@ function keysOf(words, open) {
  */
 export function matchTowns({ townIndex }, readings, near) {
   const shortlist = new Shortlist(MAX_RESULTS);
-  const wishes = readings.flatMap(({ words, states, started, open, endsInState }) =>
+  const lookups = readings.flatMap(({ words, states, started, open, endsInState }) =>
     keysOf(words, open).map((key) => ({ key, states, started, near, endsInState })),
   );
-  for (const wish of wishes) townIndex.collect(wish.key, wish, shortlist);
+  for (const lookup of lookups) townIndex.collect(lookup.key, lookup, shortlist);
   if (shortlist.matches.length > 0) return shortlist.matches;
-  for (const wish of wishes) {
-    const letters = wish.key.length + (wish.states ? 1 : 0);
+  for (const lookup of lookups) {
+    const letters = lookup.key.length + (lookup.states ? 1 : 0);
     // A state's code is not a typo: "Bethel AK" is not Bethel Acres.
-    if (letters >= MIN_TYPO_LETTERS && !wish.endsInState)
-      townIndex.collectTypos(wish.key, wish, shortlist);
+    if (letters >= MIN_TYPO_LETTERS && !lookup.endsInState)
+      townIndex.collectTypos(lookup.key, lookup, shortlist);
   }
   return shortlist.matches;
 }

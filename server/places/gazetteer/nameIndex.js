@@ -70,22 +70,23 @@ export class NameIndex {
     return node ? this.places.slice(this.tree.start[node], this.tree.wholeEnd[node]) : undefined;
   }
 
-  /** @param {{ states?: string[], near?: object, started?: boolean }} wish */
-  collect(key, wish, shortlist) {
+  /** @param {{ states?: string[], near?: object, started?: boolean }} lookup */
+  collect(key, lookup, shortlist) {
     const node = this.tree.find(key);
-    if (node) this.#collectAt(node, EXACT, 1, wish, shortlist);
+    if (node) this.#collectAt(node, EXACT, 1, lookup, shortlist);
   }
 
-  collectTypos(key, wish, shortlist) {
+  collectTypos(key, lookup, shortlist) {
     this.tree.findWithTypo(key, (node, common) =>
-      this.#collectAt(node, TYPO, common ? 1 : RARE_TYPO_WEIGHT, wish, shortlist),
+      this.#collectAt(node, TYPO, common ? 1 : RARE_TYPO_WEIGHT, lookup, shortlist),
     );
   }
 
-  #collectAt(node, quality, share, wish, shortlist) {
+  #collectAt(node, quality, share, lookup, shortlist) {
     const { start, wholeEnd, end } = this.tree;
-    this.#scan(start[node], wholeEnd[node], quality, share, wish, shortlist);
-    if (wish.started) this.#scan(wholeEnd[node], end[node], quality + 1, share, wish, shortlist);
+    this.#scan(start[node], wholeEnd[node], quality, share, lookup, shortlist);
+    if (lookup.started)
+      this.#scan(wholeEnd[node], end[node], quality + 1, share, lookup, shortlist);
   }
 
   #scan(from, to, quality, share, { states, near }, shortlist) {
@@ -93,9 +94,11 @@ export class NameIndex {
     const wanted = states?.map(stateNumber);
     const latScale = MILES_PER_DEGREE / NEAR_MI;
     const lonScale = near ? latScale * Math.cos(near.lat * RADIANS) : 0;
+    const mostBoost = near ? 1 + NEAR_BOOST : 1;
     let bar = shortlist.bar(quality);
     for (let at = from; at < to; at += 1) {
       let weight = this.weights[at] * share;
+      if (weight * mostBoost <= bar) continue;
       if (near) {
         const north = (this.lats[at] - near.lat) * latScale;
         const east = (this.lons[at] - near.lon) * lonScale;

@@ -1,27 +1,34 @@
 // Joining the sources takes seconds and over 100 MB, which a process never gives back. So another
-// process does it, at install or packing, and the result is kept beside this file.
+// process does it, in a checkout, and the result is kept beside this file.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const pathTo = (name) => fileURLToPath(new URL(name, import.meta.url));
 const BUILDER = './printSnapshot.js';
-const MADE_FROM = [
-  BUILDER,
-  './tables.js',
-  './sources.js',
-  './counties.js',
-  './townNames.js',
-  '../query/words.js',
-];
+const LOCAL_IMPORT = /(?<=from ')\.[^']+/g;
 
+/** A module and all of ours that it imports, however far down. */
+export function filesBehind(entry) {
+  const files = new Set([entry]);
+  for (const file of files) {
+    for (const path of readFileSync(file, 'utf8').match(LOCAL_IMPORT) ?? [])
+      files.add(join(dirname(file), path));
+  }
+  return [...files];
+}
+
+/** Changes with the code that builds the tables, and with the version of any package it names. */
 function fingerprint() {
-  // package.json pins the versions of the sources.
-  const { dependencies } = JSON.parse(readFileSync(pathTo('../../../package.json')));
-  const hash = createHash('sha256').update(JSON.stringify(dependencies));
-  for (const name of MADE_FROM) hash.update(readFileSync(pathTo(name)));
-  return hash.digest('hex');
+  const code = filesBehind(pathTo(BUILDER))
+    .map((file) => readFileSync(file, 'utf8'))
+    .join('');
+  const manifest = JSON.parse(readFileSync(pathTo('../../../package.json')));
+  const packages = Object.entries({ ...manifest.dependencies, ...manifest.devDependencies });
+  const used = packages.filter(([name]) => code.includes(`'${name}`));
+  return createHash('sha256').update(code).update(used.sort().join()).digest('hex');
 }
 
 function readIfCurrent(file, version) {
@@ -33,11 +40,21 @@ function readIfCurrent(file, version) {
   }
 }
 
+function runBuilder(file, version) {
+  try {
+    return execFileSync(process.execPath, [pathTo(BUILDER), version], {
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+      stdio: 'pipe',
+    });
+  } catch (cause) {
+    // Only a checkout has the sources.
+    throw new Error(`${file} is missing, damaged or out of date. Install again.`, { cause });
+  }
+}
+
 function rebuild(file, version) {
-  const text = execFileSync(process.execPath, [pathTo(BUILDER), version], {
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-  });
+  const text = runBuilder(file, version);
   const partial = `${file}.${process.pid}`;
   try {
     writeFileSync(partial, text);

@@ -1,4 +1,5 @@
-// The tables that come with npm install, as plain rows for the lower 48 and DC.
+// The packages that the tables are built from, as plain rows for the lower 48 and DC. Those with
+// towns and ZIPs are devDependencies: an installed server has only the snapshot.
 import { closeSync, openSync, readSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { STATE_BY_CODE } from '../../../core/states.js';
