@@ -52,12 +52,28 @@ export function readCounties() {
     .map((geometry) => toCounty(feature(atlas, geometry)));
 }
 
+const bandsByList = new WeakMap();
+
+/** The counties that reach between two whole degrees of latitude: far fewer to look through. */
+function countiesInBand(counties, low, high) {
+  if (!bandsByList.has(counties)) bandsByList.set(counties, new Map());
+  const bands = bandsByList.get(counties);
+  const key = `${low} ${high}`;
+  if (!bands.has(key)) {
+    bands.set(
+      key,
+      counties.filter(({ south, north }) => north >= low && south <= high),
+    );
+  }
+  return bands.get(key);
+}
+
 /** The counties that come within `miles` of a point, its own first. */
 export function countiesAround(counties, point, miles) {
   const { lat, lon } = point;
   const height = miles / MILES_PER_DEGREE;
   const width = height / Math.cos(lat * RADIANS);
-  return counties
+  return countiesInBand(counties, Math.floor(lat - height), Math.ceil(lat + height))
     .filter(({ south, north }) => lat > south - height && lat < north + height)
     .filter(({ west, east }) => lon > west - width && lon < east + width)
     .map((county) => ({ county, away: milesTo(county, point) }))
