@@ -69,20 +69,25 @@ for (const colorScheme of ['light', 'dark']) {
   });
 }
 
+/** Once `heldFrames` is set, animation frames wait in it. */
+function holdFrames() {
+  const { requestAnimationFrame: request, cancelAnimationFrame: cancel } = window;
+  window.requestAnimationFrame = (draw) =>
+    window.heldFrames ? -window.heldFrames.push(draw) : request(draw);
+  window.cancelAnimationFrame = (id) => (id < 0 ? (window.heldFrames[-id - 1] = null) : cancel(id));
+}
+
 test('a map that goes away with a redraw waiting throws nothing', async ({
   page,
   serve,
   openApp,
 }) => {
-  await openApp(await serveStorms({ page, serve }), { records: { filter: filterOf() } });
+  const server = await serveStorms({ page, serve });
+  await page.addInitScript(holdFrames);
+  await openApp(server, { records: { filter: filterOf() } });
   await expect(button(page, '5 reports in view')).toBeVisible();
   const narrowMap = await mapOf(page).elementHandle();
-  await page.evaluate(() => {
-    const waiting = new Map();
-    window.requestAnimationFrame = (draw) => waiting.set(-waiting.size - 1, draw) && -waiting.size;
-    window.cancelAnimationFrame = (id) => waiting.has(id) && waiting.set(id, null);
-    window.drawWaiting = () => [...waiting.values()].reverse().forEach((draw) => draw?.(0));
-  });
+  await page.evaluate(() => (window.heldFrames = []));
   // A new theme asks for a redraw, and a new size then draws at once.
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(mapOf(page)).toHaveCSS('background-color', 'rgb(5, 8, 13)');
@@ -92,5 +97,5 @@ test('a map that goes away with a redraw waiting throws nothing', async ({
   await expect(canvas).not.toHaveAttribute('width', width);
   await page.setViewportSize({ width: 1000, height: 700 });
   await expect.poll(() => narrowMap.evaluate(({ isConnected }) => isConnected)).toBe(false);
-  await page.evaluate(() => window.drawWaiting());
+  await page.evaluate(() => window.heldFrames.forEach((draw) => draw?.(0)));
 });
