@@ -46,6 +46,15 @@ export function boundsWithinMiles({ lat, lon }, miles) {
   return { south: lat - tall, north: lat + tall, west: lon - wide, east: lon + wide };
 }
 
+/** The point a few `miles` from `center` on a bearing, in degrees clockwise from north. */
+export function pointToward(center, miles, bearingDeg) {
+  const { north, east } = boundsWithinMiles(center, miles);
+  return {
+    lat: center.lat + (north - center.lat) * Math.cos(bearingDeg * RADIANS),
+    lon: center.lon + (east - center.lon) * Math.sin(bearingDeg * RADIANS),
+  };
+}
+
 export const isWithin = ({ lat, lon }, { south, north, west, east }) =>
   lat >= south && lat <= north && lon >= west && lon <= east;
 

@@ -1,6 +1,6 @@
 import { writeNceiFolder } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, test } from './support/fixtures.js';
-import { filterOf, mapOf, serveStorms } from './support/map.js';
+import { filterOf, mapOf, serveStorms, sheet } from './support/map.js';
 import { placeCard, searchField, searchFor } from './support/search.js';
 import { serveFeeds, stormyFeeds } from './support/weather.js';
 
@@ -68,6 +68,54 @@ for (const colorScheme of ['light', 'dark']) {
     });
   });
 }
+
+test.describe('320 by 568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  /** The height of the map between the remarks, where they lie across its middle, and its foot. */
+  async function openHeight(page) {
+    const clearing = await page.getByTestId('map-clearing').boundingBox();
+    const pills = await page.getByTestId('map-remarks').getByRole('button').all();
+    const boxes = await Promise.all(pills.map((pill) => pill.boundingBox()));
+    const tops = boxes.filter(({ x, width }) => x + width > 160).map(({ y, height }) => y + height);
+    return clearing.y + clearing.height - Math.max(clearing.y, ...tops);
+  }
+
+  test('the map keeps half the screen under two layers, and under three notices', async ({
+    page,
+    serve,
+    standIn,
+    openApp,
+  }) => {
+    const storms = writeNceiFolder([{ time: '2024-05-10T22:00Z' }], { firstYear: 2024 });
+    const server = await serveFeeds({ page, serve, standIn }, stormyFeeds(), ['--import', storms]);
+    const layers = { mapStyle: 'standard', outlook: { kind: 'hail', day: 1 }, radar: true };
+    await openApp(server, { records: { layers, filter: filterOf({ singleDay: '2024-05-10' }) } });
+    await expect(page.getByText('Hail probability, May 21')).toBeVisible();
+    await expect(page.getByText('Heavy')).toBeVisible();
+    await expect(button(page, '1 report in view')).toBeVisible();
+    await expect.poll(() => openHeight(page)).toBeGreaterThanOrEqual(568 / 2);
+
+    await button(page, 'Layers').click();
+    await page.getByRole('radio', { name: 'Off' }).click();
+    await page.getByRole('switch', { name: 'Live radar' }).click();
+    await button(page, 'Close Layers').click();
+    await button(page, 'Show all days').click();
+    await page.context().setOffline(true);
+    await page.mouse.move(250, 400);
+    await page.mouse.down();
+    await page.mouse.move(150, 270, { steps: 5 });
+    await page.clock.runFor(500);
+    await page.mouse.up();
+    const folded = button(page, 'Offline – showing saved data (+2)');
+    await expect(folded).toBeVisible();
+    expect(await openHeight(page)).toBeGreaterThanOrEqual(568 / 2);
+    await folded.click();
+    await expect(sheet(page).getByRole('alert')).toHaveText([/^Offline/, /^No data for May 21/]);
+    await expect(sheet(page)).toContainText('Reports in Texas are not shown.');
+    await expectAccessible(page);
+  });
+});
 
 /** Once `heldFrames` is set, animation frames wait in it. */
 function holdFrames() {

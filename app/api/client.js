@@ -8,6 +8,9 @@ const OUR_FAULTS = [400, 401, 413, 415];
 /** Empty in the browser build, which the backend itself serves. */
 export const API_URL = (Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/, '');
 
+/** Headers for a request that no cache may answer, since that would hide a lost signal. */
+export const UNCACHED = { 'Cache-Control': 'no-cache' };
+
 /** `message` is fit to show. With no `status`, our server never answered. */
 export class ApiError extends Error {
   constructor({ status, data, timedOut = false } = {}) {

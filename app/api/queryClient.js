@@ -29,3 +29,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+// What the map draws says at once that the signal has gone. It asks the server, which may be within
+// reach whatever the device says.
+onlineManager.subscribe(() =>
+  queryClient.refetchQueries({ type: 'active', predicate: ({ meta }) => meta?.followsSignal }),
+);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../core/dates.js';
-import { API_URL, request } from './client';
+import { API_URL, UNCACHED, request } from './client';
 import { fetchTown } from './geocode';
 
 // These wait for the backend to ask an agency.
@@ -37,8 +37,19 @@ export const stormDaysQuery = (limit) => polled('/storm-days', { limit }, 5);
 export const radarFramesQuery = (around) =>
   polled('/radar/frames', { around }, 1, { timeout: SLOW_MS });
 
-/** Succeeds once the frame's tiles can be drawn. */
-export const radarFrameQuery = (time) =>
-  polled('/radar/frame', { t: time }, 1, { timeout: SLOW_MS });
+// A phone's map draws nothing for a failed tile and tells no one, so these say if tiles can be drawn.
+const tileCheck = (path, params, minutes, options) => ({
+  ...polled(path, params, minutes, { headers: UNCACHED, ...options }),
+  meta: { followsSignal: true },
+});
 
-export const radarTileTemplate = (time) => `${API_URL}/radar?t=${time}&z={z}&x={x}&y={y}`;
+export const radarFrameQuery = (time) =>
+  tileCheck('/radar/frame', { t: time }, 1, { timeout: SLOW_MS });
+
+export const swathDayQuery = (day) => tileCheck('/radar/hail/day', { day }, 5);
+
+const TILE = 'z={z}&x={x}&y={y}';
+
+export const radarTileTemplate = (time) => `${API_URL}/radar?t=${time}&${TILE}`;
+
+export const swathTileTemplate = (day) => `${API_URL}/radar/hail?day=${day}&${TILE}`;

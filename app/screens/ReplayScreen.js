@@ -11,7 +11,7 @@ export function ReplayScreen({ navigation, route }) {
       <TopBar onBack={navigation.goBack}>
         <Heading level={1}>Radar replay</Heading>
         <Text kind="caption" tone="muted" centered>
-          {`Reported ${formatDate(report.localDate, { short: true })}, ${report.localTimeLabel}`}
+          {`${formatDate(report.localDate, { short: true })}, ${report.localTimeLabel}`}
         </Text>
       </TopBar>
       <ReplayMap report={report} />

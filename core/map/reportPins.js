@@ -56,10 +56,10 @@ export function pinSvg({ type, radius, color, box = PIN_BOX_PX }) {
   </svg>`;
 }
 
-/** "1.75 in" or "60 mph"; null for a tornado, and for a report that gives no figure. */
-export function magnitudeOf({ type, sizeIn, windMph }, units, { spoken = false } = {}) {
+/** "1.75 in", "60 mph" or "EF4"; null for a report that gives no figure. */
+export function magnitudeOf({ type, sizeIn, windMph, rating }, units, { spoken = false } = {}) {
   if (type === 'hail' && sizeIn != null) return (spoken ? spokenSize : formatSize)(sizeIn, units);
-  return type === 'wind' && windMph != null ? formatSpeed(windMph, units) : null;
+  return type === 'wind' && windMph != null ? formatSpeed(windMph, units) : (rating ?? null);
 }
 
 export const reportTitle = (report, units, options) =>

@@ -13,14 +13,14 @@ const Z_INDEX = { areas: -1, tiles: 1, lines: 2 };
 const ExpoGoPolygon = Platform.OS === 'ios' ? requireNativeComponent('AIRMapPolygon') : Polygon;
 
 /**
- * `children`, or on Android a ready-made `image`, in a box centered on `point` or, with
- * `standing`, on top of it. A phone draws the children once: change the `key` to draw them again.
+ * `children`, or on Android a ready-made `image`, in a box that has `point` in its middle, or
+ * `anchorY` from its top. A phone draws the children once: change the `key` to draw them again.
  */
 export function MapMarker({
   point,
   width = 44,
   height = width,
-  standing,
+  anchorY = height / 2,
   label,
   zIndex,
   image,
@@ -40,8 +40,8 @@ export function MapMarker({
     <Marker
       ref={marker}
       coordinate={toCoordinate(point)}
-      anchor={{ x: 0.5, y: standing ? 1 : 0.5 }}
-      centerOffset={{ x: 0, y: standing ? -height / 2 : 0 }}
+      anchor={{ x: 0.5, y: anchorY / height }}
+      centerOffset={{ x: 0, y: height / 2 - anchorY }}
       title={label}
       accessibilityLabel={label}
       zIndex={zIndex}

@@ -27,7 +27,7 @@ export function MapMarker({
   point: { lat, lon },
   width = 44,
   height = width,
-  standing,
+  anchorY = height / 2,
   label,
   zIndex = 0,
   onPress,
@@ -42,7 +42,7 @@ export function MapMarker({
         className: 'map-marker',
         html: document.createElement('div'),
         iconSize: [width, height],
-        iconAnchor: [width / 2, standing ? height : height / 2],
+        iconAnchor: [width / 2, anchorY],
       }),
     }),
   );

@@ -20,6 +20,6 @@ export const ColorKey = ({ from, to, colors, kind = 'tiny', style }) => (
 
 const styles = StyleSheet.create({
   key: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  bar: { flexDirection: 'row', borderRadius: 3, overflow: 'hidden' },
-  step: { width: 10, height: 6 },
+  bar: { flexDirection: 'row', flexShrink: 1, borderRadius: 3, overflow: 'hidden' },
+  step: { flexShrink: 1, width: 10, height: 6 },
 });

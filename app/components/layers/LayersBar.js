@@ -2,9 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { deviceClockOf } from '../../../core/dates.js';
 import { useLiveRadar } from '../../context/LiveRadarContext';
+import { useLayout } from '../../context/useLayout';
 import { useLayers } from '../../hooks/layers/useLayers';
 import { OutlookLegend } from './OutlookLegend';
 import { RadarControls } from './RadarControls';
+
+/** In a window lower than this, radar's controls leave the outlook's key one line. */
+const SHORT_WINDOW = 640;
 
 function LiveRadarControls() {
   const loop = useLiveRadar();
@@ -18,9 +22,10 @@ function LiveRadarControls() {
 /** The outlook's legend and the radar's controls, for the column at the foot of the map. */
 export function LayersBar() {
   const { outlook, radar } = useLayers();
+  const isShort = useLayout().height < SHORT_WINDOW;
   return (
     <>
-      {outlook && <OutlookLegend choice={outlook} />}
+      {outlook && <OutlookLegend choice={outlook} isOneLine={isShort && radar} />}
       {radar && <LiveRadarControls />}
     </>
   );

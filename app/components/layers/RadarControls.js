@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   waiting: { minHeight: 52, justifyContent: 'center' },
   card: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2, paddingBottom: 3 },
   scrubber: { flex: 1 },
-  key: { justifyContent: 'center', marginTop: -8, pointerEvents: 'none' },
+  key: { flexWrap: 'nowrap', justifyContent: 'center', marginTop: -8, pointerEvents: 'none' },
   // As wide as the longest time with its zone, so that the scrubber does not shift under a finger.
   words: { width: textWidth(112), maxWidth: '55%' },
   clock: { textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -10,10 +10,10 @@ import { useShownReports } from '../../hooks/map/useShownReports';
 import { tick } from '../../services/haptics';
 import { MapCanvas } from '../canvas/MapCanvas';
 import { Crosshair } from '../search/Crosshair';
-import { Legend, LoadingPill } from './controls/Legend';
 import { MapChrome } from './controls/MapChrome';
 import { MapControls } from './controls/MapControls';
-import { MapNotices } from './controls/MapNotices';
+import { MapRemarks } from './controls/MapRemarks';
+import { useMapNotices } from './controls/useMapNotices';
 import { MapContents } from './MapContents';
 import { MapFoot } from './MapFoot';
 import { MapSheets } from './MapSheets';
@@ -66,13 +66,13 @@ export function ReportMap({ view, onViewChange }) {
     return pins.drawn.some(({ count }) => count > 1) ? 'fanOut' : null;
   }
 
-  const legend = reports.length > 0 && (
-    <Legend
-      count={pins.countInView}
-      range={range}
-      onPress={() => setSheet({ list: { title: 'Reports in view', reports: pins.listInView() } })}
-    />
-  );
+  const notices = useMapNotices(shown, { view, onFilter: openFilter });
+  const legend = reports.length > 0 && {
+    count: pins.countInView,
+    range,
+    onPress: () => setSheet({ list: { title: 'Reports in view', reports: pins.listInView() } }),
+  };
+  const remarks = { legend, notices, isLoading: shown.isLoading, tip: tipNow() };
   const isUnderFilter = sheet?.isFilter && !isWide;
 
   return (
@@ -93,8 +93,8 @@ export function ReportMap({ view, onViewChange }) {
       {isMoving && <Crosshair padding={padding} />}
       <MapChrome
         controls={<MapControls onFilter={openFilter} />}
-        legend={shown.isLoading ? <LoadingPill /> : legend}
-        notices={<MapNotices shown={shown} view={view} tip={tipNow()} onFilter={openFilter} />}
+        remarks={(room) => <MapRemarks room={room} {...remarks} />}
+        mustShow={notices.some(({ caution }) => caution)}
         foot={<MapFoot />}
         onPadding={setPadding}
       />

@@ -1,4 +1,4 @@
-import { keepPreviousData, onlineManager, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { reportsMatching, requestFor, shownRange } from '../../../core/map/filter.js';
 import { isTooMany, reportNotices } from '../../../core/map/reportNotices.js';
@@ -50,9 +50,6 @@ export function useMapReports(filter) {
   useEffect(() => {
     if (fetched) saveReports(key, fetched, dataUpdatedAt);
   }, [key, fetched, dataUpdatedAt]);
-
-  // The server may be within reach whatever the device says of its signal, so it is asked.
-  useEffect(() => key && onlineManager.subscribe(() => refetch()), [key, refetch]);
 
   const source = (saved ?? data)?.reports;
   const reports = useMemo(

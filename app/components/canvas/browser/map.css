@@ -4,6 +4,7 @@
 
 .map-marker > div {
   display: flex;
+  flex-direction: column;
   align-items: center;
   justify-content: center;
   height: 100%;

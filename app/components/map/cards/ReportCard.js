@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
-import { formatOffset } from '../../../../core/history/rows.js';
+import { capitalized, windOffsetWords } from '../../../../core/history/dayWords.js';
 import { sizeWords } from '../../../../core/history/words.js';
 import { commentText, magnitudeOf, sourceWords } from '../../../../core/map/reportPins.js';
 import { TYPE_NAMES } from '../../../../core/reportTypes.js';
@@ -28,11 +28,14 @@ function detailsOf({ localDate, stormDay, localTimeLabel, county, state }) {
   ];
 }
 
+const kindWords = ({ type, sizeIn, windBasis }) =>
+  type === 'hail' ? sizeWords(sizeIn) : windBasis && `${windBasis} gust`;
+
 function Figure({ report }) {
   const figure = magnitudeOf(report, useUnits());
   const remarks = [
-    figure ? report.type === 'hail' && sizeWords(report.sizeIn) : NO_FIGURE[report.type],
-    report.distanceMi !== undefined && `${formatOffset(report)} from the pin`,
+    figure ? kindWords(report) : NO_FIGURE[report.type],
+    report.distanceMi !== undefined && `${windOffsetWords(report)} from the pin`,
   ].filter(Boolean);
   if (!figure && remarks.length === 0) return null;
   return (
@@ -42,7 +45,7 @@ function Figure({ report }) {
           {figure}
         </Text>
       )}
-      {remarks.length > 0 && <Text style={styles.remarks}>{remarks.join(', ')}</Text>}
+      {remarks.length > 0 && <Text style={styles.remarks}>{capitalized(remarks.join(', '))}</Text>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
-import { formatOffset } from '../../../../core/history/rows.js';
+import { windOffsetWords } from '../../../../core/history/dayWords.js';
 import { reportTitle } from '../../../../core/map/reportPins.js';
 import { withCommas } from '../../../../core/units.js';
 import { useUnits } from '../../../context/useSettings';
@@ -45,7 +45,7 @@ function ReportRow({ report, age, onPress }) {
   const units = useUnits();
   const { localDate, localTimeLabel, county, state, distanceMi } = report;
   const where =
-    distanceMi === undefined ? [county, state].filter(Boolean).join(', ') : formatOffset(report);
+    distanceMi === undefined ? [county, state].filter(Boolean).join(', ') : windOffsetWords(report);
   return (
     <Row
       title={reportTitle(report, units)}

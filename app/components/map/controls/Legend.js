@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { countOf } from '../../../../core/units.js';
+import { countOf, withCommas } from '../../../../core/units.js';
 import { useTheme } from '../../../context/ThemeContext';
 import { ListIcon } from '../../../styles/icons';
 import { Text } from '../../shared/Text';
@@ -17,14 +17,20 @@ export function LoadingPill() {
 }
 
 /** The count in view and the color scale. It opens the list of reports, with the full key. */
-export function Legend({ count, range, onPress }) {
+export function Legend({ count, range, isFolded, onPress }) {
   const { colors } = useTheme();
+  const words = `${countOf(count, 'report')} in view`;
   return (
-    <Pill accessibilityHint="Opens the list and the legend" onPress={onPress} style={styles.pill}>
+    <Pill
+      aria-label={isFolded ? words : undefined}
+      accessibilityHint="Opens the list and the legend"
+      onPress={onPress}
+      style={styles.pill}
+    >
       <ListIcon size={20} color={colors.text} />
       <View style={styles.words}>
-        <Text kind="caption">{countOf(count, 'report')} in view</Text>
-        {range.from !== range.to && <AgeScale range={range} />}
+        <Text kind="caption">{isFolded ? withCommas(count) : words}</Text>
+        {!isFolded && range.from !== range.to && <AgeScale range={range} />}
       </View>
     </Pill>
   );

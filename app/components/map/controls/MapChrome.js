@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsDoing, usePlace } from '../../../context/BrowsingContext';
+import { StyleSheet, View } from 'react-native';
+import { useIsDoing } from '../../../context/BrowsingContext';
 import { useLayout } from '../../../context/useLayout';
-import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
+import { TOUCH_TARGET } from '../../../styles/metrics';
 
 const EDGE = 12;
 const GAP = 8;
@@ -10,8 +10,8 @@ const GAP = 8;
 const LOGO_HEIGHT = 30;
 /** Room for the pin and the logo. Past it the foot gives way. */
 const LEAST_CLEARING = 90;
-/** In less than this the remarks would cover the pin, and step aside. */
-const ROOMY_CLEARING = 160;
+/** In less than this even folded remarks would cover the pin, and step aside. */
+const REMARKS_CLEARING = LEAST_CLEARING + GAP + TOUCH_TARGET;
 const WIDEST = 440;
 
 /**
@@ -28,7 +28,7 @@ function usePadding(onPadding, onClearing) {
       measured.current = { ...measured.current, [part]: layout, tallest };
       const { whole, clearing, remarks } = measured.current;
       if (!whole || !clearing) return;
-      onClearing(clearing.height);
+      onClearing(clearing);
       const spare = clearing.height - LEAST_CLEARING;
       onPadding({
         top: clearing.y + Math.min(spare, Math.max(tallest, remarks?.height ?? 0)),
@@ -39,14 +39,16 @@ function usePadding(onPadding, onClearing) {
 
 /**
  * What floats over the map, as one column in which no part can cover another. `onPadding` gets the
- * `{ top, bottom }` that it takes up.
+ * `{ top, bottom }` that it takes up. `remarks(room)` gets the `{ width, height }` that it can have
+ * while the map keeps half the window. Those that `mustShow` never step aside.
  */
-export function MapChrome({ controls, legend, notices, foot, onPadding }) {
-  const { isWide, insets, tabBarTop } = useLayout();
-  const place = usePlace();
+export function MapChrome({ controls, remarks, mustShow, foot, onPadding }) {
+  const { height, isWide, insets, tabBarTop } = useLayout();
   const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
-  const [isRoomy, setRoomy] = useState(true);
-  const measure = usePadding(onPadding, (height) => setRoomy(height >= ROOMY_CLEARING));
+  const [clearing, setClearing] = useState(null);
+  const measure = usePadding(onPadding, setClearing);
+  const hasRemarks = !isMoving && clearing && (mustShow || clearing.height >= REMARKS_CLEARING);
+  const least = { minHeight: hasRemarks && mustShow ? REMARKS_CLEARING : LEAST_CLEARING };
   const isListOpen = isSearching && !isWide;
   const edges = {
     paddingTop: insets.top + EDGE,
@@ -57,13 +59,14 @@ export function MapChrome({ controls, legend, notices, foot, onPadding }) {
     <View onLayout={measure('whole')} style={[styles.chrome, edges]}>
       {!isListOpen && controls}
       {!isListOpen && (
-        <View testID="map-clearing" onLayout={measure('clearing')} style={styles.clearing}>
-          <View style={[styles.aboveLogo, place && styles.abovePin]}>
+        <View testID="map-clearing" onLayout={measure('clearing')} style={[styles.clearing, least]}>
+          <View style={styles.aboveLogo}>
             <View testID="map-remarks" onLayout={measure('remarks')} style={styles.remarks}>
-              {!isMoving && isRoomy && legend}
-              {!isMoving && (isRoomy || !place) && (
-                <ScrollView style={styles.notices}>{notices}</ScrollView>
-              )}
+              {hasRemarks &&
+                remarks({
+                  width: Math.min(WIDEST, clearing.width),
+                  height: clearing.height - height / 2,
+                })}
             </View>
           </View>
         </View>
@@ -83,7 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: EDGE,
   },
-  clearing: { ...passThrough, flex: 1, minHeight: LEAST_CLEARING },
+  clearing: { ...passThrough, flex: 1 },
   aboveLogo: {
     ...passThrough,
     position: 'absolute',
@@ -92,9 +95,7 @@ const styles = StyleSheet.create({
     bottom: LOGO_HEIGHT,
     maxWidth: WIDEST,
   },
-  abovePin: { bottom: LEAST_CLEARING },
   remarks: { ...passThrough, flexShrink: 1, gap: GAP },
-  notices: { ...FLOATING_SHADOW, flexGrow: 0, borderRadius: RADIUS.group },
   foot: { ...passThrough, flexShrink: 1, gap: GAP },
   narrow: { maxWidth: WIDEST },
 });

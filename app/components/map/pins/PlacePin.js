@@ -19,7 +19,7 @@ export function PlacePin({ place }) {
       key={String(isDark)}
       point={place}
       width={SIZE}
-      standing
+      anchorY={SIZE}
       zIndex={30}
       label={`Pin at ${place.label}`}
       onPress={() => (isVisiting ? send('historyResumed') : open())}
