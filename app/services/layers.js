@@ -18,6 +18,7 @@ export const layersRecord = defineRecord({
     mapStyle: v.picklist(MAP_STYLES),
     outlook: v.nullable(v.union(Object.entries(OUTLOOK_DAYS).map(outlookOf))),
     radar: v.boolean(),
+    swath: v.optional(v.boolean()),
   }),
   initial: { mapStyle: 'standard', outlook: null, radar: false },
 });

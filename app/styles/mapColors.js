@@ -21,14 +21,3 @@ const MAP_COLORS = {
 };
 
 export const mapColorsFor = (isDark) => MAP_COLORS[isDark ? 'dark' : 'light'];
-
-/** The radar pictures' own colors at 15, 25, 35, 40, 50, 55 and 65 dBZ. */
-export const RADAR_COLORS = [
-  '#62BBD8',
-  '#0EAF13',
-  '#467D08',
-  '#FFD800',
-  '#F10000',
-  '#A30000',
-  '#F656F7',
-];

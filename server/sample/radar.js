@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../core/dates.js';
+import { ECHO_SCALE } from '../../core/echoScale.js';
 import { FRAME_MS } from '../weather/radar/mosaic.js';
 import { radarListFile, radarPicture } from './weatherFiles.js';
 
@@ -23,27 +24,14 @@ const HALF_LIFE_MS = 2.5 * HOUR_MS;
 const CELLS_ACROSS = { core: 30, rain: 60 };
 const RAIN_DBZ = 36;
 
-/** The source's colours, from each strength in dBZ upward. */
-const COLOURS = [
-  [5, [95, 115, 167]],
-  [15, [98, 187, 216]],
-  [20, [60, 214, 109]],
-  [25, [14, 175, 19]],
-  [30, [10, 128, 14]],
-  [40, [255, 216, 0]],
-  [45, [255, 167, 0]],
-  [50, [241, 0, 0]],
-  [55, [163, 0, 0]],
-  [60, [255, 157, 255]],
-];
-
 const indexOf = (dbz) => Math.round(2 * (dbz + 32.5));
 
+const colorAt = (index) =>
+  ECHO_SCALE.findLast(({ fromDbz }) => indexOf(fromDbz) <= index)?.color ?? '#000000';
+
 const PALETTE = Buffer.from(
-  Array.from(
-    { length: 256 },
-    (_, index) => COLOURS.findLast(([dbz]) => indexOf(dbz) <= index)?.[1] ?? [0, 0, 0],
-  ).flat(),
+  Array.from({ length: 256 }, (_, index) => colorAt(index).slice(1)).join(''),
+  'hex',
 );
 
 /** A storm that is at its height over a point at `peakAt`: its core, and its rain downwind. */

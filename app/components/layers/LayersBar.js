@@ -4,8 +4,10 @@ import { deviceClockOf } from '../../../core/dates.js';
 import { useLiveRadar } from '../../context/LiveRadarContext';
 import { useLayout } from '../../context/useLayout';
 import { useLayers } from '../../hooks/layers/useLayers';
+import { useSwathDay } from '../../hooks/layers/useSwathDay';
 import { OutlookLegend } from './OutlookLegend';
 import { RadarControls } from './RadarControls';
+import { SwathLegend } from './SwathLegend';
 
 /** In a window lower than this, radar's controls leave the outlook's key one line. */
 const SHORT_WINDOW = 640;
@@ -19,12 +21,14 @@ function LiveRadarControls() {
   return <RadarControls loop={loop} clockOf={deviceClockOf} />;
 }
 
-/** The outlook's legend and the radar's controls, for the column at the foot of the map. */
+/** The layers' keys and the radar's controls, for the column at the foot of the map. */
 export function LayersBar() {
   const { outlook, radar } = useLayers();
+  const { stormDay } = useSwathDay();
   const isShort = useLayout().height < SHORT_WINDOW;
   return (
     <>
+      {stormDay && <SwathLegend stormDay={stormDay} />}
       {outlook && <OutlookLegend choice={outlook} isOneLine={isShort && radar} />}
       {radar && <LiveRadarControls />}
     </>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
-import { LayersIcon, RadarIcon } from '../../styles/icons';
+import { useSwathDay } from '../../hooks/layers/useSwathDay';
+import { CloudHailIcon, LayersIcon, RadarIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { IconButton } from '../shared/IconButton';
 import { SwitchRow } from '../shared/Row';
@@ -11,13 +12,14 @@ import { OutlookChoice } from './OutlookChoice';
 export function LayersButton() {
   const [isOpen, setOpen] = useState(false);
   const { radar, outlook } = useLayers();
+  const swath = useSwathDay();
   return (
     <>
       <IconButton
         floating
         icon={LayersIcon}
         label="Layers"
-        tone={radar || outlook ? 'accent' : 'text'}
+        tone={radar || outlook || swath.stormDay ? 'accent' : 'text'}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
@@ -32,6 +34,15 @@ export function LayersButton() {
               value={radar}
               onChange={(isOn) => changeLayers({ radar: isOn })}
             />
+            {swath.canChoose && (
+              <SwitchRow
+                icon={CloudHailIcon}
+                title="Hail swath"
+                detail="Radar's estimate for this day"
+                value={swath.stormDay !== null}
+                onChange={(isOn) => changeLayers({ swath: isOn })}
+              />
+            )}
           </Group>
         </Sheet>
       )}

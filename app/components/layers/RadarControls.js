@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { ECHO_SCALE } from '../../../core/echoScale.js';
 import { PauseIcon, PlayIcon } from '../../styles/icons';
-import { RADAR_COLORS } from '../../styles/mapColors';
 import { textWidth } from '../../styles/type';
 import { IconButton } from '../shared/IconButton';
 import { Notice, retryAction } from '../shared/Notice';
@@ -9,6 +9,7 @@ import { ColorKey } from './ColorKey';
 import { LayerCard } from './LayerCard';
 import { Scrubber } from './Scrubber';
 
+const ECHO_COLORS = ECHO_SCALE.map(({ color }) => color);
 const STATUS_WORDS = { shown: 'Radar', loading: 'Loading…', missing: 'No radar frame' };
 
 /** Only a limit on requests is worth the server's words, since they say how long to wait. */
@@ -46,7 +47,7 @@ export function RadarControls({ loop, clockOf }) {
           valueText={`${clock}, ${words}`}
           onSeek={loop.seek}
         />
-        <ColorKey from="Light" to="Heavy" colors={RADAR_COLORS} style={styles.key} />
+        <ColorKey from="Light" to="Heavy" colors={ECHO_COLORS} style={styles.key} />
       </View>
       <View style={styles.words}>
         <Text kind="label" bold style={styles.clock}>

@@ -3,6 +3,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useHistoryDay } from '../../hooks/history/useHistoryDay';
 import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
 import { WeatherOverlays } from '../layers/WeatherOverlays';
+import { DayMarkers } from './pins/DayMarkers';
 import { Disc } from './pins/Disc';
 import { PlacePin } from './pins/PlacePin';
 import { ReportMarkers } from './pins/ReportMarkers';
@@ -34,8 +35,8 @@ export function MapContents({ pins, states, zoom }) {
           edgeWidth={3}
         />
       )}
-      {!isMoving && <ReportMarkers pins={pins} />}
-      {place && !isMoving && <PlacePin place={place} />}
+      {historyDay ? <DayMarkers pins={pins} /> : !isMoving && <ReportMarkers pins={pins} />}
+      {place && !isMoving && <PlacePin place={place} isSmall={Boolean(historyDay)} />}
       {isMoving && (
         <Disc
           point={place}

@@ -5,7 +5,7 @@ import { layersRecord } from '../../services/layers';
 export const changeLayers = (changes) =>
   layersRecord.update((layers) => ({ ...layers, ...changes }));
 
-/** The stored `mapStyle`, `outlook` and `radar`. `showRadar` opens the Map with radar on. */
+/** The stored `mapStyle`, `outlook`, `radar` and `swath`. `showRadar` opens the Map with radar on. */
 export function useLayers() {
   const navigation = useNavigation();
   function showRadar() {

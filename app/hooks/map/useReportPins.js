@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { clustersIn, indexReports, membersOf } from '../../../core/map/clusters.js';
+import { dayPins } from '../../../core/map/dayPins.js';
 import { ageScale } from '../../../core/map/reportPins.js';
 import {
   MOST_FANNED,
@@ -10,6 +11,7 @@ import {
   underFinger,
 } from '../../../core/map/taps.js';
 import { isWithin, pixelsBetween } from '../../../core/mercator.js';
+import { useUnits } from '../../context/useSettings';
 
 const FAN_ZOOM_SLACK = 0.4;
 
@@ -25,9 +27,20 @@ function withFan(clusters, { center, stack }, zoom) {
 
 /**
  * The pins and clusters to draw in `view`, and what pressing them does. `scope` names what the
- * reports are of: a fan closes when it changes.
+ * reports are of: a fan closes when it changes. Reports `around` a place are never clustered.
  */
-export function useReportPins({ reports, range, scope, view, flyTo, onReport, onStack, onDay }) {
+export function useReportPins({
+  reports,
+  around,
+  range,
+  scope,
+  view,
+  flyTo,
+  onReport,
+  onStack,
+  onDay,
+}) {
+  const units = useUnits();
   const [opened, setOpened] = useState(null);
   const { from, to } = range;
   const ageOf = useMemo(() => ageScale({ from, to }), [from, to]);
@@ -37,11 +50,13 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
     opened && (opened.scope !== scope || Math.abs(opened.zoom - view.zoom) > FAN_ZOOM_SLACK);
   if (isStale) setOpened(null);
 
-  const clusters = clustersIn(index, view);
+  const clusters = around
+    ? dayPins(reports, { place: around, zoom: view.zoom, units })
+    : clustersIn(index, view);
   const drawn = opened ? withFan(clusters, opened, view.zoom) : clusters;
 
   function press(pin) {
-    if (pin.isFanned) return onReport(pin.report);
+    if (around || pin.isFanned) return onReport(pin.report);
     setOpened(null);
     const { report, stack, view: closer } = tapOutcome(index, pin, view.zoom);
     if (report) return onReport(report);
@@ -67,7 +82,7 @@ export function useReportPins({ reports, range, scope, view, flyTo, onReport, on
     drawn,
     fan: opened,
     countInView: inView.reduce((sum, { count }) => sum + count, 0),
-    listInView: () => membersOf(index, inView),
+    listInView: () => (around ? inView.map(({ report }) => report) : membersOf(index, inView)),
     ageOf,
     press,
     hold,

@@ -1,22 +1,24 @@
-import { placeKey } from '../../../core/place.js';
+import { useMemo } from 'react';
+import { reportsOfDay } from '../../../core/map/dayPins.js';
+import { placeKey, placeKeyPoint } from '../../../core/place.js';
 import { useShownFilter } from '../../context/useMapFilter';
 import { useHistoryDay } from '../history/useHistoryDay';
 import { useMapReports } from './useMapReports';
 
-const NONE = [];
-
 /**
- * What the map has to show: a history's day if one is open, and else the filter's reports, as
- * `useMapReports` gives them, with its `states`. `scope` changes whenever the subject does.
+ * What the map has to show: a history's day `around` its place if one is open, and else the
+ * filter's reports, as `useMapReports` gives them, with its `states`. `scope` changes whenever the
+ * subject does.
  */
 export function useShownReports() {
   const filter = useShownFilter();
   const filtered = useMapReports(filter);
-  const historyDay = useHistoryDay();
-  if (!historyDay) return { ...filtered, states: filter?.states, scope: JSON.stringify(filter) };
-  const { place, day } = historyDay;
+  const { place, day } = useHistoryDay() ?? {};
+  const dayReports = useMemo(() => day && reportsOfDay(day), [day]);
+  if (!day) return { ...filtered, states: filter?.states, scope: JSON.stringify(filter) };
   return {
-    reports: day.hail?.reports ?? NONE,
+    reports: dayReports,
+    around: placeKeyPoint(place),
     range: { from: day.stormDay, to: day.stormDay },
     isLoading: false,
     notices: [],

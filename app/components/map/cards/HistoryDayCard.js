@@ -1,55 +1,55 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { largestWords } from '../../../../core/history/words.js';
-import { countOf } from '../../../../core/units.js';
-import { useSend } from '../../../context/BrowsingContext';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { dayLines, daysBeside } from '../../../../core/map/dayCard.js';
+import { useBrowsing, useSend } from '../../../context/BrowsingContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { useUnits } from '../../../context/useSettings';
 import { useBackKey } from '../../../hooks/shared/useBackKey';
-import { ChevronLeftIcon } from '../../../styles/icons';
+import { ChevronLeftIcon, ChevronRightIcon } from '../../../styles/icons';
 import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
 import { Button } from '../../shared/Button';
 import { Heading, Text } from '../../shared/Text';
+import { DayStep } from './DayStep';
 
 /** Takes the search bar's place while the map shows one day of a history. */
-export function HistoryDayCard({ place, day }) {
+export function HistoryDayCard(historyDay) {
+  const { place, history, day } = historyDay;
   const { colors } = useTheme();
+  const units = useUnits();
   const send = useSend();
+  const list = useBrowsing((state) => state.visit?.list);
+  const { earlier, later } = daysBeside(history, day.stormDay, list);
   const goBack = () => send('historyResumed');
-  const row = day.hail ?? { reports: [], max5: null };
   // In a browser that key is Escape, which would fire for an open sheet as well.
   useBackKey(useIsFocused() && Platform.OS === 'android' ? goBack : null);
-  const facts = [
-    countOf(row.reports.length, `${row.preliminary ? 'preliminary ' : ''}hail report`),
-  ];
   return (
-    <ScrollView
+    <View
       role="region"
       aria-label="Storm day"
       style={[styles.card, { backgroundColor: colors.raised }]}
-      contentContainerStyle={styles.content}
     >
-      <Heading kind="row">{place.label}</Heading>
-      <Text kind="caption" tone="muted">
-        {facts.filter(Boolean).join(' · ')}
-      </Text>
-      {row.max5 !== null && (
-        <Text kind="caption" tone="muted">
-          Largest: {largestWords(row)}
-        </Text>
-      )}
-      <Button
-        title="Back to hail history"
-        icon={ChevronLeftIcon}
-        small
-        onPress={goBack}
-        style={styles.back}
-      />
-    </ScrollView>
+      <ScrollView aria-live="polite" style={styles.facts}>
+        <Heading kind="label" bold numberOfLines={1}>
+          {place.label}
+        </Heading>
+        {dayLines(historyDay, units).map((line) => (
+          <Text key={line} kind="caption" tone="muted">
+            {line}
+          </Text>
+        ))}
+      </ScrollView>
+      <View style={styles.actions}>
+        <DayStep title="Earlier" icon={ChevronLeftIcon} place={place} stormDay={earlier} />
+        <Button title="Back to hail history" small onPress={goBack} style={styles.back} />
+        <DayStep title="Later" icon={ChevronRightIcon} place={place} stormDay={later} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...FLOATING_SHADOW, flexGrow: 0, borderRadius: RADIUS.card },
-  content: { gap: 2, padding: 16 },
-  back: { marginTop: 10 },
+  card: { ...FLOATING_SHADOW, flexShrink: 1, gap: 8, padding: 12, borderRadius: RADIUS.card },
+  facts: { flexGrow: 0, paddingHorizontal: 6 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  back: { flex: 1 },
 });

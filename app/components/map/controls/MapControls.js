@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../../core/dates.js';
+import { joined } from '../../../../core/history/dayWords.js';
 import { OUTER_RING_MI } from '../../../../core/history/rows.js';
 import { narrowingLabel, periodLabel, statesLabel } from '../../../../core/map/filter.js';
 import { useBrowsing, useIsDoing, useSend } from '../../../context/BrowsingContext';
@@ -33,8 +34,6 @@ export function MapControls({ onFilter }) {
     </View>
   );
 }
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 function FilterPill({ filter, onPress }) {
   const { colors } = useTheme();

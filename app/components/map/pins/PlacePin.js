@@ -6,9 +6,14 @@ import { MapMarker } from '../../canvas/overlays';
 
 const SIZE = 44;
 const DROP = 'M22 43C17 34 8 27 8 16a14 14 0 0 1 28 0c0 11-9 18-14 27Z';
+const HEAD = 'M13 16a9 9 0 0 1 18 0a9 9 0 0 1-18 0Z';
+const HEAD_Y = 16;
 
-/** The searched place. It is no blue, so that it is never taken for a report. */
-export function PlacePin({ place }) {
+/**
+ * The searched place. It is no blue, so that it is never taken for a report. Among a day's reports
+ * it `isSmall`: only its head, on the spot and under them.
+ */
+export function PlacePin({ place, isSmall }) {
   const { colors, isDark } = useTheme();
   const send = useSend();
   const { open } = useOpenHistory(place);
@@ -16,23 +21,23 @@ export function PlacePin({ place }) {
   const isVisiting = useBrowsing((state) => state.visit !== null);
   return (
     <MapMarker
-      key={String(isDark)}
+      key={`${isDark} ${isSmall}`}
       point={place}
       width={SIZE}
-      anchorY={SIZE}
-      zIndex={30}
+      anchorY={isSmall ? HEAD_Y : SIZE}
+      zIndex={isSmall ? 1 : 30}
       label={`Pin at ${place.label}`}
       onPress={() => (isVisiting ? send('historyResumed') : open())}
     >
       <Svg width={SIZE} height={SIZE}>
         <Path
-          d={DROP}
+          d={isSmall ? HEAD : DROP}
           fill={isDark ? colors.accent : colors.text}
           stroke={colors.page}
           strokeWidth={2}
           strokeLinejoin="round"
         />
-        <Circle cx={22} cy={16} r={5} fill={colors.page} />
+        <Circle cx={22} cy={HEAD_Y} r={isSmall ? 3 : 5} fill={colors.page} />
       </Svg>
     </MapMarker>
   );

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RINGS_MI } from '../../../../core/geo.js';
+import { reportsOfDay } from '../../../../core/map/dayPins.js';
 import { ringLabelPoint } from '../../../../core/map/ringLabels.js';
 import { placeKeyPoint } from '../../../../core/place.js';
 import { useTheme } from '../../../context/ThemeContext';
@@ -20,7 +21,7 @@ export function Rings({ place, day }) {
         fill={`${colors.accent}0F`}
       />
       <MapMarker
-        point={ringLabelPoint(center, miles, day.hail?.reports ?? [])}
+        point={ringLabelPoint(center, miles, reportsOfDay(day))}
         height={20}
         label={`${miles}-mile ring`}
       >
