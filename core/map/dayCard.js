@@ -4,6 +4,7 @@ import { coveredDays } from '../history/days.js';
 import { hailReportWords, windLines } from '../history/dayWords.js';
 import { estimateWords, pinWords, radarWords } from '../history/radarWords.js';
 import { NEARBY } from '../history/words.js';
+import { FIRST_RADAR_DAY } from '../radarHail.js';
 import { isWithin } from '../ranges.js';
 import { countOf } from '../units.js';
 
@@ -16,7 +17,9 @@ function hailLine({ hail }, isCovered, units) {
   return `${count}${reports.length > 1 ? ', largest' : ':'} ${largest}`;
 }
 
-function radarLine({ radar }, isCovered, { place, units }) {
+function radarLine({ stormDay, radar }, isCovered, { place, units }) {
+  // The swath's key says so.
+  if (stormDay < FIRST_RADAR_DAY) return null;
   if (radar) return `Radar: ${radarWords(radar, { place, units })}`;
   return `Radar: ${isCovered ? `${estimateWords(null, units)} ${pinWords(place)}` : 'not available'}`;
 }
@@ -28,7 +31,7 @@ export function dayLines({ place, history, day }, units) {
     hailLine(day, isWithin(covered.hail, day.stormDay), units),
     radarLine(day, isWithin(covered.radar, day.stormDay), { place, units }),
     ...(day.wind ? windLines(day.wind, units) : []),
-  ];
+  ].filter(Boolean);
 }
 
 /** The storm days on either side of one, in a history's `list` of "hail" or "wind". */

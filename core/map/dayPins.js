@@ -1,6 +1,7 @@
 // One day's reports around a place. None is gathered into a cluster, since each must show its size.
 import { RADIANS } from '../geo.js';
-import { pointToward, shifted, worldPixels, worldX, worldY } from '../mercator.js';
+import { OUTER_RING_MI } from '../history/rows.js';
+import { pixelsBetween, pointToward, shifted, worldPixels, worldX, worldY } from '../mercator.js';
 import { TYPE_NAMES } from '../reportTypes.js';
 import { magnitudeOf, pinRadius } from './reportPins.js';
 
@@ -11,8 +12,10 @@ const THUMB_PX = 44;
 /** The place's own dot. */
 const PLACE_BOX = { left: -10, right: 10, top: -10, bottom: 10 };
 const STEP_PX = 8;
-// Degrees off the direction that leads away from the place.
-const TURNS = [0, 30, -30, 60, -60, 90, -90, 120, -120, 150, -150, 180];
+// Degrees off the direction that leads away from the place. Sideways keeps a pin in its ring.
+const TURNS = [90, -90, 60, -60, 120, -120, 30, -30, 150, -150, 0, 180];
+/** The view ends just past the outer ring, so a pin goes this far before it looks out there. */
+const FARTHEST_INSIDE_PX = 120;
 
 /** Hail first, and each kind nearest first. */
 export const reportsOfDay = ({ hail, wind }) => [
@@ -47,12 +50,14 @@ const overlap = (a, b) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
 /** The nearest position to `x`, `y` where a box of that size covers none of `taken`. */
-function freePosition({ x, y }, { radius, width, height }, taken) {
+function freePosition({ x, y }, { radius, width, height }, { taken, ringPx }) {
   const outward = Math.atan2(y, x);
   for (let away = 0; ; away += STEP_PX) {
     for (const turn of TURNS) {
       const angle = outward + turn * RADIANS;
       const at = { x: x + away * Math.cos(angle), y: y + away * Math.sin(angle) };
+      const isOutside = Math.max(Math.abs(at.x), Math.abs(at.y)) > ringPx;
+      if (isOutside && away > 0 && away <= FARTHEST_INSIDE_PX) continue;
       const [left, top] = [at.x - width / 2, at.y - radius];
       const box = { left, top, right: left + width, bottom: top + height };
       if (!taken.some((other) => overlap(box, other))) return { ...at, box, isMoved: away > 0 };
@@ -66,6 +71,7 @@ function freePosition({ x, y }, { radius, width, height }, taken) {
  */
 export function dayPins(reports, { place, zoom, units }) {
   const scale = worldPixels(zoom);
+  const ringPx = pixelsBetween(place, pointToward(place, OUTER_RING_MI, 90), zoom);
   const taken = [PLACE_BOX];
   return reports.map((report) => {
     const { lat, lon } = spotOf(report, place);
@@ -73,7 +79,10 @@ export function dayPins(reports, { place, zoom, units }) {
       x: (worldX(lon) - worldX(place.lon)) * scale,
       y: (worldY(lat) - worldY(place.lat)) * scale,
     };
-    const { x, y, box, isMoved } = freePosition(wanted, taggedSize(report, units), taken);
+    const { x, y, box, isMoved } = freePosition(wanted, taggedSize(report, units), {
+      taken,
+      ringPx,
+    });
     taken.push(box);
     const movedFrom = isMoved ? { lat, lon } : null;
     return { key: report.id, ...shifted(place, x, y, zoom), count: 1, report, movedFrom };

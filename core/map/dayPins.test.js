@@ -44,6 +44,13 @@ test('no pin covers another or the place, and a moved one knows its spot', () =>
   }
 });
 
+test('a crowd at the outer ring stays in view', () => {
+  const edge = pointToward(HOUSE, 4.9, 270);
+  for (const pin of pinsOf(historyRow(DAY, Array(6).fill(edge)).reports)) {
+    assert.ok(pin.lon >= pointToward(HOUSE, 5, 270).lon);
+  }
+});
+
 test('a pin with room stays on its spot', () => {
   assert.equal(pinsOf(historyRow(DAY).reports)[0].movedFrom, null);
 });

@@ -11,7 +11,10 @@ export function useHistoryRoute() {
   const { isWide } = useLayout();
   const isOnTop = useIsDoing('history') && !isWide;
   const follow = useEffectEvent(() => {
-    const isThere = navigation.getState().routes.some(({ name }) => name === 'History');
+    const isThere = navigation
+      .getParent()
+      .getState()
+      .routes.some(({ name }) => name === 'History');
     if (isOnTop && !isThere) navigation.navigate('History');
     if (!isOnTop && isThere) openMap();
   });

@@ -14,12 +14,7 @@ export function Rings({ place, day }) {
   const center = placeKeyPoint(place);
   return RINGS_MI.map((miles) => (
     <Fragment key={`${miles} ${isDark}`}>
-      <MapCircle
-        center={center}
-        radiusMi={miles}
-        stroke={colors.accent}
-        fill={`${colors.accent}0F`}
-      />
+      <MapCircle center={center} radiusMi={miles} stroke={colors.accent} />
       <MapMarker
         point={ringLabelPoint(center, miles, reportsOfDay(day))}
         height={20}
