@@ -72,9 +72,9 @@ export function openMesh(surroundings, services) {
       await updateRunningDay();
     },
 
-    /** Makes swaths for the sample storms that the archive has by now. */
+    /** Makes swaths for the sample storms as far as the archive has made them. */
     loadSample() {
-      const now = clock();
+      const now = Math.min(clock(), Date.parse(services.archive.coverage().updatedAt));
       const { gaps, through } = answers.coverage();
       const from = [gaps[0]?.from, through].filter(Boolean).sort()[0] ?? FIRST_RADAR_DAY;
       const reports = services.archive
