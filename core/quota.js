@@ -68,6 +68,8 @@ export function afterLookup(quota, place, today) {
   return { ...including(current, place), used: current.used + 1 };
 }
 
-/** A lookup that was used on `standIn` also covers the `place` that the app then found for it. */
-export const withLookupMoved = (quota, standIn, place) =>
-  hasAddress(quota, standIn) && !place.placedBy ? including(quota, place) : quota;
+/** A lookup that was used on `standIn` also covers the `house` that the app then found for it. */
+export const withLookupMoved = (quota, standIn, house) =>
+  standIn.standIn && hasAddress(quota, standIn) && !hasAddress(quota, house)
+    ? including(quota, house)
+    : quota;

@@ -15,6 +15,12 @@ export const recentIdOf = (place) => addressIdOf(place) ?? `${placeKey(place)} $
 
 export const historyKeysOf = (entry) => [placeKey(entry), ...entry.formerKeys];
 
+function withHistoriesOf(entry, others) {
+  const keys = new Set([...entry.formerKeys, ...others.flatMap(historyKeysOf)]);
+  keys.delete(placeKey(entry));
+  return { ...entry, formerKeys: [...keys] };
+}
+
 /** Whether `place` is the house that `standIn` stood in for, named perhaps more fully. */
 function isHouseOf(standIn, place) {
   if (!standIn.standIn || place.standIn || !isFinerThan(standIn, place)) return false;
@@ -25,8 +31,10 @@ function isHouseOf(standIn, place) {
 }
 
 /** Whether a recent is for the same address as `place`. */
-export const isRecentOf = (entry, place) =>
-  entry.id === recentIdOf(place) || isHouseOf(entry.origin ?? entry, place);
+export function isRecentOf(entry, place) {
+  const [kept, asked] = [entry.origin ?? entry, place.origin ?? place];
+  return entry.id === recentIdOf(place) || isHouseOf(kept, asked) || isHouseOf(asked, kept);
+}
 
 /** A search result or, where the user has moved it or it was once found better, that recent. */
 export const pinFor = (recents, result) =>
@@ -39,29 +47,26 @@ export const pinFor = (recents, result) =>
 export function withRecent(recents, place, now, replacing) {
   const isReplaced = (entry) =>
     isRecentOf(entry, place) || (replacing && entry.id === recentIdOf(replacing));
-  const keys = new Set(recents.filter(isReplaced).flatMap(historyKeysOf));
-  keys.delete(placeKey(place));
-  const entry = {
+  const searched = {
     ...place,
     id: recentIdOf(place),
     searchedAt: new Date(now).toISOString(),
-    formerKeys: [...keys],
+    formerKeys: [],
   };
+  const entry = withHistoriesOf(searched, recents.filter(isReplaced));
   return [entry, ...recents.filter((each) => !isReplaced(each))].slice(0, MAX_RECENTS);
 }
 
-/** Undoes the change from `before` to `after`, but for what has been searched again since. */
+/** Undoes the change from `before` to `after`. What has been searched again since keeps its new pin. */
 export function withUndone(recents, before, after) {
   const added = recents.filter((entry) => after.includes(entry) && !before.includes(entry));
   const undone = recents.filter((entry) => !added.includes(entry));
-  const [home] = before.filter((entry) => !after.includes(entry));
-  before.forEach((entry, index) => {
-    if (after.includes(entry) || undone.some(({ id }) => id === entry.id)) return;
-    // What was saved for the pin that is being taken back stays with its recent.
-    const keys = entry === home ? added.flatMap(historyKeysOf) : [];
-    const formerKeys = [...new Set([...entry.formerKeys, ...keys])];
-    undone.splice(index, 0, { ...entry, formerKeys });
-  });
+  for (const gone of before.filter((entry) => !after.includes(entry))) {
+    const at = undone.findIndex((entry) => isRecentOf(entry, gone));
+    const takenBack = added.filter((entry) => entry.formerKeys.includes(placeKey(gone)));
+    if (at >= 0) undone[at] = withHistoriesOf(undone[at], [gone]);
+    else undone.splice(before.indexOf(gone), 0, withHistoriesOf(gone, takenBack));
+  }
   return undone.slice(0, MAX_RECENTS);
 }
 

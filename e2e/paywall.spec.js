@@ -48,24 +48,44 @@ test('a failed purchase says so, and Close returns to the free plan', async ({
   await expect(button(page, /Free plan/)).toBeVisible();
 });
 
-test('closing during a slow purchase grants Pro and opens nothing', async ({
+test('a slow trial that is started twice is one purchase, and closing opens nothing', async ({
   page,
   serve,
   openApp,
 }) => {
+  await page.clock.install();
   await openApp(await serve(), { records: { 'billing-mode': 'slow' } });
-  await askForRoofPitch(page);
-  await button(page, /free trial/).click();
-  await expect(button(page, /free trial/)).toBeDisabled();
-  await button(page, 'Close').click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await openTab(page, 'Dashboard');
+  for (let times = 0; times < 2; times += 1) {
+    await button(page, /Roof Pitch/).click();
+    await page.clock.runFor(300);
+    await button(page, /free trial/).click();
+    await page.clock.runFor(300);
+    await expect(button(page, /free trial/)).toBeDisabled();
+    await button(page, 'Close').click();
+  }
+  await page.clock.runFor(5000);
+  await page.clock.resume();
   await openTab(page, 'Profile');
   await expect(button(page, /Pro trial/)).toBeVisible();
   await expect(heading(page, 'Profile')).toBeVisible();
 });
 
-test('Restore says when there is nothing to restore', async ({ page, serve, openApp }) => {
+test('Restore says when there is nothing to restore, and that covers no control', async ({
+  page,
+  serve,
+  openApp,
+}) => {
   await openApp(await serve());
   await openTab(page, 'Profile');
+  await button(page, /Free plan/).click();
   await button(page, 'Restore purchase').click();
   await expect(page.getByText('No active subscription was found.')).toBeVisible();
+  const [toast, close] = await Promise.all([
+    button(page, 'Dismiss message').boundingBox(),
+    button(page, 'Close').boundingBox(),
+  ]);
+  expect(close.y).toBeGreaterThanOrEqual(toast.y + toast.height);
 });

@@ -1,5 +1,7 @@
+import { writeNceiFolder } from '../testing/stormFiles.js';
 import { addrfeatPath, addrfeatZip, writeAddrfeatZip } from '../testing/streetFiles.js';
 import { button, expect, expectAccessible, test } from './support/fixtures.js';
+import { answer, historyButton } from './support/history.js';
 import { placeCard, searchField, searchFor } from './support/search.js';
 
 const ADDRESS = '412 Maple St, Norman, OK 73069';
@@ -37,17 +39,20 @@ async function serveDownloading(serve, standIn) {
     [addrfeatPath('40027')]: (request, response) =>
       released.then(() => response.end(addrfeatZip())),
   });
-  return { ...(await serve(['--upstream', census.url])), release };
+  return {
+    ...(await serve(['--upstream', census.url, '--import', writeNceiFolder([{}])])),
+    release,
+  };
 }
 
 async function chooseStandIn(page) {
-  await searchField(page).fill(ADDRESS);
+  await searchField(page).fill(`Pat Example 405-555-0142 ${ADDRESS}`);
   await button(page, /Still looking for the house/).tap();
   await expect(placeCard(page)).toContainText('Center of the ZIP code');
-  await expect(placeCard(page)).toContainText('Looking for the house');
+  await expect(placeCard(page)).toContainText('Its streets are on their way');
 }
 
-test('a stand-in and its recent become the address once its streets arrive', async ({
+test('a stand-in and its recent become the address once its streets arrive, for one lookup', async ({
   page,
   serve,
   standIn,
@@ -57,12 +62,17 @@ test('a stand-in and its recent become the address once its streets arrive', asy
   await openApp(server);
   await chooseStandIn(page);
   await expectAccessible(page);
+  await historyButton(page).tap();
+  await expect(page.getByText(`In place of ${ADDRESS}. Streets on their way.`)).toBeVisible();
+  await expect(page.getByText('2 lookups left today', { exact: true })).toBeVisible();
   server.release();
+  await button(page, /^Back$/).tap();
   await expect(placeCard(page)).toContainText('Street address');
+  await expect(historyButton(page)).toContainText('Free to reopen · 2 lookups left today');
   expect(await recents(page)).toMatchObject([{ label: ADDRESS, precision: 'address' }]);
 });
 
-test('the list asks again while streets download, and a moved pin stays put', async ({
+test('a moved stand-in takes the address alone, and a search finds it again', async ({
   page,
   serve,
   standIn,
@@ -77,13 +87,52 @@ test('the list asks again while streets download, and a moved pin stays put', as
   await button(page, 'Set pin').tap();
   await expect(placeCard(page)).toContainText('Placed by hand');
 
-  await searchField(page).fill(ADDRESS);
-  await expect(button(page, /Still looking for the house/)).toBeVisible();
   server.release();
-  await expect(button(page, /^412 Maple St Norman, OK 73069$/)).toBeVisible();
-  await button(page, 'Close search').tap();
+  await expect
+    .poll(
+      async () => (await (await fetch(`${server.url}/geocode?q=${ADDRESS}`)).json())[0].precision,
+    )
+    .toBe('address');
+  await searchFor(page, ADDRESS);
   await expect(placeCard(page)).toContainText('Placed by hand');
+  expect(JSON.stringify(await page.evaluate(() => ({ ...localStorage })))).not.toMatch(
+    /Example|555-/,
+  );
   expect(await recents(page)).toMatchObject([{ label: ADDRESS, precision: 'point' }]);
+});
+
+test("Undo gives back a moved pin with its history, and a town's nudged pin is one recent", async ({
+  page,
+  context,
+  serve,
+  openApp,
+}) => {
+  async function nudge() {
+    const { x, y } = await startMoving(page);
+    await page.touchscreen.tap(x + 60, y + 40);
+    await pixelsOff(page).toBeGreaterThan(70);
+    await button(page, 'Set pin').tap();
+    await expect(placeCard(page)).toContainText('Placed by hand');
+  }
+  await openApp(await serve(['--import', writeAddrfeatZip(), '--import', writeNceiFolder([{}])]));
+  await searchFor(page, 'Moore OK');
+  for (let times = 0; times < 3; times += 1) await nudge();
+  expect((await recents(page)).map(({ label }) => label)).toEqual([
+    'Pin near Moore, OK',
+    'Moore, OK',
+  ]);
+
+  await searchFor(page, ADDRESS);
+  await historyButton(page).tap();
+  await expect(answer(page)).toContainText('1.00 in');
+  await button(page, /^Back$/).tap();
+  await nudge();
+  await expect(historyButton(page)).toContainText('Uses 1 of 2 lookups');
+  await button(page, 'Undo').tap();
+  await expect(placeCard(page)).toContainText('Street address');
+  await context.setOffline(true);
+  await historyButton(page).tap();
+  await expect(answer(page)).toContainText('1.00 in');
 });
 
 for (const viewport of [

@@ -46,9 +46,9 @@ function undoable(edit) {
 }
 
 function withPlace(recents, place, replacing) {
-  const standIns = recents.filter((entry) => entry.standIn && isRecentOf(entry, place));
-  for (const standIn of replacing?.standIn ? [replacing, ...standIns] : standIns) {
-    quotaRecord.update((quota) => withLookupMoved(quota, standIn, place));
+  const former = [replacing, ...recents.filter((entry) => isRecentOf(entry, place))];
+  for (const pin of former.filter(Boolean)) {
+    quotaRecord.update((quota) => withLookupMoved(quota, pin.origin ?? pin, place.origin ?? place));
   }
   return withRecent(recents, place, Date.now(), replacing);
 }

@@ -25,9 +25,16 @@ export async function openHistoryOf(page, place) {
 
 /** Every row of the table, or that of `date`, as in "May 3, 2024". */
 export const historyRows = (page, date = '\\w+ \\d+, \\d{4}') =>
-  button(page, new RegExp(`^${date} .*within 5 miles`));
+  button(page, new RegExp(`^${date}\\b.* within 5 miles`));
 
-export const dateField = (page) => page.getByRole('textbox', { name: 'Find a date' });
+export const questionField = (page) => page.getByRole('textbox', { name: 'Date or period' });
+
+export const answer = (page) => page.getByRole('region', { name: 'Answer' });
+
+export async function ask(page, text) {
+  await questionField(page).fill(text);
+  await questionField(page).press('Enter');
+}
 
 /** The text of each page of the PDF that Chromium prints from `html`. */
 export async function printedPages(context, html) {

@@ -17,7 +17,7 @@ function Figure({ inches, isEstimate, word, value, unit, name }) {
           {value}
           <Text
             kind="hero"
-            tone={isEstimate ? 'muted' : 'accent'}
+            tone={isEstimate ? 'muted' : 'accentText'}
             style={styles.small}
           >{` ${unit}`}</Text>
         </Text>

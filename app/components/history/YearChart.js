@@ -31,15 +31,16 @@ function Column({ facts, most, isAsked, onAsk }) {
   return (
     <Press
       haptic
-      aria-label={spoken(facts)}
       onPress={() => onAsk(isAsked ? null : yearQuestion(year))}
       style={[styles.column, isAsked && { backgroundColor: colors.tint }]}
     >
-      <Figure tone={hasGap ? 'caution' : 'text'}>
-        {hasGap ? `${count > 0 ? `${count}+` : '?'}` : count}
-      </Figure>
-      <View style={[styles.bar, look]} />
-      <Figure tone={isAsked ? 'accentText' : 'muted'}>’{String(year).slice(2)}</Figure>
+      <View role="img" aria-label={spoken(facts)} style={styles.year}>
+        <Figure tone={hasGap ? 'caution' : 'text'}>
+          {hasGap ? `${count > 0 ? `${count}+` : '?'}` : count}
+        </Figure>
+        <View style={[styles.bar, look]} />
+        <Figure tone={isAsked ? 'accentText' : 'muted'}>’{String(year).slice(2)}</Figure>
+      </View>
     </Press>
   );
 }
@@ -65,15 +66,8 @@ export function YearChart({ years, question, onAsk }) {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
-  column: {
-    flex: 1,
-    minWidth: 0,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 2,
-    paddingVertical: 2,
-    borderRadius: 8,
-  },
+  column: { flex: 1, minWidth: 0, justifyContent: 'flex-end', paddingVertical: 2, borderRadius: 8 },
+  year: { alignItems: 'center', gap: 2 },
   bar: { width: '58%', maxWidth: 22, borderRadius: 3 },
   incomplete: { borderWidth: 1.5, borderStyle: 'dashed' },
   figure: { fontSize: 11, lineHeight: 14 },

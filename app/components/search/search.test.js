@@ -104,7 +104,7 @@ test('a paste is asked as one line, and too long a one is explained and kept', a
   const geocode = jest.fn(() => [HOUSE]);
   await renderApp({ routes: { '/geocode': geocode } });
   type('x'.repeat(1501));
-  await screen.findByText(/1501 characters/);
+  await screen.findByText(/1,501 characters/);
   expect(field()).toHaveDisplayValue('x'.repeat(1501));
   type('412 Maple St\r\nNorman  OK\n');
   await findRow('412 Maple St');
@@ -193,7 +193,7 @@ test('recents survive a restart with no server, and a removal can be undone', as
   await press('Remove Wichita, KS');
   expect(await savedLabels()).toEqual([NORMAN.label, FALLS.label]);
   await press('Undo');
-  await findRow('Wichita Kansas');
+  await screen.findByRole('button', { name: 'Remove Wichita, KS' });
   expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label, FALLS.label]);
   fireEvent.press(await findRow('Wichita Falls'));
   await cardSays('Wichita Falls');

@@ -4,9 +4,9 @@ import { useIsDoing } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useLayout } from '../../context/useLayout';
 
-/** Keeps the History screen on top of the Map for as long as the history is being read there. */
+/** For the Map tab: keeps the History screen on top of it for as long as the history is being read. */
 export function useHistoryRoute() {
-  const navigation = useNavigation();
+  const stack = useNavigation().getParent();
   const { openMap } = useMapCamera();
   const { isWide } = useLayout();
   const isOnTop = useIsDoing('history') && !isWide;
@@ -15,7 +15,7 @@ export function useHistoryRoute() {
       .getParent()
       .getState()
       .routes.some(({ name }) => name === 'History');
-    if (isOnTop && !isThere) navigation.navigate('History');
+    if (isOnTop && !isThere) stack.navigate('History');
     if (!isOnTop && isThere) openMap();
   });
   useEffect(() => void follow(), [isOnTop]);

@@ -14,20 +14,28 @@ export function useOpenHistory(place) {
   const { costOf } = useLookups();
   const hasSavedCopy = Boolean(useSavedHistory(place));
   const isVisiting = useBrowsing((state) => state.visit !== null);
-  const costWith = (signal, latest) =>
-    costOf({ place, hasSavedCopy, server: signal?.isError ? 'failed' : 'unasked', ...latest });
+  const costWith = (known) => costOf({ place, hasSavedCopy, ...known });
+  const asOffline = ({ isError }) => (isError ? { server: 'failed' } : {});
 
-  const turnsOnSignal = hasSavedCopy && costWith() === 'locked';
-  const signal = useQuery({ ...signalQuery, enabled: turnsOnSignal && !isVisiting });
+  // Only a saved copy with no lookups left turns on whether the server can be reached.
+  const isWatching = hasSavedCopy && costWith() === 'locked' && !isVisiting;
+  const signal = useQuery({ ...signalQuery, enabled: isWatching });
+  const cost = costWith(isWatching && asOffline(signal));
 
-  async function open() {
-    const start = (cost) => send('historyOpened', { place, openedAt: Date.now(), cost });
+  async function costNow() {
     const latest = { quota: await quotaRecord.load(), today: deviceDateOf(Date.now()) };
-    const isPromised = signal.isError && !isVisiting;
-    const cost = costWith(turnsOnSignal && !isPromised ? await signal.refetch() : signal, latest);
-    if (cost === 'locked') openPaywall(NO_LOOKUPS, () => start('lookup'));
-    else start(cost);
+    if (costWith(latest) !== 'locked' || !hasSavedCopy) return costWith(latest);
+    return cost === 'savedCopy'
+      ? cost
+      : costWith({ ...latest, ...asOffline(await signal.refetch()) });
   }
 
-  return { cost: costWith(signal), open };
+  async function open() {
+    const start = (agreed) => send('historyOpened', { place, openedAt: Date.now(), cost: agreed });
+    const due = await costNow();
+    if (due === 'locked') openPaywall(NO_LOOKUPS, () => start('lookup'));
+    else start(due);
+  }
+
+  return { cost, open };
 }
