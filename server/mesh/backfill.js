@@ -14,7 +14,7 @@ function sizeOf(days) {
   return megabytes < 950 ? `${megabytes} MB` : `${Number((megabytes / 1000).toFixed(1))} GB`;
 }
 
-/** Calls `onDay(stormDay, isLoaded)` for each in turn. One failure does not keep back the rest. */
+/** Calls `onDay(stormDay, isLoaded)` for each that is answered. One failure does not keep back the rest. */
 async function fetchDays(source, stormDays, onDay) {
   const download = (stormDay) =>
     source.download(dayFile(stormDay)).then(
@@ -30,7 +30,7 @@ async function fetchDays(source, stormDays, onDay) {
     failuresInARow = error ? failuresInARow + 1 : 0;
     if (failuresInARow > MOST_FAILURES_IN_A_ROW) break;
     if (index + AHEAD < stormDays.length) downloads.push(download(stormDays[index + AHEAD]));
-    onDay(stormDay, Boolean(bytes) && (await source.keep(dayFile(stormDay), bytes)));
+    if (!error) onDay(stormDay, bytes !== null && (await source.keep(dayFile(stormDay), bytes)));
   }
   if (failure) throw failure;
 }
@@ -48,13 +48,14 @@ export function createBackfill({ clock, log }, source, heldDays, since) {
 
   async function fetchWithProgress(stormDays) {
     const total = withCommas(stormDays.length);
-    if (!isSizeSaid) {
-      const size = sizeOf(stormDays.length);
-      log.info(`Radar hail: days to fetch: ${total}, about ${size}. --radar-since limits this.`);
-      isSizeSaid = true;
-    }
     let loaded = 0;
     await fetchDays(source, stormDays, (stormDay, isLoaded) => {
+      // Not before the source answers, so that a server with no network says only that.
+      if (!isSizeSaid) {
+        const size = sizeOf(stormDays.length);
+        log.info(`Radar hail: days to fetch: ${total}, about ${size}. --radar-since limits this.`);
+        isSizeSaid = true;
+      }
       work.left -= 1;
       if (!isLoaded) return;
       work.daysLoaded += 1;
