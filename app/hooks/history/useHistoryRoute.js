@@ -11,10 +11,7 @@ export function useHistoryRoute() {
   const { isWide } = useLayout();
   const isOnTop = useIsDoing('history') && !isWide;
   const follow = useEffectEvent(() => {
-    const isThere = navigation
-      .getParent()
-      .getState()
-      .routes.some(({ name }) => name === 'History');
+    const isThere = stack.getState().routes.some(({ name }) => name === 'History');
     if (isOnTop && !isThere) stack.navigate('History');
     if (!isOnTop && isThere) openMap();
   });
