@@ -1,5 +1,5 @@
 import { addDays, formatDate } from './dates.js';
-import { daysIn, isWithin, later, overlapOf, unionOf } from './ranges.js';
+import { daysIn, later, overlapOf, unionOf } from './ranges.js';
 import { FIRST_STORM_DAY } from './stormDay.js';
 import { withCommas } from './units.js';
 
@@ -20,15 +20,13 @@ export function coverageOn(coverage, stormDay) {
 /** The parts of the gaps that lie within a Range. */
 export const gapsWithin = ({ gaps }, range) => overlapOf(gaps, [range]);
 
-export const isInGap = ({ gaps }, day) => isWithin(gaps, day);
-
 const shortDate = (date) => formatDate(date, { short: true });
 
 /** "May 3, 2024", or "May 3, 2024 to Jun 1, 2024". */
 export const formatRange = ({ from, to }) =>
   from === to ? shortDate(from) : `${shortDate(from)} to ${shortDate(to)}`;
 
-export const GAP_MEANING = 'Any reports from then are missing here.';
+const GAP_MEANING = 'Any reports from then are missing here.';
 
 export const MOST_GAPS_NAMED = 2;
 

@@ -1,6 +1,7 @@
 import { MONTH_NAMES, addDays, addMonths, formatDate } from '../dates.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
 import { countOf } from '../units.js';
+import { shortDate } from './dayWords.js';
 import {
   LONGEST_TYPED_DATE,
   NO_YEAR,
@@ -14,9 +15,6 @@ import {
  * @typedef {{ from: string, to: string, label: string } | null} Question
  */
 
-export const LONGEST_QUESTION = LONGEST_TYPED_DATE;
-
-const shortDate = (date) => formatDate(date, { short: true });
 const startsMonth = (date) => date.endsWith('-01');
 const startsYear = (date) => date.endsWith('-01-01');
 const monthOf = (date) => `${MONTH_NAMES[date.slice(5, 7) - 1]} ${date.slice(0, 4)}`;
@@ -45,7 +43,7 @@ const COUNT_BACK = {
 };
 
 /** "Last 12 months", up to and with `today`. */
-export const recentQuestion = (count, unit, today) => ({
+const recentQuestion = (count, unit, today) => ({
   from: COUNT_BACK[unit](today, count),
   to: today,
   label: `Last ${countOf(count, unit)}`,
@@ -175,7 +173,8 @@ function read(text, today) {
  */
 export function readQuestion(text, today) {
   if (/^\s*(any( date)?)?\s*$/i.test(text)) return { question: null };
-  if (text.length > LONGEST_QUESTION) return { fault: 'That is too long for a date or a period.' };
+  if (text.length > LONGEST_TYPED_DATE)
+    return { fault: 'That is too long for a date or a period.' };
   const { from, to, label, fault } = read(text, today);
   return fault ? { fault } : { question: { from, to, label: label ?? labelOf({ from, to }) } };
 }

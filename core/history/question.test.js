@@ -52,7 +52,7 @@ test('names the cause when it cannot', () => {
     'since 2030': /in the future/,
     'before 2015': /record begins/,
     'last 0 days': /needs a length/,
-    'Tue June 13 2018': /is a Wednesday/,
+    'Tue June 13 2018 | Mon 6-Jun-2018 | Mon 6-6-2018': /is a Wednesday/,
     ['2018 '.repeat(17) + '1']: /too long/,
   };
   for (const [texts, cause] of Object.entries(faults)) {

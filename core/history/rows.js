@@ -1,17 +1,6 @@
 import { RINGS_MI, compassPoint } from '../geo.js';
 
-/**
- * @typedef {object} HistoryRow
- * @property {string} stormDay
- * @property {number | null} max1 the largest size within 1 mile; `max3` and `max5` likewise
- * @property {boolean} preliminary
- * @property {object[]} reports StormReports with `distanceMi` and `bearingDeg`, nearest first
- */
-
 export const OUTER_RING_MI = RINGS_MI.at(-1);
-
-/** The smallest ring that holds a report. */
-export const ringOf = (report) => RINGS_MI.find((ring) => report.distanceMi <= ring);
 
 /** "0.8 mi". Just past a ring it rounds up, so that it never reads as inside that ring. */
 export function formatDistance(miles) {
@@ -25,18 +14,10 @@ export function formatDistance(miles) {
 export const formatOffset = ({ distanceMi, bearingDeg }) =>
   `${formatDistance(distanceMi)} ${distanceMi < 0.05 ? 'away' : compassPoint(bearingDeg)}`;
 
-/** For each ring: its largest size, and whether it holds any report, with a size or not. */
+/** For each ring of a Day's `hail`: its largest size, and whether it holds any report, with a size or not. */
 export const ringsOf = (hail) =>
   RINGS_MI.map((ringMi) => ({
     ringMi,
     inches: hail?.[`max${ringMi}`] ?? null,
     hasReport: hail?.reports[0].distanceMi <= ringMi,
   }));
-
-/** The nearest of the day's largest reports; the nearest of all when none has a size. */
-export const largestReportOf = (row) =>
-  row.reports.find((report) => report.sizeIn === row.max5) ?? row.reports[0];
-
-/** The calendar dates on which the day's reports fell by local clocks, in order. */
-export const localDatesOf = (row) =>
-  [...new Set(row.reports.map((report) => report.localDate))].sort();

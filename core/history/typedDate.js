@@ -79,6 +79,7 @@ export function readDateParts(plain) {
 export function rangeOfParts({ year, month, day, weekday, fault }) {
   if (fault) return { fault };
   if (year === undefined) return { fault: NO_YEAR };
+  if (weekday && day === undefined) return { fault: NO_DAY };
   if (month === undefined) return { from: `${year}-01-01`, to: `${year}-12-31` };
   if (month < 1 || month > 12) return { fault: `There is no month ${month}. ${EXAMPLE}` };
   const date = dateFromParts(year, month, day ?? 1);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, formatDate, isDate, weekdayOf } from '../dates.js';
+import { dateQuestion, readQuestion } from './question.js';
 import { readTypedDate } from './typedDate.js';
 
 const SPELLINGS = `6/13/18 | 06/13/2018 | 06-13-2018 | 6.13.2018 | 6 13 2018 | 6–13–18 | 6 / 13 / 18
@@ -14,6 +15,7 @@ const SPELLINGS = `6/13/18 | 06/13/2018 | 06-13-2018 | 6.13.2018 | 6 13 2018 | 6
 test('reads each usual spelling', () => {
   for (const text of SPELLINGS.split(/[|\n]/)) {
     assert.deepEqual(readTypedDate(text), { date: '2018-06-13' }, text);
+    assert.deepEqual(readQuestion(text, '2025-01-01').question, dateQuestion('2018-06-13'), text);
   }
   assert.equal(readTypedDate('Sept 1st 2020').date, '2020-09-01');
   assert.equal(readTypedDate('August 1st 2pm, 2020').date, '2020-08-01');

@@ -28,7 +28,8 @@ const figureBlock = ({ word, value, unit, name, isEstimate }) => ({
 function ringsBlock({ kind, hail, cover }) {
   const cell = ({ ringMi, inches, dayCount }) => {
     const none = cover.hail.extent === 'full' ? 'no report' : 'incomplete data';
-    const found = kind === 'date' ? 'largest report' : countOf(dayCount, 'storm day');
+    const found =
+      kind === 'date' ? 'largest report' : `any size: ${countOf(dayCount, 'storm day')}`;
     const size = inches ? `${inches.toFixed(2)} in` : dayCount > 0 ? 'no size' : '—';
     const name = `${kind === 'date' ? '' : 'largest '}${withinWords(ringMi)}`;
     return markup`<div><span class="muted">${capitalized(name)}</span><b>${size}</b><span class="muted">${dayCount > 0 ? found : none}</span></div>`;
