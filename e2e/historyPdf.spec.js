@@ -17,7 +17,7 @@ import {
 import { writeMeshFolder } from '../testing/meshFiles.js';
 import { milesNorthOf, writeNceiFolder } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, test } from './support/fixtures.js';
-import { catchPrinting, openHistoryOf, printedPages, searched } from './support/history.js';
+import { ask, catchPrinting, openHistoryOf, printedPages, searched } from './support/history.js';
 
 test('acceptance 8: the PDF has the date, source, method, disclaimer and all rows', async ({
   page,
@@ -40,6 +40,7 @@ test('acceptance 8: the PDF has the date, source, method, disclaimer and all row
   await page.clock.install({ time: now });
   await openApp(server, { pro: true, records: searched(HOUSE) });
   await openHistoryOf(page, HOUSE);
+  await ask(page, '5/3/24');
   await button(page, 'Share PDF').click();
   await page.getByRole('textbox', { name: 'Claim number' }).fill('CLM77 <A&B>');
   await expectAccessible(page);
@@ -52,6 +53,8 @@ test('acceptance 8: the PDF has the date, source, method, disclaimer and all row
     '35.2226, -97.4395',
     'Street address. Estimated from the house numbers',
     'CLM77 <A&B>',
+    'Date asked about: May 3, 2024',
+    "Shading is radar's estimate",
     /Data fetched 2024-05-31 18:0\d UTC. Generated 2024-05-31 18:0\d UTC/,
     'NOAA NCEI Storm Events Database',
     'Final reports through May 30, 2024',

@@ -131,7 +131,7 @@ function rowsOf({ days }, found, radarDays) {
  * @property {'latest' | 'date' | 'period'} kind
  * @property {HailFacts} hail what was reported on the dates asked about, and `wind` likewise
  * @property {Day[]} radarDays those with an estimate that may be from those dates
- * @property {Day | null} largestRadar the one of them with the largest estimate at the pin
+ * @property {Day | null} largestRadar of those that make a row, if any, the largest at the pin
  * @property {Day[]} hailDays the rows of the hail table, and `windDays` of the wind list
  * @property {{ hail: Cover, wind: Cover, radar: Cover }} cover
  * @property {boolean} isFuture
@@ -173,6 +173,7 @@ export function answerOf(history, question, now) {
     radarDays,
     largestRadar: bestOf(
       radarDays,
+      isRadarDay,
       ({ radar }) => radar.atPin ?? 0,
       ({ radar }) => radar.max1,
     ),

@@ -122,6 +122,13 @@ test('with no question, large hail nearby leads, and else the next best', () => 
   );
 });
 
+test('a day that radar makes is not outranked by a weak one at the pin', () => {
+  const radar = [radarRow('2024-05-09', 0.6), radarRow('2024-05-03', null, 1.5)];
+  const question = rangeQuestion('2024-05-01', '2024-05-31');
+  const { largestRadar } = answerOf(historyWith({ radar }), question, FETCHED_AT);
+  assert.equal(largestRadar.stormDay, '2024-05-03');
+});
+
 test('the day of the fetch is whole only while it runs', () => {
   const coverAt = (now) => answerOf(historyWith(), dateQuestion('2025-06-01'), now).cover.hail;
   assert.equal(coverAt(FETCHED_AT).extent, 'full');

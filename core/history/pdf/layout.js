@@ -31,7 +31,11 @@ const WIDTHS = [
 ];
 const WIDEST = 1.3;
 const BOLDER = 1.1;
-const emsOf = (character) => WIDTHS.find(([group]) => group.test(character))?.[1] ?? WIDEST;
+const EMS_BY_CODE = Array.from(
+  { length: 256 },
+  (_, code) => WIDTHS.find(([group]) => group.test(String.fromCharCode(code)))?.[1],
+);
+const emsOf = (character) => EMS_BY_CODE[character.charCodeAt(0)] ?? WIDEST;
 
 /** How many lines `words` can take at most, in one of TYPE and a width in pixels. */
 export function linesFor(words, { size, bold }, width) {
