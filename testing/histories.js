@@ -1,7 +1,7 @@
 // Replies of /history, and Histories made of them, for tests of the rules, the screen and the PDF.
 import { addDays } from '../core/dates.js';
 import { RINGS_MI } from '../core/geo.js';
-import { historyOf as historyOfReply } from '../core/history/days.js';
+import { historyOf } from '../core/history/days.js';
 
 export const HOUSE = {
   label: '412 Maple St, Norman, OK',
@@ -62,12 +62,6 @@ export const manyRows = (count) =>
       })),
     ),
   );
-
-export const historyOf = (rows, coverage, fetchedAt = FETCHED_AT) => ({
-  rows,
-  coverage: { ...WHOLE_COVERAGE, ...coverage },
-  fetchedAt,
-});
 
 export const WHOLE_RADAR = { from: '2020-10-14', through: '2025-06-01', gaps: [] };
 
@@ -133,8 +127,8 @@ export const replyWith = ({
 
 /** The History of `replyWith(parts)`. */
 export const historyWith = ({ fetchedAt = FETCHED_AT, ...parts } = {}) =>
-  historyOfReply(replyWith(parts), fetchedAt);
+  historyOf(replyWith(parts), fetchedAt);
 
 /** A History as release 0.1.0 saved it: hail reports and their coverage alone. */
 export const hailOnlyHistory = (rows, coverage, fetchedAt = FETCHED_AT) =>
-  historyOfReply({ rows, coverage: { ...WHOLE_COVERAGE, ...coverage } }, fetchedAt);
+  historyOf({ rows, coverage: { ...WHOLE_COVERAGE, ...coverage } }, fetchedAt);
