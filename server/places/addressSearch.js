@@ -87,7 +87,6 @@ export function searchAddress(tables, span, house, near) {
   const candidates = findCandidates(tables, read.readings, {
     numbers: house.numbers,
     near,
-    isCut: span.isCut,
   });
   const placings = placingsOf(tables, read, candidates, house);
   const [best] = placings;
@@ -103,10 +102,11 @@ export function searchAddress(tables, span, house, near) {
   }
 
   // The number may belong to the street's name, as in "8 Mile Rd".
+  const number = house.text.toLowerCase().split(' ');
   const numbered = {
     ...span,
-    words: [house.text.toLowerCase(), ...span.words],
-    breaks: span.breaks.map((at) => at + 1),
+    words: [...number, ...span.words],
+    breaks: span.breaks.map((at) => at + number.length),
   };
   const streets =
     candidates.length === 0 && searchStreets(tables, numbered, near, { asTyped: true });

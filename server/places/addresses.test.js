@@ -36,6 +36,10 @@ const COUNTIES = {
     ['Lindsey St', { LFROMHN: 498, LTOHN: 400, RFROMHN: 499, RTOHN: 401 }],
     ['N 2870 E'],
     ['Duffy St'],
+    ["Krista's Way"],
+    ['66 1/2 Ave'],
+    ['Monroe Ct'],
+    ['Forest Rd 211'],
     ['Acres St', { ZIPL: null, ZIPR: null }],
     ['I- 35'],
     ['Duffy St'],
@@ -84,6 +88,14 @@ const CLEAR = [
     '412 Maple St 3E Norman OK',
     '412 Maple St, Norman, Cleveland County, OK',
     '412 Maple St Norman OK 730',
+    'Maple St 412, Norman, OK',
+    'Norman OK, 412 Maple St',
+    '412 Maple St, 73069 Norman',
+    '412 Maple St, Cleveland County, OK',
+    '412 Maple St, Cleveland Co., Oklahoma',
+    '412 MapleSt NormanOK',
+    '412 maple stnorman ok',
+    '412 maple st normanok',
   ],
   [inNorman('412B Maple St'), '412b maple st norman ok'],
   [inNorman('412 1/2 Maple St'), '412½ Maple St, Norman OK'],
@@ -124,6 +136,13 @@ const CLEAR = [
   [inNorman('412 Dr Martin Luther King Jr Blvd'), '412 MLK Blvd Norman OK'],
   [inNorman('412 Cañon Ct'), '412 canon court norman ok'],
   [inNorman('412 8 Mile Rd'), '412 Eight Mile Road Norman OK'],
+  [inNorman("412 Krista's Way"), '412 Krista S Way, Norman OK'],
+  [
+    inNorman('412 66 1/2 Ave'),
+    '412 66.5 Ave Norman OK',
+    '412 66th & 1/2 Ave Norman OK',
+    '412 66½ Ave 73069',
+  ],
   [inNorman('412 Acres St'), '412 Acres St Norman OK'],
   [
     MAPLE,
@@ -174,6 +193,8 @@ const UNSURE = [
     '412 mpale st norman ok',
     '412 mapple st norman ok',
     '412 maple stret norman ok',
+    '412 maple sst norman ok',
+    '412 maplest norman ok',
     '412 maple st nroman ok',
     '412 N Maple St Norman OK',
     '412 Maple St, Tulsa OK 73069',
@@ -187,6 +208,8 @@ const UNSURE = [
     '412 Maple St, Norman OK 13069',
   ],
   [inNorman('412 US Hwy 77'), '412 us highw', '412 hihgway 77 norman ok'],
+  [inNorman('412 W Gray St'), '412 W Gry St Norman OK'],
+  [inNorman('412 21st St NE'), '412 21sst St NE Norman OK'],
   [inNorman('413 Boyd St'), '413 Boyd St Norman OK'],
   ['10250 Co Rd 31200, Paris, TX 75462', '10250 CR 31200'],
 ];
@@ -218,6 +241,7 @@ const STAND_INS = [
   ['412 Grey St Norman OK', 'Norman, OK'],
   ['2412 Boyd St Norman OK', inNorman('Boyd St')],
   ['412 Maple St Moore OK', 'Moore, OK'],
+  ['412 Maple St, Tulsa County, OK', 'Tulsa, OK'],
   ['412 Maple St Norman AR', 'Norman, AR'],
   ['412 Maple St 73072', 'Norman, OK 73072'],
   ['412 Maple St, Dallas TX 73069', 'Norman, OK 73069'],
@@ -248,6 +272,7 @@ const ADDRESSES = [
   ['9 NW 23rd St, Moore, OK', '9 north west twenty-third street apt 3 moore ok'],
   ['9 Saint Johns Pkwy S, Moore, OK', "9 St. John's Parkway South, Moore, Oklahoma"],
   ['9 Co Rd 12, Moore, OK', '9 CR 12 Moore OK', '9 county road 12, moore ok'],
+  ['9 Elm Rd, Meagher County, MT', '9 elm road meagher co montana'],
   ['9 Ave B, Moore, OK', '9 avenue b moore ok'],
   ['9 McKinley Way, Moore, OK', '9 MCKINLEY WAY MOORE OK'],
   [inNorman('PO Box 412'), 'p.o. box 412 73069'],
@@ -259,6 +284,25 @@ for (const typings of ADDRESSES) {
     for (const text of typings) assert.equal(places.search(text)[0].address, typings[0], text);
   });
 }
+
+test('a spelled-out state is the state, with or without a town', () => {
+  const first = (text, near) => places.search(text, near)[0]?.label;
+  assert.equal(first('410 Broadway Cedar Rapids, Iowa'), 'Cedar Rapids, IA');
+  assert.equal(first('320 Broadway Hudson Falls New York'), 'Hudson Falls, NY');
+  assert.equal(first('868 Camino Real Spring Lake Park Minnesota'), 'Spring Lake Park, MN');
+  assert.equal(first('410 Oak Drive, Indiana'), undefined);
+  assert.equal(first('410 Oak Drive, Indiana', { lat: 40.6, lon: -79.2 }), 'Indiana, PA');
+  assert.equal(first('412 Maple St Oklahoma'), MAPLE);
+  assert.equal(first('412 Maple St North Carolina', NORMAN), undefined);
+});
+
+test('a corner is not searched, and its town stands in', () => {
+  const [{ label, standIn, address }] = places.search('Snelling and Grand St Paul');
+  assert.deepEqual(
+    [label, standIn, address],
+    ['Saint Paul, MN', true, 'Snelling & Grand, Saint Paul, MN'],
+  );
+});
 
 test('a town that the tables lack gives no house far from the map, or in another state', () => {
   const wichita = { lat: 37.7, lon: -97.3 };
@@ -345,6 +389,8 @@ test('a street without a house is a street, and stands in for nothing', () => {
   for (const [text, street] of [
     ['maple street norman ok', 'Maple St'],
     ['8 Mile Rd, Norman, OK', '8 Mile Rd'],
+    ['Monroe Ct, Norman, OK', 'Monroe Ct'],
+    ['Forest Rd 211, Norman, OK', 'Forest Rd 211'],
   ]) {
     const [{ label, precision, standIn, clear }] = places.search(text);
     assert.deepEqual(
@@ -382,12 +428,14 @@ test("searching for a street's or an address's label finds it first", () => {
 
 test('no string throws, stalls or gives a malformed result', { timeout: 60_000 }, () => {
   const words =
-    '412 12-14 1/2 n e ne st saint maple hwy us cr 77 apt # box po one first norman ok ct new york 73069 usa county of ( ) ° \' " , \n constructor __proto__'.split(
+    '412 12-14 1/2 n e ne st saint maple hwy us cr 77 apt # box po one first norman ok ct new york 73069 usa county of and in city zip https:// 35.2 -97.4 ( ) ° \' " , \n constructor __proto__'.split(
       ' ',
     );
   const text = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 200 }),
-    fc.array(fc.constantFrom(...words), { maxLength: 9 }).map((some) => some.join(' ')),
+    fc
+      .array(fc.constantFrom(...words), { maxLength: 14, size: 'max' })
+      .map((some) => some.join(' ')),
     fc
       .array(fc.constantFrom(...words, ' '), { minLength: 1, maxLength: 3 })
       .map((some) => some.join(' ').repeat(200).slice(0, 200)),

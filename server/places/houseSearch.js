@@ -1,13 +1,20 @@
 // Which of the numbers in a text is the house: the street tables judge between them.
 import { searchAddress } from './addressSearch.js';
-import { houseLinesIn } from './query/houseLines.js';
-import { isLocated, spansOf } from './query/spans.js';
+import { houseLinesIn } from './query/paste/houseLines.js';
+import { isLocated, spansOf } from './query/paste/spans.js';
+import { splitsOf } from './query/streetName.js';
 import { distinct, unconfirmed } from './results.js';
 
 const MOST_LINES = 4;
 
+/** Whether the number after a street is a part of its name, as in "Forest Rd 211". */
+const numbersItsStreet = ({ store }, { query }, { from, numberAt }) =>
+  numberAt !== undefined &&
+  splitsOf(query.words.slice(from, numberAt + 1)).some(({ core }) => store.hasCore(core));
+
 /** What the likeliest end of a line finds; an empty list if none finds anything. */
 function searchLine(tables, text, lines, line) {
+  if (numbersItsStreet(tables, text, line)) return [];
   for (const span of spansOf(text, lines, line)) {
     const found = searchAddress(tables, span, line.house, text.near);
     const isConfirmed = found.isInTables && (line.streetEnd || !found.isCorrected);
@@ -39,7 +46,7 @@ function winnersAmong(tables, text, lines, some) {
 /**
  * Separate addresses, such as a customer's and the office's, are all given in the order of the
  * text, and none is clear.
- * @param {import('./query/locality.js').Text} text
+ * @param {import('./query/paste/locality.js').Text} text
  * @returns {object[]} empty if the text names no house, or none that can be placed
  */
 export function searchHouses(tables, text) {

@@ -15,6 +15,9 @@ const GOALS = {
   town: 0.995,
   'town-typo': 0.99,
   zip: 0.995,
+  pasted: 0.98,
+  'state-last': 0.98,
+  reworded: 0.9,
 };
 const MOST_FALSELY_EXACT = 0.03;
 
@@ -26,7 +29,11 @@ test('real addresses, towns and ZIPs are found', { skip: withoutSharedData }, as
   for (const name of readdirSync(sharedData('streets')))
     await places.importFile(sharedData(`streets/${name}`));
 
-  const lines = readFileSync(sharedData('search/cases.jsonl'), 'utf8').trim().split('\n');
+  const lines = ['cases', 'messy'].flatMap((name) =>
+    readFileSync(sharedData(`search/${name}.jsonl`), 'utf8')
+      .trim()
+      .split('\n'),
+  );
   const cases = lines.map(JSON.parse).map((each) => {
     const [lat, lon] = each.near?.split(',').map(Number) ?? [];
     return {

@@ -1,14 +1,15 @@
 import { isInCoverageBox } from '../../core/geo.js';
 import { searchStreets } from './addressSearch.js';
+import { leastBy } from './gazetteer/grid.js';
 import { searchHouses } from './houseSearch.js';
 import { readEndings } from './query/ending.js';
-import { withLinksRead } from './query/links.js';
-import { readText } from './query/locality.js';
-import { withSpacePut } from './query/missingSpace.js';
+import { withLinksRead } from './query/paste/links.js';
+import { readText } from './query/paste/locality.js';
+import { withSpacePut } from './query/paste/missingSpace.js';
+import { spanOf } from './query/paste/spans.js';
+import { tidy } from './query/paste/tidy.js';
 import { findPoint } from './query/point.js';
-import { spanOf } from './query/spans.js';
 import { isPlainSuffix } from './query/streetName.js';
-import { tidy } from './query/tidy.js';
 import { splitWords } from './query/words.js';
 import { MAX_RESULTS, clearIf, pointResult, unconfirmed } from './results.js';
 import { searchTowns, searchZips } from './townSearch.js';
@@ -22,7 +23,7 @@ import { searchTowns, searchZips } from './townSearch.js';
  * @property {ReturnType<typeof import('./downloads/marks.js').createMarker>} markStreets
  */
 
-const ONLY_ZIP = /^\s*(?:(\d{1,5})|(\d{5})[ -]?\d{1,4})\s*$/;
+const ONLY_ZIP = /^\W*(?:(\d{1,5})|(\d{5})[ -]?\d{1,4})\W*$/;
 const NUMBERED = /\d|\bone\b/i;
 
 function townsNamed({ gazetteer }, { words }, near) {
@@ -37,8 +38,9 @@ const isOnlyTown = (query, towns) =>
 
 /** A street, a corner or a landmark, or a town among other words. */
 function searchWithoutHouse(tables, { query, localities, near }) {
-  const locality =
-    localities.find((each) => each?.isFirm) ?? localities.findLast((each) => each?.hasZip);
+  // The last, since "Monroe Ct" is a town too.
+  const firm = localities.filter((each) => each?.isFirm);
+  const locality = leastBy(firm, ({ end }) => -end) ?? localities.findLast((each) => each?.hasZip);
   const span = locality ? spanOf(query, 0, locality.start, locality) : query;
   const towns = townsNamed(tables, span, near);
   const isStreet = looksLikeStreet(span) && towns.length === 0;

@@ -1,5 +1,5 @@
 import { STATES } from '../../../core/states.js';
-import { oneEditApart } from './words.js';
+import { isStreetWord, oneEditApart } from './words.js';
 
 // Known so that they bind like any state, and find nothing.
 const NOT_COVERED = [
@@ -68,7 +68,8 @@ function* stateEndings(words, { end, zip, open }) {
     const whole = WHOLE_STATES.get(text);
     const states = whole ?? STARTED_STATES.get(text) ?? misspelledState(text);
     if (states && (whole || open || text.length > 2)) {
-      yield { end: at, zip, open: false, states, wholeState: Boolean(whole) };
+      const mayBeStreet = at === end - 1 && isStreetWord(text);
+      yield { end: at, zip, open: false, states, wholeState: Boolean(whole), mayBeStreet };
     }
   }
 }
@@ -80,6 +81,7 @@ function* stateEndings(words, { end, zip, open }) {
  * @property {string} [zip]
  * @property {string[]} [states] several while the state is half typed
  * @property {boolean} [wholeState]
+ * @property {boolean} [mayBeStreet] the state is also a suffix or a direction
  * @property {boolean} [endsInState] this reading takes for part of a name what could be a state
  * @property {boolean} open nothing follows the words before it, so the last may be half typed
  */

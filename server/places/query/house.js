@@ -1,4 +1,4 @@
-import { isStreetWord } from './streetPart.js';
+import { isStreetWord } from './words.js';
 
 /**
  * A house number is counted within its series: 3456 in "n12w" for Wisconsin's N12 W3456, 15 in

@@ -2,9 +2,10 @@ import { STATE_BY_CODE } from '../../../core/states.js';
 import { EXACT, STARTED } from '../gazetteer/nameIndex.js';
 import { townFits } from '../gazetteer/townNames.js';
 import { readEndings } from './ending.js';
-import { routeKind } from './routes.js';
+import { takesLongNumbers } from './routes.js';
+import { streetLength } from './streetEnds.js';
 import { isPlainSuffix, looksComplete } from './streetName.js';
-import { isStreetWord, streetLength, streetsIn } from './streetPart.js';
+import { streetsIn } from './streetPart.js';
 import { townsBefore } from './townPart.js';
 import { DIRECTIONS } from './words.js';
 
@@ -13,6 +14,7 @@ import { DIRECTIONS } from './words.js';
  * @typedef {object} Reading
  * @property {string[]} street
  * @property {boolean} open the street's last word may be half typed
+ * @property {boolean} [isCut] other text followed, and was dropped
  * @property {boolean} complete the street ends as streets do, or at a comma
  * @property {{ place: object, quality: number }[]} towns empty if none was typed
  * @property {number} townLetters how much of the town was typed
@@ -70,7 +72,7 @@ function townChoices({ gazetteer, query, near, stateDisagrees }, ending, zip) {
 
   // With no town before it, "Ct" or "NE" belongs to the street.
   const couldBeStreet =
-    isStreetWord(query.words[end]) &&
+    ending.mayBeStreet &&
     !query.breaks.includes(end) &&
     (DIRECTIONS.has(query.words[end]) || !isPlainSuffix(query.words[end - 1]));
   if (states && (!wholeState || (couldBeStreet && !zip && !query.county))) return choices;
@@ -106,6 +108,7 @@ function readingsWith(context, ending) {
       townLetters: query.words.slice(town.start, end).join('').length,
       zip,
       county: query.county,
+      isCut: query.isCut,
       states,
       doubtful: town.doubtful || leftOut || zipIgnored,
       leftOut,
@@ -115,10 +118,6 @@ function readingsWith(context, ending) {
     })),
   );
 }
-
-/** The five digits after "CR" are the road's, unlike those after "Oak Rd" or "TX". */
-const takesLongNumbers = (words) =>
-  words.length <= 3 && /^(county|private|township)$/.test(routeKind(words));
 
 /**
  * Reads a Span from the right: ZIP, state, town. What is left is the street.
@@ -133,7 +132,7 @@ export function readingsOf(gazetteer, query, near) {
   }));
   const typedZip = endings[0]?.zip && gazetteer.zipWithCode(endings[0].zip);
   const typedStates = endings
-    .filter(({ end, wholeState }) => wholeState && !isStreetWord(words[end]))
+    .filter(({ wholeState, mayBeStreet }) => wholeState && !mayBeStreet)
     .map(({ states }) => states[0]);
   const stateDisagrees = typedStates.length > 0 && !typedStates.includes(typedZip?.state);
   const context = { gazetteer, query, near, typedZip, stateDisagrees };

@@ -65,6 +65,10 @@ export function routeKind(words) {
   return stateCodeOf(owner.join('')) && 'state';
 }
 
+/** The five digits after "CR" are the road's, unlike those after "Oak Rd" or "TX". */
+export const takesLongNumbers = (words) =>
+  words.length <= 3 && /^(county|private|township)$/.test(routeKind(words));
+
 /** The kinds that half-typed words may turn out to name. */
 export function startedRouteKinds(words) {
   const key = keyOf(words.slice(0, -1)) + words.at(-1);

@@ -71,6 +71,8 @@ export const SUFFIXES = spellings([
   'avenue avenida',
 ]);
 
+export const isStreetWord = (word) => SUFFIXES.has(word) || DIRECTIONS.has(word);
+
 /** The post office's abbreviation of each suffix. */
 export const SHORT_SUFFIXES = new Map(
   streetTypes.map((type) => postalSpellings(type).split(' ', 2)),

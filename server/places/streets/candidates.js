@@ -40,6 +40,18 @@ function searchesFor({ areas }, readings, near) {
     .slice(0, MOST_SEARCHES);
 }
 
+/** With no town, the whole state, or every county held unless words were dropped that may name one. */
+const searchesAfar = ({ areas }, readings) =>
+  readings
+    .filter(({ street, zip, zipDisagrees }) => street.length > 0 && !zip && !zipDisagrees)
+    .filter(
+      ({ towns, county, states, isCut }) => towns.length === 0 && !county && (states || !isCut),
+    )
+    .map((reading) => ({
+      reading,
+      area: reading.states ? areas.ofState(reading.states[0]) : areas.everywhere,
+    }));
+
 /**
  * In "Maple St West Hartford" the West belongs to the town, unless Hartford has a Maple St West.
  * A numbered highway is the same road in both.
@@ -76,7 +88,8 @@ function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) 
  * The words left out before a state may name a hamlet that our tables lack. That is believed only
  * of a street outside every town, with a name of its own.
  */
-const isInHamlet = ({ street, zip }) =>
+const isInHamlet = ({ street, zip }, all) =>
+  all.every((other) => other.zip === zip) &&
   !street.core.startsWith(ROUTE_MARK) &&
   street.name.split(' ').length > 2 &&
   !street.before &&
@@ -86,12 +99,11 @@ const isInHamlet = ({ street, zip }) =>
 /**
  * The streets that the readings may mean. A name is corrected, or looked for far from the map,
  * only when no street has it as typed.
- * @param {{ numbers?: object[], near?: object, asTyped?: boolean, isCut?: boolean }} options
- *   `isCut` when words after the street were dropped, which may have named an unknown town
+ * @param {{ numbers?: object[], near?: object, asTyped?: boolean }} options
  * @returns {Candidate[]}
  */
-export function findCandidates(tables, readings, { numbers = [], near, asTyped, isCut }) {
-  const { store, areas } = tables;
+export function findCandidates(tables, readings, { numbers = [], near, asTyped }) {
+  const { store } = tables;
   const number = numbers[0]?.number;
   const searches = searchesFor(tables, readings, near);
   const run = (list, find) =>
@@ -112,29 +124,16 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped, 
     found.push(...run(searches, startedWithAnyNumber));
   if (found.some(({ conflicts }) => !conflicts)) return found;
 
-  const unplaced = readings
-    .filter(
-      ({ street, zip, towns, county, zipDisagrees }) =>
-        street.length > 0 && !zip && !county && towns.length === 0 && !zipDisagrees,
-    )
-    .map((reading) => ({
-      reading,
-      area: reading.states ? areas.ofState(reading.states[0]) : areas.everywhere,
-    }));
-  const holdsHouse = ({ street, conflicts }) =>
-    !conflicts &&
-    (number === undefined || locateNumber(street.ranges, number).some(({ gap }) => gap === 0));
   const corrections = run(searches.slice(0, MOST_CORRECTIONS), corrected).map((each) => ({
     ...each,
     corrected: true,
   }));
-  const afar = run(unplaced, named).filter(holdsHouse);
-  const isOnlyOne = afar.every(({ zip }) => zip === afar[0].zip);
-  const isBelieved = (each) =>
-    each.reading.leftOut
-      ? isOnlyOne && isInHamlet(each)
-      : isOnlyOne || !isCut || each.reading.states;
-  return [...found, ...corrections, ...afar.filter(isBelieved)];
+  const holdsHouse = ({ street, conflicts }) =>
+    !conflicts &&
+    (number === undefined || locateNumber(street.ranges, number).some(({ gap }) => gap === 0));
+  const afar = run(searchesAfar(tables, readings), named).filter(holdsHouse);
+  const believed = afar.filter((each) => !each.reading.leftOut || isInHamlet(each, afar));
+  return [...found, ...corrections, ...believed];
 }
 
 /** Each street once. Among stretches of one, that whose numbers come nearest goes first. */

@@ -2,8 +2,13 @@
 import { ORDINALS, isOrdinal } from '../query/numberWords.js';
 import { ROUTE_MARK } from '../query/routes.js';
 import { isPlainSuffix, splitsOf } from '../query/streetName.js';
-import { isStreetWord } from '../query/streetPart.js';
-import { DIRECTIONS, SHORT_SUFFIXES, SUFFIXES, oneEditApart } from '../query/words.js';
+import {
+  DIRECTIONS,
+  SHORT_SUFFIXES,
+  SUFFIXES,
+  oneEditApart,
+  isStreetWord,
+} from '../query/words.js';
 import { withSplits } from './findStreets.js';
 import { CONFLICT } from './nameMatch.js';
 
@@ -54,12 +59,15 @@ function correctCore(store, area, typed, open) {
 }
 
 /** What one word may have been meant as: "Stret", "Avve", "85t", or "Northshore" and "Oakst" parted. */
-function meaningsOf(word, at) {
+function meaningsOf(word, at, words) {
   if (word === 's' && at > 0) return [['st']];
   if (isStreetWord(word) || isOrdinal(word)) return [];
   const numbered = /^(\d+)[a-z]{1,3}$/.exec(word);
   if (numbered) return [[numbered[1]]];
-  const spellings = [...(word.length >= 4 ? KNOWN_WORDS : []), ...ABBREVIATIONS];
+  const spellings = [
+    ...(word.length >= 4 ? KNOWN_WORDS : []),
+    ...(words.length > 1 ? ABBREVIATIONS : []),
+  ];
   const directed =
     at === 0 && /^(north|south|east|west|[ns][ew]|[nsew])(.{3,})$/.exec(word)?.slice(1);
   const cuts = Array.from(word.slice(2), (_, cut) => [word.slice(0, cut + 2), word.slice(cut + 2)]);
@@ -74,7 +82,9 @@ function meaningsOf(word, at) {
 
 /** The words with one of them put right. */
 const respellings = (words) =>
-  words.flatMap((word, at) => meaningsOf(word, at).map((put) => words.toSpliced(at, 1, ...put)));
+  words.flatMap((word, at) =>
+    meaningsOf(word, at, words).map((put) => words.toSpliced(at, 1, ...put)),
+  );
 
 /** Names one slip away. A number is never changed, nor a direction or a suffix. */
 export function findCorrected(store, area, words, open) {

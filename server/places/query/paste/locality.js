@@ -1,9 +1,9 @@
-import { distanceMi } from '../../../core/geo.js';
-import { leastBy } from '../gazetteer/grid.js';
-import { townFits } from '../gazetteer/townNames.js';
-import { stateCodeOf, zipOf } from './ending.js';
-import { isStreetWord, streetEnds } from './streetPart.js';
-import { inFull, keyOf } from './words.js';
+import { distanceMi } from '../../../../core/geo.js';
+import { leastBy } from '../../gazetteer/grid.js';
+import { townFits } from '../../gazetteer/townNames.js';
+import { stateCodeOf, zipOf } from '../ending.js';
+import { streetEnds } from '../streetEnds.js';
+import { inFull, keyOf, isStreetWord } from '../words.js';
 
 /**
  * A run of words that says where: a town, county, state or ZIP, or several of them.
@@ -13,7 +13,7 @@ import { inFull, keyOf } from './words.js';
  * @property {string[]} words its town, state and ZIP, in that order
  * @property {boolean} hasTown
  * @property {boolean} hasZip
- * @property {import('../gazetteer/countyNames.js').NamedCounty} [county] if that is all there is
+ * @property {import('../../gazetteer/countyNames.js').NamedCounty} [county] if that is all there is
  * @property {boolean} isFirm two parts agree, which hardly happens by chance
  * @property {boolean} mayBeProse its state is a word too, as in "hope in time"
  * @property {boolean} binds it has a state or ZIP that is unlikely to be anything else

@@ -1,6 +1,6 @@
-import { stateCodeOf } from './ending.js';
+import { stateCodeOf } from '../ending.js';
+import { isStreetWord } from '../words.js';
 import { localityAt, readText } from './locality.js';
-import { isStreetWord } from './streetPart.js';
 
 const LOOK_BACK = 3;
 const LOOK_AHEAD = 6;

@@ -1,14 +1,14 @@
-import { houseAt } from './house.js';
-import { readRoute, routeKind } from './routes.js';
-import { isPlainSuffix, looksComplete } from './streetName.js';
-import { isProse, streetEnds, streetLength } from './streetPart.js';
-import { isUnitWord } from './unit.js';
-import { DIRECTIONS, SUFFIXES } from './words.js';
+import { houseAt } from '../house.js';
+import { readRoute, routeKind } from '../routes.js';
+import { isProse, streetEnds, streetLength } from '../streetEnds.js';
+import { isPlainSuffix, looksComplete } from '../streetName.js';
+import { isUnitWord } from '../unit.js';
+import { DIRECTIONS, SUFFIXES } from '../words.js';
 
 /**
  * A number and the words beside it, which may be a house and its street.
  * @typedef {object} HouseLine
- * @property {import('./house.js').House} house
+ * @property {import('../house.js').House} house
  * @property {number} start
  * @property {number} from where the street starts
  * @property {number} [streetEnd] where it first ends as streets do, which few other words imitate

@@ -1,8 +1,9 @@
-import { leastBy } from '../gazetteer/grid.js';
-import { isLikelyTown, matchTowns } from '../townSearch.js';
-import { stateCodeOf } from './ending.js';
-import { looksComplete } from './streetName.js';
-import { isProse, isStreetWord, streetLength } from './streetPart.js';
+import { leastBy } from '../../gazetteer/grid.js';
+import { isLikelyTown, matchTowns } from '../../townSearch.js';
+import { stateCodeOf } from '../ending.js';
+import { isProse, streetLength } from '../streetEnds.js';
+import { looksComplete } from '../streetName.js';
+import { isStreetWord } from '../words.js';
 
 /**
  * One address, cut from the text around it and put in the usual order: street, town, state, ZIP.
