@@ -22,7 +22,7 @@ function Figure({ inches, isEstimate, word, value, unit, name }) {
           >{` ${unit}`}</Text>
         </Text>
         <Text kind="caption" tone="muted">
-          {capitalized(name)}
+          {capitalized(isEstimate ? name : `${name} size`)}
         </Text>
       </View>
     </View>

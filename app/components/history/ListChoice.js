@@ -4,6 +4,14 @@ import { useSend } from '../../context/BrowsingContext';
 import { Chip, Chips } from '../shared/Chip';
 import { Text } from '../shared/Text';
 
+const HAIL_KEY = 'A dash means no report. Radar is an estimate at the pin.';
+
+// With a question, what radar lacks is a line of the answer.
+const hailKeyOf = (answer) =>
+  [answer.hailDays.length > 0 && HAIL_KEY, answer.kind === 'latest' && radarGapWords(answer)]
+    .filter(Boolean)
+    .join(' ') || null;
+
 /** Chooses between an Answer's hail days and its wind days, and says how to read the chosen ones. */
 export function ListChoice({ answer, list }) {
   const send = useSend();
@@ -13,13 +21,7 @@ export function ListChoice({ answer, list }) {
     hail: `Hail ${countOf(answer.hailDays, answer.cover.hail)}`,
     wind: `Wind and tornado ${countOf(answer.windDays, answer.cover.wind)}`,
   };
-  // With a question, what radar lacks is a line of the answer.
-  const radarGap = answer.kind === 'latest' && radarGapWords(answer);
-  const hailKey = ['A dash means no report. Radar is an estimate at the pin.', radarGap];
-  const key =
-    list === 'wind'
-      ? windGapWords(answer)
-      : answer.hailDays.length > 0 && hailKey.filter(Boolean).join(' ');
+  const key = list === 'wind' ? windGapWords(answer) : hailKeyOf(answer);
   return (
     <View style={styles.choice}>
       <Chips label="Storm days">

@@ -2,16 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addressOf, exactnessOf, isSpot, standInWords } from '../../../core/place.js';
 import { lookupsLeftWords } from '../../../core/quota.js';
-import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../context/useSettings';
 import { useLookups } from '../../hooks/history/useLookups';
-import { InfoIcon } from '../../styles/icons';
-import { Press } from '../shared/Press';
 import { Text } from '../shared/Text';
+import { OpeningLine } from './OpeningLine';
 
 /** How exact the pin is, as a line that opens, and the lookups left. */
 export function PinLine({ place, locality }) {
-  const { colors } = useTheme();
   const { left } = useLookups();
   const [isOpen, setOpen] = useState(false);
   const { title, detail } = exactnessOf(place, useUnits());
@@ -19,12 +16,9 @@ export function PinLine({ place, locality }) {
   return (
     <View>
       <View style={styles.line}>
-        <Press aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.kind}>
-          <Text kind="caption" tone={tone} bold={!isSpot(place)} style={styles.title}>
-            {place.sample ? 'Made-up address' : title}
-          </Text>
-          <InfoIcon size={15} color={colors[tone]} />
-        </Press>
+        <OpeningLine isOpen={isOpen} onToggle={setOpen} tone={tone} bold={!isSpot(place)}>
+          {place.sample ? 'Made-up address' : title}
+        </OpeningLine>
         {left !== null && (
           <Text kind="caption" tone="muted">
             {lookupsLeftWords(left)}
@@ -50,7 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  kind: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '100%' },
-  title: { flexShrink: 1 },
   detail: { marginTop: -8, marginBottom: 8 },
 });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { readQuestion, usualQuestions } from '../../../core/history/question.js';
 import { useQuestion, useSend } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -7,7 +7,7 @@ import { useToday } from '../../context/useClock';
 import { CalendarSearchIcon, XIcon } from '../../styles/icons';
 import { RADIUS, TOUCH_TARGET } from '../../styles/metrics';
 import { TYPE } from '../../styles/type';
-import { Chip, Chips } from '../shared/Chip';
+import { Chip } from '../shared/Chip';
 import { IconButton } from '../shared/IconButton';
 import { Text } from '../shared/Text';
 
@@ -99,7 +99,14 @@ export function QuestionField({ children }) {
         </Text>
       )}
       {offeredFor === question && !draft?.fault && (
-        <Chips label="Periods">
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label="Periods"
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.offers}
+        >
           {usualQuestions(today).map((usual) => (
             <Chip
               key={usual.label}
@@ -108,7 +115,7 @@ export function QuestionField({ children }) {
               onPress={() => ask(usual)}
             />
           ))}
-        </Chips>
+        </ScrollView>
       )}
     </View>
   );
@@ -124,6 +131,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.pill,
   },
+  offers: { gap: 6 },
   icon: { position: 'absolute', width: TOUCH_TARGET, alignItems: 'center', pointerEvents: 'none' },
   input: {
     flex: 1,

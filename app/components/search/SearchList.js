@@ -61,18 +61,19 @@ export function SearchList({ box }) {
   );
 }
 
-const Caution = (props) => <Text kind="caption" tone="caution" {...props} />;
+const StandInLine = ({ place, children }) =>
+  place.standIn && (
+    <Text kind="caption" tone="caution">
+      In place of {place.address}. {children ?? `${standInWords(place).title}.`}
+    </Text>
+  );
 
 function RecentRow({ place, onRemove, ...props }) {
   const label = `Remove ${place.address ?? place.label}`;
   const action = { icon: XIcon, label, onPress: () => onRemove(place) };
   return (
     <PlaceRow place={place} icon={ClockIcon} action={action} {...props}>
-      {place.standIn && (
-        <Caution>
-          In place of {place.address}. {standInWords(place).title}.
-        </Caution>
-      )}
+      <StandInLine place={place} />
       <SavedFigure place={place} />
     </PlaceRow>
   );
@@ -85,10 +86,11 @@ function ResultRow({ place, box, ...props }) {
     label: `Put ${place.label} in the field`,
     onPress: () => box.fill(place.label),
   };
-  const words = place.pending ? 'Still looking for the house…' : standInWords(place).title;
   return (
     <PlaceRow place={place} action={action} {...props}>
-      {place.standIn && <Caution>{words}</Caution>}
+      <StandInLine place={place}>
+        {place.pending ? 'Still looking for the house…' : null}
+      </StandInLine>
     </PlaceRow>
   );
 }
