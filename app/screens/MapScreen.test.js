@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceDateOf, addDays, formatDate } from '../../core/dates.js';
 import { FIRST_FILTER } from '../../core/map/filter.js';
+import { withRecent } from '../../core/recents.js';
+import { HOUSE, TORNADO, historyRow, replyWith, windRow } from '../../testing/histories.js';
 import { queryClient } from '../api/queryClient';
 import { networkChanges } from '../testing/mocks/network';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
@@ -104,6 +106,33 @@ describe('with a Google key', () => {
     touch('longPress', lone);
     expect(mapView().props.camera.longitudeDelta).toBeLessThan(before / 2);
     expect(screen.queryByLabelText('Show all days')).toBeNull();
+  });
+
+  test("a history's row opens its rings, with the swath under them and a tornado's track", async () => {
+    const day = '2024-05-03';
+    await renderApp({
+      pro: true,
+      routes: {
+        '/history': replyWith({ hail: [historyRow(day)], wind: [windRow(day, [TORNADO])] }),
+        '/radar/hail/day': { stormDay: day, preliminary: false, lacking: [] },
+      },
+      records: { recents: withRecent([], HOUSE, 0) },
+    });
+    fireEvent(await screen.findByRole('searchbox'), 'focus');
+    await press(/^412 Maple St/);
+    await press(/^Hail History/);
+    await press(/^May 3, 2024.*within 5 miles/);
+    await screen.findByRole('button', { name: 'Tornado EF2, May 3, 2024' });
+
+    // Ten miles are 0.177 degrees of longitude there.
+    await waitFor(() => expect(mapView().props.camera.longitudeDelta).toBeCloseTo(0.2, 1));
+    const rings = screen.getAllByTestId('map-circle').map(({ props }) => props);
+    expect(rings.map(({ strokeWidth }) => strokeWidth)).toEqual([1.5, 1.5, 1.5]);
+    const swath = (await screen.findByTestId('map-tiles')).props;
+    expect(swath.urlTemplate).toContain(`/radar/hail?day=${day}`);
+    expect(swath.zIndex).toBeLessThan(rings[0].zIndex);
+    const ends = screen.getAllByTestId('map-line').map(({ props }) => props.coordinates[1]);
+    expect(ends).toContainEqual({ latitude: TORNADO.endLat, longitude: TORNADO.endLon });
   });
 
   test('a lost signal brings the banner', async () => {

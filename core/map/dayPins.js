@@ -3,10 +3,11 @@ import { RADIANS } from '../geo.js';
 import { OUTER_RING_MI } from '../history/rows.js';
 import { pixelsBetween, pointToward, shifted, worldPixels, worldX, worldY } from '../mercator.js';
 import { TYPE_NAMES } from '../reportTypes.js';
+import { sizeParts } from '../units.js';
 import { magnitudeOf, pinRadius } from './reportPins.js';
 
 export const TAG_HEIGHT_PX = 15;
-const LETTER_PX = 6;
+const LETTER_PX = 6.5;
 const EDGE_PX = 2;
 const THUMB_PX = 44;
 /** The place's own dot. */
@@ -36,8 +37,11 @@ export const trackOf = ({ lat, lon, endLat, endLon }) =>
 const spotOf = (report, place) =>
   trackOf(report) ? pointToward(place, report.distanceMi, report.bearingDeg) : report;
 
-/** "1.75 in", "64 mph" or "EF4"; with no figure, the report's type. */
-export const tagOf = (report, units) => magnitudeOf(report, units) ?? TYPE_NAMES[report.type];
+/** "1.75", "64 mph" or "EF4"; with no figure, the report's type. */
+export const tagOf = (report, units) =>
+  report.type === 'hail' && report.sizeIn !== null
+    ? sizeParts(report.sizeIn, units).value
+    : (magnitudeOf(report, units) ?? TYPE_NAMES[report.type]);
 
 /** The size of a pin with its tag below it. The pin's center is `radius` from the top. */
 export function taggedSize(report, units) {

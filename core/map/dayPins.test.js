@@ -68,6 +68,6 @@ test('each report has a tag', () => {
   ];
   assert.deepEqual(
     reports.map((report) => tagOf(report, 'us')),
-    ['1.75 in', 'Hail', '60 mph', 'Wind', 'EF2', 'Tornado'],
+    ['1.75', 'Hail', '60 mph', 'Wind', 'EF2', 'Tornado'],
   );
 });

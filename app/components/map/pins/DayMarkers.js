@@ -58,5 +58,5 @@ export function DayMarkers({ pins: { drawn, press } }) {
 
 const styles = StyleSheet.create({
   tag: { paddingHorizontal: 3, borderRadius: 6 },
-  words: { fontSize: 10.5, lineHeight: TAG_HEIGHT_PX, letterSpacing: -0.2 },
+  words: { fontSize: 11, lineHeight: TAG_HEIGHT_PX, letterSpacing: -0.2 },
 });
