@@ -48,7 +48,7 @@ export function openReplaceable(file, open, log) {
 }
 
 /** SQLite's errors don't say which file they are about. Those of the returned function do. */
-export function namingFile(file, work) {
+export function withFileInErrors(file, work) {
   const rethrow = (error) => {
     error.file ??= file;
     throw error;

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { utcDateOf } from '../../core/dates.js';
-import { namingFile, openDatabase, openReplaceable } from '../database.js';
+import { withFileInErrors, openDatabase, openReplaceable } from '../database.js';
 import { runInWorker } from '../worker.js';
 import { EDITIONS_URL, MAX_COUNTY_FILE_BYTES, editionInEffect } from './countyFile.js';
 
@@ -59,8 +59,8 @@ export function openCountyTable({ dataDir, clock, upstream, log }) {
   return {
     importFile,
     download,
-    officesOf: namingFile(db.name, (fips) => officesOf.all(fips)),
-    knownOffices: namingFile(db.name, () => new Set(knownOffices.all())),
+    officesOf: withFileInErrors(db.name, (fips) => officesOf.all(fips)),
+    knownOffices: withFileInErrors(db.name, () => new Set(knownOffices.all())),
     close: () => db.close(),
   };
 }

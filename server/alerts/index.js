@@ -1,4 +1,4 @@
-import { namingFile } from '../database.js';
+import { withFileInErrors } from '../database.js';
 import { notFound, unavailable } from '../errors.js';
 import { openCountyTable } from './countyTable.js';
 import { createInstalls } from './installs.js';
@@ -18,7 +18,7 @@ export function openAlerts(surroundings, services) {
   const countyTable = openCountyTable(surroundings);
   const named = (methods) =>
     Object.fromEntries(
-      Object.entries(methods).map(([name, work]) => [name, namingFile(db.name, work)]),
+      Object.entries(methods).map(([name, work]) => [name, withFileInErrors(db.name, work)]),
     );
   const mailbox = named(createMailbox(db, clock));
   const installs = named(createInstalls(db, clock, mailbox));

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { namingFile, openReplaceable } from '../database.js';
+import { withFileInErrors, openReplaceable } from '../database.js';
 import { watchQueue } from '../queue.js';
 import { runInTurn } from '../worker.js';
 import { createCountyLists } from './downloads/countiesToFetch.js';
@@ -54,14 +54,14 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
 
   return {
     /** @param {{ client?: string, retry?: boolean }} [asker] */
-    search: namingFile(database, (text, near, asker = {}) => {
+    search: withFileInErrors(database, (text, near, asker = {}) => {
       const markStreets = createMarker({ queue, countyLists }, asker);
       const places = search({ gazetteer, store, areas, markStreets }, text, near);
       if (!offline) prefetch.forTyping(text, near, asker);
       return sample ? places.map(markSample) : places;
     }),
 
-    streetsWithin: namingFile(database, createStreetMap({ store, queue, countyLists })),
+    streetsWithin: withFileInErrors(database, createStreetMap({ store, queue, countyLists })),
 
     fetchStreetsAt: prefetch.atPoints,
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../../core/dates.js';
 import { stormDayOf } from '../../../core/stormDay.js';
-import { namingFile } from '../../database.js';
+import { withFileInErrors } from '../../database.js';
 import { jsonList } from '../../jsonText.js';
 import { coverageOf } from '../coverage.js';
 import { hailDays, nearestHail } from '../history/hailDays.js';
@@ -26,7 +26,7 @@ function windDetailReader(db) {
 /** The request thread's view of the archive. Once open it never writes, so it waits for no import. */
 export function openReader({ dataDir, clock, loading }) {
   const db = openArchiveDatabase(dataDir);
-  namingFile(db.name, storeMissingDayPoints)(db);
+  withFileInErrors(db.name, storeMissingDayPoints)(db);
   const dataVersion = db.prepare('PRAGMA data_version').pluck();
   const readers = { recordsOf: recordReader(db), detailsOf: windDetailReader(db) };
   const newestDays = db.prepare(`
@@ -71,11 +71,11 @@ export function openReader({ dataDir, clock, loading }) {
   }
 
   /** The index, the reports and the coverage in one reply are all of the same commit. */
-  const inOneView = (read) => namingFile(db.name, db.transaction(read));
+  const inOneView = (read) => withFileInErrors(db.name, db.transaction(read));
 
   return {
-    ledger: namingFile(db.name, ledger),
-    coverage: namingFile(db.name, coverage),
+    ledger: withFileInErrors(db.name, ledger),
+    coverage: withFileInErrors(db.name, coverage),
 
     history: inOneView(history),
 

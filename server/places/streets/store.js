@@ -1,4 +1,4 @@
-import { namingFile, openDatabase } from '../../database.js';
+import { withFileInErrors, openDatabase } from '../../database.js';
 import { REACH } from './ranges.js';
 
 // The name's parts are stored as splitsOf gave them: changing its first split takes a migration.
@@ -115,7 +115,7 @@ export function openStreetStore(file) {
     pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
     withIds: (ids) => withIds.all(JSON.stringify(ids)),
     county: (fips) => county.get(fips),
-    replaceCounty: namingFile(file, replaceCounty.immediate),
+    replaceCounty: withFileInErrors(file, replaceCounty.immediate),
     sizeInBytes: () =>
       db.pragma('page_count', { simple: true }) * db.pragma('page_size', { simple: true }),
     close: () => db.close(),

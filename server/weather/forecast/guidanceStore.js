@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { namingFile, openDatabase } from '../../database.js';
+import { withFileInErrors, openDatabase } from '../../database.js';
 import { readBulletin } from './bulletin.js';
 
 // `periods` is a JSON list of [date, isDaytime, temperatureF, precipChance, cloudCover].
@@ -59,7 +59,7 @@ export function openGuidanceStore(dbFile) {
     .prepare('SELECT periods FROM guidance WHERE station = ? AND cycle >= ?')
     .pluck();
   return {
-    cycle: namingFile(dbFile, () => anyCycle.get() ?? -Infinity),
+    cycle: withFileInErrors(dbFile, () => anyCycle.get() ?? -Infinity),
     periodsAt: (station, oldestCycle) =>
       ofStation.all(station, oldestCycle).flatMap((periods) => JSON.parse(periods).map(fromRow)),
     close: () => db.close(),
