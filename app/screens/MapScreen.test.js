@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceDateOf, addDays, formatDate } from '../../core/dates.js';
@@ -120,8 +120,8 @@ describe('with a Google key', () => {
     });
     fireEvent(await screen.findByRole('searchbox'), 'focus');
     await press(/^412 Maple St/);
-    await press(/^Hail History/);
-    await press(/^May 3, 2024.*within 5 miles/);
+    await fireEventAsync.press(await screen.findByRole('button', { name: /^Hail History/ }));
+    fireEvent.press(await screen.findByLabelText(/within 5 miles$/));
     await screen.findByRole('button', { name: 'Tornado EF2, May 3, 2024' });
 
     // Ten miles are 0.177 degrees of longitude there.

@@ -43,11 +43,11 @@ function usePadding(onPadding, onClearing) {
  * while the map keeps half the window. Those that `mustShow` never step aside.
  */
 export function MapChrome({ controls, remarks, mustShow, foot, onPadding }) {
-  const { height, isWide, insets, tabBarTop } = useLayout();
+  const { width, height, isWide, insets, tabBarTop } = useLayout();
   const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
-  const [clearing, setClearing] = useState(null);
+  const [clearing, setClearing] = useState({ width, height });
   const measure = usePadding(onPadding, setClearing);
-  const hasRemarks = !isMoving && clearing && (mustShow || clearing.height >= REMARKS_CLEARING);
+  const hasRemarks = !isMoving && (mustShow || clearing.height >= REMARKS_CLEARING);
   const least = { minHeight: hasRemarks && mustShow ? REMARKS_CLEARING : LEAST_CLEARING };
   const isListOpen = isSearching && !isWide;
   const edges = {
