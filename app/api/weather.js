@@ -6,7 +6,7 @@ import { fetchTown } from './geocode';
 const SLOW_MS = 30_000;
 
 // A hundred metres is fine enough, and a wandering fix then asks nothing new.
-export const roughly = ({ lat, lon }) => ({
+export const roundedPoint = ({ lat, lon }) => ({
   lat: Number(lat.toFixed(3)),
   lon: Number(lon.toFixed(3)),
 });
@@ -19,14 +19,14 @@ const polled = (path, params, minutes, options) => ({
 
 export const outlookQuery = ({ kind, day }) => polled('/outlook', { kind, day }, 5);
 
-export const hailRiskQuery = (point) => polled('/hail-risk', roughly(point), 5);
+export const hailRiskQuery = (point) => polled('/hail-risk', roundedPoint(point), 5);
 
 export const forecastQuery = (point) =>
-  polled('/forecast', roughly(point), 30, { timeout: SLOW_MS });
+  polled('/forecast', roundedPoint(point), 30, { timeout: SLOW_MS });
 
 export const townQuery = (point) => ({
-  queryKey: ['town', point && roughly(point)],
-  queryFn: () => fetchTown(roughly(point)),
+  queryKey: ['town', point && roundedPoint(point)],
+  queryFn: () => fetchTown(roundedPoint(point)),
   enabled: point !== null,
   staleTime: Infinity,
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { MAX_ZOOM, boundsAround, isWithin, pixelsBetween, shifted } from '../mercator.js';
 import { seededRandom } from '../random.js';
 import { clustersIn, indexReports, membersOf } from './clusters.js';
-import { MOST_FANNED, fanPoints, fanReach, tapOutcome, underFinger } from './taps.js';
+import { MOST_FANNED, fanPoints, fanRadius, tapOutcome, underFinger } from './taps.js';
 
 const NORMAN = { lat: 35.2226, lon: -97.4395 };
 const DEGREES_A_METER = 1 / 111_195;
@@ -91,11 +91,11 @@ test('fanned pins are a thumb apart, inside a disc that fits a narrow phone', ()
     const points = fanPoints(NORMAN, count, 7);
     assert.equal(points.length, count);
     for (const [at, point] of points.entries()) {
-      assert.ok(pixelsBetween(point, NORMAN, 7) + 22 < fanReach(count));
+      assert.ok(pixelsBetween(point, NORMAN, 7) + 22 < fanRadius(count));
       assert.ok(points.slice(0, at).every((other) => pixelsBetween(point, other, 7) > 43));
     }
   }
-  assert.ok(2 * fanReach(MOST_FANNED) <= 320);
+  assert.ok(2 * fanRadius(MOST_FANNED) <= 320);
 });
 
 test('a long press takes the nearest pin under the finger, or none', () => {

@@ -32,7 +32,7 @@ export function tapOutcome(index, cluster, zoom) {
 }
 
 /** How far from its center a fan of `count` pins covers the map, in pixels. */
-export const fanReach = (count) => ringsFor(count) * FAN_SPACING_PX + FINGER_PX + 4;
+export const fanRadius = (count) => ringsFor(count) * FAN_SPACING_PX + FINGER_PX + 4;
 
 /** A point for each of `count` pins around `center`: a circle, then more as each one fills. */
 export function fanPoints(center, count, zoom) {
@@ -41,8 +41,8 @@ export function fanPoints(center, count, zoom) {
     const places = Math.min(6 * ring, count - points.length);
     for (let place = 0; place < places; place += 1) {
       const angle = (2 * Math.PI * place) / places;
-      const reach = ring * FAN_SPACING_PX;
-      points.push(shifted(center, -reach * Math.cos(angle), -reach * Math.sin(angle), zoom));
+      const radius = ring * FAN_SPACING_PX;
+      points.push(shifted(center, -radius * Math.cos(angle), -radius * Math.sin(angle), zoom));
     }
   }
   return points;

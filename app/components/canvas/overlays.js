@@ -64,11 +64,11 @@ export function MapMarker({
   );
 }
 
-export const MapCircle = ({ center, radiusMi, fill = CLEAR, stroke, strokeWidth = 1.5 }) => (
+export const MapCircle = ({ center, radiusMi, stroke, strokeWidth = 1.5 }) => (
   <Circle
     center={toCoordinate(center)}
     radius={radiusMi * KM_PER_MILE * 1000}
-    fillColor={fill}
+    fillColor={CLEAR}
     strokeColor={stroke}
     // Android takes this one width in physical pixels.
     strokeWidth={Platform.OS === 'android' ? strokeWidth * PixelRatio.get() : strokeWidth}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { deviceClockOf } from '../../../core/dates.js';
 import { COVERAGE_CENTRE } from '../../../core/geo.js';
-import { roughly } from '../../api/weather';
+import { roundedPoint } from '../../api/weather';
 import { useLayers } from '../../hooks/layers/useLayers';
 import { useRadarLoop } from '../../hooks/layers/useRadarLoop';
 import { RADIUS } from '../../styles/metrics';
@@ -23,7 +23,7 @@ function NewestFrame({ spot }) {
   const loop = useRadarLoop();
   const { showRadar } = useLayers();
   if (loop.status === 'failed') return <RadarFault loop={loop} />;
-  const view = spot ? { ...roughly(spot), zoom: 6 } : { ...COVERAGE_CENTRE, zoom: 3 };
+  const view = spot ? { ...roundedPoint(spot), zoom: 6 } : { ...COVERAGE_CENTRE, zoom: 3 };
   const caption = captionOf(loop);
   return (
     <View style={styles.preview}>

@@ -5,7 +5,7 @@ import { ageScale } from '../../../core/map/reportPins.js';
 import {
   MOST_FANNED,
   fanPoints,
-  fanReach,
+  fanRadius,
   soleDayOf,
   tapOutcome,
   underFinger,
@@ -16,13 +16,13 @@ import { useUnits } from '../../context/useSettings';
 const FAN_ZOOM_SLACK = 0.4;
 
 function withFan(clusters, { center, stack }, zoom) {
-  const reach = fanReach(stack.length);
+  const radius = fanRadius(stack.length);
   const fanned = fanPoints(center, stack.length, zoom).map((point, at) => {
     const report = stack[at];
     const key = `fanned ${report.id}`;
     return { ...point, key, report, count: 1, isFanned: true };
   });
-  return [...clusters.filter((each) => pixelsBetween(each, center, zoom) > reach), ...fanned];
+  return [...clusters.filter((each) => pixelsBetween(each, center, zoom) > radius), ...fanned];
 }
 
 /**

@@ -1,5 +1,5 @@
 import { pinLabel } from '../../../../core/map/reportPins.js';
-import { fanReach } from '../../../../core/map/taps.js';
+import { fanRadius } from '../../../../core/map/taps.js';
 import { useTheme } from '../../../context/ThemeContext';
 import { useUnits } from '../../../context/useSettings';
 import { ClusterMarker } from './ClusterMarker';
@@ -16,7 +16,7 @@ export function ReportMarkers({ pins: { drawn, fan, ageOf, press } }) {
         <>
           <Disc
             point={fan.center}
-            size={2 * fanReach(fan.stack.length)}
+            size={2 * fanRadius(fan.stack.length)}
             fill={`${colors.raised}E6`}
             edge={colors.divider}
             zIndex={10}
