@@ -47,13 +47,14 @@ async function synced(t) {
 async function adjustable(t, replies) {
   const dataDir = tempDir();
   const standIn = await startStandIn(replies);
+  t.after(() => standIn.close());
   const time = { now: Date.parse('2024-09-10T18:00Z') };
   const limits = { retries: 0 };
   const warnings = [];
   const log = { info() {}, warn: (line) => warnings.push(line) };
   const upstream = createUpstream({ mirror: standIn.url, limits });
   const archive = openArchive({ dataDir, clock: () => time.now, upstream, log });
-  t.after(() => [archive, standIn].forEach((each) => each.close()));
+  t.after(() => archive.close());
   return { archive, standIn, time, limits, warnings };
 }
 

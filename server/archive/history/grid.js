@@ -16,7 +16,7 @@ const cellOf = (points, at) => rowOf(points[at + 1]) * COLUMNS + columnOf(points
  * A grid over the country. Points are stored by cell, so a row of cells is one run of memory, and
  * a `slot` is a point's position in each of the arrays.
  * @param {{ day: number, points: ArrayLike<number> }[]} stormDays `day` counts from 1970, and
- *   `points` has each one's row id, latitude, longitude and magnitude (or 0) in turn
+ *   `points` has each one's row id, latitude, longitude and hail size (or 0) in turn
  */
 export function buildGrid(stormDays) {
   const cellStarts = new Uint32Array(CELLS + 1);
@@ -27,7 +27,7 @@ export function buildGrid(stormDays) {
   }
   for (let cell = 0; cell < CELLS; cell += 1) cellStarts[cell + 1] += cellStarts[cell];
   const [rowIds, days] = [0, 1].map(() => new Uint32Array(cellStarts[CELLS]));
-  const [lats, lons, magnitudes] = [0, 1, 2].map(() => new Float64Array(cellStarts[CELLS]));
+  const [lats, lons, sizes] = [0, 1, 2].map(() => new Float64Array(cellStarts[CELLS]));
   const nextFree = cellStarts.slice();
   for (const { day, points } of stormDays) {
     for (let at = 0; at < points.length; at += NUMBERS_A_POINT) {
@@ -35,11 +35,11 @@ export function buildGrid(stormDays) {
       rowIds[slot] = points[at];
       lats[slot] = points[at + 1];
       lons[slot] = points[at + 2];
-      magnitudes[slot] = points[at + 3];
+      sizes[slot] = points[at + 3];
       days[slot] = day;
     }
   }
-  return { cellStarts, rowIds, lats, lons, magnitudes, days };
+  return { cellStarts, rowIds, lats, lons, sizes, days };
 }
 
 /** Calls `visit(first, end)` for runs of slots that between them hold every point within `miles`. */
@@ -52,27 +52,26 @@ export function eachRunAround({ cellStarts }, lat, lon, miles, visit) {
   }
 }
 
-/** @returns {{ slot: number, miles: number }[]} */
+/** @returns {{ grid: object, slot: number, miles: number }[]} */
 export function pointsWithin(grid, { lat, lon }, reachMi) {
   const found = [];
   eachRunAround(grid, lat, lon, reachMi, (first, end) => {
     for (let slot = first; slot < end; slot += 1) {
       const miles = haversineMi(lat, lon, grid.lats[slot], grid.lons[slot]);
-      if (miles <= reachMi) found.push({ slot, miles });
+      if (miles <= reachMi) found.push({ grid, slot, miles });
     }
   });
   return found;
 }
 
-/** Of points equally near, the newest and then the largest. Undefined in an empty grid. */
-export function nearestSlot(grid, point) {
-  const { days, magnitudes } = grid;
+/** Of points equally near, the newest and then the largest. Undefined if the grids are empty. */
+export function nearestPoint(grids, point) {
   let found = [];
-  for (let miles = 10; days.length && !found.length; miles *= 2) {
-    found = pointsWithin(grid, point, miles);
+  for (let miles = 10; !found.length && grids.some(({ days }) => days.length); miles *= 2) {
+    found = grids.flatMap((grid) => pointsWithin(grid, point, miles));
   }
+  const higher = (name, a, b) => b.grid[name][b.slot] - a.grid[name][a.slot];
   return found.sort(
-    (a, b) =>
-      a.miles - b.miles || days[b.slot] - days[a.slot] || magnitudes[b.slot] - magnitudes[a.slot],
-  )[0]?.slot;
+    (a, b) => a.miles - b.miles || higher('days', a, b) || higher('sizes', a, b),
+  )[0];
 }

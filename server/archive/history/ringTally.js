@@ -6,7 +6,7 @@ const [NEAR_MI, MIDDLE_MI, FAR_MI] = RINGS_MI;
  * Gathers the points of a grid of hail into storm days. It is used over and over, because a table
  * by day that outlives the search is several times quicker than a Map and a sort of objects.
  */
-export function createRingTally({ days, magnitudes: sizes }) {
+export function createRingTally({ days, sizes }) {
   const entryNumbers = new Uint32Array(days.reduce((last, day) => Math.max(last, day), 0) + 1);
   const foundDays = new Uint32Array(entryNumbers.length);
   let entries = [];

@@ -6,53 +6,49 @@ import { TRACK_STEP_MI, nearestOnTrack } from './tracks.js';
 
 const REACH_MI = RINGS_MI.at(-1);
 
-/** The reports of a grid that are within reach, found among its points within `searchMi`. */
-function sightingsIn(grid, detailsOf, point, searchMi) {
-  // A track has many points in its grid.
-  const slotByRowId = new Map();
-  for (const { slot } of pointsWithin(grid, point, searchMi)) {
-    slotByRowId.set(grid.rowIds[slot], slot);
-  }
-  const slots = [...slotByRowId.values()];
-  return detailsOf([...slotByRowId.keys()])
-    .map(([record, lat, lon, windBasis, rating, endLat, endLon], at) => {
-      const [start, end] = [
-        { lat, lon },
-        { lat: endLat, lon: endLon },
-      ];
-      const spot = endLat === null ? start : nearestOnTrack(point, start, end);
-      const sighting = sightingOf(record, point, spot);
-      Object.assign(sighting.fields, { windBasis, rating, endLat, endLon });
-      return { sighting, day: grid.days[slots[at]], mph: grid.magnitudes[slots[at]] };
-    })
-    .filter(({ sighting }) => sighting.fields.distanceMi <= REACH_MI);
+/** A track has many points in its grid, and may come a little nearer than any of them. */
+function candidatesAround(layers, point) {
+  const found = layers.flatMap(({ wind, tornado }) => [
+    ...pointsWithin(wind, point, REACH_MI),
+    ...pointsWithin(tornado, point, REACH_MI + TRACK_STEP_MI),
+  ]);
+  return new Map(found.map(({ grid, slot }) => [grid.rowIds[slot], grid.days[slot]]));
+}
+
+function windSightingOf([record, type, mph, lat, lon, windBasis, rating, endLat, endLon], point) {
+  const start = { lat, lon };
+  const spot = endLat === null ? start : nearestOnTrack(point, start, { lat: endLat, lon: endLon });
+  const { fields } = sightingOf(record, point, spot);
+  return {
+    record,
+    type,
+    mph,
+    fields: Object.assign(fields, { windBasis, rating, endLat, endLon }),
+  };
+}
+
+function dayOf([day, sightings]) {
+  const tornadoMiles = sightings
+    .filter(({ type }) => type === 'tornado')
+    .map(({ fields }) => fields.distanceMi);
+  return jsonObject({
+    stormDay: stormDayAt(day),
+    maxWindMph: sightings.reduce((most, { mph }) => Math.max(most, mph), 0) || null,
+    nearestTornadoMi: tornadoMiles.length ? Math.min(...tornadoMiles) : null,
+    reports: nearestFirst(sightings),
+  });
 }
 
 /** The storm days with a wind report or a tornado's track within 5 miles, newest first. */
-export function windDays({ grids: { wind, tornado }, detailsOf }, point) {
+export function windDays({ layers, detailsOf }, point) {
+  const dayByRowId = candidatesAround(layers, point);
+  const details = detailsOf([...dayByRowId.keys()]);
   const days = new Map();
-  function addTo(day, sighting) {
-    if (!days.has(day)) days.set(day, { day, mph: 0, tornadoMi: null, sightings: [] });
-    days.get(day).sightings.push(sighting);
-    return days.get(day);
-  }
-  for (const { day, sighting, mph } of sightingsIn(wind, detailsOf, point, REACH_MI)) {
-    const totals = addTo(day, sighting);
-    totals.mph = Math.max(totals.mph, mph);
-  }
-  const searchMi = REACH_MI + TRACK_STEP_MI;
-  for (const { day, sighting } of sightingsIn(tornado, detailsOf, point, searchMi)) {
-    const totals = addTo(day, sighting);
-    totals.tornadoMi = Math.min(totals.tornadoMi ?? Infinity, sighting.fields.distanceMi);
-  }
-  return [...days.values()]
-    .sort((a, b) => b.day - a.day)
-    .map(({ day, mph, tornadoMi, sightings }) =>
-      jsonObject({
-        stormDay: stormDayAt(day),
-        maxWindMph: mph || null,
-        nearestTornadoMi: tornadoMi,
-        reports: nearestFirst(sightings),
-      }),
-    );
+  [...dayByRowId.values()].forEach((day, at) => {
+    const sighting = windSightingOf(details[at], point);
+    if (sighting.fields.distanceMi > REACH_MI) return;
+    if (!days.has(day)) days.set(day, []);
+    days.get(day).push(sighting);
+  });
+  return [...days].sort(([a], [b]) => b - a).map(dayOf);
 }

@@ -5,7 +5,7 @@ import { jsonList } from '../../jsonText.js';
 import { coverageOf } from '../coverage.js';
 import { hailDays, nearestHail } from '../history/hailDays.js';
 import { windDays } from '../history/windDays.js';
-import { readGrids, storeMissingDayPoints } from './dayPoints.js';
+import { readLayers, storeMissingDayPoints } from './dayPoints.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
 const BY_ROW_ID = 'FROM json_each(?) AS ids CROSS JOIN reports ON row_id = ids.value';
@@ -18,7 +18,9 @@ export function recordReader(db) {
 
 function windDetailReader(db) {
   const select = db
-    .prepare(`SELECT record, lat, lon, wind_basis, rating, end_lat, end_lon ${BY_ROW_ID}`)
+    .prepare(
+      `SELECT record, reports.type, wind_mph, lat, lon, wind_basis, rating, end_lat, end_lon ${BY_ROW_ID}`,
+    )
     .raw();
   return (rowIds) => select.all(JSON.stringify(rowIds));
 }
@@ -59,7 +61,8 @@ export function openReader({ dataDir, clock, loading }) {
   /** Undefined where a few days of the feed are all there is: too little to call a history empty. */
   function history(point) {
     const { revision } = ledger();
-    if (index.revision !== revision) index = { revision, ...readGrids(db), ...readers };
+    if (index.revision !== revision)
+      index = { revision, layers: readLayers(db, index.layers), ...readers };
     const rows = hailDays(index, point);
     if (!rows.length && !ledger().hasFinal) return undefined;
     return {

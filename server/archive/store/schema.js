@@ -77,12 +77,14 @@ const MIGRATIONS = [
   DROP INDEX hail_points;
   DROP TABLE hail_index;
   CREATE TABLE day_points (
+    serial INTEGER PRIMARY KEY AUTOINCREMENT,
     storm_day TEXT NOT NULL,
     type TEXT NOT NULL,
     preliminary INTEGER NOT NULL,
     points BLOB NOT NULL,
-    PRIMARY KEY (storm_day, type)
+    UNIQUE (storm_day, type)
   );
+  CREATE INDEX day_points_by_source ON day_points (preliminary);
   `,
 ];
 
