@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../core/dates.js';
 import { monthAndDay } from '../../../core/history/dayWords.js';
 import { useTheme } from '../../context/ThemeContext';
@@ -47,5 +47,7 @@ const styles = StyleSheet.create({
     marginHorizontal: PAGE_PADDING,
     paddingVertical: 8,
     borderBottomWidth: StyleSheet.hairlineWidth,
+    // A browser would otherwise paint every row again for each letter of a question.
+    ...Platform.select({ web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 27px' } }),
   },
 });

@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { answerOf, yearsOf } from '../../../core/history/answer.js';
-import { useQuestion } from '../../context/BrowsingContext';
+import { answerOf } from '../../../core/history/answer.js';
+import { useQuestion, useSend } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useThisHour } from '../../context/useClock';
 import { useOpenDay } from '../../hooks/history/useOpenDay';
@@ -14,9 +14,11 @@ import { HailHeadings, HailRow } from './HailRow';
 import { HistoryNotices, SavedMark } from './HistoryNotices';
 import { HistoryOverview } from './HistoryOverview';
 import { ListChoice } from './ListChoice';
+import { NoHistory } from './NoHistory';
 import { PinLine } from './PinLine';
 import { QuestionField } from './QuestionField';
 import { WindHeadings, WindRow } from './WindRow';
+import { YearChart } from './YearChart';
 
 const LISTS = {
   hail: { Headings: HailHeadings, Row: HailRow, daysOf: (answer) => answer.hailDays },
@@ -42,6 +44,7 @@ function useStartRow(scroller) {
 /** A history as one scrolling page, which opens on the day that the user is back from. */
 export function HistoryList({ place, visit, history, status, refresh, bottomInset }) {
   const { colors } = useTheme();
+  const send = useSend();
   const question = useQuestion();
   const now = useThisHour();
   const opener = useOpenDay(place);
@@ -50,10 +53,14 @@ export function HistoryList({ place, visit, history, status, refresh, bottomInse
   const [startDay] = useState(visit.stormDay);
   const [isPulled, setPulled] = useState(false);
 
-  const answer = useMemo(() => answerOf(history, question, now), [history, question, now]);
-  const years = useMemo(() => yearsOf(history, now), [history, now]);
-  // The answer is drawn alone, and its rows a moment later.
+  const ask = (asked) => send('questionAsked', { question: asked });
+  const answer = useMemo(
+    () => history && answerOf(history, question, now),
+    [history, question, now],
+  );
+  // The answer is drawn alone, and the years and rows under it a moment later.
   const listed = useDeferredValue(answer, startDay ? answer : null);
+  const isListed = Boolean(history && listed);
   const { Headings, Row, daysOf } = LISTS[visit.list];
 
   function pull() {
@@ -74,26 +81,35 @@ export function HistoryList({ place, visit, history, status, refresh, bottomInse
     >
       <View style={styles.top}>
         <View>
-          <PinLine place={place} locality={history.locality} />
-          <QuestionField>{status.isAwaited && <SavedMark history={history} />}</QuestionField>
+          <PinLine place={place} locality={history?.locality} />
+          <QuestionField>
+            {history && status.isAwaited && <SavedMark history={history} />}
+          </QuestionField>
         </View>
         <HistoryNotices history={history} status={status} retry={refresh} />
-        <HistoryOverview
-          place={place}
-          answer={answer}
-          years={years}
-          refresh={!status.hasFailed && !status.loading && refresh}
-        />
-        <ListChoice answer={answer} list={visit.list} />
+        {answer ? (
+          <HistoryOverview
+            place={place}
+            answer={answer}
+            refresh={!status.hasFailed && !status.loading && refresh}
+            onAsk={ask}
+          />
+        ) : (
+          <NoHistory status={status} retry={refresh} />
+        )}
+        {isListed && listed.kind !== 'date' && (
+          <YearChart history={history} question={listed.question} onAsk={ask} />
+        )}
+        {isListed && <ListChoice answer={listed} list={visit.list} />}
       </View>
       <View>
-        {daysOf(answer).length > 0 && (
+        {isListed && daysOf(listed).length > 0 && (
           <View style={[styles.headings, { backgroundColor: colors.card }]}>
             <Headings />
           </View>
         )}
       </View>
-      {listed && (
+      {isListed && (
         <DayRows
           key={`${visit.list} ${listed.question?.label}`}
           Row={Row}

@@ -6,7 +6,7 @@ import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
 import { fetchTimeWords } from './CoverageNotes';
 
-export const LoadingNotice = ({ loading: { yearsLoaded, yearsTotal } }) => (
+const LoadingNotice = ({ loading: { yearsLoaded, yearsTotal } }) => (
   <Notice caution icon={ClockIcon}>
     Still loading reports{yearsTotal > 0 && `: ${yearsLoaded} of ${yearsTotal} years`}. This fills
     in by itself.
@@ -30,6 +30,7 @@ export function SavedMark({ history }) {
 export function HistoryNotices({ history, status: { loading, hasFailed, refusal }, retry }) {
   if (loading) return <LoadingNotice loading={loading} />;
   return (
+    history &&
     hasFailed && (
       <Notice caution icon={refusal ? undefined : WifiOffIcon} action={retry}>
         {refusal ? `${refusal} Showing` : 'Offline – showing'} saved data from{' '}

@@ -1,22 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { answerWords } from '../../../core/history/answerWords.js';
 import { NO_REPORT_LINE } from '../../../core/history/words.js';
-import { useSend } from '../../context/BrowsingContext';
 import { useUnits } from '../../context/useSettings';
 import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
 import { AnswerHero } from './AnswerHero';
 import { NearbyDates } from './NearbyDates';
 import { RingSummary } from './RingSummary';
-import { YearChart } from './YearChart';
 
 /** An Answer, with whatever changes it and the ways to ask another. `refresh` is offered for a gap. */
-export function HistoryOverview({ place, answer, years, refresh }) {
-  const send = useSend();
+export function HistoryOverview({ place, answer, refresh, onAsk }) {
   const words = answerWords(answer, { place, units: useUnits() });
   const { cautions, nearby } = words;
-  const { kind, question, hail, cover } = answer;
-  const ask = (asked) => send('questionAsked', { question: asked });
+  const { kind, hail, cover } = answer;
   const hasGap = cover.hail.gaps.length > 0;
   return (
     <View style={styles.overview}>
@@ -32,8 +28,7 @@ export function HistoryOverview({ place, answer, years, refresh }) {
         </Notice>
       )}
       {kind !== 'latest' && hail.largest && <RingSummary answer={answer} />}
-      {nearby.length > 0 && <NearbyDates dates={nearby} onAsk={ask} />}
-      {kind !== 'date' && <YearChart years={years} question={question} onAsk={ask} />}
+      {nearby.length > 0 && <NearbyDates dates={nearby} onAsk={onAsk} />}
     </View>
   );
 }

@@ -5,7 +5,6 @@ import { useLayout } from '../../context/useLayout';
 import { useHistory } from '../../hooks/history/useHistory';
 import { HistoryBar } from './HistoryBar';
 import { HistoryList } from './HistoryList';
-import { NoHistory } from './NoHistory';
 
 /** The history of the place that is being visited, for the screen and for the wide pane. */
 export function HistoryView(props) {
@@ -20,18 +19,14 @@ function Visit({ place, visit, onBack, bottomInset }) {
   return (
     <View style={styles.view}>
       <HistoryBar place={place} history={history} onBack={onBack} />
-      {history ? (
-        <HistoryList
-          place={place}
-          visit={visit}
-          history={history}
-          status={status}
-          refresh={refresh}
-          bottomInset={bottomInset ?? insets.bottom}
-        />
-      ) : (
-        <NoHistory place={place} status={status} refresh={refresh} />
-      )}
+      <HistoryList
+        place={place}
+        visit={visit}
+        history={history}
+        status={status}
+        refresh={refresh}
+        bottomInset={bottomInset ?? insets.bottom}
+      />
     </View>
   );
 }

@@ -1,7 +1,10 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { yearsOf } from '../../../core/history/answer.js';
 import { yearQuestion } from '../../../core/history/question.js';
 import { countOf } from '../../../core/units.js';
 import { useTheme } from '../../context/ThemeContext';
+import { useThisHour } from '../../context/useClock';
 import { Press } from '../shared/Press';
 import { Text } from '../shared/Text';
 
@@ -45,8 +48,10 @@ function Column({ facts, most, isAsked, onAsk }) {
   );
 }
 
-/** Storm days in each of `years`. A year with a gap is hollow, so that it never looks calm. */
-export function YearChart({ years, question, onAsk }) {
+/** Storm days in each year. A year with a gap is hollow, so that it never looks calm. */
+export function YearChart({ history, question, onAsk }) {
+  const now = useThisHour();
+  const years = useMemo(() => yearsOf(history, now), [history, now]);
   if (!years.some((facts) => countIn(facts) > 0 || facts.hasGap)) return null;
   const most = Math.max(4, ...years.map(countIn));
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { deviceDateOf } from '../../../core/dates.js';
+import { clockInZone } from '../../../core/localTime.js';
 import { afterLookup } from '../../../core/quota.js';
 import { loadingOf } from '../../api/history';
 import { useSend } from '../../context/BrowsingContext';
@@ -43,6 +44,8 @@ export function useHistory(place, visit) {
     send('lookupUsed');
   }, [isShown, usesLookup, visit.cost, place, send]);
 
+  // Intl is slow to start, so it starts while the answer is on its way.
+  useEffect(() => afterPaint(() => clockInZone(Date.now(), 'America/Chicago')), []);
   useEffect(() => answer && afterPaint(() => saveHistory(place, answer)), [answer, place]);
 
   const isSavedOnly = visit.cost === 'savedCopy';
