@@ -30,14 +30,14 @@ process.on('exit', () => server.kill());
 server.stdout.on('data', (chunk) => {
   const [, port] = /Serving at \S+:(\d+)/.exec(chunk) ?? [];
   if (!port) return;
-  const HAIL_API_URL = process.env.HAIL_API_URL ?? `http://${lan.address}:${port}`;
-  console.log(`The app will use ${HAIL_API_URL}. Set HAIL_API_URL if the phone cannot reach that.`);
+  const url = process.env.HAIL_API_URL ?? `http://${lan.address}:${port}`;
+  console.log(`The app will use ${url}. Set HAIL_API_URL if the phone cannot reach that.`);
   const expo = spawn(
     process.execPath,
     [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start'],
     {
       cwd: APP,
-      env: { ...process.env, ...EXPO_ENV, HAIL_API_URL },
+      env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVED_API_URL: url },
       stdio: 'inherit',
     },
   );

@@ -5,8 +5,12 @@ const TIMEOUT_MS = 8000;
 /** These are about the form of a request, and their messages are written for a programmer. */
 const OUR_FAULTS = [400, 401, 413, 415];
 
+// A development build keeps the `extra` that it was built with, so `npm run phone` sends its address
+// along with the code.
+const servedUrl = __DEV__ ? process.env.EXPO_PUBLIC_SERVED_API_URL : undefined;
+
 /** Empty in the browser build, which the backend itself serves. */
-export const API_URL = (Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/, '');
+export const API_URL = (servedUrl ?? Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/$/, '');
 
 /** Headers for a request that no cache may answer, since that would hide a lost signal. */
 export const UNCACHED = { 'Cache-Control': 'no-cache' };
