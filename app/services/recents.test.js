@@ -13,11 +13,13 @@ import {
   radarRow,
   windRow,
 } from '../../testing/histories.js';
+import { freeBytes } from '../testing/mocks/storage';
 import { quotaRecord } from './quota';
 import { addRecent, clearRecents, removeRecent, replaceRecent, saveHistory } from './recents';
 import { recentsRecord } from './recentsRecord';
 import { forgetRecords } from './records';
 import { loadHistory } from './savedHistories';
+import { loadSavedReports, saveReports } from './savedReports';
 
 const HISTORY = historyWith({
   hail: [historyRow('2024-05-03')],
@@ -65,6 +67,29 @@ test('past the limit on saved histories, the oldest goes', async () => {
     await saveHistory(place, large);
   }
   expect((await Promise.all(places.map(savedAt))).map(Boolean)).toEqual([false, true, true]);
+});
+
+test('a history too large for Android to read back leaves the one before it', async () => {
+  addRecent(HOUSE);
+  await saveHistory(HOUSE, HISTORY);
+  const comment = '”'.repeat(800_000);
+  await saveHistory(HOUSE, historyWith({ hail: [historyRow('2024-05-03', [{ comment }])] }));
+  forgetRecords();
+  expect(await savedAt(HOUSE)).toMatchObject(HISTORY);
+});
+
+test('in a full store the saved map gives way to recents, the quota and a history', async () => {
+  const reports = historyRow('2024-05-03', [{ comment: 'x'.repeat(50_000) }]).reports;
+  await saveReports('any', { reports, coverage: HISTORY.coverage }, 0);
+  await AsyncStorage.setItem('x', 'x'.repeat(freeBytes() - 1));
+  addRecent(HOUSE);
+  await quotaRecord.update((quota) => ({ ...quota, used: 1 }));
+  await saveHistory(HOUSE, HISTORY);
+  forgetRecords();
+  expect(await recentsRecord.load()).toMatchObject([HOUSE]);
+  expect(await quotaRecord.load()).toMatchObject({ used: 1 });
+  expect(await savedAt(HOUSE)).toMatchObject(HISTORY);
+  expect(await loadSavedReports(false)).toBeNull();
 });
 
 // Two of the houses share a point, and all the stand-ins share one.

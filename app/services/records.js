@@ -10,6 +10,7 @@ export const moment = v.pipe(v.string(), v.isoTimestamp());
 
 const openRecords = new Map();
 const changes = createSignal();
+const keysThatGiveWay = new Set();
 
 /** Keeps the items of a list, or the fields of an object, that are still good. */
 function salvage(schema, value, fallback) {
@@ -41,6 +42,18 @@ function migrated(value, migrations) {
   }
 }
 
+/** If the store refuses, the records that give way are erased and it is asked once more. */
+async function storeText(key, text) {
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch (refusal) {
+    const spare = (await AsyncStorage.getAllKeys()).filter((held) => keysThatGiveWay.has(held));
+    if (keysThatGiveWay.has(key) || spare.length === 0) throw refusal;
+    await AsyncStorage.multiRemove(spare);
+    await AsyncStorage.setItem(key, text);
+  }
+}
+
 /**
  * A value kept on the device as `{ version, value }` under `hail:NAME`. Changes wait for the stored
  * value, so none can overwrite it unread.
@@ -49,9 +62,11 @@ function migrated(value, migrations) {
  * @param {string} definition.title what the user calls it, for messages
  * @param {object} definition.schema a valibot schema of today's format
  * @param {Function[]} [definition.migrations] each takes a value one version up; only ever append
+ * @param {boolean} [definition.givesWay] whether a full store may erase it to make room for others
  */
-export function defineRecord({ name, title, schema, initial, migrations = [] }) {
+export function defineRecord({ name, title, schema, initial, migrations = [], givesWay }) {
   const key = `hail:${name}`;
+  if (givesWay) keysThatGiveWay.add(key);
   const newestVersion = migrations.length + 1;
   const unloaded = { value: initial, isLoaded: false };
 
@@ -104,7 +119,7 @@ export function defineRecord({ name, title, schema, initial, migrations = [] }) 
   }
 
   const write = (value) =>
-    save(() => AsyncStorage.setItem(key, JSON.stringify({ version: newestVersion, value })));
+    save(() => storeText(key, JSON.stringify({ version: newestVersion, value })));
 
   async function load() {
     await (state().loading ??= read().catch(readFailed).then(publish));

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { historyOf } from '../../core/history/days.js';
+import { MOST_VALUE_BYTES, bytesOf } from '../../core/storedSize.js';
 import {
   COVERAGE,
   DAY,
@@ -110,8 +111,8 @@ export async function eraseHistories(isGone) {
 
 export async function storeHistory(key, history) {
   const packed = pack(history);
+  if (bytesOf(packed) > MOST_VALUE_BYTES) return;
   const entry = { key, sample: history.coverage.sample, characters: JSON.stringify(packed).length };
-  if (entry.characters > MOST_CHARACTERS) return;
 
   let total = entry.characters;
   await eraseHistories(

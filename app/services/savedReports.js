@@ -19,6 +19,7 @@ const savedRecord = (name, schema, migrations) =>
     schema: v.union([v.null(), schema]),
     initial: null,
     migrations,
+    givesWay: true,
   });
 
 const STAMP = { key: v.string(), fetchedAt: v.number() };

@@ -15,9 +15,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => require('./mocks/storage'));
 jest.mock('react-native-maps', () => require('./mocks/maps'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
 jest.mock('expo-secure-store', () => require('./mocks/secureStore'));

@@ -1,22 +1,17 @@
 import { deviceDateOf } from '../dates.js';
 import { earlier } from '../ranges.js';
+import { MOST_VALUE_BYTES, bytesOf } from '../storedSize.js';
 import { shownRange } from './filter.js';
 
-/** Android cannot read back a stored value of 2 MB, and a browser holds 5 MB in all. */
-const SAVED_BYTES = { value: 1_900_000, total: 2_900_000 };
-
-// At most three bytes of UTF-8 for each UTF-16 unit, and one for the comma after it.
-function bytesOf(value) {
-  const text = JSON.stringify(value);
-  return text.length + 2 * (text.match(/[^ -~]/g)?.length ?? 0) + 1;
-}
+/** A browser holds 5 MB in all. */
+const MOST_BYTES = 2_900_000;
 
 function takeWithin(items, convert, budget) {
   const taken = [];
   let bytes = 0;
   for (const item of items) {
     const value = convert(item);
-    const more = bytesOf(value);
+    const more = bytesOf(value) + ','.length;
     if (bytes + more > budget) break;
     taken.push(value);
     bytes += more;
@@ -30,9 +25,9 @@ function takeWithin(items, convert, budget) {
  * @returns {{ rows: unknown[], comments: string[] }} each for the first so many reports
  */
 export function fitForSaving(reports, pack) {
-  const rows = takeWithin(reports, (report) => pack({ ...report, comment: '' }), SAVED_BYTES.value);
+  const rows = takeWithin(reports, (report) => pack({ ...report, comment: '' }), MOST_VALUE_BYTES);
   if (rows.taken.length < reports.length) return { rows: rows.taken, comments: [] };
-  const room = Math.min(SAVED_BYTES.value, SAVED_BYTES.total - rows.bytes);
+  const room = Math.min(MOST_VALUE_BYTES, MOST_BYTES - rows.bytes);
   return { rows: rows.taken, comments: takeWithin(reports, ({ comment }) => comment, room).taken };
 }
 
