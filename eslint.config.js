@@ -57,6 +57,18 @@ const zones = [
   },
 ];
 
+// Hermes, the phone's engine, lacks these, and neither the browser's tests nor Jest would tell.
+const SET_METHODS = 'union|intersection|(symmetricD|d)ifference|is(Sub|Super)setOf|isDisjointFrom';
+const ITERATOR_HELPERS = 'map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find';
+const NOT_IN_HERMES = [
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|withResolvers|(is|to)WellFormed)$/]',
+  `CallExpression > MemberExpression[object.name!='v'][property.name=/^(${SET_METHODS})$/]`,
+  `MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(${ITERATOR_HELPERS})$/]`,
+  "MemberExpression[object.name='Intl'][property.name!=/^(DateTimeFormat|NumberFormat|Collator)$/]",
+  'MemberExpression[object.name=/^(Iterator|crypto)$/]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Hermes lacks it.' }));
+
 const TESTS = ['**/*.test.js', 'app/testing/**'];
 
 export default [
@@ -103,8 +115,14 @@ export default [
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
           message: 'A rule is given the time; it never reads the clock.',
         },
+        ...NOT_IN_HERMES,
       ],
     },
+  },
+  {
+    files: ['app/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: ['server/**'],
@@ -119,6 +137,7 @@ export default [
       globals: {
         ...globals['shared-node-browser'],
         ...globals.commonjs,
+        __DEV__: 'readonly',
         process: 'readonly',
         requestAnimationFrame: 'readonly',
         cancelAnimationFrame: 'readonly',
@@ -130,11 +149,6 @@ export default [
       'react/jsx-no-undef': 'error',
       'react/jsx-uses-vars': 'error',
       'no-console': 'error',
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted', message: 'Hermes lacks it.' },
-        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
-      ],
     },
   },
   {
