@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { AlertsProvider } from './components/alerts/AlertsProvider';
 import { LiveRadarProvider } from './components/layers/LiveRadarProvider';
+import { CrashGuard } from './components/shared/CrashGuard';
 import { TopStrips } from './components/shared/TopStrips';
 import { BrowsingProvider } from './context/BrowsingContext';
 import { MapCameraProvider } from './context/MapCameraContext';
@@ -39,6 +40,7 @@ const PROVIDERS = [
   QueryProvider,
   WhenReady,
   ThemeProvider,
+  CrashGuard,
   TopStrips,
   ThemedNavigation,
   PlanProvider,

@@ -1,12 +1,20 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_HEIGHT } from '../styles/metrics';
 
 const WIDE_FROM = 760;
 
-/** `tabBarTop` is the distance from the window's bottom edge to the top of the floating tab bar. */
+/** How much of the window's top is taken before the screens begin. */
+export const TakenAboveContext = createContext(0);
+
+/**
+ * `height` is what the screens have of the window's. `tabBarTop` is the distance from its bottom edge
+ * to the top of the floating tab bar.
+ */
 export function useLayout() {
-  const { width, height } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
+  const height = windowHeight - use(TakenAboveContext);
   const insets = useSafeAreaInsets();
   const isWide = width > WIDE_FROM;
   const paneWidth = isWide ? Math.min(620, Math.max(340, width * 0.42)) : width;

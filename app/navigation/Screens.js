@@ -23,7 +23,12 @@ export function Screens() {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="History" component={HistoryScreen} />
-          <Stack.Screen name="Replay" component={ReplayScreen} />
+          <Stack.Screen
+            name="Replay"
+            component={ReplayScreen}
+            // From iOS 26 a drag to the right goes back from anywhere, the scrubber and the map included.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="RoofPitch" component={RoofPitchScreen} />
           <Stack.Screen name="AlertAreas" component={AlertAreasScreen} />
           <Stack.Screen name="AddArea" component={AddAreaScreen} />

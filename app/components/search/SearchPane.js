@@ -4,6 +4,7 @@ import { useIsDoing, usePlace } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
 import { useSearchBox } from '../../hooks/search/useSearchBox';
+import { useKeyboardCover } from '../../hooks/shared/useKeyboardCover';
 import { PAGE_PADDING, RADIUS } from '../../styles/metrics';
 import { Heading } from '../shared/Text';
 import { MovePanel } from './MovePanel';
@@ -15,6 +16,7 @@ import { SearchList } from './SearchList';
 export function SearchPane() {
   const { colors } = useTheme();
   const { insets, tabBarTop } = useLayout();
+  const covered = Math.max(tabBarTop, useKeyboardCover());
   const place = usePlace();
   const isMoving = useIsDoing('moving');
   const input = useRef(null);
@@ -30,7 +32,7 @@ export function SearchPane() {
       <ScrollView
         keyboardShouldPersistTaps="always"
         automaticallyAdjustKeyboardInsets
-        contentContainerStyle={[styles.content, { paddingBottom: tabBarTop + 32 }]}
+        contentContainerStyle={[styles.content, { paddingBottom: covered + 32 }]}
       >
         {place && !box.search.typed && (
           <View style={[styles.card, { backgroundColor: colors.card }]}>

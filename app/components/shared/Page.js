@@ -3,6 +3,7 @@ import { use, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
+import { useKeyboardCover } from '../../hooks/shared/useKeyboardCover';
 import { PAGE_PADDING } from '../../styles/metrics';
 import { Appear } from './Appear';
 import { Panes } from './Panes';
@@ -16,6 +17,7 @@ export function Page({ title, onBack, action, onRefresh, aside, children }) {
   const { colors } = useTheme();
   const { insets, tabBarTop } = useLayout();
   const isUnderTabs = use(BottomTabBarHeightContext) !== undefined;
+  const covered = Math.max(isUnderTabs ? tabBarTop : insets.bottom, useKeyboardCover());
   const [isPastTitle, setPastTitle] = useState(false);
   const [isRefreshing, setRefreshing] = useState(false);
 
@@ -41,10 +43,7 @@ export function Page({ title, onBack, action, onRefresh, aside, children }) {
         automaticallyAdjustKeyboardInsets
         scrollEventThrottle={32}
         onScroll={(event) => setPastTitle(event.nativeEvent.contentOffset.y > TITLE_HEIGHT)}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: (isUnderTabs ? tabBarTop : insets.bottom) + 32 },
-        ]}
+        contentContainerStyle={[styles.content, { paddingBottom: covered + 32 }]}
         refreshControl={
           onRefresh && (
             <RefreshControl

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useShownToast } from '../../context/ToastContext';
 import { useIsSample } from '../../context/useIsSample';
+import { TakenAboveContext } from '../../context/useLayout';
 import { useFollowServerKind } from '../../hooks/shared/useFollowServerKind';
 import { Text } from './Text';
 import { Toast } from './Toast';
@@ -15,11 +17,14 @@ export function TopStrips({ children }) {
   const insets = useSafeAreaInsets();
   const isSample = useIsSample();
   const toast = useShownToast();
+  const [stripHeight, setStripHeight] = useState(0);
   const hasStrip = isSample || toast;
   return (
     <View style={styles.frame}>
       {hasStrip && (
         <View
+          testID="top-strips"
+          onLayout={({ nativeEvent }) => setStripHeight(nativeEvent.layout.height)}
           style={{
             paddingTop: insets.top,
             backgroundColor: isSample ? colors.cautionGround : colors.page,
@@ -34,7 +39,9 @@ export function TopStrips({ children }) {
         </View>
       )}
       <SafeAreaInsetsContext value={hasStrip ? { ...insets, top: 0 } : insets}>
-        <View style={styles.frame}>{children}</View>
+        <TakenAboveContext value={hasStrip ? stripHeight : 0}>
+          <View style={styles.frame}>{children}</View>
+        </TakenAboveContext>
       </SafeAreaInsetsContext>
     </View>
   );

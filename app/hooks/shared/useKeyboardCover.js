@@ -1,0 +1,11 @@
+import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+/**
+ * How much of a scrolling page's foot the keyboard hides. iOS makes that room itself, for
+ * `automaticallyAdjustKeyboardInsets`. Android ignores that, and does not shrink the window.
+ */
+export const useKeyboardCover = () =>
+  useKeyboardState(({ isVisible, height }) =>
+    isVisible && Platform.OS === 'android' ? height : 0,
+  );
