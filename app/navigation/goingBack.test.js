@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { withRecent } from '../../core/recents.js';
 import { HOUSE, historyRow, replyWith } from '../../testing/histories.js';
+import { useBackKey } from '../hooks/shared/useBackKey';
 import { press, renderApp } from '../testing/renderApp';
 
 jest.mock('expo-constants', () => ({
@@ -44,20 +45,26 @@ test("the system's way back leaves a history, which then opens again", async () 
   expect(nativeScreens().at(-1).props.fullScreenSwipeEnabled).toBe('false');
 });
 
-(Platform.OS === 'android' ? test : test.skip)(
-  'Back closes a sheet, then the day, then the history',
-  async () => {
-    await openHistory();
-    await press(ROW);
-    await press(/^Layers/);
-    // The day's card draws again behind the sheet.
-    await press('Hybrid');
-    pressBackKey();
-    await waitFor(() => expect(isShown('Close Layers')).toBe(false));
-    expect(isShown('Back to hail history')).toBe(true);
-    pressBackKey();
-    await screen.findByRole('button', { name: ROW });
-    pressBackKey();
-    await screen.findByRole('button', { name: /^Hail History/ });
-  },
-);
+const androidTest = Platform.OS === 'android' ? test : test.skip;
+
+androidTest('Back closes a sheet, then the day, then the history', async () => {
+  await openHistory();
+  await press(ROW);
+  await press(/^Layers/);
+  pressBackKey();
+  await waitFor(() => expect(isShown('Close Layers')).toBe(false));
+  expect(isShown('Back to hail history')).toBe(true);
+  pressBackKey();
+  await screen.findByRole('button', { name: ROW });
+  pressBackKey();
+  await screen.findByRole('button', { name: /^Hail History/ });
+});
+
+androidTest('Back goes to what opened last, though what is under it draws again', () => {
+  const heard = [];
+  const under = renderHook(() => useBackKey(() => heard.push('card')));
+  renderHook(() => useBackKey(() => heard.push('sheet')));
+  under.rerender();
+  pressBackKey();
+  expect(heard).toEqual(['sheet']);
+});
