@@ -202,6 +202,7 @@ const UNSURE = [
     '412 Maple St, Summit Hill, Norman OK',
     '412 Maple St, Norman Township, OK',
     '412 & 414 Maple St Norman OK',
+    '412/414 Maple St Norman OK',
     '412 Maple St Nowheresville Oklahoma',
     '412 Maple St, Norman OK 73072',
     '412 Maple St, Norman OK 73096',

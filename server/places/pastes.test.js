@@ -26,6 +26,8 @@ const CASES = [
   ['412 Maple St Norman OK 73069 thanks', MAPLE, true],
   ['412 Maple St Norman OK 73069 Apt 3', MAPLE, true],
   ['Lead #310 412 Maple St, Norman OK', MAPLE, true],
+  ['Job 410 412 Maple St, Norman OK', MAPLE, true],
+  ['call me 412 Broadway, Norman OK', '412 Broadway, Norman, OK 73069', true],
   ['Mr. Lee 412 Maple St Norman OK', MAPLE, true],
   ['4 Seasons Siding\t405-555-0100\t412 Maple St\tNorman\tOK\tgate code 4412', MAPLE, true],
   ['{"street":"412 Maple St","city":"Norman","state":"OK","zip":"73069"}', MAPLE, true],

@@ -1,5 +1,3 @@
-import { isStreetWord } from './words.js';
-
 /**
  * A house number is counted within its series: 3456 in "n12w" for Wisconsin's N12 W3456, 15 in
  * "72-" for Queens' 72-15, and most often in ''.
@@ -48,10 +46,8 @@ function boxText(typed) {
 /** How many words after a number widen it: "400 block of", "412 and 414". */
 function wideningLength(number, [first, second]) {
   if (/^(block|blk)$/.test(first)) return second === 'of' ? 2 : 1;
-  const isNeighbor = (word) =>
-    word > number && word - number <= WIDEST_SPAN && (word - number) % 2 === 0;
-  if (/^(and|or|to)$/.test(first)) return isNeighbor(second) ? 2 : 0;
-  return number >= 100 && isNeighbor(first) && !isStreetWord(second) ? 1 : 0;
+  const isNeighbor = second > number && second - number <= WIDEST_SPAN;
+  return /^(and|or|to)$/.test(first) && isNeighbor ? 2 : 0;
 }
 
 /** @returns {House | null} the house or PO box that may start at this word */

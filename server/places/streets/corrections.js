@@ -42,7 +42,8 @@ const mayBeOtherStreet = (store, typed, core) =>
 
 /** One edit leaves either the first half or the last half of a name as it was. */
 function correctCore(store, area, typed, open) {
-  if (!/[a-z]{2}/.test(typed) || typed.startsWith(ROUTE_MARK) || LETTERED.test(typed)) return [];
+  const letters = open ? /[a-z]{3}/ : /[a-z]{2}/;
+  if (!letters.test(typed) || typed.startsWith(ROUTE_MARK) || LETTERED.test(typed)) return [];
   const half = typed.length >> 1;
   const started = open && typed.length > SHORT_NAME;
   const lengths = { shortest: typed.length - 1, longest: started ? 99 : typed.length + 1 };

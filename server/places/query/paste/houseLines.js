@@ -23,6 +23,10 @@ const COST = { noEnding: 2, afterUnitWord: 1, apart: 0.5, twoNumbers: 1, box: 3,
 const HIGHWAY = /^(highway|hwy|route)$/;
 const MOST_WORDS_BEFORE = 5;
 
+/** Whether a number is near enough to an earlier line's street to be its road's or its unit's. */
+const belongsTo = (earlier, at) =>
+  at > earlier?.from && at <= (earlier.streetEnd ?? earlier.from + 3) + 1;
+
 function numberFirst({ query, localities }, at, house, earlier) {
   const { words, breaks } = query;
   const from = house.next;
@@ -38,7 +42,8 @@ function numberFirst({ query, localities }, at, house, earlier) {
   const streetEnd = isTown ? undefined : end;
   const afterUnitWord = isUnitWord(before);
   const mayNumberStreet = Boolean(before && (DIRECTIONS.has(before) || routeKind([before])));
-  if (at > 0 && !streetEnd && (isTown || afterUnitWord || mayNumberStreet)) return undefined;
+  const isDoubtful = !streetEnd && (afterUnitWord || mayNumberStreet);
+  if (at > 0 && (isTown || (isDoubtful && belongsTo(earlier, at)))) return undefined;
 
   const numbersStreet =
     HIGHWAY.test(before) ||
@@ -55,7 +60,8 @@ function numberFirst({ query, localities }, at, house, earlier) {
     from,
     streetEnd,
     standsOut: Boolean(streetEnd || hasSuffix) && !isApart && !afterUnitWord && !numbersStreet,
-    isTentative: numbersStreet || (at > 0 && !streetEnd && (isApart || isProse(words[from]))),
+    isTentative:
+      numbersStreet || isDoubtful || (at > 0 && !streetEnd && (isApart || isProse(words[from]))),
     isGuess: house.isGuess || (afterUnitWord && before !== '#' && before !== 'no'),
     cost:
       (streetEnd ? 0 : COST.noEnding - Number(hasSuffix)) +
@@ -108,9 +114,7 @@ export function houseLinesIn(text) {
     const house = houseAt(query, at);
     if (!house || isZip(localities, query.words, at)) continue;
     const usual = numberFirst(text, at, house, earlier);
-    // The number of a road or a unit belongs to the house before it.
-    const isTaken = at > earlier?.from && at <= (earlier.streetEnd ?? earlier.from + 3) + 1;
-    if (!isTaken && !usual?.streetEnd) lines.push(...numberLast(text, at, house));
+    if (!belongsTo(earlier, at) && !usual?.streetEnd) lines.push(...numberLast(text, at, house));
     if (usual) lines.push((earlier = usual));
     at = house.next - 1;
   }

@@ -103,9 +103,10 @@ function borrowingSpan({ query, localities }, lines, line, { lastOfStreet }) {
   const locality = leastBy(firm, away) ?? opening;
   if (!locality) return undefined;
   const isAnothers = lines.some(
-    ({ house, streetEnd }) =>
+    ({ house, standsOut, from, streetEnd = from }) =>
       house !== line.house &&
-      streetEnd <= locality.start &&
+      standsOut &&
+      from <= locality.start &&
       locality.start - streetEnd < SHORT_REACH,
   );
   const isBeside = away(locality) === 0 && !isAnothers;

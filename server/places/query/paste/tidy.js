@@ -25,6 +25,8 @@ const REWRITES = [
     ' ',
   ],
   [/(?<=\b\d{3,})(?=[nsew] [a-z])/gi, ' '],
+  // Two houses: "412/414 Maple St".
+  [/(?<=\b\d{3,5})\/(?=\d{3,5} )/g, ' and '],
   // A corner.
   [/\b(corner|intersection) of\b/gi, ''],
   [/(?<=\w) @ (?=[a-z])/gi, ' and '],
