@@ -49,6 +49,7 @@ const PACKED_HISTORY = v.pipe(
     radarCoverage: v.nullable(v.object({ from: DAY, through: v.nullable(DAY), gaps: RANGES })),
     hasWind: v.boolean(),
     windGaps: RANGES,
+    filled: v.nullish(v.object({ ranges: RANGES, savedAt: v.number() })),
     zone: v.nullable(v.string()),
     fields: v.array(v.string()),
     days: v.array(

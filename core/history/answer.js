@@ -13,7 +13,7 @@ import {
   stormDaysOf,
   windWithin,
 } from './atPin.js';
-import { coveredDays } from './days.js';
+import { coveredDays, filledAt } from './days.js';
 
 /** The hail that a roofer knocks on a door for. */
 export const NOTABLE = { inches: 1, withinMi: 3 };
@@ -60,7 +60,7 @@ function latestOf({ days }) {
   return { rank: large ? 'farther' : 'smaller', day, report: largestOf(day.hail.reports) };
 }
 
-function latestFacts(history, hailGaps) {
+function latestFacts(history, hailGaps, today) {
   const latest = latestOf(history);
   const since = latest?.day.stormDay ?? '';
   return {
@@ -68,6 +68,7 @@ function latestFacts(history, hailGaps) {
     radarSince: history.days.find((day) => day.stormDay > since && hasNotableRadar(day)) ?? null,
     hasGapSince: hailGaps.some(({ to }) => to > since),
     nearestHail: history.nearestHail,
+    filledAt: filledAt(history, [{ from: since, to: today }]),
   };
 }
 
@@ -134,6 +135,7 @@ function rowsOf({ days }, found, radarDays) {
  * @property {Day | null} largestRadar of those that make a row, if any, the largest at the pin
  * @property {Day[]} hailDays the rows of the hail table, and `windDays` of the wind list
  * @property {{ hail: Cover, wind: Cover, radar: Cover }} cover
+ * @property {number | null} filledAt when a saved copy that part of this rests on was fetched
  * @property {boolean} isFuture
  * @property {boolean} isUnfinished the last date had not ended when the data was fetched
  * @property {boolean} isPreliminary some of the dates have no final reports yet
@@ -186,10 +188,11 @@ export function answerOf(history, question, now) {
     isPreliminary: lastDate > (coverage.finalThrough ?? '') && cover.hail.extent !== 'none',
     ...(question
       ? {
+          filledAt: filledAt(history, [stormDaysOf(seen)]),
           before: nearestBeyond(history, seen, -1, covered.hail),
           after: nearestBeyond(history, seen, 1, covered.hail),
         }
-      : latestFacts(history, cover.hail.gaps)),
+      : latestFacts(history, cover.hail.gaps, stormDay)),
   };
 }
 

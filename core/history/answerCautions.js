@@ -30,7 +30,9 @@ function gapCautions({ question, cover }) {
 export function cautionsOf(answer) {
   const { kind, cover, hailDays, windDays, latest } = answer;
   const shown = kind === 'latest' ? [latest?.day] : [...hailDays, ...windDays];
-  const savedAt = Math.min(...shown.map((day) => day?.savedAt ?? Infinity));
+  const savedAt = Math.min(
+    ...[answer.filledAt, ...shown.map((day) => day?.savedAt)].filter(Boolean),
+  );
   const isOpen = kind === 'date' && cover.hail.extent !== 'none';
   return [
     ...gapCautions(answer),

@@ -148,7 +148,7 @@ export function recentWords(answer, units) {
     return { inches, isEstimate: true, text, detail: joined(shortDate(day.stormDay), source) };
   }
   const [text, detail] = {
-    full: ['No report', NEARBY],
+    full: ['No report', answer.isUnfinished ? `${NEARBY} when last opened` : NEARBY],
     part: ['No report', 'not fully covered'],
     none: ['No data', 'not covered'],
   }[answer.cover.hail.extent];

@@ -165,6 +165,23 @@ test("a row's line says only what its figures cannot", () => {
   assert.match(wordsFor('5/3/24', merged).cautions[0], /^Saved Jun/);
 });
 
+test('"no report" says so when only a saved copy speaks for it, however often it is merged', () => {
+  const later = (days) => historyWith({ coverage: MAY_GAP, fetchedAt: FETCHED_AT + days * DAY_MS });
+  const merged = [later(10), later(20)].reduce(mergeHistories, historyWith());
+  const isMarked = (text) =>
+    wordsFor(text, merged).cautions.some((line) => /^Saved Jun [12], 2025/.test(line));
+  assert.deepEqual(['5/15/24', '2024', '', '2023'].map(isMarked), [true, true, true, false]);
+  assert.equal(mergeHistories(merged, historyWith()).filled, null);
+});
+
+test("a recent's figure does not call a date calm that had not ended at its fetch", () => {
+  const detailFor = (text) => recentWords(answerTo(text, historyWith()), 'us').detail;
+  assert.deepEqual(['today', '5/3/24'].map(detailFor), [
+    'within 5 miles when last opened',
+    'within 5 miles',
+  ]);
+});
+
 test('a tornado with no track is measured from its start, and damage has no speed', () => {
   const row = windRow('2024-05-03', [
     { ...TORNADO, rating: null, endLat: null },

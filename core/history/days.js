@@ -18,6 +18,8 @@ import { FIRST_STORM_DAY, stormDayOf } from '../stormDay.js';
  * @property {{ from, through, gaps } | null} radarCoverage
  * @property {boolean} hasWind
  * @property {Range[]} windGaps days that have hail's reports but not wind's, which a merge can leave
+ * @property {{ ranges: Range[], savedAt: number } | null} [filled] the days for which only a saved
+ *   copy speaks, with or without a storm, and the oldest fetch among them
  * @property {string | null} zone the time zone at the pin
  * @property {{ town, county, state } | null} locality
  * @property {object | null} nearestHail the nearest hail report, when no day has one
@@ -52,6 +54,7 @@ export function historyOf(reply, fetchedAt) {
     radarCoverage: radar ? { from: radar.from, through: radar.through, gaps: radar.gaps } : null,
     hasWind: Boolean(windDays),
     windGaps: [],
+    filled: null,
     zone: zone ?? null,
     locality: locality ?? null,
     nearestHail: nearestHail ?? null,
@@ -70,6 +73,10 @@ export function coveredDays({ coverage, radarCoverage: radar, hasWind, windGaps 
     wind: hasWind ? without(hail, windGaps) : [],
   };
 }
+
+/** When the saved copy that speaks for some of these storm days was fetched, or null if none does. */
+export const filledAt = ({ filled }, ranges) =>
+  filled && overlapOf(filled.ranges, ranges).length > 0 ? filled.savedAt : null;
 
 const amountOf = (part) => part?.reports?.length ?? part?.max1 ?? 0;
 const hasTornado = (part) => part?.reports?.some(({ type }) => type === 'tornado');
@@ -128,6 +135,13 @@ function radarCoverage(saved, fresh, covered) {
   };
 }
 
+function filledOf(saved, fresh, covered) {
+  const own = coveredDays(fresh);
+  const ranges = unionOf(KINDS.flatMap((kind) => without(covered[kind], own[kind])));
+  if (ranges.length === 0) return fresh.filled;
+  return { ranges, savedAt: filledAt(saved, ranges) ?? saved.fetchedAt };
+}
+
 function nearestOf(saved, fresh) {
   const kept = saved.nearestHail;
   if (!kept || isWithin(coveredDays(fresh).hail, kept.stormDay)) return fresh.nearestHail;
@@ -153,6 +167,7 @@ export function mergeHistories(saved, fresh) {
     radarCoverage: radarCoverage(saved.radarCoverage, fresh.radarCoverage, covered.radar),
     hasWind,
     windGaps: hasWind ? without(covered.hail, covered.wind) : [],
+    filled: filledOf(saved, fresh, covered),
     zone: fresh.zone ?? saved.zone,
     locality: fresh.locality ?? saved.locality,
     nearestHail: days.some((day) => day.hail) ? null : nearestOf(saved, fresh),

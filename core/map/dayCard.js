@@ -27,10 +27,11 @@ function radarLine({ stormDay, radar }, isCovered, { place, units }) {
 /** A line each for a Day's hail, radar, tornado and gust. */
 export function dayLines({ place, history, day }, units) {
   const covered = coveredDays(history);
+  const covers = (kind) => isWithin(covered[kind], day.stormDay);
   return [
-    hailLine(day, isWithin(covered.hail, day.stormDay), units),
-    radarLine(day, isWithin(covered.radar, day.stormDay), { place, units }),
-    ...(day.wind ? windLines(day.wind, units) : []),
+    hailLine(day, covers('hail'), units),
+    radarLine(day, covers('radar'), { place, units }),
+    ...(day.wind ? windLines(day.wind, units) : [!covers('wind') && 'Wind: not available']),
   ].filter(Boolean);
 }
 

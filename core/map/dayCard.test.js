@@ -25,7 +25,11 @@ for (const [stormDay, lines] of Object.entries({
   '2019-05-01': ['1 hail report: 1.00 in, 2.0 mi NE'],
   '2021-05-01': [NO_REPORT, 'Radar: not available', '60 mph measured gust, 2.0 mi NE'],
   '2023-06-02': [NO_REPORT, 'Radar: about 1.9 in at the house'],
-  '2022-06-01': ['Hail reports are missing for this day', 'Radar: about 1.0 in at the house'],
+  '2022-06-01': [
+    'Hail reports are missing for this day',
+    'Radar: about 1.0 in at the house',
+    'Wind: not available',
+  ],
   '2024-04-01': [
     NO_REPORT,
     CALM_RADAR,
