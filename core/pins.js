@@ -42,8 +42,7 @@ export function devicePin({ accuracyM, ...fix }, town) {
 /** Whether `place` is more exact than `standIn`, and in its area. */
 export const isFinerThan = (standIn, place) =>
   Boolean(standIn.standIn) &&
-  (place.precision === 'address' ||
-    (place.precision === 'street' && standIn.precision !== 'street')) &&
+  FARTHEST_MI[place.precision] < FARTHEST_MI[standIn.precision] &&
   distanceMi(standIn, place) <= FARTHEST_MI[standIn.precision];
 
 /** `standIn` with what a later search for its address says of its streets; `results` is null if that failed. */

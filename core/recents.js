@@ -21,13 +21,16 @@ function withHistoriesOf(entry, others) {
   return { ...entry, formerKeys: [...keys] };
 }
 
-/** Whether `place` is the house that `standIn` stood in for, named perhaps more fully. */
+/** In Utah, 100 E 200 S and 200 E 100 S are two houses. */
+const hasInOrder = (words, [first, ...rest]) =>
+  !first || (words.includes(first) && hasInOrder(words.slice(words.indexOf(first) + 1), rest));
+
+/** Whether `place` is for the house that `standIn` stood in for, named perhaps more fully. */
 function isHouseOf(standIn, place) {
-  if (!standIn.standIn || place.standIn || !isFinerThan(standIn, place)) return false;
-  const words = addressIdOf(place)?.split(' ') ?? [];
-  return addressIdOf(standIn)
-    .split(' ')
-    .every((word) => words.includes(word));
+  if (!standIn.standIn) return false;
+  const [asked, found] = [standIn, place].map((each) => addressIdOf(each) ?? '');
+  if (place.standIn) return found.replace(/ \d{5}$/, '') === asked;
+  return isFinerThan(standIn, place) && hasInOrder(found.split(' '), asked.split(' '));
 }
 
 /** Whether a recent is for the same address as `place`. */
@@ -36,11 +39,16 @@ export function isRecentOf(entry, place) {
   return entry.id === recentIdOf(place) || isHouseOf(kept, asked) || isHouseOf(asked, kept);
 }
 
+/** A demo's made-up point gives way to what a real server finds for that address. */
+const isMadeUp = (entry, result) => entry.sample && !result.sample;
+
 /** A search result or, where the user has moved it or it was once found better, that recent. */
 export const pinFor = (recents, result) =>
   recents.find(
     (entry) =>
-      isRecentOf(entry, result) && (entry.placedBy === 'hand' || isFinerThan(result, entry)),
+      isRecentOf(entry, result) &&
+      !isMadeUp(entry, result) &&
+      (entry.placedBy === 'hand' || isFinerThan(result, entry)),
   ) ?? result;
 
 /** Puts `place` first, in place of its address's entry and that of the place that it is `replacing`. */
@@ -77,7 +85,10 @@ export function withUndone(recents, before, after) {
 export function searchRows(recents, typed, results) {
   const found = results.map((result) => pinFor(recents, result));
   const isOutdated = (entry) =>
-    entry.standIn && found.some((place) => place !== entry && isRecentOf(entry, place));
+    found.some(
+      (place) =>
+        place !== entry && isRecentOf(entry, place) && (entry.standIn || isMadeUp(entry, place)),
+    );
   const fitting = recents
     .filter((entry) => !typed || matchesTyped(`${entry.label} ${addressOf(entry) ?? ''}`, typed))
     .filter((entry) => !isOutdated(entry))

@@ -38,6 +38,32 @@ test('a house takes the place of its own stand-in, and of no other', () => {
   assert.deepEqual(historyKeysOf(recents[0]), [placeKey(house(12)), placeKey(ZIP)]);
 });
 
+test('the same words in another order are another house', () => {
+  const moved = nudged(standIn('100 E 200 S, Provo, UT'));
+  const other = { ...house(1), label: '200 E 100 S, Provo, UT 84606' };
+  assert.equal(pinFor(searched(moved), other), other);
+  assert.equal(searched(moved, other).length, 2);
+});
+
+test('a house that is not found is one recent, with or without its ZIP', () => {
+  const inZip = standIn('9 Elm St, Norman, OK 73069');
+  const inTown = { ...standIn('9 Elm St, Norman, OK'), precision: 'city', lat: 35.05 };
+  assert.equal(searched(inTown, inZip).length, 1);
+  assert.equal(pinFor(searched(inZip), inTown).precision, 'zip');
+  assert.equal(pinFor(searched(nudged(inZip)), inTown).placedBy, 'hand');
+  assert.equal(searched(inZip, standIn('9 N Elm St, Norman, OK 73069')).length, 2);
+});
+
+test("a demo's made-up house gives way to the real one", () => {
+  const madeUp = { ...house(12, 35.03), sample: true };
+  for (const recents of [searched(madeUp), searched(nudged(madeUp))]) {
+    for (const real of [house(12), standIn(madeUp.label)]) {
+      const places = searchRows(recents, '12 maple', [real]).map(({ place }) => place);
+      assert.deepEqual(places, [real]);
+    }
+  }
+});
+
 test('a search finds the moved pin, or the house that was found before', () => {
   for (const moved of [nudged(house(12)), nudged(standIn('12 Maple St, Norman, OK'))]) {
     const recents = searched(moved);
