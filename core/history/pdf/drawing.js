@@ -26,6 +26,11 @@ const spotOf = ({ distanceMi, bearingDeg }) => ({
 const label = (x, y, words, anchor = 'start') =>
   markup`<text x="${tenth(x)}" y="${tenth(y)}" text-anchor="${anchor}">${words}</text>`;
 
+/** A short label on a ground of its own, which reads over any shade of the swath. */
+const plate = (x, y, words) =>
+  markup`<rect x="${x - 12}" y="${tenth(y - 6)}" width="24" height="12" rx="6" fill="#fff"/>
+    ${label(x, y + 3, words, 'middle')}`;
+
 function stone({ x, y }, inches, sizeColors) {
   const fill = inches === null ? '#fff' : sizeColors[sizeStep(inches)];
   const radius = 2.5 + 1.3 * Math.min(inches ?? 0, 4);
@@ -71,7 +76,7 @@ function swathOf({ cells, cellDeg }, pin) {
 const ring = (miles) =>
   markup`<circle r="${tenth(miles * PIXELS_A_MILE)}" fill="none" stroke="#fff" stroke-width="2" opacity="0.7"/>
     <circle r="${tenth(miles * PIXELS_A_MILE)}" fill="none" stroke="${INK.accent}" stroke-width="0.9"/>
-    ${label(0, miles * PIXELS_A_MILE + 10, `${miles} mi`, 'middle')}`;
+    ${plate(0, miles * PIXELS_A_MILE, `${miles} mi`)}`;
 
 const cross = (color, width) =>
   markup`<path d="M-5 0h10M0 -5v10" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`;
@@ -119,7 +124,7 @@ export function drawing({ reports, paleReports, swath }, context) {
       <rect x="${-HALF}" y="${-HALF}" width="100%" height="100%" fill="${INK.card}"/>
       ${swath && swathOf(swath, context.place)}${RINGS_MI.map(ring)}
       <g opacity="0.25">${marksOf(paleReports, context)}</g>${marksOf(reports, context)}
-      ${cross('#fff', 3.5)}${cross(INK.text, 1.5)}${label(HALF - 8, 14 - HALF, 'N ↑', 'end')}
+      ${cross('#fff', 3.5)}${cross(INK.text, 1.5)}${plate(HALF - 18, 12 - HALF, 'N ↑')}
     </g></svg>${key.map(keyLine)}</svg>`;
   return { height, content };
 }

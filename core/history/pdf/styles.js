@@ -53,7 +53,7 @@ td.estimate { font-style: italic; }
 .rings div { flex: 1; padding: 6px 8px 0; border-radius: 8px; background: ${INK.card}; white-space: nowrap; }
 .rings b { display: block; font-size: 17px; line-height: 23px; }
 svg { display: block; font-size: 9px; }
-text { fill: ${INK.text}; stroke: #fff; stroke-width: 2.5px; stroke-linejoin: round; paint-order: stroke; }
+text { fill: ${INK.text}; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th { height: ${COLUMN_NAMES_HEIGHT}px; border-bottom: 1px solid; font-size: 9px; text-align: left; white-space: nowrap; }
 td { padding-right: ${CELL_GAP}px; vertical-align: top; }
