@@ -7,7 +7,7 @@ const WHILE_LOADING_MS = 3000;
 
 /** How far a new server is with its years, from a query's state; null once it has them. */
 export const loadingOf = ({ data, error }) =>
-  (error ? error.data?.loading : data?.coverage.loading) ?? null;
+  error?.data?.loading ?? data?.coverage.loading ?? null;
 
 /** One visit's History, with its gaps filled from the saved copy. A visit asks once. */
 export const historyQuery = (place, openedAt) => ({

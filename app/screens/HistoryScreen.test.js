@@ -17,6 +17,7 @@ import {
   replyWith,
   windRow,
 } from '../../testing/histories.js';
+import { queryClient } from '../api/queryClient';
 import { quotaRecord } from '../services/quota';
 import { savedIndexRecord } from '../services/savedHistories';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
@@ -113,11 +114,14 @@ test('the saved copy shows while the server hangs, and then fills the gaps of it
   expect(within(await findRow()).getByText(/^Saved/)).toBeTruthy();
 });
 
-test('a server that is loading shows progress and fills in by itself, for one lookup', async () => {
+test('a server that is loading shows progress and fills in by itself, across a lost signal, for one lookup', async () => {
   const loading = { yearsLoaded: 3, yearsTotal: 12 };
   const gaps = [{ from: '2015-01-01', to: '2024-12-31' }];
   await start({ routes: { '/history': replyWith({ coverage: { loading, gaps } }) } });
   await openHistory();
+  await screen.findByText(/3 of 12 years/);
+  answerWith(OFFLINE);
+  await act(() => queryClient.refetchQueries({ queryKey: ['history'] }));
   await screen.findByText(/3 of 12 years/);
   expect(await usedLookups()).toBe(0);
   answerWith({ '/history': WHOLE });

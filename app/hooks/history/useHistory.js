@@ -63,7 +63,7 @@ export function useHistory(place, visit) {
     },
     refresh: {
       title: 'Retry',
-      note: owesLookup && !answer ? 'Uses 1 lookup' : undefined,
+      note: owesLookup && server !== 'answered' ? 'Uses 1 lookup' : undefined,
       busy: query.isFetching,
       onPress: () => (isSavedOnly ? open() : query.refetch()),
     },
