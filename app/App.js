@@ -9,6 +9,7 @@ import { queryClient } from './api/queryClient';
 import { AlertsProvider } from './components/alerts/AlertsProvider';
 import { LiveRadarProvider } from './components/layers/LiveRadarProvider';
 import { CrashGuard } from './components/shared/CrashGuard';
+import { TapShield } from './components/shared/TapShield';
 import { TopStrips } from './components/shared/TopStrips';
 import { BrowsingProvider } from './context/BrowsingContext';
 import { MapCameraProvider } from './context/MapCameraContext';
@@ -34,6 +35,7 @@ const QueryProvider = (props) => <QueryClientProvider client={queryClient} {...p
 // Outermost first: each may use the ones before it.
 const PROVIDERS = [
   GestureHandlerRootView,
+  TapShield,
   ToastProvider,
   SafeAreaProvider,
   KeyboardProvider,

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { placeKey, standInWords } from '../../../core/place.js';
 import { usePlace } from '../../context/BrowsingContext';
@@ -13,26 +12,12 @@ import { PlaceRow } from './PlaceRow';
 import { SearchStarters } from './SearchStarters';
 import { SearchStatus } from './SearchStatus';
 
-const DOUBLE_TAP_MS = 500;
-
 /** What goes with the field: ways to start, then recents, then suggestions. */
 export function SearchList({ box }) {
   const { colors } = useTheme();
   const place = usePlace();
   const { remove } = useRecents();
   const { typed } = box.search;
-
-  // A removal slides another row under the finger, which a double tap would hit.
-  const [isSliding, setSliding] = useState(false);
-  useEffect(() => {
-    const timer = isSliding && setTimeout(setSliding, DOUBLE_TAP_MS, false);
-    return () => clearTimeout(timer);
-  }, [isSliding]);
-
-  function removeRow(entry) {
-    setSliding(true);
-    remove(entry);
-  }
 
   return (
     <View>
@@ -51,12 +36,11 @@ export function SearchList({ box }) {
               isActive={row === box.activeRow}
               onPress={() => box.choose(row.place)}
               box={box}
-              onRemove={removeRow}
+              onRemove={remove}
             />
           </Appear>
         );
       })}
-      {isSliding && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
