@@ -1,4 +1,6 @@
+import { questionOn } from './history/question.js';
 import { placeKey } from './place.js';
+import { isRecentOf } from './recents.js';
 
 /**
  * The place, and what is being done with it. It lasts for the run.
@@ -34,6 +36,10 @@ const inVisit = (state, activity, changes) =>
 const EVENTS = {
   placeChosen: (state, { place }) => withPlace(state, place),
   placeClosed: (state) => withPlace(state, null),
+  // A pin that stayed would bring its recent back, or use a lookup on a history that is not saved.
+  recentRemoved: (state, { entry }) =>
+    state.place && isRecentOf(entry, state.place) ? { ...state, place: null } : state,
+  pinTapped: (state) => (state.visit ? inVisit(state, 'history') : outsideVisit(state, 'resting')),
 
   // An Undo or a late answer must not bring back a place that the user has left.
   pinReplaced(state, { from, to }) {
@@ -58,6 +64,7 @@ const EVENTS = {
   visitEnded: (state) => (state.visit ? outsideVisit(state, 'resting') : state),
 
   questionAsked: (state, { question }) => ({ ...state, question }),
+  dateChanged: (state, { today }) => ({ ...state, question: questionOn(state.question, today) }),
 
   stormOpened: (state, { stormDay, states }) => ({
     ...withPlace(state, null),

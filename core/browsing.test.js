@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { AT_LAUNCH, afterEvent } from './browsing.js';
+import { withRecent } from './recents.js';
 
 const HOUSE = { label: '412 Maple St', lat: 35, lon: -97 };
 const MOVED = { ...HOUSE, lat: 35.001 };
@@ -11,6 +12,7 @@ const STORM = { stormDay: '2024-05-03', states: ['KS'] };
 const choose = (place) => ({ type: 'placeChosen', place });
 const open = (place) => ({ type: 'historyOpened', place, openedAt: 1, cost: 'lookup' });
 const replace = (from, to) => ({ type: 'pinReplaced', from, to });
+const remove = (place) => ({ type: 'recentRemoved', entry: withRecent([], place, 0)[0] });
 const DAY = { type: 'dayOpened', stormDay: '2024-05-03' };
 const READING = [choose(HOUSE), open(HOUSE)];
 const visit = (changes) => ({
@@ -25,6 +27,18 @@ const AT_CARD = { place: HOUSE, activity: 'resting', visit: null };
 const CASES = [
   ['a choice ends the search', ['searchOpened', choose(HOUSE)], AT_CARD],
   ['a search that is closed leaves the pin', [choose(HOUSE), 'searchOpened', 'cancelled'], AT_CARD],
+  [
+    'a tap on the pin during a search brings back its card',
+    [choose(HOUSE), 'searchOpened', 'pinTapped'],
+    AT_CARD,
+  ],
+  ['and on a day, its history', [...READING, DAY, 'pinTapped'], { activity: 'history' }],
+  [
+    'a removed recent takes its pin along, and leaves the list open',
+    [choose(HOUSE), 'searchOpened', remove(HOUSE)],
+    { place: null, activity: 'searching' },
+  ],
+  ["but not another's pin", [choose(HOUSE), remove(OTHER)], AT_CARD],
   ['there is no moving without a pin', ['moveStarted'], { activity: 'resting' }],
   [
     'a day keeps its visit, whose screen leaves',

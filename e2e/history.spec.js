@@ -295,6 +295,26 @@ test('a failure or going back uses no lookup', async ({ page, start }) => {
   await expect(shown(page, '2 lookups left today')).toBeVisible();
 });
 
+test('only the card uses a lookup: not a double tap on a recent, nor the pin behind the list', async ({
+  page,
+  start,
+}) => {
+  await start({ records: searched(HOUSE, SPRINGS) });
+  await chooseRecent(page, HOUSE);
+  const { x, y, width, height } = await historyButton(page).boundingBox();
+  await searchField(page).click();
+  await button(page, /^Pin at/).click();
+  await expect(historyButton(page)).toContainText('Uses 1 of 3');
+
+  await searchField(page).click();
+  await recentRow(page, HOUSE).click({ trial: true });
+  await page.clock.pauseAt(Date.parse(NOW) + DAY_MS / 24);
+  await page.mouse.dblclick(x + width / 2, y + height / 2);
+  await page.clock.resume();
+  await historyButton(page).click({ trial: true });
+  await expect(historyButton(page)).toContainText('Uses 1 of 3');
+});
+
 test('past midnight, a refresh and the way back from a day use no lookup', async ({
   page,
   start,

@@ -1,6 +1,7 @@
-import { createContext, use, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { AT_LAUNCH, afterEvent } from '../../core/browsing.js';
 import { createSignal } from '../services/signal';
+import { useToday } from './useClock';
 
 const BrowsingContext = createContext(null);
 
@@ -20,6 +21,8 @@ function createStore() {
 
 export function BrowsingProvider({ children }) {
   const [store] = useState(createStore);
+  const today = useToday();
+  useEffect(() => store.send('dateChanged', { today }), [store, today]);
   return <BrowsingContext value={store}>{children}</BrowsingContext>;
 }
 

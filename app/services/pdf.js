@@ -26,3 +26,8 @@ export async function sharePdf({ name, html }) {
     dialogTitle: name,
   });
 }
+
+/** Sharing cannot erase its own file, since the app that takes it may read it later. */
+export function eraseSharedPdfs() {
+  for (const file of Paths.cache.list()) if (file.uri.endsWith('.pdf')) file.delete();
+}

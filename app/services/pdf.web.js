@@ -4,9 +4,11 @@ export const PAGE_MARGIN_POINTS = PAGE_POINTS.margin;
 
 const FRAME_ID = 'printed-document';
 
+export const eraseSharedPdfs = () => document.getElementById(FRAME_ID)?.remove();
+
 /** Opens the print dialog, from a frame: a new window would be blocked after a purchase. */
 export async function sharePdf({ name, html }) {
-  document.getElementById(FRAME_ID)?.remove();
+  eraseSharedPdfs();
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html });
   frame.sandbox = 'allow-same-origin allow-modals';
   frame.style = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';

@@ -20,3 +20,5 @@ export const claimAt = (place) => claims.get(claimKey(place)) ?? { claimNumber: 
 
 export const keepClaim = (place, { claimNumber, insured }) =>
   claims.set(claimKey(place), { claimNumber, insured });
+
+export const forgetClaims = () => claims.clear();

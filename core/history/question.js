@@ -167,6 +167,12 @@ function read(text, today) {
   return span.fault ? (readRecent(plain, today) ?? span) : span;
 }
 
+/** A Question as it stands on `today`: one such as "Last 12 months" runs on with the date. */
+export function questionOn(question, today) {
+  const current = question && readQuestion(question.label, today).question;
+  return current && current.to !== question.to ? current : question;
+}
+
 /**
  * Reads a date, a month, a year, a range, "last 12 months" or "since 2020".
  * @returns {{ question?: Question, fault?: string }} `fault` names the cause; blank text is any date

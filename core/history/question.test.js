@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays, isDate } from '../dates.js';
-import { rangeQuestion, readQuestion, usualQuestions, yearQuestion } from './question.js';
+import {
+  questionOn,
+  rangeQuestion,
+  readQuestion,
+  usualQuestions,
+  yearQuestion,
+} from './question.js';
 
 const TODAY = '2025-03-31';
 const each = (texts) => texts.split(/[|\n]/).map((text) => text.trim());
@@ -83,4 +89,19 @@ test('any text gives real dates in order, or a cause', () => {
     return isDate(question.from) && isDate(question.to) && question.from <= question.to;
   });
   fc.assert(property, { seed: 1, numRuns: 5000 });
+});
+
+test('a period that ran through today runs on with the date, and any other stays', () => {
+  const daysLater = (text) => questionOn(readQuestion(text, TODAY).question, '2025-04-03');
+  const texts = ['last 30 days', 'since 2020', 'today', '3/1/25 - 3/31/25'];
+  assert.deepEqual(
+    texts.map(daysLater).map(({ from, to }) => `${from} ${to}`),
+    [
+      '2025-03-04 2025-04-03',
+      '2020-01-01 2025-04-03',
+      '2025-03-31 2025-03-31',
+      '2025-03-01 2025-03-31',
+    ],
+  );
+  assert.equal(daysLater(''), null);
 });

@@ -1,18 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { withRecent } from '../../../core/recents.js';
 import { HOUSE, historyRow, historyWith } from '../../../testing/histories.js';
 import { storedRecords } from '../../../testing/storedRecords.js';
 import { App } from '../../App';
-import { printer, shareSheet } from '../../testing/mocks/printing';
+import { fileSystem, printer, shareSheet } from '../../testing/mocks/printing';
 import { answerWith, press } from '../../testing/renderApp';
+import { ClearRecentsRow } from '../profile/ClearRecentsRow';
 import { SharePdfButton } from './SharePdfButton';
 
 jest.mock('expo-print', () => require('../../testing/mocks/printing').print);
 jest.mock('expo-sharing', () => require('../../testing/mocks/printing').sharing);
 jest.mock('expo-file-system', () => require('../../testing/mocks/printing').fileSystem);
 
-// The button alone, inside the app's own providers.
+// The button and Profile's Clear alone, inside the app's own providers.
 let mockScreen;
 jest.mock('../../navigation/Screens', () => ({ Screens: () => mockScreen }));
 jest.mock('@react-navigation/native', () => ({
@@ -23,8 +25,15 @@ jest.mock('@react-navigation/native', () => ({
 const HISTORY = historyWith({ hail: [historyRow('2024-05-03')] });
 
 async function openAt(place) {
-  mockScreen = <SharePdfButton place={place} history={HISTORY} question={null} />;
-  await AsyncStorage.multiSet(storedRecords({ pro: true }));
+  mockScreen = (
+    <>
+      <SharePdfButton place={place} history={HISTORY} question={null} />
+      <ClearRecentsRow />
+    </>
+  );
+  await AsyncStorage.multiSet(
+    storedRecords({ pro: true, records: { recents: withRecent([], HOUSE, 0) } }),
+  );
   render(<App />);
   await press('Share PDF');
   await screen.findByLabelText('Insured');
@@ -73,4 +82,17 @@ test('a claim stays with its address, and the preparer with the device', async (
   screen.unmount();
   await openAt({ ...standIn, address: '3 Elm St, Norman, OK' });
   expect(values()).toEqual(['', '', 'Desk 4']);
+});
+
+test('Clear recent searches erases the PDFs and the claim', async () => {
+  answerWith({});
+  await openAt(HOUSE);
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Insured'), 'Lot 2 LLC'));
+  await share();
+  expect(fileSystem.Paths.cache.list()).not.toEqual([]);
+  await press(/^Clear recent searches/);
+  await press('Clear');
+  expect(fileSystem.Paths.cache.list()).toEqual([]);
+  await press('Share PDF');
+  expect((await screen.findByLabelText('Insured')).props.value).toBe('');
 });

@@ -3,10 +3,12 @@ import { splitLabel } from '../../../core/searchText.js';
 import { useSend } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
 import { useRecord } from '../../context/useRecord';
+import { eraseSharedPdfs } from '../../services/pdf';
+import { forgetClaims } from '../../services/pdfClaims';
 import { clearRecents, removeRecent } from '../../services/recents';
 import { recentsRecord } from '../../services/recentsRecord';
 
-/** `remove(entry)` offers an undo. `clear` also drops the pin, and any such offer. */
+/** `remove(entry)` offers an undo. `clear` drops any such offer, and what PDFs have left behind. */
 export function useRecents() {
   const { value: recents, isLoaded } = useRecord(recentsRecord);
   const send = useSend();
@@ -14,6 +16,7 @@ export function useRecents() {
 
   function remove(entry) {
     const { title } = splitLabel({ ...entry, label: addressOf(entry) ?? entry.label });
+    send('recentRemoved', { entry });
     showToast({
       message: `Removed ${title}`,
       action: { title: 'Undo', onPress: removeRecent(entry) },
@@ -24,6 +27,8 @@ export function useRecents() {
     send('placeClosed');
     showToast(null);
     clearRecents();
+    forgetClaims();
+    eraseSharedPdfs();
   }
 
   return { recents, isLoaded, remove, clear };

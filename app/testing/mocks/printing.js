@@ -29,7 +29,7 @@ export const print = {
 
 class File {
   constructor(base, name) {
-    this.uri = name ? base + encodeURI(name) : base;
+    this.uri = name ? base.uri + encodeURI(name) : base;
   }
 
   async move(destination, { overwrite = false } = {}) {
@@ -40,9 +40,15 @@ class File {
     files.delete(this.uri);
     this.uri = destination.uri;
   }
+
+  delete() {
+    if (!files.delete(this.uri)) throw new Error('The file does not exist.');
+  }
 }
 
-export const fileSystem = { File, Paths: { cache: CACHE } };
+const cache = { uri: CACHE, list: () => [...files.keys()].map((uri) => new File(uri)) };
+
+export const fileSystem = { File, Paths: { cache } };
 
 export const sharing = {
   /** Settles only when the sheet closes. */

@@ -1,5 +1,5 @@
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useBrowsing, useSend } from '../../../context/BrowsingContext';
+import { useIsDoing, useSend } from '../../../context/BrowsingContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useOpenHistory } from '../../../hooks/history/useOpenHistory';
 import { MapMarker } from '../../canvas/overlays';
@@ -17,8 +17,8 @@ export function PlacePin({ place, isSmall }) {
   const { colors, isDark } = useTheme();
   const send = useSend();
   const { open } = useOpenHistory(place);
-  // Nothing on screen says what a lookup costs during a visit, so that visit goes on.
-  const isVisiting = useBrowsing((state) => state.visit !== null);
+  // Only the card says what opening costs. Without it, a tap goes back to the visit or to the card.
+  const hasCard = useIsDoing('resting');
   return (
     <MapMarker
       key={`${isDark} ${isSmall}`}
@@ -27,7 +27,7 @@ export function PlacePin({ place, isSmall }) {
       anchorY={isSmall ? HEAD_Y : SIZE}
       zIndex={isSmall ? 1 : 30}
       label={`Pin at ${place.label}`}
-      onPress={() => (isVisiting ? send('historyResumed') : open())}
+      onPress={() => (hasCard ? open() : send('pinTapped'))}
     >
       <Svg width={SIZE} height={SIZE}>
         <Path
