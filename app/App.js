@@ -1,14 +1,12 @@
 import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { AlertsProvider } from './components/alerts/AlertsProvider';
 import { LiveRadarProvider } from './components/layers/LiveRadarProvider';
 import { CrashGuard } from './components/shared/CrashGuard';
+import { GestureRoot } from './components/shared/gestures';
 import { TapShield } from './components/shared/TapShield';
 import { TopStrips } from './components/shared/TopStrips';
 import { BrowsingProvider } from './context/BrowsingContext';
@@ -17,24 +15,25 @@ import { PlanProvider } from './context/PlanContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { ToastProvider } from './context/ToastContext';
 import { useRecord } from './context/useRecord';
+import { useFontsSettled } from './hooks/shared/useFontsSettled';
 import { Screens } from './navigation/Screens';
 import { ThemedNavigation } from './navigation/ThemedNavigation';
+import { KeyboardProvider } from './services/keyboard';
 import { settingsRecord } from './services/settings';
-import { FONT_FILES } from './styles/type';
 
 SplashScreen.preventAutoHideAsync();
 
 function WhenReady({ children }) {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const hasFonts = useFontsSettled();
   const { isLoaded } = useRecord(settingsRecord);
-  return isLoaded && (hasFonts || fontError) ? children : null;
+  return isLoaded && hasFonts ? children : null;
 }
 
 const QueryProvider = (props) => <QueryClientProvider client={queryClient} {...props} />;
 
 // Outermost first: each may use the ones before it.
 const PROVIDERS = [
-  GestureHandlerRootView,
+  GestureRoot,
   TapShield,
   ToastProvider,
   SafeAreaProvider,

@@ -49,6 +49,6 @@ test('the packed file holds the server and the browser app, and no tests', () =>
   expect(paths).toEqual(
     expect.arrayContaining(['server/cli/main.js', 'core/geo.js', 'app/dist/index.html']),
   );
-  expect(paths.filter((path) => path.endsWith('.ttf'))).toHaveLength(2);
+  expect(paths.filter((path) => path.endsWith('.woff2'))).toHaveLength(2);
   expect(paths.filter((path) => /\.test\.js$|^app\/(?!dist)/.test(path))).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { historyOf, mergeHistories } from '../../core/history/days.js';
 import { placeKey, placeKeyPoint } from '../../core/place.js';
 import { loadHistory } from '../services/savedHistories';
 import { request } from './client';
+import { completeParts } from './parts';
 
 const WHILE_LOADING_MS = 3000;
 
@@ -13,12 +14,15 @@ export const loadingOf = ({ data, error }) =>
 export const historyQuery = (place, openedAt) => ({
   queryKey: ['history', place && placeKey(place), openedAt],
   async queryFn({ signal }) {
+    const parts = completeParts();
     const reply = await request('/history', {
       params: placeKeyPoint(place),
       // A cache's answer would make the fetch time false, and use a lookup while offline.
       headers: { 'Cache-Control': 'no-cache' },
       signal,
     });
+    // Its day's map and its PDF must open once it is saved, when the signal may have gone.
+    await parts;
     const saved = await loadHistory(placeKey(place), reply.coverage.sample);
     return mergeHistories(saved, historyOf(reply, Date.now()));
   },

@@ -1,24 +1,27 @@
 // The states' outlines travel with the app, so that it knows the state at a point with no signal.
-import { merge } from 'topojson-client';
+import { feature, merge } from 'topojson-client';
 import atlas from 'us-atlas/states-10m.json';
 import { distanceMi } from '../../core/geo.js';
 import { boundsOf } from '../../core/mercator.js';
-import { polygonsContain } from '../../core/polygons.js';
+import { polygonsContain, polygonsOf } from '../../core/polygons.js';
 import { STATES, STATE_BY_CODE } from '../../core/states.js';
 
+const shapeOf = (code) =>
+  atlas.objects.states.geometries.find(({ id }) => id === STATE_BY_CODE.get(code).fips);
+
 /** The polygons of some states, with the borders between them left out. */
-export function outlineOf(codes) {
-  const wanted = codes.map((code) => STATE_BY_CODE.get(code).fips);
-  const shapes = atlas.objects.states.geometries.filter(({ id }) => wanted.includes(id));
-  return merge(atlas, shapes).coordinates;
-}
+export const outlineOf = (codes) => merge(atlas, codes.map(shapeOf)).coordinates;
 
 const cornersOf = (polygons) => polygons.flat(2).map(([lon, lat]) => ({ lat, lon }));
 
 export const boundsOfStates = (codes) => boundsOf(cornersOf(outlineOf(codes)));
 
 let outlines;
-const everyOutline = () => (outlines ??= STATES.map(({ code }) => [code, outlineOf([code])]));
+const everyOutline = () =>
+  (outlines ??= STATES.map(({ code }) => [
+    code,
+    polygonsOf(feature(atlas, shapeOf(code)).geometry),
+  ]));
 
 /** The code of the state that holds `point`, or undefined. */
 export const stateAt = (point) =>

@@ -1,9 +1,8 @@
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { PixelRatio, Platform } from 'react-native';
 
-export const FONT_FILES = { Inter_500Medium, Inter_700Bold };
-export const FONTS = { regular: 'Inter_500Medium', bold: 'Inter_700Bold' };
+// For letters that our cut of Inter lacks. A phone takes those from its own font unasked.
+const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+export const FONTS = { regular: `Inter_500Medium${FALLBACK}`, bold: `Inter_700Bold${FALLBACK}` };
 
 /** How far the user's text size may enlarge each kind, so that a long word still fits a line. */
 export const mostGrowth = (kind) => ({ hero: 1, figure: 1.5, title: 1.4 })[kind] ?? 2;

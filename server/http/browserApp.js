@@ -13,5 +13,5 @@ export async function browserApp(app) {
     const hashed = /^\/(_expo|assets)\//.test(request.url);
     reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
-  await app.register(fastifyStatic, { root: BUILD, cacheControl: false });
+  await app.register(fastifyStatic, { root: BUILD, cacheControl: false, preCompressed: true });
 }

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { figuresLine } from '../../../core/inbox.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../context/useSettings';
 import { useDeleteMessage } from '../../hooks/alerts/useInbox';
 import { TrashIcon } from '../../styles/icons';
+import { Swipeable } from '../shared/gestures';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';
 import { Text } from '../shared/Text';

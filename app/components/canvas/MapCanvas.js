@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { startTransition, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { boundsAround, shifted, viewFitting } from '../../../core/mercator.js';
 import { MapSurface } from './MapSurface';
@@ -31,8 +31,11 @@ export function MapCanvas({
 
   useImperativeHandle(ref, () => ({
     flyTo(next) {
-      setGoal({ ...next });
-      setHeld(true);
+      // What asked for the move, such as a place's card, is drawn first.
+      startTransition(() => {
+        setGoal({ ...next });
+        setHeld(true);
+      });
     },
     getCenter() {
       const { lat, lon } = isHeld && goal.zoom ? goal : center.current;

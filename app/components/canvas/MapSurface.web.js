@@ -1,20 +1,33 @@
-import { Suspense, lazy } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { startTransition, useEffect, useState } from 'react';
+import { fetchPart } from '../../api/parts';
+import { retryAction } from '../shared/Notice';
 import { NoMap } from './NoMap';
 
-const NotLoaded = (props) => (
-  <NoMap {...props}>The map did not load. Check the connection, then reload the page.</NoMap>
-);
+const mapPart = fetchPart('map', () => import('./browser/mapPart'));
 
-// Leaflet and the county outlines are a megabyte that the search bar need not wait for.
-const LeafletMap = lazy(() =>
-  import('./browser/LeafletMap').then(
-    (chunk) => ({ default: chunk.LeafletMap }),
-    () => ({ default: NotLoaded }),
-  ),
-);
+/** False until the screen around the caller has been painted, so that the search bar comes first. */
+function useIsAfterPaint() {
+  const [isAfter, setAfter] = useState(false);
+  useEffect(() => {
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => startTransition(() => setAfter(true)));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isAfter;
+}
 
-export const MapSurface = (props) => (
-  <Suspense>
-    <LeafletMap {...props} />
-  </Suspense>
-);
+export function MapSurface(props) {
+  const query = useQuery(mapPart);
+  const { data: part, errorUpdateCount } = query;
+  const isAfterPaint = useIsAfterPaint();
+  if (part) return isAfterPaint && <part.LeafletMap {...props} />;
+  return (
+    errorUpdateCount > 0 && (
+      <NoMap {...props} action={retryAction(query)}>
+        The map did not load. Check the connection.
+      </NoMap>
+    )
+  );
+}

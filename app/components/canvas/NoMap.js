@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { Button } from '../shared/Button';
 import { Text } from '../shared/Text';
 import { useFollow } from './useFollow';
 
 /** Says why there is no map, and reports views as one would, so that what is around it works. */
 export function NoMap(props) {
-  const { view, frame, onViewChange, children } = props;
+  const { view, frame, onViewChange, action, children } = props;
   const { colors } = useTheme();
   useFollow(props, true, () => onViewChange(view));
   const ground = {
@@ -19,6 +20,7 @@ export function NoMap(props) {
       <Text kind="label" tone="muted" centered>
         {children}
       </Text>
+      {action && <Button look="plain" {...action} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useIsDoing, usePlace } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
 import { useSearchBox } from '../../hooks/search/useSearchBox';
+import { KeyboardStickyView, useKeyboardState } from '../../services/keyboard';
 import { FLOATING_SHADOW, RADIUS } from '../../styles/metrics';
 import { Appear } from '../shared/Appear';
 import { MovePanel } from './MovePanel';

@@ -6,20 +6,18 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-
-const STAGGER_MS = 35;
-const MOST_STAGGERED = 8;
+import { appearanceOf } from '../../styles/motion';
 
 /** Fades in from below, later for a higher `order`. Still under reduced motion. */
 export function Appear({ order = 0, style, ...props }) {
   const shown = useSharedValue(useReducedMotion() ? 1 : 0);
+  const { delay, duration, rise } = appearanceOf(order);
   useEffect(() => {
-    const delay = Math.min(order, MOST_STAGGERED) * STAGGER_MS;
-    shown.set(withDelay(delay, withTiming(1, { duration: 220 })));
-  }, [order, shown]);
+    shown.set(withDelay(delay, withTiming(1, { duration })));
+  }, [delay, duration, shown]);
   const motion = useAnimatedStyle(() => ({
     opacity: shown.get(),
-    transform: [{ translateY: 12 * (1 - shown.get()) }],
+    transform: [{ translateY: rise * (1 - shown.get()) }],
   }));
   return <Animated.View style={[style, motion]} {...props} />;
 }

@@ -1,6 +1,6 @@
 import { Modal, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useTheme } from '../../context/ThemeContext';
+import { KeyboardAvoidingView } from '../../services/keyboard';
 import { RADIUS } from '../../styles/metrics';
 import { Button } from './Button';
 import { Heading, Text } from './Text';

@@ -1,7 +1,7 @@
 import ContentLoader, { Rect } from 'react-content-loader/native';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
+import { useReducedMotion } from '../../hooks/shared/useReducedMotion';
 import { RADIUS } from '../../styles/metrics';
 
 const GAP = 10;

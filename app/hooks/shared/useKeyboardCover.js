@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardState } from '../../services/keyboard';
 
 /**
  * How much of a scrolling page's foot the keyboard hides. iOS makes that room itself, for
