@@ -42,7 +42,8 @@ function extractNote({ years, fromSearchPage, rowCount }, stored) {
 
 function storeYears(task, read, origin) {
   const { years, skipped } = read;
-  for (const { reports } of years) prepareForStore(reports);
+  // Worth its memory only for a file that is read while it waits for another to be stored.
+  if (task.turn) years.forEach(({ reports }) => prepareForStore(reports));
   const outcomes = changeRealArchive(task, (archive) =>
     years.map((each) => {
       const edition = read.fromSearchPage ? undefined : editionOf(basename(task.file), each.year);

@@ -61,6 +61,8 @@ export async function buildApp(services, options = {}) {
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    // Any history, in one step: as a stream it waits behind other requests at each of several.
+    syncThreshold: 256 * 1024,
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });
   // Before the limit, which then does not count its files.

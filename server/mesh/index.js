@@ -4,7 +4,7 @@ import { FIRST_RADAR_DAY } from '../../core/radarHail.js';
 import { later } from '../../core/ranges.js';
 import { stormDayStart } from '../../core/stormDay.js';
 import { watchQueue } from '../queue.js';
-import { runInWorker } from '../worker.js';
+import { runInTurn, runInWorker } from '../worker.js';
 import { createAnswers } from './answers.js';
 import { createBackfill } from './backfill.js';
 import { MAX_FILE_BYTES, TOO_LARGE, openGridFile } from './gridFile.js';
@@ -24,9 +24,8 @@ export function openMesh(surroundings, services) {
   const answers = createAnswers(reader, surroundings);
   const heldDays = () => reader.ledger().held;
 
-  // Not in turn with the heavy tasks: a grid takes little memory, and there are thousands.
   const load = (grid) =>
-    runInWorker(LOAD_GRID, 'loadGrid', { ...grid, dataDir, asked: statesBlocks() });
+    runInTurn(LOAD_GRID, 'loadGrid', { ...grid, dataDir, asked: statesBlocks() });
   const source = createSource(surroundings, load);
   const since = later(radarSince, FIRST_RADAR_DAY);
   const backfill = createBackfill(surroundings, source, heldDays, since);

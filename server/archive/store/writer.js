@@ -27,13 +27,14 @@ function recordOf(report) {
   });
 }
 
-/** The part of adding reports that needs no database, and so can be done before the transaction. */
+function inStoringOrder(reports) {
+  for (const report of reports) report.stormDay ??= stormDayOf(report.time);
+  return reports.sort((a, b) => a.time - b.time);
+}
+
+/** Does ahead of the transaction what needs no database. It more than doubles the memory held. */
 export function prepareForStore(reports) {
-  for (const report of reports.sort((a, b) => a.time - b.time)) {
-    report.stormDay ??= stormDayOf(report.time);
-    report.record ??= recordOf(report);
-  }
-  return reports;
+  for (const report of inStoringOrder(reports)) report.record = recordOf(report);
 }
 
 /** Changes reports, and notes the storm days on which anything differs. */
@@ -49,9 +50,10 @@ function reportEditor(db, changedDays) {
     VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`);
 
   function add(reports) {
-    for (const report of prepareForStore(reports)) {
+    for (const report of inStoringOrder(reports)) {
       const { id, preliminary, stormDay, time, type, state, sizeIn, windMph, lat, lon } = report;
-      const { record, windBasis, rating, endLat, endLon, lacksTrack = false } = report;
+      const { windBasis, rating, endLat, endLon, lacksTrack = false } = report;
+      const record = report.record ?? recordOf(report);
       const searched = [
         id,
         Number(preliminary),
