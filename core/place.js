@@ -10,7 +10,7 @@ import { formatShortDistance } from './units.js';
  * @property {string} [state] its two-letter code; search results have it
  * @property {boolean} [clear] the one thing that the query can mean, which the Search key may choose
  * @property {boolean} [standIn] a house was asked for, and this street, ZIP or town stands in for it
- * @property {string} [address] that house, as search read it
+ * @property {string} [address] that house, as search read it; absent if its street was unsure
  * @property {boolean} [pending] streets that may hold a better match are on their way
  * @property {boolean} [unchecked] those streets are not held, and not on their way
  * @property {boolean} [sample] from the generated street table

@@ -27,7 +27,7 @@ const hasInOrder = (words, [first, ...rest]) =>
 
 /** Whether `place` is for the house that `standIn` stood in for, named perhaps more fully. */
 function isHouseOf(standIn, place) {
-  if (!standIn.standIn) return false;
+  if (!standIn.address) return false;
   const [asked, found] = [standIn, place].map((each) => addressIdOf(each) ?? '');
   if (place.standIn) return found.replace(/ \d{5}$/, '') === asked;
   return isFinerThan(standIn, place) && hasInOrder(found.split(' '), asked.split(' '));

@@ -64,6 +64,11 @@ test("a demo's made-up house gives way to the real one", () => {
   }
 });
 
+test('a stand-in with no address is the recent of no house', () => {
+  const unsure = standIn(undefined);
+  assert.equal(searched(unsure, house(1)).length, 2);
+});
+
 test('a search finds the moved pin, or the house that was found before', () => {
   for (const moved of [nudged(house(12)), nudged(standIn('12 Maple St, Norman, OK'))]) {
     const recents = searched(moved);

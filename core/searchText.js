@@ -6,8 +6,10 @@ export const MAX_QUERY_LENGTH = 1500;
 
 // A tab parts the cells of a row.
 const LINE_BREAKS = /[\n\r\t\u2028\u2029]/;
-// Pasted text carries direction marks and zero-width spaces. Half an emoji cannot go in a URL.
-const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ud800-\udfff\ufeff]/g;
+// Pasted text carries direction marks and zero-width spaces.
+const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// An emoji parts words as a space does, and half of one cannot go in a URL.
+const SPACE = /[\s\ud800-\udfff]+/g;
 const WORDS = /[a-z0-9\u00c0-\u024f]+/gi;
 
 /** Typed or pasted text as one tidy line. */
@@ -15,7 +17,7 @@ export const cleanQuery = (text) =>
   text
     .replace(UNSEEN, '')
     .split(LINE_BREAKS)
-    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .map((line) => line.replace(SPACE, ' ').trim())
     .filter(Boolean)
     .join(', ')
     .replace(/,,/g, ',');

@@ -53,3 +53,7 @@ test('the runs always spell the label', () => {
       .join('') === text;
   fc.assert(fc.property(fc.oneof(fc.string(), anyText), anyText, spells), { seed: 1 });
 });
+
+test('an emoji parts the words on either side of it', () => {
+  assert.equal(cleanQuery('📍412 Maple St📞555-0100'), '412 Maple St 555-0100');
+});

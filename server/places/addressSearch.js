@@ -65,12 +65,24 @@ function placeDespiteZip(tables, readings, typedZip, house) {
   );
 }
 
+/** "Rd" for "Dr" may be a slip, when no other street of that name in the town has the house. */
+function placeDespiteSlip(candidates, house) {
+  if (!candidates.every(differs)) return [];
+  const namesakes = candidates
+    .filter(({ conflicts, reading, town }) => conflicts && (town || reading.zip))
+    .map((each) => ({ ...each, conflicts: false, corrected: true, sure: false }));
+  const held = placeHouse(namesakes, house, MAX_RESULTS).filter(({ gap }) => gap === 0);
+  return held.length === 1 && !held[0].isUnrelated ? held : [];
+}
+
 function placingsOf(tables, { readings, typedZip }, candidates, house) {
   const inside = placeHouse(candidates, house, MAX_RESULTS);
   if (inside.length > 0) return inside;
-  return typedZip && candidates.every(differs)
-    ? placeDespiteZip(tables, readings, typedZip, house)
-    : placeOnBorder(tables, candidates, house);
+  const nearby =
+    typedZip && candidates.every(differs)
+      ? placeDespiteZip(tables, readings, typedZip, house)
+      : placeOnBorder(tables, candidates, house);
+  return nearby.length > 0 ? nearby : placeDespiteSlip(candidates, house);
 }
 
 /**

@@ -197,6 +197,7 @@ const UNSURE = [
     '412 maplest norman ok',
     '412 maple st nroman ok',
     '412 N Maple St Norman OK',
+    '412 Maple Ct Norman OK',
     '412 Maple St, Tulsa OK 73069',
     '412 Maple St, Norman OK 00000',
     '412 Maple St, Summit Hill, Norman OK',
@@ -210,7 +211,8 @@ const UNSURE = [
   ],
   [inNorman('412 US Hwy 77'), '412 us highw', '412 hihgway 77 norman ok'],
   [inNorman('412 W Gray St'), '412 W Gry St Norman OK'],
-  [inNorman('412 21st St NE'), '412 21sst St NE Norman OK'],
+  [inNorman('412 21st St NE'), '412 21sst St NE Norman OK', '412 21st St N 73069'],
+  [inNorman('412 Oak Ridge Dr'), '412 Oak Ridge Rd Norman OK'],
   [inNorman('413 Boyd St'), '413 Boyd St Norman OK'],
   ['10250 Co Rd 31200, Paris, TX 75462', '10250 CR 31200'],
 ];
@@ -232,6 +234,8 @@ for (const [label, ...typings] of UNSURE) {
 const STAND_INS = [
   ['600 Maple St Norman OK', inNorman('Maple St')],
   ['412 Maple Ave Norman OK', 'Norman, OK'],
+  ['412 Duffy Ct Norman OK', 'Norman, OK'],
+  ['550 Maple Ct Norman OK', 'Norman, OK'],
   ['412 S Flood Ave 73069', 'Norman, OK 73069'],
   ['412 21st St NW Norman OK', 'Norman, OK'],
   ['412 22nd St NE Norman OK', 'Norman, OK'],

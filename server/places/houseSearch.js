@@ -26,7 +26,10 @@ function searchLine(tables, text, lines, line) {
   return [];
 }
 
-const exactness = ({ results: [first] }) => ['street', 'address'].indexOf(first.precision);
+const isNamed = ({ results: [first] }) => Boolean(first.address) || !first.standIn;
+
+const exactness = (found) =>
+  ['street', 'address'].indexOf(found.results[0].precision) + isNamed(found);
 
 const overlap = (one, other) => one.line.start < other.end && other.line.start < one.end;
 
@@ -40,7 +43,8 @@ function winnersAmong(tables, text, lines, some) {
     .sort((a, b) => byTown(a.line, b.line) || exactness(b) - exactness(a));
   const winners = [];
   for (const each of ranked) if (!winners.some((other) => overlap(each, other))) winners.push(each);
-  return winners.sort((a, b) => a.line.start - b.line.start);
+  const named = winners.filter(isNamed).sort((a, b) => a.line.start - b.line.start);
+  return named.length > 0 ? named : winners.slice(0, 1);
 }
 
 /**

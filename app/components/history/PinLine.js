@@ -27,7 +27,7 @@ export function PinLine({ place, locality }) {
       </View>
       {(isOpen || place.standIn) && (
         <Text kind="caption" tone={tone} style={styles.detail}>
-          {place.standIn && `In place of ${place.address}. `}
+          {place.address && `In place of ${place.address}. `}
           {isOpen && locality && !addressOf(place) && `Near ${locality.town}, ${locality.county}. `}
           {isOpen ? detail : `${standInWords(place).title}.`}
         </Text>

@@ -7,6 +7,7 @@
  * @property {string} text as a label shows it
  * @property {HouseNumber[]} numbers what it may mean; none for a PO box
  * @property {boolean} [isGuess] it stands for a block, or is the first of two
+ * @property {import('./sureStreet.js').Setting} [setting]
  * @property {number} next the place of the word after it
  */
 
@@ -16,6 +17,14 @@ const BOX =
   /^(?:(?:po|p o|post office|(?:rr|hc|rural route) \d+) ?)?(?:box|pob) ?(?:# )?\d+[a-z]?\b/;
 const STARTS_BOX = /^(p|pob?\d*|post|box\d*|rr|hc|rural)$/;
 const WIDEST_SPAN = 50;
+const REFERENCES = new Set(
+  `claim clm policy pol ref file case job lead ticket order wo invoice inv permit account acct license
+  lic code number built since`.split(/\s+/),
+);
+
+/** Whether the word before a number says that it is something else: "Claim 88123", "Policy # 5521". */
+export const isReference = (words, at) =>
+  REFERENCES.has(/^(#|no|num|is)$/.test(words[at - 1]) ? words[at - 2] : words[at - 1]);
 
 /** @returns {HouseNumber} for any text that ends in digits, as the Census ranges do */
 export function splitHouseNumber(text) {

@@ -30,7 +30,9 @@ function costOfEnding(street, rest, atComma, mayLeaveOut) {
 export function streetsIn({ words, breaks }, to, mayLeaveOut) {
   const found = [];
   const comma = breaks.find((at) => at > 0 && at < to);
-  const strayComma = comma === 1 || (comma === to - 1 && DIRECTIONS.has(words[comma]));
+  const strayComma =
+    (comma === 1 && words.slice(0, 2).some(isStreetWord)) ||
+    (comma === to - 1 && DIRECTIONS.has(words[comma]));
   if (to <= MOST_WORDS && (!comma || strayComma)) {
     found.push({ street: words.slice(0, to), cost: 0, leftOut: false });
   }

@@ -55,7 +55,10 @@ export function whereabouts(readings, typedZip, { hasStreet }) {
   const towns = best?.towns.map(({ place }) => place) ?? [];
   const exact = best?.towns[0].quality === EXACT;
   if (typedZip) {
-    const isTyped = exact || (best && townFits(towns[0], typedZip));
+    // Far from the ZIP and with no state, a hamlet's name is more likely a person's.
+    const isTyped =
+      best &&
+      (townFits(towns[0], typedZip) || (exact && (best.states || isLikelyTown(best.towns[0]))));
     return { street, zip: typedZip, towns: isTyped ? towns.slice(0, 1) : [], whole: true };
   }
   const whole = best && (isBound(best) || (exact && best.complete && isLikelyTown(best.towns[0])));

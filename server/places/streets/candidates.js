@@ -4,7 +4,7 @@ import { remoteness } from '../gazetteer/townNames.js';
 import { ROUTE_MARK } from '../query/routes.js';
 import { findCorrected } from './corrections.js';
 import { findNamed, findStarted } from './findStreets.js';
-import { CONFLICT, UNCONFIRMED } from './nameMatch.js';
+import { CONFLICT, UNCONFIRMED, UNRELATED } from './nameMatch.js';
 import { locateNumber, middleOf } from './ranges.js';
 
 /**
@@ -15,6 +15,7 @@ import { locateNumber, middleOf } from './ranges.js';
  * @property {object} [town] the typed town that led to it
  * @property {import('../query/readings.js').Reading} reading
  * @property {boolean} conflicts it has another suffix or direction than the one typed
+ * @property {boolean} isUnrelated and no slip of the hand would explain that
  * @property {boolean} [corrected] its name is a slip away from the one typed
  * @property {boolean} sure its name and place were typed, and nothing was guessed
  * @property {number} cost
@@ -79,6 +80,7 @@ function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) 
     town,
     reading,
     conflicts: cost >= CONFLICT,
+    isUnrelated: cost >= UNRELATED,
     sure: located && !reading.doubtful && cost < UNCONFIRMED,
     cost: reading.cost + cost + Math.min(ELSEWHERE, away / MILES_PER_COST),
   };

@@ -1,4 +1,4 @@
-import { houseAt } from '../house.js';
+import { houseAt, isReference } from '../house.js';
 import { readRoute, routeKind } from '../routes.js';
 import { isProse, streetEnds, streetLength } from '../streetEnds.js';
 import { isPlainSuffix, looksComplete } from '../streetName.js';
@@ -27,11 +27,21 @@ const MOST_WORDS_BEFORE = 5;
 const belongsTo = (earlier, at) =>
   at > earlier?.from && at <= (earlier.streetEnd ?? earlier.from + 3) + 1;
 
+/** @returns {import('../sureStreet.js').Setting} */
+function settingOf({ words, breaks }, at, { text, next }) {
+  if (at === 0) return 'opening';
+  // Small numbers count things, and long ones are phones.
+  const isOdd = /^\d\d?$|\d{7}/.test(text) || breaks.includes(next);
+  return isOdd || isReference(words, at) ? 'doubted' : 'among';
+}
+
 function numberFirst({ query, localities }, at, house, earlier) {
   const { words, breaks } = query;
   const from = house.next;
   const isBox = house.numbers.length === 0;
-  if (isBox) return { house, start: at, from, streetEnd: from, cost: COST.box };
+  // Near a street it is a part of that address, and further on it starts the sender's.
+  const isAlone = !belongsTo(earlier, at - 2) && !belongsTo(earlier, at);
+  if (isBox) return { house, start: at, from, streetEnd: from, standsOut: isAlone, cost: COST.box };
   if (from === words.length) return undefined;
 
   const before = breaks.includes(at) ? undefined : words[at - 1];
@@ -55,7 +65,7 @@ function numberFirst({ query, localities }, at, house, earlier) {
   const isStreetsOwn = words[from + 1] === 'mile' || (at === 0 && words[from].length < 3);
   const twoNumbers = /^\d+$/.test(words[from]) && !isStreetsOwn;
   return {
-    house,
+    house: { ...house, setting: settingOf(query, at, house) },
     start: at,
     from,
     streetEnd,
@@ -86,7 +96,7 @@ function numberLast({ query, localities }, at, house) {
     const isStreet = looksComplete(street) && (street.some(isPlainSuffix) || isRoute);
     if (!isStreet && !isLocated) continue;
     lines.push({
-      house,
+      house: { ...house, setting: 'doubted' },
       start: from,
       from,
       streetEnd: at,

@@ -2,6 +2,7 @@ import { distanceMi } from '../../../../core/geo.js';
 import { leastBy } from '../../gazetteer/grid.js';
 import { townFits } from '../../gazetteer/townNames.js';
 import { stateCodeOf, zipOf } from '../ending.js';
+import { isReference } from '../house.js';
 import { streetEnds } from '../streetEnds.js';
 import { inFull, keyOf, isStreetWord } from '../words.js';
 
@@ -44,8 +45,10 @@ function afterTownship(words, end) {
 }
 
 function zipAt(gazetteer, words, from) {
-  const at = ZIP_LABEL.test(words[from]) ? from + 1 + Number(words[from + 1] === 'code') : from;
-  const code = zipOf(words[at]);
+  const at = ZIP_LABEL.test(words[from])
+    ? from + 1 + Number(/^(code|is)$/.test(words[from + 1]))
+    : from;
+  const code = at === from && isReference(words, at) ? undefined : zipOf(words[at]);
   return code && { code, place: gazetteer.zipWithCode(code), end: at + 1 };
 }
 
@@ -97,8 +100,9 @@ function stateAndZipAt(gazetteer, query, from, zipBefore) {
   // Where they disagree, the state may be a word: "Oak Ct 55106", "55106 in the back".
   if (zipFirst) return { zip };
   if (zip.place && isStreetWord(state.words[0])) return {};
-  // In "Milton FL 12345 Munson Hwy" the digits are the house's.
-  return streetEnds(query, zip.end).length > 0 ? { state } : { state, zip };
+  // In "Milton FL 12345 Munson Hwy" the digits are the house's, and in "FL 88123456" a claim's.
+  const isOthers = /^\d{6}/.test(words[zip.end - 1]) || streetEnds(query, zip.end).length > 0;
+  return isOthers ? { state } : { state, zip };
 }
 
 function readWith(text, start, town, zipBefore) {

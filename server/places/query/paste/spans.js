@@ -1,9 +1,9 @@
 import { leastBy } from '../../gazetteer/grid.js';
 import { isLikelyTown, matchTowns } from '../../townSearch.js';
-import { stateCodeOf } from '../ending.js';
+import { readEndings, stateCodeOf } from '../ending.js';
 import { isProse, streetLength } from '../streetEnds.js';
 import { looksComplete } from '../streetName.js';
-import { isStreetWord } from '../words.js';
+import { isStreetWord, keyOf } from '../words.js';
 
 /**
  * One address, cut from the text around it and put in the usual order: street, town, state, ZIP.
@@ -13,7 +13,6 @@ import { isStreetWord } from '../words.js';
  * @property {boolean} isCut it is not the end of the text, so its last word is whole
  * @property {object} [county] typed in place of a town
  * @property {number} end where it stops in the text
- 
  * @property {boolean} isTentative it counts only if the tables have its street
  * @property {boolean} isGuess what it finds is left for the user to confirm
  */
@@ -60,7 +59,7 @@ function surroundingsOf({ query, localities }, lines, line) {
     (other) =>
       other.start >= least &&
       other.numberAt === undefined &&
-      other.house !== house &&
+      other.house.next !== house.next &&
       (other.standsOut || (!streetEnd && !mayNumberStreet(other.start))) &&
       !isOwnZip(other.start),
   );
@@ -104,7 +103,7 @@ function borrowingSpan({ query, localities }, lines, line, { lastOfStreet }) {
   if (!locality) return undefined;
   const isAnothers = lines.some(
     ({ house, standsOut, from, streetEnd = from }) =>
-      house !== line.house &&
+      house.next !== line.house.next &&
       standsOut &&
       from <= locality.start &&
       locality.start - streetEnd < SHORT_REACH,
@@ -129,6 +128,12 @@ function loneLocality({ gazetteer, query, near }, { close }) {
   const isLikely = ({ words }) => matchTowns(gazetteer, [{ words }], near).some(isLikelyTown);
   const bound = close.find(({ binds }) => binds) ?? towns.find(isLikely);
   return { lone: bound ?? towns[0], binds: Boolean(bound) };
+}
+
+/** Whether the last words of the text may be more of a town's name, or its state, half typed. */
+function mayGoOn({ gazetteer, query: { words } }, { start, end }) {
+  const name = keyOf(words.slice(start, -1)) + words.at(-1);
+  return gazetteer.townIndex.first(name) || readEndings(words).some((each) => each.end <= end);
 }
 
 /** Whether a line and the firm Locality after it read as an address, whatever the streets say. */
@@ -159,8 +164,10 @@ export function spansOf(text, lines, line) {
   const isPlausible = Boolean(line.streetEnd) || line.start === 0;
   // The text may end in a town or state that is half typed or misspelled.
   const typedTo = binds ? lone.end : Math.max(around.closeLimit, lone?.end ?? 0);
+  const hasTown = binds && lone.hasTown && lone.start >= line.streetEnd && !mayGoOn(text, lone);
   const isBeingTyped =
     around.isLast &&
+    !hasTown &&
     line.numberAt === undefined &&
     query.words.length <= typedTo + MOST_TYPED_AHEAD;
   const typed = isBeingTyped && spanOf(query, line.from, query.words.length);

@@ -24,14 +24,14 @@ const REWRITES = [
     /(?<=[A-Za-z][a-z])(?<!\b(?:Ma?c|D[aeiu]|L[ae]))(?=[A-Z])|(?<=\b[NS]?([NSEW]))(?!\1)(?=[A-Z][a-z]{2})/g,
     ' ',
   ],
-  [/(?<=\b\d{3,})(?=[nsew] [a-z])/gi, ' '],
+  [/(?<=(?<!\d )\b\d{3,})(?=[nsew] [a-z])/gi, ' '],
   // Two houses: "412/414 Maple St".
   [/(?<=\b\d{3,5})\/(?=\d{3,5} )/g, ' and '],
   // A corner.
   [/\b(corner|intersection) of\b/gi, ''],
   [/(?<=\w) @ (?=[a-z])/gi, ' and '],
   // These part one thing from the next, as a comma does.
-  [/[:|()[\]{}<>?!*•=]| [-–—/]+ /g, ','],
+  [/<\/?[a-z]+>|&(?=\w+=)|[:|()[\]{}<>?!*•=]| [-–—/]+ /gi, ','],
 ];
 
 export const tidy = (text) =>
