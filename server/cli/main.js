@@ -12,7 +12,6 @@ import {
   readOptions,
   serveOptions,
 } from './options.js';
-import { serve } from './serve.js';
 import { openServices } from './services.js';
 import { sync } from './sync.js';
 
@@ -42,7 +41,8 @@ addCommand(
   'serve',
   'serve the API and the browser app, and keep the data up to date',
   serveOptions(),
-  serve,
+  // Loading the HTTP app would double the time that every other command takes to start.
+  async (services, options) => (await import('./serve.js')).serve(services, options),
 );
 
 addCommand(
