@@ -1,41 +1,34 @@
-import { tempDir } from '../testing/tempDir.js';
-import { ensureBrowserBuild } from './browserBuild.js';
-import { ensureChromium } from './chromium.js';
-import { ensureInstalled } from './install.js';
-import { APP, chosenNames, exportApp, run, sourceFiles } from './run.js';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { ensureUnpacked } from './install.js';
+import { chosenNames } from './run.js';
+import { runSideBySide, withNeeds } from './sideBySide.js';
+import { STEPS } from './testSteps.js';
 
-const STEPS = {
-  lint: () => run('npm', ['run', '--silent', 'lint']),
-  unit() {
-    const tests = sourceFiles('core', 'server').filter((file) => file.endsWith('.test.js'));
-    run(process.execPath, ['--test', '--test-reporter=spec', ...tests]);
-  },
-  phone: () => run('npx', ['jest'], { cwd: APP }),
-  // They catch imports that only a browser accepts. Hermes' compiler is not built for Arm Linux.
-  bundles() {
-    const bytecode =
-      process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-    exportApp([
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--output-dir',
-      tempDir(),
-      ...bytecode,
-    ]);
-  },
-  browser() {
-    ensureChromium();
-    ensureBrowserBuild();
-    run('npx', ['playwright', 'test']);
-  },
-};
+const STEPS_URL = new URL('./testSteps.js', import.meta.url).href;
+const named = chosenNames(Object.keys(STEPS), 'step');
 
-const names = chosenNames(Object.keys(STEPS), 'step');
-
-ensureInstalled();
-for (const name of names) {
-  console.log(`\n== ${name}`);
-  STEPS[name]();
+/** Each step has a process of its own, and its output is shown whole, when it ends. */
+async function perform(name) {
+  console.log(`== ${name}: started`);
+  const startedAt = Date.now();
+  const code = `(await import(${JSON.stringify(STEPS_URL)})).STEPS.${name}.run()`;
+  const step = spawn(process.execPath, ['--input-type=module', '--eval', code], {
+    stdio: named.length === 1 ? 'inherit' : ['ignore', 'pipe', 'pipe'],
+  });
+  const output = [];
+  for (const stream of [step.stdout, step.stderr])
+    stream?.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(step, 'close');
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  console.log(
+    `${Buffer.concat(output)}== ${name}: ${status === 0 ? 'passed' : 'FAILED'} in ${seconds} s`,
+  );
+  return status === 0;
 }
+
+ensureUnpacked();
+const failed = await runSideBySide(STEPS, withNeeds(STEPS, named), availableParallelism(), perform);
+console.log(failed.length > 0 ? `\nDid not pass: ${failed.join(', ')}.` : '\nAll passed.');
+process.exitCode = failed.length > 0 ? 1 : 0;
