@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOnPath } from './scripts/chromium.js';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {

@@ -1,5 +1,4 @@
 import { DAY_MS } from '../core/dates.js';
-import { startHailServer } from '../testing/hailServer.js';
 import {
   HOUSE,
   TORNADO,
@@ -48,15 +47,8 @@ const REPORTS = [
 ];
 
 const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, use) => {
-      const server = await startHailServer(['--import', writeNceiFolder(REPORTS), '--now', NOW]);
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+  server: async ({ serve }, use) =>
+    use(await serve(['--import', writeNceiFolder(REPORTS), '--now', NOW])),
   async start({ page, server, openApp }, use) {
     await page.clock.install({ time: NOW });
     await use((stored) =>

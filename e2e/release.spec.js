@@ -38,6 +38,7 @@ test('the phone projects get the keys and the address, and only permissions that
   expect(granted.sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'HIGH_SAMPLING_RATE_SENSORS',
     'INTERNET',
     'VIBRATE',
   ]);

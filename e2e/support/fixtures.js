@@ -3,6 +3,7 @@ import axe from 'axe-core';
 import { startHailServer } from '../../testing/hailServer.js';
 import { startStandIn } from '../../testing/standIn.js';
 import { storedRecords } from '../../testing/storedRecords.js';
+import { sharedServers } from './sharedServers.js';
 
 export { expect };
 
@@ -28,8 +29,27 @@ const stoppedAfterwards =
   };
 
 export const test = base.extend({
-  /** `serve(args, options)` starts the real server for this test. */
-  serve: stoppedAfterwards(startHailServer, (server) => server.stop()),
+  offlineServers: [
+    async ({}, use) => {
+      const servers = sharedServers();
+      await use(servers);
+      await servers.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  serveAlone: stoppedAfterwards(startHailServer, (server) => server.stop()),
+
+  /**
+   * `serve(args, options)` gives the real server. Nothing but installs can change an offline one, so
+   * tests share it. One with a stand-in, or with `options`, is this test's alone.
+   */
+  serve: ({ offlineServers, serveAlone }, use) =>
+    use((args = [], options) =>
+      options || args.includes('--upstream')
+        ? serveAlone(args, options)
+        : offlineServers.serve(args),
+    ),
 
   /** `standIn(replies)` starts a stand-in for the agencies, for `--upstream`. */
   standIn: stoppedAfterwards(startStandIn, (standIn) => standIn.close()),
@@ -53,8 +73,8 @@ export const button = (page, name) => page.getByRole('button', { name });
 /** Fails on any serious or critical finding of axe on what is now on screen. */
 export async function expectAccessible(page) {
   // Not as a script tag, which the page's security policy refuses.
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const serious = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
