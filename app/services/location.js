@@ -16,8 +16,13 @@ const ROUGH_FIX = {
   mayShowUserSettingsDialog: false,
 };
 
-const giveUp = () =>
-  new Promise((resolve, reject) => setTimeout(reject, GIVE_UP_MS, new Error('No fix')));
+const fixInTime = (options) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(reject, GIVE_UP_MS, new Error('No fix'));
+    Location.getCurrentPositionAsync(options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 
 /**
  * Where the device is. With `ask`, the system's question is shown if it has not been answered.
@@ -32,10 +37,7 @@ export async function findDevice({ ask }) {
     // Not `granted`, which a browser makes false when it is allowed but has no fix.
     if (permission.status !== 'granted')
       return { status: ask || permission.status === 'denied' ? 'denied' : 'unasked' };
-    const { coords } = await Promise.race([
-      Location.getCurrentPositionAsync(ask ? BEST_FIX : ROUGH_FIX),
-      giveUp(),
-    ]);
+    const { coords } = await fixInTime(ask ? BEST_FIX : ROUGH_FIX);
     const position = { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
     return { status: 'found', position };
   } catch {
