@@ -15,6 +15,7 @@ function createStore() {
     send(type, details) {
       state = afterEvent(state, { type, ...details });
       changes.emit();
+      return state;
     },
   };
 }
@@ -22,7 +23,7 @@ function createStore() {
 export function BrowsingProvider({ children }) {
   const [store] = useState(createStore);
   const today = useToday();
-  useEffect(() => store.send('dateChanged', { today }), [store, today]);
+  useEffect(() => void store.send('dateChanged', { today }), [store, today]);
   return <BrowsingContext value={store}>{children}</BrowsingContext>;
 }
 
@@ -32,7 +33,7 @@ export function useBrowsing(select) {
   return useSyncExternalStore(subscribe, () => select(read()));
 }
 
-/** Returns `send(type, details)`, for the events of core/browsing.js. */
+/** Returns `send(type, details)`, for the events of core/browsing.js. It gives the new state. */
 export const useSend = () => use(BrowsingContext).send;
 
 export const usePlace = () => useBrowsing((state) => state.place);

@@ -4,6 +4,7 @@ import { useLookups } from '../../hooks/history/useLookups';
 import { useOpenHistory } from '../../hooks/history/useOpenHistory';
 import { CloudHailIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
+import { shieldTap } from '../shared/TapShield';
 
 const COST_WORDS = {
   free: (left) => `Free to reopen · ${lookupsLeftWords(left)}`,
@@ -25,7 +26,10 @@ export function HistoryButton({ place }) {
       // Only with no lookups left can opening wait on the network.
       busy={cost === 'locked' && opening.isPending}
       locked={cost === 'locked'}
-      onPress={() => opening.mutate()}
+      onPress={(event) => {
+        shieldTap(event);
+        opening.mutate();
+      }}
     />
   );
 }

@@ -159,6 +159,9 @@ test('a pin moved far says that it gives up its address, and one outside coverag
   await press('Undo');
   await cardSays('412 Maple St');
   expect(await savedLabels()).toEqual([HOUSE.label]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    `Pin at ${HOUSE.label}. Street address.`,
+  );
 });
 
 test('Set pin during a glide takes the point under the crosshair', async () => {

@@ -9,6 +9,15 @@ const DOUBLE_TAP_MS = 500;
 
 const vacatedTaps = createSignal();
 
+/** Null for a key's press, which has no spot. */
+function tapOf(event) {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  return x ? { x, y, until: performance.now() + DOUBLE_TAP_MS } : null;
+}
+
+/** For a control that stays, under the screen that it opens. */
+export const shieldTap = (event) => vacatedTaps.emit(tapOf(event));
+
 /** Returns the function to which a control hands each of its press events. */
 export function useShieldOnLeaving() {
   const lastTap = useRef(null);
@@ -18,11 +27,7 @@ export function useShieldOnLeaving() {
     },
     [],
   );
-  return (event) => {
-    // A key's press has no spot.
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    lastTap.current = x ? { x, y, until: performance.now() + DOUBLE_TAP_MS } : null;
-  };
+  return (event) => (lastTap.current = tapOf(event));
 }
 
 function Shield() {

@@ -28,7 +28,8 @@ export function usePinMove(place) {
   function moveTo(pin, isSameRecent) {
     const undoRecents = isSameRecent ? replace(place, pin) : choose(pin);
     async function undo() {
-      if (await undoRecents()) send('pinReplaced', { from: pin, to: place });
+      const state = (await undoRecents()) && send('pinReplaced', { from: pin, to: place });
+      if (state && state.place === place) lookAt(place);
     }
     const hasLostAddress = addressOf(place) && !isSameRecent;
     showToast({
