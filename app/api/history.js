@@ -6,9 +6,19 @@ import { completeParts } from './parts';
 
 const WHILE_LOADING_MS = 3000;
 
-/** How far a new server is with its years, from a query's state; null once it has them. */
-export const loadingOf = ({ data, error }) =>
-  error?.data?.loading ?? data?.coverage.loading ?? null;
+/** A new server refuses until it has its first year. That is an answer which covers no day yet. */
+function asEmptyReply(error) {
+  const loading = error.data?.loading;
+  if (!loading) throw error;
+  const coverage = {
+    finalThrough: null,
+    preliminaryThrough: null,
+    gaps: [],
+    sample: false,
+    loading,
+  };
+  return { rows: [], coverage };
+}
 
 /** One visit's History, with its gaps filled from the saved copy. A visit asks once. */
 export const historyQuery = (place, openedAt) => ({
@@ -20,7 +30,7 @@ export const historyQuery = (place, openedAt) => ({
       // A cache's answer would make the fetch time false, and use a lookup while offline.
       headers: { 'Cache-Control': 'no-cache' },
       signal,
-    });
+    }).catch(asEmptyReply);
     // Its day's map and its PDF must open once it is saved, when the signal may have gone.
     await parts;
     const saved = await loadHistory(placeKey(place), reply.coverage.sample);
@@ -31,5 +41,5 @@ export const historyQuery = (place, openedAt) => ({
   retryOnMount: false,
   refetchOnWindowFocus: false,
   refetchOnReconnect: false,
-  refetchInterval: ({ state }) => loadingOf(state) !== null && WHILE_LOADING_MS,
+  refetchInterval: ({ state }) => Boolean(state.data?.coverage.loading) && WHILE_LOADING_MS,
 });

@@ -117,8 +117,15 @@ test('the saved copy shows while the server hangs, and then fills the gaps of it
 test('a server that is loading shows progress and fills in by itself, across a lost signal, for one lookup', async () => {
   const loading = { yearsLoaded: 3, yearsTotal: 12 };
   const gaps = [{ from: '2015-01-01', to: '2024-12-31' }];
-  await start({ routes: { '/history': replyWith({ coverage: { loading, gaps } }) } });
+  const refusal = {
+    status: 503,
+    data: { message: 'Loading.', loading: { ...loading, yearsLoaded: 0 } },
+  };
+  await start({ routes: { '/history': () => Promise.reject(refusal) } });
   await openHistory();
+  await screen.findByText(/0 of 12 years/);
+  expect(screen.getByText('No data yet')).toBeTruthy();
+  answerWith({ '/history': replyWith({ coverage: { loading, gaps } }) });
   await screen.findByText(/3 of 12 years/);
   answerWith(OFFLINE);
   await act(() => queryClient.refetchQueries({ queryKey: ['history'] }));

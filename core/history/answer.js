@@ -106,6 +106,7 @@ function nextTo(history, date, covered, today) {
           ? history.days.find((day) => day.stormDay === range.from && isRadarDay(day))
           : undefined,
       cover: coverOf(covered, range, today),
+      isUnfinished: range.to >= dateAtPin(history.fetchedAt, history.zone),
     };
   });
 }
@@ -141,7 +142,7 @@ function rowsOf({ days }, found, radarDays) {
  * @property {boolean} isPreliminary some of the dates have no final reports yet
  * @property {{ rank: 'notable' | 'farther' | 'radar' | 'smaller', day, report } | null} [latest]
  *   with no question, as are `radarSince`, `hasGapSince` and `nearestHail`
- * @property {{ date, hail, wind, radarDay, cover }[]} neighbours for a date, the dates before and after it
+ * @property {{ date, hail, wind, radarDay, cover, isUnfinished }[]} neighbours for a date, the dates before and after it
  * @property {{ day, report, date, hasGapBetween } | null} [before] with a question, the nearest
  *   storm day before it and its neighbours; `after` likewise
  * @returns {Answer}

@@ -110,7 +110,7 @@ export function linesOf(answer, leadingDay, options) {
   ].filter(Boolean);
 }
 
-function neighbourOf({ date, hail, wind, radarDay, cover }, answer, options) {
+function neighbourOf({ date, hail, wind, radarDay, cover, isUnfinished }, answer, options) {
   const { question } = answer;
   const { units } = options;
   const found = [
@@ -118,7 +118,8 @@ function neighbourOf({ date, hail, wind, radarDay, cover }, answer, options) {
     radarDay && radarLine(radarDay, answer, options).text,
     ...windLines(wind, units),
   ];
-  const none = { full: 'No report', part: 'Not fully covered', none: 'Not covered' }[cover.extent];
+  const full = isUnfinished ? 'No report so far' : 'No report';
+  const none = { full, part: 'Not fully covered', none: 'Not covered' }[cover.extent];
   return {
     title: `Day ${date < question.from ? 'before' : 'after'}, ${monthAndDay(date)}`,
     text: joined(...found) || none,

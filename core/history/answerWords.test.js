@@ -204,3 +204,7 @@ test('an age is never rounded up', () => {
     ['today', 'yesterday', '59 days ago', '11 months ago', '23 months ago', '2 years ago'],
   );
 });
+
+test('the day after yesterday has not ended, and says so', () => {
+  assert.ok(said('yesterday', historyWith()).includes('Day after, Jun 1: No report so far'));
+});

@@ -9,15 +9,17 @@ import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
 import { SampleStarter } from './SearchStarters';
 
-const NO_MATCH_HELP = `Check the spelling, or add the town and state or the ZIP. ${COVERAGE_NOTE}`;
-
-// Search always finds the town or ZIP of a house, so with no result it has been given none.
-const lacksTown = ({ typed }) => /(^|[\s,])\d+[a-z]?\s+\w/i.test(typed);
+/** Search finds every point that we cover, and the town or ZIP of every house that has one. */
+function noResultWords(typed) {
+  if (/\d\.\d+[^\d.]+\d+\.\d/.test(typed)) return ['Outside our coverage', COVERAGE_NOTE];
+  if (/(^|[\s,])\d+[a-z]?\s+\w/i.test(typed)) return ['Add the town or ZIP code'];
+  return ['No match', `Check the spelling, or add the town and state or the ZIP. ${COVERAGE_NOTE}`];
+}
 
 function summaryOf({ search, rows, mustChoose }) {
   if (search.status === 'loading') return 'Searching…';
   if (search.status !== 'answered') return rows.length > 0 ? 'Recent' : '';
-  if (rows.length === 0) return lacksTown(search) ? 'Add the town or ZIP code' : 'No match';
+  if (rows.length === 0) return noResultWords(search.typed)[0];
   const count = countOf(rows.length, 'result');
   if (!mustChoose) return count;
   return `${count}. ${rows.length === 1 ? 'Choose it if it is right.' : 'Choose the one you mean.'}`;
@@ -40,6 +42,7 @@ export function SearchStatus({ box }) {
   const trouble = troubleOf(search, best?.unchecked && !isSample);
   const retry = { title: 'Retry', busy: search.query.isFetching, onPress: search.retry };
   const isEmpty = search.status === 'answered' && rows.length === 0;
+  const help = isEmpty && noResultWords(search.typed)[1];
   const isAsking = mustChoose && search.status === 'answered' && !isEmpty;
 
   // A browser speaks the roles below by itself, and a phone must be told.
@@ -75,9 +78,9 @@ export function SearchStatus({ box }) {
       >
         {summary}
       </Text>
-      {isEmpty && !lacksTown(search) && (
+      {help && (
         <Text kind="label" tone="muted" style={styles.help}>
-          {NO_MATCH_HELP}
+          {help}
         </Text>
       )}
       <Text aria-live="polite" style={styles.unseen}>

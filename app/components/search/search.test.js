@@ -258,6 +258,8 @@ test('the looking stops when search fails, Retry retries, and an unsure match is
 test('a house with no town asks for one, and streets that failed offer Retry in the list', async () => {
   const geocode = ({ q }) => (q === TYPED ? [{ ...STAND_IN, unchecked: true }] : []);
   await renderApp({ routes: { '/geocode': geocode } });
+  type('43.6532, -79.3832');
+  await screen.findByText('Outside our coverage');
   type('1212 prosp');
   await screen.findByText('Add the town or ZIP code');
   type(TYPED);

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { deviceDateOf } from '../../../core/dates.js';
 import { clockInZone } from '../../../core/localTime.js';
 import { afterLookup } from '../../../core/quota.js';
-import { loadingOf } from '../../api/history';
 import { useSend } from '../../context/BrowsingContext';
 import { quotaRecord } from '../../services/quota';
 import { saveHistory } from '../../services/recents';
@@ -15,8 +14,7 @@ import { useVisitHistory } from './useVisitHistory';
 const afterPaint = (work) => void requestAnimationFrame(() => setTimeout(work));
 
 function serverOf(query) {
-  if (loadingOf(query)) return 'partial';
-  if (query.data) return 'answered';
+  if (query.data) return query.data.coverage.loading ? 'partial' : 'answered';
   // A query forgets its error while it tries again.
   return query.errorUpdateCount > 0 ? 'failed' : 'unasked';
 }
@@ -49,7 +47,7 @@ export function useHistory(place, visit) {
   useEffect(() => answer && afterPaint(() => saveHistory(place, answer)), [answer, place]);
 
   const isSavedOnly = visit.cost === 'savedCopy';
-  const loading = loadingOf(query);
+  const loading = answer?.coverage.loading;
   const hasFailed = isSavedOnly || server === 'failed' || (query.isError && !loading);
   const isOutside = query.error?.status === 404;
   return {
