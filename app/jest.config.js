@@ -5,6 +5,7 @@ const lucideIcon = path.join(path.dirname(require.resolve('lucide-react-native')
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transform: { '\\.[jt]sx?$': ['<rootDir>/testing/transformer.js', { platform }] },
   // The sheet's worklets work only when Babel makes them from its source, as it does under Metro.
   transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
     (pattern) => pattern.replace('|react-native|', '|react-native|@gorhom|'),
@@ -17,5 +18,11 @@ const project = (platform) => ({
   },
 });
 
-// A file's first test also pays for transforming React Native.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // A file's first test also pays for compiling React Native.
+  testTimeout: 120_000,
+  // A second worker would compile all of it again.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1GB',
+};

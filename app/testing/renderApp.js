@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import { storedRecords } from '../../testing/storedRecords.js';
 import { client } from '../api/client';
 import { queryClient } from '../api/queryClient';
@@ -53,4 +53,4 @@ export async function restartApp() {
 }
 
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEventAsync.press(await screen.findByRole(role, { name }));

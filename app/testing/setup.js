@@ -28,6 +28,15 @@ jest.mock('expo-sensors', () => require('./mocks/sensors'));
 
 configure({ asyncUtilTimeout: 15_000 });
 
+/* eslint-disable no-console */
+// What libraries say for want of their native side, or when a timer of their own fires.
+const LIBRARY_NOISE =
+  /scrollable node handle id|callbacks in the gesture are worklets|not wrapped in act[^]*Bottom(TabView|SheetBackdrop)/;
+for (const level of ['warn', 'error']) {
+  const say = console[level];
+  console[level] = (...parts) => LIBRARY_NOISE.test(parts.join(' ')) || say(...parts);
+}
+
 // A query can settle between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
