@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -130,7 +137,7 @@ test('the bar sits on the keyboard, and one tap chooses while it is up', async (
   const list = dock().UNSAFE_getByType(ScrollView);
   expect(list.props.keyboardShouldPersistTaps).toBe('always');
   fireEvent(field(), 'blur');
-  fireEvent.press(suggestion);
+  await fireEventAsync.press(suggestion);
   await cardSays('Norman');
 });
 
@@ -142,7 +149,7 @@ test('a pin moved far says that it gives up its address, and one outside coverag
   };
   await renderApp({ routes: { '/locality': locality }, records: { recents: recentsOf(HOUSE) } });
   fireEvent(field(), 'focus');
-  fireEvent.press(await findRow('412 Maple St'));
+  await fireEventAsync.press(await findRow('412 Maple St'));
   await press('Move pin');
 
   async function setPinAt(latitude, longitude) {
@@ -169,7 +176,7 @@ test('Set pin during a glide takes the point under the crosshair', async () => {
   const locality = { label: 'Norman, OK', state: 'OK' };
   await renderApp({ routes: { '/locality': locality }, records: { recents: recentsOf(HOUSE) } });
   fireEvent(field(), 'focus');
-  fireEvent.press(await findRow('412 Maple St'));
+  await fireEventAsync.press(await findRow('412 Maple St'));
   await press('Move pin');
 
   const map = screen.getByTestId('map-view');
@@ -187,7 +194,7 @@ test('recents survive a restart with no server, and a removal can be undone', as
     records: { recents: recentsOf(WICHITA, FALLS) },
   });
   type('norman');
-  fireEvent.press(await findRow('Norman'));
+  await fireEventAsync.press(await findRow('Norman'));
   await cardSays('Norman');
   answerWith({});
   await restartApp();
@@ -198,7 +205,7 @@ test('recents survive a restart with no server, and a removal can be undone', as
   await press('Undo');
   await screen.findByRole('button', { name: 'Remove Wichita, KS' });
   expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label, FALLS.label]);
-  fireEvent.press(await findRow('Wichita Falls'));
+  await fireEventAsync.press(await findRow('Wichita Falls'));
   await cardSays('Wichita Falls');
 });
 
@@ -215,7 +222,7 @@ test('a search made before a damaged store has loaded keeps its good entries', a
     records: { recents: [{ ...other, lat: 'north' }, good] },
   });
   type('norman');
-  fireEvent.press(await findRow('Norman'));
+  await fireEventAsync.press(await findRow('Norman'));
   await cardSays('Norman');
   await act(async () => load());
   await waitFor(async () => expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label]));
@@ -225,14 +232,14 @@ test('a search made before a damaged store has loaded keeps its good entries', a
 test('a recent that was only a stand-in becomes exact when it is opened later', async () => {
   await renderApp({ routes: { '/geocode': [STAND_IN] } });
   type(TYPED);
-  fireEvent.press(await findRow('Norman'));
+  await fireEventAsync.press(await findRow('Norman'));
   await cardSays(`Couldn't find the house at ${ADDRESS}`);
   expect(await AsyncStorage.getItem('hail:recents')).not.toMatch(/Pat|555/);
 
   answerWith({ '/geocode': ({ q }) => (q === ADDRESS ? clear(HOUSE) : []) });
   await restartApp();
   type('412 map');
-  fireEvent.press(await findRow('Norman'));
+  await fireEventAsync.press(await findRow('Norman'));
   await cardSays('412 Maple St');
   expect(await savedLabels()).toEqual([HOUSE.label]);
 });
@@ -240,7 +247,7 @@ test('a recent that was only a stand-in becomes exact when it is opened later', 
 test('the looking stops when search fails, Retry retries, and an unsure match is left to the user', async () => {
   await renderApp({ routes: { '/geocode': [{ ...STAND_IN, pending: true }] } });
   type(TYPED);
-  fireEvent.press(await findRow('Norman'));
+  await fireEventAsync.press(await findRow('Norman'));
   await cardSays(/Its streets are on their way/);
   answerWith({});
   await cardSays(`Couldn't check the streets for ${ADDRESS}`);
