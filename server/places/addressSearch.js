@@ -1,7 +1,6 @@
 import { EXACT } from './gazetteer/nameIndex.js';
 import { townFits } from './gazetteer/townNames.js';
-import { readingsOf } from './query/readings.js';
-import { whereabouts } from './query/whereabouts.js';
+import { readingsOf, whereabouts } from './query/index.js';
 import { oneEditApart } from './query/words.js';
 import { MAX_RESULTS, addressResult, clearIf, streetResult, tellTwinsApart } from './results.js';
 import { areaResults, differs, standIns } from './standIns.js';

@@ -1,7 +1,6 @@
 // Which of the numbers in a text is the house: the street tables judge between them.
 import { searchAddress } from './addressSearch.js';
-import { houseLinesIn } from './query/paste/houseLines.js';
-import { isLocated, spansOf } from './query/paste/spans.js';
+import { spansOf } from './query/index.js';
 import { splitsOf } from './query/streetName.js';
 import { distinct, unconfirmed } from './results.js';
 
@@ -13,9 +12,9 @@ const numbersItsStreet = ({ store }, { query }, { from, numberAt }) =>
   splitsOf(query.words.slice(from, numberAt + 1)).some(({ core }) => store.hasCore(core));
 
 /** What the likeliest end of a line finds; an empty list if none finds anything. */
-function searchLine(tables, text, lines, line) {
+function searchLine(tables, text, line) {
   if (numbersItsStreet(tables, text, line)) return [];
-  for (const span of spansOf(text, lines, line)) {
+  for (const span of spansOf(text, line)) {
     const found = searchAddress(tables, span, line.house, text.near);
     const isConfirmed = found.isInTables && (line.streetEnd || !found.isCorrected);
     const isTentative = line.isTentative || span.isTentative;
@@ -34,12 +33,12 @@ const exactness = (found) =>
 const overlap = (one, other) => one.line.start < other.end && other.line.start < one.end;
 
 /** Lines that share words are rivals: one with its town wins, then the one that the tables know. */
-function winnersAmong(tables, text, lines, some) {
+function winnersAmong(tables, text, lines) {
   const byTown = (a, b) => b.hasTown - a.hasTown;
-  const ranked = some
+  const ranked = lines
     .toSorted((a, b) => byTown(a, b) || a.cost - b.cost)
     .slice(0, MOST_LINES)
-    .flatMap((line) => searchLine(tables, text, lines, line))
+    .flatMap((line) => searchLine(tables, text, line))
     .sort((a, b) => byTown(a.line, b.line) || exactness(b) - exactness(a));
   const winners = [];
   for (const each of ranked) if (!winners.some((other) => overlap(each, other))) winners.push(each);
@@ -50,18 +49,15 @@ function winnersAmong(tables, text, lines, some) {
 /**
  * Separate addresses, such as a customer's and the office's, are all given in the order of the
  * text, and none is clear.
- * @param {import('./query/paste/locality.js').Text} text
+ * @param {import('./query/index.js').Text} text
  * @returns {object[]} empty if the text names no house, or none that can be placed
  */
 export function searchHouses(tables, text) {
-  const lines = houseLinesIn(text).map((line, at, all) => ({
-    ...line,
-    hasTown: isLocated(text, all, line),
-  }));
+  const { lines } = text;
   const isLikely = ({ hasTown, cost }) => hasTown || cost === 0;
-  const likely = winnersAmong(tables, text, lines, lines.filter(isLikely));
+  const likely = winnersAmong(tables, text, lines.filter(isLikely));
   const others = lines.filter((line) => !isLikely(line));
-  const winners = likely.length > 0 ? likely : winnersAmong(tables, text, lines, others);
+  const winners = likely.length > 0 ? likely : winnersAmong(tables, text, others);
   if (winners.length === 0) return [];
 
   const lists = winners.map(({ results, where }) =>

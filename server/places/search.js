@@ -3,12 +3,7 @@ import { searchStreets } from './addressSearch.js';
 import { leastBy } from './gazetteer/grid.js';
 import { searchHouses } from './houseSearch.js';
 import { readEndings } from './query/ending.js';
-import { withLinksRead } from './query/paste/links.js';
-import { readText } from './query/paste/locality.js';
-import { withSpacePut } from './query/paste/missingSpace.js';
-import { spanOf } from './query/paste/spans.js';
-import { tidy } from './query/paste/tidy.js';
-import { findPoint } from './query/point.js';
+import { findPoint, readText, spanOf, withLinksRead } from './query/index.js';
 import { isPlainSuffix } from './query/streetName.js';
 import { splitWords } from './query/words.js';
 import { MAX_RESULTS, clearIf, pointResult, unconfirmed } from './results.js';
@@ -49,9 +44,9 @@ function searchWithoutHouse(tables, { query, localities, near }) {
   return span.isGuess ? unconfirmed(results) : results;
 }
 
-function searchWords(tables, query, near) {
+function searchWords(tables, text) {
+  const { query } = text;
   if (query.words.length === 0) return [];
-  const text = withSpacePut(readText(tables.gazetteer, query, near));
   const houses = searchHouses(tables, text);
   // What looked like a house may be a part of a name, as in "One Loudoun" or "A1A".
   const isHouse = /^\d+$/.test(query.words[0]) && !text.localities.some((each) => each?.isFirm);
@@ -63,10 +58,11 @@ function searchText(tables, text, near) {
   const zip = isNumbered && ONLY_ZIP.exec(text);
   if (zip) return searchZips(tables.gazetteer, zip[1] ?? zip[2], near);
   // Most keystrokes are of a town, and need nothing more.
-  const typed = splitWords(text);
-  if (typed.words.length === 0) return [];
-  const towns = isNumbered ? [] : townsNamed(tables, typed, near);
-  return isOnlyTown(typed, towns) ? towns : searchWords(tables, splitWords(tidy(text)), near);
+  const typed = isNumbered ? undefined : splitWords(text);
+  const towns = typed?.words.length > 0 ? townsNamed(tables, typed, near) : [];
+  return isOnlyTown(typed, towns)
+    ? towns
+    : searchWords(tables, readText(tables.gazetteer, text, near));
 }
 
 /** Beside an address, coordinates may be only the middle of a map, so a house that is found wins. */

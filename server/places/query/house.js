@@ -14,8 +14,8 @@
 const NUMBER = /^(\d{1,4}-|[nsew]\d{1,4}[nsew]|\d{1,3}[nsew]|[a-z]{1,2})?(\d{1,7})[a-z]?$/;
 const GRID_HALF = /^[nsew]\d+$/;
 const BOX =
-  /^(?:(?:po|p o|post office|(?:rr|hc|rural route) \d+) ?)?(?:box|pob) ?(?:# )?\d+[a-z]?\b/;
-const STARTS_BOX = /^(p|pob?\d*|post|box\d*|rr|hc|rural)$/;
+  /^(?:(?:po|p o|post office|(?:rr|hc|rural route) \d+) ?)?(?:box|pob) (?:# )?\d+[a-z]?\b/;
+const STARTS_BOX = /^(p|pob?|pobox|post|box|rr|hc|rural)$/;
 const WIDEST_SPAN = 50;
 const REFERENCES = new Set(
   `claim clm policy pol ref file case job lead ticket order wo invoice inv permit account acct license

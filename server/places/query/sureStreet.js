@@ -1,5 +1,5 @@
 // With no table to bear it out, "Pat Smith" after a number could pass for a street, and be stored.
-import { isParticle, isProse, streetEnds, streetLength } from './streetEnds.js';
+import { isParticle, isProse, streetEnds, withoutTail } from './streetEnds.js';
 import { isUnit } from './unit.js';
 import { DIRECTIONS, SUFFIXES, isStreetWord } from './words.js';
 
@@ -37,7 +37,7 @@ function endingOf(street) {
  * @returns {string[] | undefined}
  */
 export function sureStreet(words, setting) {
-  const street = words.slice(0, streetLength({ words, breaks: [] }, 0));
+  const street = withoutTail(words);
   const rest = words.slice(street.length);
   const ending = endingOf(street);
   if (isProse(street[0]) || (ending === 'none' && rest.length > 0 && !isUnit(rest)))

@@ -7,9 +7,8 @@ const UNIT_WORDS = new Set(
   ),
 );
 const UNIT_NAME = /\d|^[a-z]{1,2}$/;
-const GLUED_UNIT = /^(apt|unit|ste|suite|lot)\d/;
 
-export const isUnitWord = (word) => UNIT_WORDS.has(word) || GLUED_UNIT.test(word);
+export const isUnitWord = (word) => UNIT_WORDS.has(word);
 
 /** Whether the words are a unit and nothing else: "Apt 3E", "Bldg C Suite 200", "2nd Floor", "3E". */
 export function isUnit(words) {

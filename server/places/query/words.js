@@ -2,9 +2,6 @@ import streetTypes from 'street-types';
 
 const WORD = /\d+-\d+\b(?!\/)|1\/2|[a-z0-9]+|[#,]/g;
 
-// After a house number, or before a ZIP: "412maple", "ok73069".
-const MISSING_SPACE = /(?<=^\d+)(?=[a-z]{3})|(?<=[a-z]{2})(?=\d{5}$)/g;
-
 const withoutAccents = (text) =>
   /[^ -~]/.test(text)
     ? text
@@ -25,7 +22,6 @@ export function splitWords(text) {
   const plain = withoutAccents(text)
     .toLowerCase()
     .replace(/['`]|(?<=\b[a-z])\.(?=[a-z]\b)/g, '')
-    .replace(MISSING_SPACE, ' ')
     .replace(/[&;]/g, (sign) => (sign === '&' ? ' and ' : ','));
   const words = [];
   const breaks = [];

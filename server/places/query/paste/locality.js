@@ -177,17 +177,7 @@ export function localityAt(text, start) {
   return best;
 }
 
-/**
- * A whole query, with all that the town tables see in it.
- * @typedef {object} Text
- * @property {object} gazetteer
- * @property {{ words: string[], breaks: number[] }} query
- * @property {{ lat: number, lon: number }} [near]
- * @property {Locality[]} localities by the place of their first word; undefined where none starts
- */
-
-/** @returns {Text} */
-export function readText(gazetteer, query, near) {
-  const text = { gazetteer, query, near };
-  return { ...text, localities: query.words.map((word, at) => localityAt(text, at)) };
-}
+export const withLocalities = (text) => ({
+  ...text,
+  localities: text.query.words.map((word, at) => localityAt(text, at)),
+});

@@ -1,10 +1,11 @@
 import { stateCodeOf } from '../ending.js';
 import { isStreetWord } from '../words.js';
-import { localityAt, readText } from './locality.js';
+import { localityAt, withLocalities } from './locality.js';
 
 const LOOK_BACK = 3;
-const LOOK_AHEAD = 6;
 const MOST_TRIED = 12;
+
+const isFirmTown = (locality) => locality?.isFirm && locality.hasTown;
 
 const withWordParted = ({ words, breaks }, at, parts) => ({
   words: words.toSpliced(at, 1, ...parts),
@@ -27,8 +28,8 @@ function partings(word) {
  * MN", "NormanOK".
  */
 export function withSpacePut(text) {
-  const { gazetteer, query, localities, near } = text;
-  if (localities.some((each) => each?.isFirm && each.hasTown)) return text;
+  const { query, localities } = text;
+  if (localities.some(isFirmTown)) return text;
   const { words } = query;
   const isTown = (at) =>
     localities
@@ -39,16 +40,12 @@ export function withSpacePut(text) {
       isStreetWord(word) || isTown(at) ? [] : partings(word).map((parts) => ({ at, parts })),
     )
     .slice(-MOST_TRIED);
-  const found = tried.find(({ at, parts }) => {
-    const before = words.slice(Math.max(0, at - LOOK_BACK), at);
-    const around = {
-      words: [...before, ...parts, ...words.slice(at + 1, at + LOOK_AHEAD)],
-      breaks: [],
-    };
-    return [...before, ...parts].some((word, start) => {
-      const locality = localityAt({ gazetteer, query: around }, start);
-      return locality?.isFirm && locality.hasTown && locality.end > before.length + 1;
-    });
-  });
-  return found ? readText(gazetteer, withWordParted(query, found.at, found.parts), near) : text;
+  for (const { at, parts } of tried) {
+    const parted = { ...text, query: withWordParted(query, at, parts) };
+    for (let start = Math.max(0, at - LOOK_BACK); start <= at + 1; start += 1) {
+      const locality = localityAt(parted, start);
+      if (isFirmTown(locality) && locality.end > at + 1) return withLocalities(parted);
+    }
+  }
+  return text;
 }

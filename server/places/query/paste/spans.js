@@ -1,9 +1,8 @@
 import { leastBy } from '../../gazetteer/grid.js';
 import { isLikelyTown, matchTowns } from '../../townSearch.js';
 import { readEndings, stateCodeOf } from '../ending.js';
-import { isProse, streetLength } from '../streetEnds.js';
-import { looksComplete } from '../streetName.js';
 import { isStreetWord, keyOf } from '../words.js';
+import { SHORT_REACH } from './surroundings.js';
 
 /**
  * One address, cut from the text around it and put in the usual order: street, town, state, ZIP.
@@ -17,22 +16,12 @@ import { isStreetWord, keyOf } from '../words.js';
  * @property {boolean} isGuess what it finds is left for the user to confirm
  */
 
-/** How many words may lie between a house and its town. */
-const REACH = 16;
-/** The same for a street with no ending, and past a street's end for a town or state alone. */
-const SHORT_REACH = 5;
 const MOST_TYPED_AHEAD = 2;
-
-function sliceOf({ words, breaks }, from, to) {
-  return {
-    words: words.slice(from, to),
-    breaks: breaks.filter((at) => at > from && at < to).map((at) => at - from),
-  };
-}
 
 /** The words `from` to `to`, and then a Locality from anywhere in the text. */
 export function spanOf(query, from, to, locality) {
-  const { words, breaks } = sliceOf(query, from, to);
+  const words = query.words.slice(from, to);
+  const breaks = query.breaks.filter((at) => at > from && at < to).map((at) => at - from);
   const isApart =
     locality && (locality.start !== to || locality.isLed || query.breaks.includes(to));
   const end = Math.max(to, locality?.end ?? 0);
@@ -47,52 +36,14 @@ export function spanOf(query, from, to, locality) {
   };
 }
 
-/** Where a line's street stops, and the Localities after it, up to the next address. */
-function surroundingsOf({ query, localities }, lines, line) {
-  const { house, from, streetEnd, numberAt } = line;
-  const isBox = house.numbers.length === 0;
-  const least = streetEnd ?? from + 1;
-  const ownEnd = numberAt ?? (isBox ? from : from + streetLength(query, from));
-  const isOwnZip = (at) => (at <= ownEnd || at === house.next) && localities[at]?.hasZip;
-  const mayNumberStreet = (at) => line.start === 0 && at === from + 1 && !query.breaks.includes(at);
-  const next = lines.find(
-    (other) =>
-      other.start >= least &&
-      other.numberAt === undefined &&
-      other.house.next !== house.next &&
-      (other.standsOut || (!streetEnd && !mayNumberStreet(other.start))) &&
-      !isOwnZip(other.start),
-  );
-  const limit = Math.min(next?.start ?? query.words.length, from + REACH);
-  const lastOfStreet = Math.min(limit, ownEnd);
-  const closeLimit = (streetEnd ? lastOfStreet : from) + SHORT_REACH;
-  const following = localities
-    .slice(numberAt ? house.next : from + Number(!isBox), limit)
-    .filter((each) => each?.end > least);
-  // Right after a street, a ZIP needs nothing to back it, and "Hope IN" is a town.
-  const firm = following.find(({ start, isFirm, mayBeProse }) =>
-    isFirm ? !mayBeProse || start <= lastOfStreet : isOwnZip(start),
-  );
-  const close = following.filter(({ start }) => start <= closeLimit);
-  return { lastOfStreet, closeLimit, isLast: !next, firm, close };
-}
-
 const upTo = (query, { from, numberAt }, locality) =>
   spanOf(query, from, numberAt ?? locality.start, locality);
 
 const tentativeIf = (isTentative, span) => ({ ...span, isTentative });
 
-/** How much the words before a line's firm Locality look like a street. */
-function streetBefore({ query }, line, { firm, close }) {
-  const street = query.words.slice(line.from, firm.start);
-  const hasEnding = Boolean(line.streetEnd) || looksComplete(street);
-  const isPlausible =
-    hasEnding || line.start === 0 || (close.includes(firm) && !street.some(isProse));
-  return { hasEnding, isPlausible };
-}
-
 /** The street with the nearest firm Locality elsewhere, or with a town or ZIP that opens the text. */
-function borrowingSpan({ query, localities }, lines, line, { lastOfStreet }) {
+function borrowingSpan({ query, localities, lines }, line) {
+  const { lastOfStreet } = line;
   const away = ({ start, end }) => (end <= line.start ? line.start - end : start - line.from);
   const firm = localities.filter(
     (each) =>
@@ -130,55 +81,40 @@ function loneLocality({ gazetteer, query, near }, { close }) {
   return { lone: bound ?? towns[0], binds: Boolean(bound) };
 }
 
-/** Whether the last words of the text may be more of a town's name, or its state, half typed. */
-function mayGoOn({ gazetteer, query: { words } }, { start, end }) {
-  const name = keyOf(words.slice(start, -1)) + words.at(-1);
-  return gazetteer.townIndex.first(name) || readEndings(words).some((each) => each.end <= end);
-}
-
-/** Whether a line and the firm Locality after it read as an address, whatever the streets say. */
-export function isLocated(text, lines, line) {
-  const around = surroundingsOf(text, lines, line);
-  const { firm } = around;
-  if (!firm) return false;
-  const { hasEnding, isPlausible } = streetBefore(text, line, around);
-  return hasEnding || (isPlausible && firm.isFirm && !firm.mayBeProse);
+/** Whether the text may end in the line's town or state, half typed or misspelled. */
+function isBeingTyped({ gazetteer, query: { words } }, line, lone, binds) {
+  const typedTo = binds ? lone.end : Math.max(line.closeLimit, lone?.end ?? 0);
+  if (!line.isLast || line.numberAt || words.length > typedTo + MOST_TYPED_AHEAD) return false;
+  if (!(binds && lone.hasTown && lone.start >= line.streetEnd)) return true;
+  // After a likely town, only more of its name or a state will do: "Rick" is not Rickardsville.
+  const name = keyOf(words.slice(lone.start, -1)) + words.at(-1);
+  return gazetteer.townIndex.first(name) || readEndings(words).some(({ end }) => end <= lone.end);
 }
 
 /**
- * Where the address that starts at a HouseLine may end, the likeliest first. The town tables decide
+ * Where the address that starts at a Line may end, the likeliest first. The town tables decide
  * this and the street tables do not, or a house near the map would beat the town that was named.
- * @param {import('./locality.js').Text} text
+ * @param {import('../index.js').Text} text
  * @returns {Span[]}
  */
-export function spansOf(text, lines, line) {
-  const around = surroundingsOf(text, lines, line);
+export function spansOf(text, line) {
   const { query } = text;
-  if (around.firm) {
-    const { isPlausible } = streetBefore(text, line, around);
-    return [tentativeIf(!isPlausible, upTo(query, line, around.firm))];
-  }
+  const { firm, isPlausible } = line;
+  if (firm) return [tentativeIf(!isPlausible, upTo(query, line, firm))];
 
-  const { lone, binds } = loneLocality(text, around);
-  const borrowing = !binds && borrowingSpan(text, lines, line, around);
-  const isPlausible = Boolean(line.streetEnd) || line.start === 0;
-  // The text may end in a town or state that is half typed or misspelled.
-  const typedTo = binds ? lone.end : Math.max(around.closeLimit, lone?.end ?? 0);
-  const hasTown = binds && lone.hasTown && lone.start >= line.streetEnd && !mayGoOn(text, lone);
-  const isBeingTyped =
-    around.isLast &&
-    !hasTown &&
-    line.numberAt === undefined &&
-    query.words.length <= typedTo + MOST_TYPED_AHEAD;
-  const typed = isBeingTyped && spanOf(query, line.from, query.words.length);
-  const streetAlone = spanOf(query, line.from, around.lastOfStreet);
+  const { lone, binds } = loneLocality(text, line);
+  const borrowing = !binds && borrowingSpan(text, line);
+  const typed =
+    isBeingTyped(text, line, lone, binds) &&
+    tentativeIf(!isPlausible, spanOf(query, line.from, query.words.length));
+  const streetAlone = spanOf(query, line.from, line.lastOfStreet);
   // What ends like a street may be a town and its state: "Broadway Hartford CT".
   const mayEndInState = stateCodeOf(streetAlone.words.at(-1));
   return [
-    typed && !borrowing && tentativeIf(!isPlausible, typed),
+    !borrowing && typed,
     lone && tentativeIf(!binds || !isPlausible, upTo(query, line, lone)),
     borrowing,
-    typed && borrowing && tentativeIf(!isPlausible, typed),
+    borrowing && typed,
     !binds && streetAlone.words.length > 0 && tentativeIf(!mayEndInState, streetAlone),
   ].filter(Boolean);
 }
