@@ -1,6 +1,7 @@
 import { EXACT } from './gazetteer/nameIndex.js';
 import { townFits } from './gazetteer/townNames.js';
 import { readingsOf, whereabouts } from './query/index.js';
+import { splitsOf } from './query/streetName.js';
 import { oneEditApart } from './query/words.js';
 import { MAX_RESULTS, addressResult, clearIf, streetResult, tellTwinsApart } from './results.js';
 import { areaResults, differs, standIns } from './standIns.js';
@@ -84,6 +85,16 @@ function placingsOf(tables, { readings, typedZip }, candidates, house) {
   return nearby.length > 0 ? nearby : placeDespiteSlip(candidates, house);
 }
 
+/** The number may belong to the street's name, as in "8 Mile Rd". */
+function searchNumberedStreets(tables, span, house, near) {
+  const number = house.text.toLowerCase().split(' ');
+  const words = [...number, ...span.words];
+  const starts = splitsOf(words.slice(0, number.length + 1));
+  if (!starts.some(({ core }) => tables.store.hasCoreStarting(core))) return [];
+  const breaks = span.breaks.map((at) => at + number.length);
+  return searchStreets(tables, { ...span, words, breaks }, near, { asTyped: true });
+}
+
 /**
  * What a house or a PO box finds in a Span.
  * @returns {{ results: object[], isInTables?: boolean, isCorrected?: boolean, where?: object }}
@@ -112,15 +123,7 @@ export function searchAddress(tables, span, house, near) {
     };
   }
 
-  // The number may belong to the street's name, as in "8 Mile Rd".
-  const number = house.text.toLowerCase().split(' ');
-  const numbered = {
-    ...span,
-    words: [...number, ...span.words],
-    breaks: span.breaks.map((at) => at + number.length),
-  };
-  const streets =
-    candidates.length === 0 && searchStreets(tables, numbered, near, { asTyped: true });
+  const streets = candidates.length === 0 ? searchNumberedStreets(tables, span, house, near) : [];
   if (streets.length > 0) return { results: streets };
   const isInTables = candidates.some((each) => !differs(each));
   return { results: standIns(candidates, where, house), isInTables, where };

@@ -278,6 +278,7 @@ const ADDRESSES = [
   ['9 Saint Johns Pkwy S, Moore, OK', "9 St. John's Parkway South, Moore, Oklahoma"],
   ['9 Co Rd 12, Moore, OK', '9 CR 12 Moore OK', '9 county road 12, moore ok'],
   ['9 Elm Rd, Meagher County, MT', '9 elm road meagher co montana'],
+  [inNorman('9 Wesdon Ct'), '9 wesdon ct 73069'],
   ['9 Ave B, Moore, OK', '9 avenue b moore ok'],
   ['9 McKinley Way, Moore, OK', '9 MCKINLEY WAY MOORE OK'],
   [inNorman('PO Box 412'), 'p.o. box 412 73069'],

@@ -38,6 +38,7 @@ const CASES = [
   ['412 Maple St, Norman, see below, Sue Marsh, PO Box 7, Dallas TX', MAPLE, false],
   ['Where: 412 Maple St, Norman Who: Rick', MAPLE, true],
   ['9 Ash St off Hwy 10 Moore OK 88123456', '9 Ash St, Moore, OK', false],
+  ['9 Main Moore OK Pat Lane', '9 Main, Moore, OK', false],
   ['9 Ash Rd #204 Moore 73160', '9 Ash Rd, Moore, OK 73160', false],
   ['can you look at 412 Maple St tomorrow?', MAPLE, false],
   ['412 Maple St (blue house) Norman OK', MAPLE, false],

@@ -22,9 +22,10 @@ function keysOf(words, open) {
  */
 export function matchTowns({ townIndex }, readings, near) {
   const shortlist = new Shortlist(MAX_RESULTS);
-  const lookups = readings.flatMap(({ words, states, started, open, endsInState }) =>
-    keysOf(words, open).map((key) => ({ key, states, started, near, endsInState })),
-  );
+  const lookups = [];
+  for (const { words, states, started, open, endsInState } of readings)
+    for (const key of keysOf(words, open))
+      lookups.push({ key, states, started, near, endsInState });
   for (const lookup of lookups) townIndex.collect(lookup.key, lookup, shortlist);
   if (shortlist.matches.length > 0) return shortlist.matches;
   for (const lookup of lookups) {

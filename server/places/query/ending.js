@@ -44,6 +44,23 @@ const COUNTRY = /^(usa?|unitedstates(ofamerica)?)$/;
 const MOST_STATE_WORDS = 3;
 
 export const stateCodeOf = (word) => WHOLE_STATES.get(word)?.[0];
+
+/** The state whose name or code starts at this word, the longest first. */
+export function stateAt(words, at) {
+  let found;
+  for (
+    let end = at + 1, text = '';
+    end <= Math.min(words.length, at + MOST_STATE_WORDS);
+    end += 1
+  ) {
+    text += words[end - 1];
+    if (WHOLE_STATES.has(text))
+      found = { code: stateCodeOf(text), words: words.slice(at, end), end };
+    if (!STARTED_STATES.has(text)) break;
+  }
+  return found;
+}
+
 export const zipOf = (word) => ZIP.exec(word)?.[1];
 
 function misspelledState(text) {
@@ -61,7 +78,8 @@ function endBeforeCountry(words) {
   return words.length;
 }
 
-function* stateEndings(words, { end, zip, open }) {
+function stateEndings(words, end, zip, open) {
+  const endings = [];
   let text = '';
   for (let at = end - 1; at >= Math.max(zip ? 0 : 1, end - MOST_STATE_WORDS); at -= 1) {
     text = words[at] + text;
@@ -69,9 +87,10 @@ function* stateEndings(words, { end, zip, open }) {
     const states = whole ?? STARTED_STATES.get(text) ?? misspelledState(text);
     if (states && (whole || open || text.length > 2)) {
       const mayBeStreet = at === end - 1 && isStreetWord(text);
-      yield { end: at, zip, open: false, states, wholeState: Boolean(whole), mayBeStreet };
+      endings.push({ end: at, zip, open: false, states, wholeState: Boolean(whole), mayBeStreet });
     }
   }
+  return endings;
 }
 
 /**
@@ -96,9 +115,10 @@ export function readEndings(words, mayBeZip = () => true) {
   if (end > 1 && /^\d{1,4}$/.test(words[end - 1]) && ZIP.test(words[end - 2])) end -= 1;
   const zip = end > 0 && mayBeZip(end - 1) ? zipOf(words[end - 1]) : undefined;
   if (zip) end -= 1;
-  const plain = { end, zip, open: end === words.length, states: undefined, wholeState: false };
+  const open = end === words.length;
   // Too few digits for a ZIP, after a state: one that is being typed, or has lost its zero.
   const startedZip = !zip && /^\d{1,4}$/.test(words[end - 1]);
-  const withState = [...stateEndings(words, startedZip ? { end: end - 1, open: false } : plain)];
-  return [...withState, { ...plain, endsInState: withState.some(({ wholeState }) => wholeState) }];
+  const withState = stateEndings(words, end - Number(startedZip), zip, open && !startedZip);
+  const endsInState = withState.some(({ wholeState }) => wholeState);
+  return [...withState, { end, zip, open, states: undefined, wholeState: false, endsInState }];
 }

@@ -51,6 +51,7 @@ const MODIFIERS = new Map(
   }),
 );
 const GLUED = /^(us|sr|sh|cr|fm|rm|i|ih|hwy|rt|rte)(\d+[a-z]?)$/;
+const MAY_NUMBER = /\d|^([a-z])\1?$/;
 const MOST_KIND_WORDS = 4;
 
 export const isGluedRoute = (word) => GLUED.test(word);
@@ -81,6 +82,7 @@ export function startedRouteKinds(words) {
 
 /** @returns {{ core: string, suffix: string } | null} the road's kind takes the suffix's place */
 export function readRoute(typed) {
+  if (!typed.some((word) => MAY_NUMBER.test(word))) return null;
   const all = typed.flatMap((word) => GLUED.exec(word)?.slice(1) ?? word);
   const modifiers = all.flatMap((word) => MODIFIERS.get(word) ?? []).sort();
   const words = all.filter((word) => !MODIFIERS.has(word) && word !== '#' && word !== 'no');

@@ -12,11 +12,11 @@ const PROSE = new Set(
   with about after before but not if when please thanks am pm inch inches years yrs days
   hours minutes squares llc inc roofing insurance`.split(/\s+/),
 );
-const PARTICLE =
-  /^(l[aeo]s?|el|del?|of|the|old|new|san|santa|saint|van|rev|jr|calle|cll|camino|paseo|rue)$/;
+const PARTICLE = /^(l[aeo]s?|el|del?|of|the|old|new|san|santa|saint|van|rev|jr)$/;
 // Unlike Pike or Lane, these are hardly ever in the middle of a name.
 const CLOSING =
   /^(\d.*|st|street|ave?|avenue|rd|road|dr|drive|blvd|boulevard|ln|ct|cir|pl|pkwy|ter|trl)$/;
+const BEFORE_SAINT = /^(mount|mt|port|lake|upper|lower|rue)$/;
 const AFTER_CLOSING = /^(rd|road|ext|exd|exn|extension|extended|bypass|byp)$/;
 
 export const isProse = (word) => PROSE.has(word);
@@ -35,8 +35,7 @@ const namesRoute = (words, number) => {
 
 /** Whether the name is over at `end`. The St of "N St Clair" and of "Rue St Anne" ends nothing. */
 function isClosed(words, from, end) {
-  const leads = (word) =>
-    DIRECTIONS.has(word) || isParticle(word) || /^(mount|mt|port|lake|upper|lower)$/.test(word);
+  const leads = (word) => DIRECTIONS.has(word) || isParticle(word) || BEFORE_SAINT.test(word);
   return CLOSING.test(words[end - 1]) && !words.slice(from, end - 1).every(leads);
 }
 
@@ -50,18 +49,14 @@ export function streetEnds({ words, breaks }, from) {
     if ((at > from && breaks.includes(at)) || isProse(word)) break;
     if (/^(the|off|near|behind)$/.test(word) && at > from && words[at - 1] !== 'of') break;
     if (ends.length > 0 && isUnitWord(word) && !routeKind(words.slice(from, at))) break;
-    if (at > from && /^\d+[a-z]?$/.test(word)) {
+    const isNumber = at > from && /^\d+[a-z]?$/.test(word);
+    const mayGoOn = isNumber || word === '#' || mayFollowClosing(word);
+    if (ends.length > 0 && !mayGoOn && isClosed(words, from, ends[0])) break;
+    if (isNumber) {
       if (!namesRoute(words.slice(from, at), word)) break;
       if (routeKind(words.slice(from, at)) && ends.at(-1) === at) ends.pop();
       ends.push(at + 1);
-    } else if (
-      ends.length > 0 &&
-      isClosed(words, from, ends[0]) &&
-      !mayFollowClosing(word) &&
-      word !== '#'
-    )
-      break;
-    else if (at > from ? isPlainSuffix(word) : isGluedRoute(word)) ends.push(at + 1);
+    } else if (at > from ? isPlainSuffix(word) : isGluedRoute(word)) ends.push(at + 1);
   }
   return ends;
 }

@@ -16,6 +16,8 @@ function namesItsTown(reading) {
   if (townLetters < FEWEST_TOWN_LETTERS) return false;
   // Nearly any word is one slip from some small town: "thanks" from Shanks.
   if (towns[0].quality >= TYPO && !isBound(reading) && !isLikelyTown(towns[0])) return false;
+  // The ZIP says that "Wesdon Ct" is not Weston, Connecticut.
+  if (towns[0].quality !== EXACT && reading.zipDisagrees) return false;
   if (zip || complete || street.length === 0) return true;
   const hasName = !street.every((word) => DIRECTIONS.has(word));
   return hasName && (isBound(reading) || (towns[0].quality === EXACT && isLikelyTown(towns[0])));
@@ -50,7 +52,10 @@ export function whereabouts(readings, typedZip, { hasStreet }) {
     ),
   );
   const { street = [], county } =
-    best ?? likeliest(readings.filter(isBound)) ?? likeliest(readings) ?? {};
+    best ??
+    likeliest(readings.filter((each) => isBound(each) && !each.zipDisagrees)) ??
+    likeliest(readings) ??
+    {};
   if (county) return { street, county, towns: [county.town], whole: true };
   const towns = best?.towns.map(({ place }) => place) ?? [];
   const exact = best?.towns[0].quality === EXACT;

@@ -31,6 +31,21 @@ const STARTS = (column) => `${column} >= :start AND ${column} < :start || '~'`;
 const LIKELIEST = `ORDER BY CASE series WHEN :series THEN max(low - :number, :number - high, 0)
   WHEN :otherSeries THEN 0 ELSE 1e9 END LIMIT ${MOST_NAMED}`;
 
+// The driver takes twice as long to name a row's columns itself.
+const streetOf = ([id, zip, name, before, core, suffix, after, series, low, high, ranges]) => ({
+  id,
+  zip,
+  name,
+  before,
+  core,
+  suffix,
+  after,
+  series,
+  low,
+  high,
+  ranges,
+});
+
 const reverse = (text) => [...text].reverse().join('');
 
 /**
@@ -47,12 +62,20 @@ export function openStreetStore(file) {
   const db = openDatabase(file, MIGRATIONS);
   const withCores = `SELECT ${COLUMNS} FROM streets INDEXED BY byCore
     WHERE core IN (SELECT value FROM json_each(:cores))`;
-  const named = db.prepare(`${withCores} AND zip BETWEEN :first AND :last
-    AND +zip IN (SELECT value FROM json_each(:zips)) ${LIKELIEST}`);
+  const named = db
+    .prepare(
+      `${withCores} AND zip BETWEEN :first AND :last
+    AND +zip IN (SELECT value FROM json_each(:zips)) ${LIKELIEST}`,
+    )
+    .raw();
   const covering = `low - ${REACH} <= :high AND high + ${REACH} >= :low`;
-  const anywhere = db.prepare(`${withCores} AND zip BETWEEN :first AND :last ${LIKELIEST}`);
-  const started = db.prepare(`SELECT ${COLUMNS} ${IN_EACH_ZIP('byStart')}
-    AND ${STARTS('core')} AND ${covering} LIMIT ${MOST_STARTED}`);
+  const anywhere = db.prepare(`${withCores} AND zip BETWEEN :first AND :last ${LIKELIEST}`).raw();
+  const started = db
+    .prepare(
+      `SELECT ${COLUMNS} ${IN_EACH_ZIP('byStart')}
+    AND ${STARTS('core')} AND ${covering} LIMIT ${MOST_STARTED}`,
+    )
+    .raw();
   const spellings = (column, index) =>
     db
       .prepare(
@@ -62,6 +85,7 @@ export function openStreetStore(file) {
       .pluck();
   const [starting, ending] = [spellings('core', 'byStart'), spellings('reversed', 'byEnd')];
   const anyWithCore = db.prepare('SELECT 1 FROM streets WHERE core = ? LIMIT 1');
+  const anyStarting = db.prepare(`SELECT 1 FROM streets WHERE ${STARTS('core')} LIMIT 1`);
   const rangesInZip = db.prepare('SELECT ranges FROM streets WHERE zip = ?').pluck();
   const page = db.prepare(`SELECT id, ranges FROM streets INDEXED BY byCounty
     WHERE county = ? AND id > ? ORDER BY id LIMIT ?`);
@@ -86,24 +110,28 @@ export function openStreetStore(file) {
         number: house?.number ?? null,
         otherSeries: other?.series ?? null,
       };
-      return (zips ? named : anywhere).all({
-        cores: JSON.stringify(cores),
-        zips,
-        first,
-        last,
-        ...wanted,
-      });
+      return (zips ? named : anywhere)
+        .all({
+          cores: JSON.stringify(cores),
+          zips,
+          first,
+          last,
+          ...wanted,
+        })
+        .map(streetOf);
     },
 
     /** The streets whose cores begin with `start`, and that may hold the Area's house number. */
     started(start, { zips, numbers: [house] = [] }) {
       const number = house?.number;
-      return started.all({
-        start,
-        zips,
-        low: number ?? 0,
-        high: number ?? Number.MAX_SAFE_INTEGER,
-      });
+      return started
+        .all({
+          start,
+          zips,
+          low: number ?? 0,
+          high: number ?? Number.MAX_SAFE_INTEGER,
+        })
+        .map(streetOf);
     },
 
     coresStarting: (start, { zips }, lengths) => starting.all({ start, zips, ...lengths }),
@@ -111,6 +139,7 @@ export function openStreetStore(file) {
       ending.all({ start: reverse(end), zips, ...lengths }).map(reverse),
 
     hasCore: (core) => Boolean(anyWithCore.get(core)),
+    hasCoreStarting: (start) => Boolean(anyStarting.get({ start })),
     rangesInZip: (code) => rangesInZip.all(Number(code)),
     pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
     withIds: (ids) => withIds.all(JSON.stringify(ids)),

@@ -49,7 +49,11 @@ function numberFirst({ query, localities }, at, house, earlier) {
   // In "Apt 3 Port St Lucie FL" and "Oak Ave 12 Saint Paul", what follows the number is the town.
   const town = localities[from];
   const isTown = town?.end > (end ?? from) && (town.isFirm || isPlainSuffix(before));
-  const streetEnd = isTown ? undefined : end;
+  // Nor does a street run on past its town, to the Lane of "412 Main Norman OK Pat Lane".
+  const passesTown = localities
+    .slice(from + 1, end ?? 0)
+    .some((each) => each?.isFirm && each.hasTown && !each.mayBeProse && each.end < end - 1);
+  const streetEnd = isTown || passesTown ? undefined : end;
   const afterUnitWord = isUnitWord(before);
   const mayNumberStreet = Boolean(before && (DIRECTIONS.has(before) || routeKind([before])));
   const isDoubtful = !streetEnd && (afterUnitWord || mayNumberStreet);
@@ -115,6 +119,9 @@ const isZip = (localities, words, at) =>
     return locality?.isFirm && locality.end > at && words[at].startsWith(locality.words.at(-1));
   });
 
+/** In a run of numbers, only the first can follow a street, and only the last two can lead one. */
+const isInFigures = (words, at) => [-1, 1, 2].every((step) => /^\d+$/.test(words[at + step]));
+
 /** @returns {HouseLine[]} in the order of the text */
 export function houseLinesIn(text) {
   const { query, localities } = text;
@@ -122,7 +129,7 @@ export function houseLinesIn(text) {
   let earlier;
   for (let at = 0; at < query.words.length; at += 1) {
     const house = houseAt(query, at);
-    if (!house || isZip(localities, query.words, at)) continue;
+    if (!house || isInFigures(query.words, at) || isZip(localities, query.words, at)) continue;
     const usual = numberFirst(text, at, house, earlier);
     if (!belongsTo(earlier, at) && !usual?.streetEnd) lines.push(...numberLast(text, at, house));
     if (usual) lines.push((earlier = usual));

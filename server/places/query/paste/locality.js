@@ -1,7 +1,7 @@
 import { distanceMi } from '../../../../core/geo.js';
 import { leastBy } from '../../gazetteer/grid.js';
 import { townFits } from '../../gazetteer/townNames.js';
-import { stateCodeOf, zipOf } from '../ending.js';
+import { stateAt, zipOf } from '../ending.js';
 import { isReference } from '../house.js';
 import { streetEnds } from '../streetEnds.js';
 import { inFull, keyOf, isStreetWord } from '../words.js';
@@ -52,13 +52,7 @@ function zipAt(gazetteer, words, from) {
   return code && { code, place: gazetteer.zipWithCode(code), end: at + 1 };
 }
 
-function stateAt(words, from) {
-  const at = words[from] === 'state' ? from + 1 : from;
-  for (let end = Math.min(words.length, at + 3); end > at; end -= 1) {
-    const code = stateCodeOf(words.slice(at, end).join(''));
-    if (code) return { code, words: words.slice(at, end), end };
-  }
-}
+const labeledStateAt = (words, at) => stateAt(words, words[at] === 'state' ? at + 1 : at);
 
 function townsAt({ townIndex }, { words, breaks }, at) {
   const found = [];
@@ -79,12 +73,13 @@ function countyAt({ gazetteer, query: { words }, near }, from) {
   for (let end = at + 1; end <= Math.min(words.length, at + 3); end += 1) {
     const places = gazetteer.countiesNamed(keyOf(words.slice(at, end)));
     if (!places) continue;
-    const inState = (next) => places.find(({ state }) => state === stateAt(words, next)?.code);
+    const inState = (next) =>
+      places.find(({ state }) => state === labeledStateAt(words, next)?.code);
     if (COUNTY.test(words[end]) && (words[end] !== 'co' || inState(end + 1))) {
       const likeliest = leastBy(places, ({ town }) =>
         near ? distanceMi(town, near) : -town.population,
       );
-      return { place: stateAt(words, end + 1) ? inState(end + 1) : likeliest, end: end + 1 };
+      return { place: labeledStateAt(words, end + 1) ? inState(end + 1) : likeliest, end: end + 1 };
     }
     if (inState(end)) return { place: inState(end), end, isBare: true };
   }
@@ -94,7 +89,7 @@ function countyAt({ gazetteer, query: { words }, near }, from) {
 function stateAndZipAt(gazetteer, query, from, zipBefore) {
   const { words } = query;
   const zipFirst = zipBefore ?? zipAt(gazetteer, words, from);
-  const state = stateAt(words, Math.max(from, zipFirst?.end ?? 0));
+  const state = labeledStateAt(words, Math.max(from, zipFirst?.end ?? 0));
   const zip = zipFirst ?? (state && zipAt(gazetteer, words, state.end));
   if (!state || !zip || zip.place?.state === state.code) return { state, zip };
   // Where they disagree, the state may be a word: "Oak Ct 55106", "55106 in the back".
