@@ -110,11 +110,12 @@ export function spansOf(text, line) {
   const streetAlone = spanOf(query, line.from, line.lastOfStreet);
   // What ends like a street may be a town and its state: "Broadway Hartford CT".
   const mayEndInState = stateCodeOf(streetAlone.words.at(-1));
+  const isTried = typed && !streetAlone.isCut && !mayEndInState;
   return [
     !borrowing && typed,
     lone && tentativeIf(!binds || !isPlausible, upTo(query, line, lone)),
     borrowing,
     borrowing && typed,
-    !binds && streetAlone.words.length > 0 && tentativeIf(!mayEndInState, streetAlone),
+    !binds && !isTried && streetAlone.words.length > 0 && tentativeIf(!mayEndInState, streetAlone),
   ].filter(Boolean);
 }
