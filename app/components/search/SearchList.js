@@ -48,7 +48,8 @@ export function SearchList({ box }) {
 const StandInLine = ({ place, children }) =>
   place.standIn && (
     <Text kind="caption" tone="caution">
-      In place of {place.address}. {children ?? `${standInWords(place).title}.`}
+      {place.address && `In place of ${place.address}. `}
+      {children ?? `${standInWords(place).title}.`}
     </Text>
   );
 
