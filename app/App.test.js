@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Dimensions, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { withRecent } from '../core/recents.js';
+import { withRecent } from '../core/search/recents.js';
 import { HOUSE } from '../testing/histories.js';
 import { storageFaults } from './services/records';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from './testing/renderApp';

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import './services/push/background';
+import './services/alerts/push/background';
 
 registerRootComponent(App);

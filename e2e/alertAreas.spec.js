@@ -1,4 +1,4 @@
-import { withArea } from '../core/areas.js';
+import { withArea } from '../core/alerts/areas.js';
 import { WARNINGS_PATH, alertMessage } from '../server/sample/alertFiles.js';
 import { writeCountyFile } from '../testing/alertFiles.js';
 import {

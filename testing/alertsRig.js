@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { AREA_TOGGLES } from '../core/areas.js';
+import { AREA_TOGGLES } from '../core/alerts/areas.js';
 import { openAlerts } from '../server/alerts/index.js';
 import { openPlaces } from '../server/places/index.js';
 import { WARNINGS_PATH, alertsReply } from '../server/sample/alertFiles.js';

@@ -1,4 +1,4 @@
-import { areaPoint, subscriptionOf } from '../../core/areas.js';
+import { areaPoint, subscriptionOf } from '../../core/alerts/areas.js';
 import { request } from './client';
 
 const bearing = (secret) => ({ headers: { Authorization: `Bearer ${secret}` } });

@@ -1,6 +1,6 @@
 import { historyOf, mergeHistories } from '../../core/history/days.js';
 import { placeKey, placeKeyPoint } from '../../core/place.js';
-import { loadHistory } from '../services/savedHistories';
+import { loadHistory } from '../services/search/savedHistories';
 import { request } from './client';
 import { completeParts } from './parts';
 

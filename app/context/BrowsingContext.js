@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
-import { AT_LAUNCH, afterEvent } from '../../core/browsing.js';
+import { AT_LAUNCH, afterEvent } from '../../core/search/browsing.js';
 import { createSignal } from '../services/signal';
 import { useToday } from './useClock';
 
@@ -27,13 +27,13 @@ export function BrowsingProvider({ children }) {
   return <BrowsingContext value={store}>{children}</BrowsingContext>;
 }
 
-/** A part of the Browsing state (core/browsing.js). `select` must not make a new object. */
+/** A part of the Browsing state (core/search/browsing.js). `select` must not make a new object. */
 export function useBrowsing(select) {
   const { subscribe, read } = use(BrowsingContext);
   return useSyncExternalStore(subscribe, () => select(read()));
 }
 
-/** Returns `send(type, details)`, for the events of core/browsing.js. It gives the new state. */
+/** Returns `send(type, details)`, for the events of core/search/browsing.js. It gives the new state. */
 export const useSend = () => use(BrowsingContext).send;
 
 export const usePlace = () => useBrowsing((state) => state.place);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { filterForStorm, statesIncluding, withinFreePlan } from '../../core/map/filter.js';
-import { filterRecord } from '../services/mapFilter';
-import { nearestState } from '../services/stateShapes';
+import { filterRecord } from '../services/map/mapFilter';
+import { nearestState } from '../services/map/stateShapes';
 import { useBrowsing, useSend } from './BrowsingContext';
 import { usePlan } from './PlanContext';
 import { useToday } from './useClock';

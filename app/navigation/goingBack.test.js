@@ -1,6 +1,6 @@
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { withRecent } from '../../core/recents.js';
+import { withRecent } from '../../core/search/recents.js';
 import { HOUSE, historyRow, replyWith } from '../../testing/histories.js';
 import { useBackKey } from '../hooks/shared/useBackKey';
 import { press, renderApp } from '../testing/renderApp';

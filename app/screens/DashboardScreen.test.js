@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { momentLabel } from '../../core/alerts/inbox.js';
 import { HOUR_MS, MINUTE_MS, addDays, deviceDateOf, formatDate } from '../../core/dates.js';
-import { momentLabel } from '../../core/inbox.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { queryClient } from '../api/queryClient';
-import { addArea } from '../services/areas';
+import { addArea } from '../services/alerts/areas';
 import { device } from '../testing/mocks/location';
 import { COVERAGE, answerWith, press, renderApp } from '../testing/renderApp';
 

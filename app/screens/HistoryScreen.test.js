@@ -8,7 +8,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import { deviceDateOf } from '../../core/dates.js';
-import { withRecent } from '../../core/recents.js';
+import { withRecent } from '../../core/search/recents.js';
 import {
   HOUSE,
   TORNADO,
@@ -18,8 +18,8 @@ import {
   windRow,
 } from '../../testing/histories.js';
 import { queryClient } from '../api/queryClient';
-import { quotaRecord } from '../services/quota';
-import { savedIndexRecord } from '../services/savedHistories';
+import { quotaRecord } from '../services/search/quota';
+import { savedIndexRecord } from '../services/search/savedHistories';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
 
 const ROW = historyRow('2024-05-03', [

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceDateOf, addDays, formatDate } from '../../core/dates.js';
 import { FIRST_FILTER } from '../../core/map/filter.js';
-import { withRecent } from '../../core/recents.js';
+import { withRecent } from '../../core/search/recents.js';
 import { HOUSE, TORNADO, historyRow, replyWith, windRow } from '../../testing/histories.js';
 import { queryClient } from '../api/queryClient';
 import { networkChanges } from '../testing/mocks/network';

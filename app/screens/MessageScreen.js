@@ -1,4 +1,4 @@
-import { MESSAGE_DAYS } from '../../core/areas.js';
+import { MESSAGE_DAYS } from '../../core/alerts/areas.js';
 import { MessageDetail } from '../components/alerts/MessageDetail';
 import { EmptyState } from '../components/shared/EmptyState';
 import { Page } from '../components/shared/Page';

@@ -1,4 +1,4 @@
-import { withArea } from '../../core/areas.js';
+import { withArea } from '../../core/alerts/areas.js';
 import { WARNINGS_PATH, alertsReply } from '../../server/sample/alertFiles.js';
 import { countyFileReplies } from '../../testing/alertFiles.js';
 import { button, openTab } from './fixtures.js';

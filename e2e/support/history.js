@@ -1,6 +1,6 @@
 import { extractText } from 'unpdf';
-import { withRecent } from '../../core/recents.js';
-import { splitLabel } from '../../core/searchText.js';
+import { withRecent } from '../../core/search/recents.js';
+import { splitLabel } from '../../core/search/searchText.js';
 import { button, expect } from './fixtures.js';
 import { placeCard, searchField } from './search.js';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
+import { OFFICE_BY_CODE } from '../../core/alerts/offices.js';
 import { dateFromParts } from '../../core/dates.js';
-import { OFFICE_BY_CODE } from '../../core/offices.js';
 import { STATE_BY_CODE } from '../../core/states.js';
 import { unknownFormat } from '../errors.js';
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { AREA_TOGGLES, MESSAGE_DAYS } from '../../core/areas.js';
+import { AREA_TOGGLES, MESSAGE_DAYS } from '../../core/alerts/areas.js';
 import { DAY_MS } from '../../core/dates.js';
 import { Refusal, unavailable } from '../errors.js';
 

@@ -1,5 +1,5 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { AREA_TOGGLES, MESSAGE_DAYS } from '../../core/areas.js';
+import { AREA_TOGGLES, MESSAGE_DAYS } from '../../core/alerts/areas.js';
 import { DAY_MS, HOUR_MS } from '../../core/dates.js';
 import { FREE_AREAS } from '../../core/plan.js';
 

@@ -1,6 +1,6 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { OFFICES } from '../../core/alerts/offices.js';
 import { distanceMi } from '../../core/geo.js';
-import { OFFICES } from '../../core/offices.js';
 import { polygonsContain } from '../../core/polygons.js';
 import { Refusal } from '../errors.js';
 

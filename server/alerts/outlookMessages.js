@@ -1,5 +1,5 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT } from '../../core/areas.js';
+import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT } from '../../core/alerts/areas.js';
 import { dueOffices } from './dueOffices.js';
 import { missingOutlookText, outlookText } from './wording.js';
 

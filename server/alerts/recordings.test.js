@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { feature } from 'topojson-client';
-import { OFFICES } from '../../core/offices.js';
+import { OFFICES } from '../../core/alerts/offices.js';
 import { polygonsContain, polygonsOf } from '../../core/polygons.js';
 import { alertsRig, areaWith } from '../../testing/alertsRig.js';
 import { sharedData, withoutSharedData } from '../../testing/sharedData.js';

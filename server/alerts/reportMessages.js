@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
-import { SUMMARY_HOUR } from '../../core/areas.js';
+import { SUMMARY_HOUR } from '../../core/alerts/areas.js';
+import { reportFigures } from '../../core/alerts/inbox.js';
 import { DAY_MS, HOUR_MS } from '../../core/dates.js';
-import { reportFigures } from '../../core/inbox.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { dueOffices } from './dueOffices.js';
 import { digestText, summaryText } from './wording.js';

@@ -1,4 +1,4 @@
-import { OFFICE_BY_CODE } from '../../core/offices.js';
+import { OFFICE_BY_CODE } from '../../core/alerts/offices.js';
 
 const EVENT_BY_PHENOMENON = {
   TO: 'Tornado Warning',

@@ -1,7 +1,7 @@
 // The words of each message. The phone adds the area's name, and gives sizes in the user's units.
+import { OFFICE_BY_CODE } from '../../core/alerts/offices.js';
 import { formatDate } from '../../core/dates.js';
 import { clockInZone } from '../../core/localTime.js';
-import { OFFICE_BY_CODE } from '../../core/offices.js';
 import { countOf } from '../../core/units.js';
 
 const MAX_BODY_LENGTH = 3000;

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { seededRandom } from '../../core/random.js';
-import { cleanQuery } from '../../core/searchText.js';
+import { cleanQuery } from '../../core/search/searchText.js';
 import { testPlaces } from '../../testing/places.js';
 
 const places = testPlaces();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { seededRandom } from '../../core/random.js';
-import { cleanQuery } from '../../core/searchText.js';
+import { cleanQuery } from '../../core/search/searchText.js';
 import { pasteMaker, withTypo } from '../../testing/pastes.js';
 import { placesWithStreets } from '../../testing/places.js';
 import { block } from '../../testing/streetFiles.js';

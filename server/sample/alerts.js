@@ -1,8 +1,8 @@
 import { createRequire } from 'node:module';
 import { feature } from 'topojson-client';
+import { OFFICES } from '../../core/alerts/offices.js';
 import { HOUR_MS } from '../../core/dates.js';
 import { distanceMi } from '../../core/geo.js';
-import { OFFICES } from '../../core/offices.js';
 import { polygonsOf } from '../../core/polygons.js';
 import { stateOfCounty } from '../../core/states.js';
 import { leastBy } from '../places/gazetteer/grid.js';

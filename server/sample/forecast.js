@@ -1,5 +1,5 @@
+import { OFFICES, OFFICE_BY_CODE, officesNear } from '../../core/alerts/offices.js';
 import { clockInZone } from '../../core/localTime.js';
-import { OFFICES, OFFICE_BY_CODE, officesNear } from '../../core/offices.js';
 import { bulletinFile, forecastFile, stationsFile } from './weatherFiles.js';
 
 /** Ten days of spring from today: a stormy day, a cold front, and the next storms. */

@@ -1,4 +1,4 @@
-import { momentLabel } from '../../../core/inbox.js';
+import { momentLabel } from '../../../core/alerts/inbox.js';
 import { useAlerts } from '../../context/AlertsContext';
 import { useToday } from '../../context/useClock';
 import { Notice, retryAction } from '../shared/Notice';

@@ -1,7 +1,7 @@
 import { useAlerts } from '../../context/AlertsContext';
 import { useWantsMessages } from '../../hooks/alerts/useAreas';
 import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
-import { DELIVERY_NOTE } from '../../services/notifications';
+import { DELIVERY_NOTE } from '../../services/alerts/notifications';
 import { openSystemSettings } from '../../services/systemSettings';
 import { BellOffIcon, ClockIcon } from '../../styles/icons';
 import { Notice, retryAction } from '../shared/Notice';

@@ -4,7 +4,7 @@ import { AlertsContext } from '../../context/AlertsContext';
 import { useToast } from '../../context/ToastContext';
 import { useAlertCheck } from '../../hooks/alerts/useAlertCheck';
 import { usePushSync } from '../../hooks/alerts/usePushSync';
-import { listenToNotifications } from '../../services/notifications';
+import { listenToNotifications } from '../../services/alerts/notifications';
 
 /** Keeps the warning check and the messages going, whichever screen is open. */
 export function AlertsProvider({ children }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { momentLabel } from '../../../core/inbox.js';
+import { momentLabel } from '../../../core/alerts/inbox.js';
 import { countOf } from '../../../core/units.js';
 import { useAlerts } from '../../context/AlertsContext';
 import { useTheme } from '../../context/ThemeContext';

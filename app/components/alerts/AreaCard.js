@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AREA_TOGGLES } from '../../../core/areas.js';
-import { OFFICE_BY_CODE } from '../../../core/offices.js';
+import { AREA_TOGGLES } from '../../../core/alerts/areas.js';
+import { OFFICE_BY_CODE } from '../../../core/alerts/offices.js';
 import { usePlan } from '../../context/PlanContext';
 import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
-import { changeArea } from '../../services/areas';
+import { changeArea } from '../../services/alerts/areas';
 import { PencilIcon, TrashIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
 import { IconButton } from '../shared/IconButton';

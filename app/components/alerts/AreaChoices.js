@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { findOffices } from '../../../core/offices.js';
+import { findOffices } from '../../../core/alerts/offices.js';
 import { useAddArea } from '../../hooks/alerts/useAddArea';
 import { usePlaceSearch } from '../../hooks/search/usePlaceSearch';
 import { MapPinIcon } from '../../styles/icons';

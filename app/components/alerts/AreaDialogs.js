@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { MAX_AREA_NAME_LENGTH, tidyAreaName } from '../../../core/areas.js';
-import { changeArea, removeArea } from '../../services/areas';
+import { MAX_AREA_NAME_LENGTH, tidyAreaName } from '../../../core/alerts/areas.js';
+import { changeArea, removeArea } from '../../services/alerts/areas';
 import { Dialog } from '../shared/Dialog';
 import { Field } from '../shared/Field';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { activeAreas, mayAddArea } from '../../../core/areas.js';
+import { activeAreas, mayAddArea } from '../../../core/alerts/areas.js';
 import { usePlan } from '../../context/PlanContext';
 import { useAreaLimit } from '../../hooks/alerts/useAddArea';
 import { useAreas } from '../../hooks/alerts/useAreas';

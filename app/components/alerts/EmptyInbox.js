@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MESSAGE_DAYS } from '../../../core/areas.js';
+import { MESSAGE_DAYS } from '../../../core/alerts/areas.js';
 import { useWantsMessages } from '../../hooks/alerts/useAreas';
 import { InboxIcon } from '../../styles/icons';
 import { EmptyState } from '../shared/EmptyState';

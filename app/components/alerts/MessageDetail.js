@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDeleteMessage } from '../../hooks/alerts/useInbox';
-import { changeItem } from '../../services/inbox';
+import { changeItem } from '../../services/alerts/inbox';
 import { TrashIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
 import { MessageText } from './MessageText';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { figuresLine } from '../../../core/inbox.js';
+import { figuresLine } from '../../../core/alerts/inbox.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../context/useSettings';
 import { useDeleteMessage } from '../../hooks/alerts/useInbox';

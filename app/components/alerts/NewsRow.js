@@ -1,6 +1,6 @@
 import { useNewsOptIn } from '../../hooks/alerts/useAreas';
 import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
-import { newsOptInRecord } from '../../services/areas';
+import { newsOptInRecord } from '../../services/alerts/areas';
 import { SwitchRow } from '../shared/Row';
 import { KINDS } from './kinds';
 

@@ -1,4 +1,4 @@
-import { officeLabel } from '../../../core/offices.js';
+import { officeLabel } from '../../../core/alerts/offices.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useAreas } from '../../hooks/alerts/useAreas';
 import { CheckIcon, PlusIcon } from '../../styles/icons';

@@ -1,4 +1,4 @@
-import { OFFICE_BY_CODE, officesNear } from '../../../core/offices.js';
+import { OFFICE_BY_CODE, officesNear } from '../../../core/alerts/offices.js';
 import { Notice } from '../shared/Notice';
 import { Skeleton } from '../shared/Skeleton';
 import { OfficeGroup } from './OfficeGroup';

@@ -1,6 +1,6 @@
-import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT, SUMMARY_HOUR } from '../../../core/areas.js';
+import { OUTLOOK_HOUR, OUTLOOK_LEAST_PERCENT, SUMMARY_HOUR } from '../../../core/alerts/areas.js';
+import { momentLabel } from '../../../core/alerts/inbox.js';
 import { formatClock } from '../../../core/dates.js';
-import { momentLabel } from '../../../core/inbox.js';
 import {
   CloudHailIcon,
   CloudSunIcon,

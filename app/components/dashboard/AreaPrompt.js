@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { splitLabel } from '../../../core/searchText.js';
+import { splitLabel } from '../../../core/search/searchText.js';
 import { useRecord } from '../../context/useRecord';
 import { useAddArea } from '../../hooks/alerts/useAddArea';
 import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
-import { recentsRecord } from '../../services/recentsRecord';
+import { recentsRecord } from '../../services/search/recentsRecord';
 import { MapPinIcon } from '../../styles/icons';
 import { OfficeLookup } from '../alerts/OfficeLookup';
 import { Button } from '../shared/Button';

@@ -1,4 +1,4 @@
-import { splitLabel } from '../../../core/searchText.js';
+import { splitLabel } from '../../../core/search/searchText.js';
 import { useQuestion } from '../../context/BrowsingContext';
 import { SharePdfButton } from '../pdf/SharePdfButton';
 import { Heading, Text } from '../shared/Text';

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { lookupCostWords, lookupsLeftWords } from '../../../core/quota.js';
+import { lookupCostWords, lookupsLeftWords } from '../../../core/search/quota.js';
 import { useLookups } from '../../hooks/history/useLookups';
 import { useOpenHistory } from '../../hooks/history/useOpenHistory';
 import { CloudHailIcon } from '../../styles/icons';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addressOf, exactnessOf, isSpot, standInWords } from '../../../core/place.js';
-import { lookupsLeftWords } from '../../../core/quota.js';
+import { lookupsLeftWords } from '../../../core/search/quota.js';
 import { useUnits } from '../../context/useSettings';
 import { useLookups } from '../../hooks/history/useLookups';
 import { Text } from '../shared/Text';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
 import { tick } from '../../services/haptics';
-import { MAP_STYLES, MAP_STYLE_TITLES } from '../../services/layers';
+import { MAP_STYLES, MAP_STYLE_TITLES } from '../../services/map/layers';
 import { TOUCH_TARGET } from '../../styles/metrics';
 import { FONTS } from '../../styles/type';
 

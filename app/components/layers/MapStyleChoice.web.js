@@ -1,5 +1,5 @@
 import { changeLayers, useLayers } from '../../hooks/layers/useLayers';
-import { MAP_STYLE_TITLES } from '../../services/layers';
+import { MAP_STYLE_TITLES } from '../../services/map/layers';
 import { Chip, Chips } from '../shared/Chip';
 import { Notice } from '../shared/Notice';
 

@@ -1,5 +1,5 @@
 import { FREE_LOOKUPS_A_DAY } from '../../../core/plan.js';
-import { lookupCostWords, lookupsLeftWords } from '../../../core/quota.js';
+import { lookupCostWords, lookupsLeftWords } from '../../../core/search/quota.js';
 import { useLookups } from '../../hooks/history/useLookups';
 import { Button } from '../shared/Button';
 import { Text } from '../shared/Text';

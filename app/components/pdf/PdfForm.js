@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CLAIM_FIELDS, LONGEST_CLAIM_FIELD } from '../../../core/history/pdf/frontPage.js';
 import { useSharePdf } from '../../hooks/pdf/useSharePdf';
-import { claimAt, keepClaim, preparerRecord } from '../../services/pdfClaims';
+import { claimAt, keepClaim, preparerRecord } from '../../services/pdf/pdfClaims';
 import { ShareIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
 import { Chip, Chips } from '../shared/Chip';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { usePlan } from '../../context/PlanContext';
 import { useRecord } from '../../context/useRecord';
-import { claimKey, preparerRecord } from '../../services/pdfClaims';
+import { claimKey, preparerRecord } from '../../services/pdf/pdfClaims';
 import { ShareIcon } from '../../styles/icons';
 import { IconButton } from '../shared/IconButton';
 import { Sheet } from '../shared/Sheet';

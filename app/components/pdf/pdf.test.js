@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { withRecent } from '../../../core/recents.js';
+import { withRecent } from '../../../core/search/recents.js';
 import { HOUSE, historyRow, historyWith } from '../../../testing/histories.js';
 import { storedRecords } from '../../../testing/storedRecords.js';
 import { App } from '../../App';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
-import { splitLabel } from '../../../core/searchText.js';
+import { splitLabel } from '../../../core/search/searchText.js';
 import { useSend } from '../../context/BrowsingContext';
 import { XIcon } from '../../styles/icons';
 import { HistoryButton } from '../history/HistoryButton';

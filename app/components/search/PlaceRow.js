@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { exactnessOf } from '../../../core/place.js';
-import { matchedRuns, splitLabel } from '../../../core/searchText.js';
+import { matchedRuns, splitLabel } from '../../../core/search/searchText.js';
 import { useTheme } from '../../context/ThemeContext';
 import { BuildingIcon, HashIcon, HouseIcon, MapPinIcon, RouteIcon } from '../../styles/icons';
 import { RADIUS } from '../../styles/metrics';

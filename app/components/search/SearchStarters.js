@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SAMPLE_ADDRESS } from '../../../core/notices.js';
-import { devicePin } from '../../../core/pins.js';
+import { devicePin } from '../../../core/search/pins.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsSample } from '../../context/useIsSample';
 import { usePointPin } from '../../hooks/search/usePointPin';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { COVERAGE_NOTE } from '../../../core/notices.js';
-import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
+import { MAX_QUERY_LENGTH } from '../../../core/search/searchText.js';
 import { countOf, withCommas } from '../../../core/units.js';
 import { useIsSample } from '../../context/useIsSample';
 import { WifiOffIcon } from '../../styles/icons';

@@ -10,8 +10,8 @@ import {
 import Constants from 'expo-constants';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { withRecent } from '../../../core/recents.js';
-import { recentsRecord } from '../../services/recentsRecord';
+import { withRecent } from '../../../core/search/recents.js';
+import { recentsRecord } from '../../services/search/recentsRecord';
 import { TAB_BAR_HEIGHT } from '../../styles/metrics';
 import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
 

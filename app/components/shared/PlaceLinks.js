@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePlan } from '../../context/PlanContext';
 import { useToast } from '../../context/ToastContext';
-import { openDirections, openStreetView } from '../../services/mapsLinks';
+import { openDirections, openStreetView } from '../../services/map/mapsLinks';
 import { EyeIcon, NavigationIcon } from '../../styles/icons';
 import { Button } from './Button';
 

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { areaNameOf, mayAddArea } from '../../../core/areas.js';
-import { OFFICE_BY_CODE } from '../../../core/offices.js';
+import { areaNameOf, mayAddArea } from '../../../core/alerts/areas.js';
+import { OFFICE_BY_CODE } from '../../../core/alerts/offices.js';
 import { findOfficeCodes } from '../../api/alerts';
 import { usePlan } from '../../context/PlanContext';
 import { useToast } from '../../context/ToastContext';
-import { addArea } from '../../services/areas';
+import { addArea } from '../../services/alerts/areas';
 import { useAreas } from './useAreas';
 
 /** Returns a function that runs its action if one more area is allowed, or else after a purchase. */

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { activeAreas } from '../../../core/areas.js';
+import { activeAreas } from '../../../core/alerts/areas.js';
 import { MINUTE_MS } from '../../../core/dates.js';
 import { checkWarnings } from '../../api/alerts';
 import { usePlan } from '../../context/PlanContext';
 import { useClock } from '../../context/useClock';
 import { useRecord } from '../../context/useRecord';
-import { alertCheckRecord } from '../../services/areas';
+import { alertCheckRecord } from '../../services/alerts/areas';
 import { useAreas } from './useAreas';
 
 const EVERY_MS = 5 * MINUTE_MS;

@@ -1,6 +1,6 @@
-import { AREA_TOGGLES } from '../../../core/areas.js';
+import { AREA_TOGGLES } from '../../../core/alerts/areas.js';
 import { useRecord } from '../../context/useRecord';
-import { areasRecord, newsOptInRecord } from '../../services/areas';
+import { areasRecord, newsOptInRecord } from '../../services/alerts/areas';
 
 /** The alert areas, oldest first. */
 export const useAreas = () => useRecord(areasRecord).value;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useRecord } from '../../context/useRecord';
-import { areasRecord, newsOptInRecord } from '../../services/areas';
-import { setBackgroundFetch } from '../../services/push/background';
+import { areasRecord, newsOptInRecord } from '../../services/alerts/areas';
+import { setBackgroundFetch } from '../../services/alerts/push/background';
 import { useWantsMessages } from './useAreas';
 
 /** Has the system wake the app for as long as any message is opted in to. */

@@ -1,9 +1,9 @@
-import { shownItems } from '../../../core/inbox.js';
+import { shownItems } from '../../../core/alerts/inbox.js';
 import { useToast } from '../../context/ToastContext';
 import { useNow } from '../../context/useClock';
 import { useIsSample } from '../../context/useIsSample';
 import { useRecord } from '../../context/useRecord';
-import { changeItem, inboxRecord } from '../../services/inbox';
+import { changeItem, inboxRecord } from '../../services/alerts/inbox';
 import { useAreas } from './useAreas';
 
 /** The Inbox, newest first, with each area under its present name. */

@@ -1,5 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { askNotificationPermission, getNotificationPermission } from '../../services/notifications';
+import {
+  askNotificationPermission,
+  getNotificationPermission,
+} from '../../services/alerts/notifications';
 
 const queryKey = ['notification-permission'];
 

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { subscriptionOf } from '../../../core/areas.js';
+import { subscriptionOf } from '../../../core/alerts/areas.js';
 import { MINUTE_MS } from '../../../core/dates.js';
 import { healthQuery } from '../../api/health';
 import { usePlan } from '../../context/PlanContext';
 import { useIsSample } from '../../context/useIsSample';
-import { FetchingPush } from '../../services/push/fetchingPush';
-import { ScriptedPush } from '../../services/push/scriptedPush';
-import { syncPush } from '../../services/push/sync';
+import { FetchingPush } from '../../services/alerts/push/fetchingPush';
+import { ScriptedPush } from '../../services/alerts/push/scriptedPush';
+import { syncPush } from '../../services/alerts/push/sync';
 import { useAreas, useNewsOptIn } from './useAreas';
 import { useBackgroundFetch } from './useBackgroundFetch';
 

@@ -5,7 +5,7 @@ import { useMapCamera } from '../../context/MapCameraContext';
 import { usePlan } from '../../context/PlanContext';
 import { useToday } from '../../context/useClock';
 import { useOwnFilter } from '../../context/useMapFilter';
-import { boundsOfStates } from '../../services/stateShapes';
+import { boundsOfStates } from '../../services/map/stateShapes';
 
 /** Returns `(StormDay)`, which opens the Map on that day and leaves the user's filter as it is. */
 export function useOpenStorm() {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { costOfOpening, lookupsLeft, withDateTurnedBack } from '../../../core/quota.js';
+import { costOfOpening, lookupsLeft, withDateTurnedBack } from '../../../core/search/quota.js';
 import { usePlan } from '../../context/PlanContext';
 import { useToday } from '../../context/useClock';
 import { useRecord } from '../../context/useRecord';
-import { quotaRecord } from '../../services/quota';
+import { quotaRecord } from '../../services/search/quota';
 
 /** `left` is null for Pro and until it is known. `costOf` is `costOfOpening` for this user, today. */
 export function useLookups() {

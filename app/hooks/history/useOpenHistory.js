@@ -3,7 +3,7 @@ import { deviceDateOf } from '../../../core/dates.js';
 import { signalQuery } from '../../api/health';
 import { useBrowsing, useSend } from '../../context/BrowsingContext';
 import { NO_LOOKUPS, usePlan } from '../../context/PlanContext';
-import { quotaRecord } from '../../services/quota';
+import { quotaRecord } from '../../services/search/quota';
 import { useLookups } from './useLookups';
 import { useSavedHistory } from './useSavedHistory';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecord } from '../../context/useRecord';
-import { layersRecord } from '../../services/layers';
+import { layersRecord } from '../../services/map/layers';
 
 export const changeLayers = (changes) =>
   layersRecord.update((layers) => ({ ...layers, ...changes }));

@@ -6,9 +6,9 @@ import { usePlace } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useIsSample } from '../../context/useIsSample';
 import { useShownFilter } from '../../context/useMapFilter';
-import { filterRecord } from '../../services/mapFilter';
-import { recentsRecord } from '../../services/recentsRecord';
-import { boundsOfStates, nearestState } from '../../services/stateShapes';
+import { filterRecord } from '../../services/map/mapFilter';
+import { boundsOfStates, nearestState } from '../../services/map/stateShapes';
+import { recentsRecord } from '../../services/search/recentsRecord';
 import { useDeviceLocation } from '../shared/useDeviceLocation';
 
 /** The demo always has recent storms there. */

@@ -7,7 +7,7 @@ import { reportsQuery } from '../../api/reports';
 import { useClock, useToday } from '../../context/useClock';
 import { useIsSample } from '../../context/useIsSample';
 import { useUnits } from '../../context/useSettings';
-import { loadSavedReports, saveReports } from '../../services/savedReports';
+import { loadSavedReports, saveReports } from '../../services/map/savedReports';
 import { useIsOverdue } from './useIsOverdue';
 
 const NONE = [];

@@ -3,7 +3,7 @@ import { answerOf } from '../../../core/history/answer.js';
 import { historyDocument } from '../../../core/history/pdf/document.js';
 import { swathDaysOf } from '../../../core/history/pdf/swaths.js';
 import { fetchSwath } from '../../api/swath';
-import { PAGE_MARGIN_POINTS, sharePdf } from '../../services/pdf';
+import { PAGE_MARGIN_POINTS, sharePdf } from '../../services/pdf/pdf';
 import { SIZE_COLORS } from '../../styles/colors';
 
 const PAGE_STYLE = {

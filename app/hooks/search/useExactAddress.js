@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { isFinerThan, rechecked } from '../../../core/pins.js';
-import { formatNear } from '../../../core/searchText.js';
+import { isFinerThan, rechecked } from '../../../core/search/pins.js';
+import { formatNear } from '../../../core/search/searchText.js';
 import { geocodeQuery, retryStreets } from '../../api/geocode';
 import { useIsDoing, useSend } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
-import { replaceRecent } from '../../services/recents';
+import { replaceRecent } from '../../services/search/recents';
 import { useGoToPlace } from './useGoToPlace';
 
 /**

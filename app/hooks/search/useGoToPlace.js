@@ -1,11 +1,11 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import { exactnessOf } from '../../../core/place.js';
-import { pinFor } from '../../../core/recents.js';
+import { pinFor } from '../../../core/search/recents.js';
 import { useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useIncludeState } from '../../context/useMapFilter';
-import { addRecent, replaceRecent } from '../../services/recents';
-import { recentsRecord } from '../../services/recentsRecord';
+import { addRecent, replaceRecent } from '../../services/search/recents';
+import { recentsRecord } from '../../services/search/recentsRecord';
 
 /** Near enough to tell roofs apart, or far enough to show that the pin is only a center. */
 export const ZOOMS = { address: 16, point: 16, street: 15, zip: 12, city: 11 };

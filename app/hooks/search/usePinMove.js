@@ -1,5 +1,5 @@
-import { hasMoved, isSameRecentAt, movedPin } from '../../../core/pins.js';
 import { addressOf } from '../../../core/place.js';
+import { hasMoved, isSameRecentAt, movedPin } from '../../../core/search/pins.js';
 import { useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useToast } from '../../context/ToastContext';

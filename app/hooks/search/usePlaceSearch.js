@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { rechecked } from '../../../core/pins.js';
-import { MAX_QUERY_LENGTH, cleanQuery } from '../../../core/searchText.js';
+import { rechecked } from '../../../core/search/pins.js';
+import { MAX_QUERY_LENGTH, cleanQuery } from '../../../core/search/searchText.js';
 import { geocodeQuery, retryStreets } from '../../api/geocode';
 
 const NONE = [];

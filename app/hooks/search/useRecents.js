@@ -1,12 +1,12 @@
 import { addressOf } from '../../../core/place.js';
-import { splitLabel } from '../../../core/searchText.js';
+import { splitLabel } from '../../../core/search/searchText.js';
 import { useSend } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
 import { useRecord } from '../../context/useRecord';
-import { eraseSharedPdfs } from '../../services/pdf';
-import { forgetClaims } from '../../services/pdfClaims';
-import { clearRecents, removeRecent } from '../../services/recents';
-import { recentsRecord } from '../../services/recentsRecord';
+import { eraseSharedPdfs } from '../../services/pdf/pdf';
+import { forgetClaims } from '../../services/pdf/pdfClaims';
+import { clearRecents, removeRecent } from '../../services/search/recents';
+import { recentsRecord } from '../../services/search/recentsRecord';
 
 /** `remove(entry)` offers an undo. `clear` drops any such offer, and what PDFs have left behind. */
 export function useRecents() {

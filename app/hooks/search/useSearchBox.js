@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { searchRows } from '../../../core/recents.js';
-import { formatNear } from '../../../core/searchText.js';
+import { searchRows } from '../../../core/search/recents.js';
+import { formatNear } from '../../../core/search/searchText.js';
 import { useIsDoing, useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useBackKey } from '../shared/useBackKey';

@@ -1,4 +1,4 @@
-import { OFFICES, OFFICE_BY_CODE } from '../../../core/offices.js';
+import { OFFICES, OFFICE_BY_CODE } from '../../../core/alerts/offices.js';
 import { badRequest } from '../../errors.js';
 import { integer, listOf, nullable, number, object, pointQuery, text } from '../schemas.js';
 import { installRoutes } from './installs.js';

@@ -1,5 +1,5 @@
-import { AREA_TOGGLES, MESSAGE_KINDS } from '../../../core/areas.js';
-import { OFFICES } from '../../../core/offices.js';
+import { AREA_TOGGLES, MESSAGE_KINDS } from '../../../core/alerts/areas.js';
+import { OFFICES } from '../../../core/alerts/offices.js';
 import { Refusal } from '../../errors.js';
 import { boolean, integer, listOf, nullable, number, object, text } from '../schemas.js';
 

@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '../../../core/searchText.js';
+import { MAX_QUERY_LENGTH } from '../../../core/search/searchText.js';
 import { badRequest, notFound } from '../../errors.js';
 import { clientOf } from '../clients.js';
 import { boolean, latitude, listOf, longitude, number, object, text } from '../schemas.js';

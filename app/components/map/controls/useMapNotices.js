@@ -1,7 +1,7 @@
 import { isWithin } from '../../../../core/mercator.js';
 import { STATE_BY_CODE } from '../../../../core/states.js';
 import { useIncludeState } from '../../../context/useMapFilter';
-import { boundsOfStates, stateAt } from '../../../services/stateShapes';
+import { boundsOfStates, stateAt } from '../../../services/map/stateShapes';
 import { retryAction } from '../../shared/Notice';
 
 /** The state in the middle of `view`, if the user has left the filter's states for it. */

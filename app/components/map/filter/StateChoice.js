@@ -4,7 +4,7 @@ import { STATES } from '../../../../core/states.js';
 import { useMapCamera } from '../../../context/MapCameraContext';
 import { usePlan } from '../../../context/PlanContext';
 import { changeFilter } from '../../../context/useMapFilter';
-import { boundsOfStates } from '../../../services/stateShapes';
+import { boundsOfStates } from '../../../services/map/stateShapes';
 import { ChevronDownIcon, PlusIcon } from '../../../styles/icons';
 import { Button } from '../../shared/Button';
 import { Chip, Chips } from '../../shared/Chip';

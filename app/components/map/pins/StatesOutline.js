@@ -1,5 +1,5 @@
 import { useTheme } from '../../../context/ThemeContext';
-import { outlineOf } from '../../../services/stateShapes';
+import { outlineOf } from '../../../services/map/stateShapes';
 import { MapPolygon } from '../../canvas/overlays';
 
 /** Shows where the filter ends, so that the empty states beyond it do not look calm. */

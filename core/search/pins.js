@@ -1,0 +1,54 @@
+import { distanceMi } from '../geo.js';
+import { addressOf, formatPoint, placeKey, placeKeyPoint } from '../place.js';
+
+/** How far a house can be from the point that search gave for it. */
+const FARTHEST_MI = { address: 0.5, street: 3, zip: 15, city: 25 };
+
+/**
+ * Whether `place` keeps its address when moved to `point`. It is measured from where search put
+ * the house, so that many small moves cannot carry an address across town.
+ */
+export function keepsAddressAt(place, point) {
+  const origin = place.origin ?? place;
+  return Boolean(addressOf(place)) && distanceMi(origin, point) <= FARTHEST_MI[origin.precision];
+}
+
+/** A map's center is exact only to a pixel, and a ZIP or a town is seen from further up. */
+export function hasMoved(place, point) {
+  const slackMi = ['zip', 'city'].includes(place.precision) ? 0.02 : 0.002;
+  return placeKey(point) !== placeKey(place) && distanceMi(place, point) > slackMi;
+}
+
+const pointLabel = (point, town) => (town ? `Pin near ${town.label}` : formatPoint(point));
+
+/** @param {{ label: string, state: string } | null} town the nearest, if the server has said */
+export function movedPin(place, to, town) {
+  const point = placeKeyPoint(to);
+  const pin = { ...point, precision: 'point', placedBy: 'hand', state: town?.state };
+  if (!keepsAddressAt(place, point)) return { ...pin, label: pointLabel(point, town) };
+  return { ...pin, label: addressOf(place), origin: place.origin ?? place, sample: place.sample };
+}
+
+/** A move within one recent: of an address's pin, or of a pin that was placed and has no address. */
+export const isSameRecentAt = (place, point) =>
+  addressOf(place) ? keepsAddressAt(place, point) : Boolean(place.placedBy);
+
+export function devicePin({ accuracyM, ...fix }, town) {
+  const point = placeKeyPoint(fix);
+  const label = pointLabel(point, town);
+  return { ...point, label, precision: 'point', placedBy: 'device', accuracyM, state: town?.state };
+}
+
+/** Whether `place` is more exact than `standIn`, and in its area. */
+export const isFinerThan = (standIn, place) =>
+  Boolean(standIn.standIn) &&
+  FARTHEST_MI[place.precision] < FARTHEST_MI[standIn.precision] &&
+  distanceMi(standIn, place) <= FARTHEST_MI[standIn.precision];
+
+/** `standIn` with what a later search for its address says of its streets; `results` is null if that failed. */
+export function rechecked(standIn, results) {
+  const failed = standIn.pending ? { unchecked: true } : standIn;
+  const { pending, unchecked } = results?.find((result) => result.standIn) ?? failed;
+  const isSame = !pending === !standIn.pending && !unchecked === !standIn.unchecked;
+  return isSame ? standIn : { ...standIn, pending, unchecked };
+}
