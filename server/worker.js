@@ -1,3 +1,4 @@
+import { constants, getPriority, setPriority } from 'node:os';
 import { Worker, isMainThread, parentPort, workerData } from 'node:worker_threads';
 import { boundedQueue } from './queue.js';
 
@@ -37,7 +38,14 @@ const inTurn = boundedQueue({ name: 'imports', atOnce: 1 });
 export const runInTurn = (moduleUrl, task, input, { urgent = false } = {}) =>
   inTurn(() => runInWorker(moduleUrl, task, input), urgent ? 1 : 0);
 
+/** With few cores, requests go first. Only on Linux is a priority the thread's, not the process's. */
+function giveWay() {
+  if (process.platform !== 'linux') return;
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+}
+
 async function work({ moduleUrl, task, input }) {
+  giveWay();
   try {
     const module = await import(moduleUrl);
     parentPort.postMessage({ result: await module[task](input) });
