@@ -5,14 +5,14 @@ import { useBrowsing, useSend } from '../../context/BrowsingContext';
 import { NO_LOOKUPS, usePlan } from '../../context/PlanContext';
 import { quotaRecord } from '../../services/search/quota';
 import { useLookups } from './useLookups';
-import { useSavedHistory } from './useSavedHistory';
+import { useHasSavedHistory } from './useSavedHistory';
 
 /** `open` starts a visit to the history of `place`, or opens the Paywall. `cost` tells beforehand. */
 export function useOpenHistory(place) {
   const send = useSend();
   const { openPaywall } = usePlan();
   const { costOf } = useLookups();
-  const hasSavedCopy = Boolean(useSavedHistory(place));
+  const hasSavedCopy = useHasSavedHistory(place);
   const isVisiting = useBrowsing((state) => state.visit !== null);
   const costWith = (known) => costOf({ place, hasSavedCopy, ...known });
   const asOffline = ({ isError }) => (isError ? { server: 'failed' } : {});
