@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { SAMPLE_ADDRESS } from '../core/notices.js';
-import { seedDevice } from '../e2e/support/fixtures.js';
+import { button, seedDevice } from '../e2e/support/fixtures.js';
 import { historyButton, historyRows } from '../e2e/support/history.js';
 import { searchField } from '../e2e/support/search.js';
 import config from '../playwright.config.js';
@@ -34,8 +34,9 @@ try {
   await shoot('light');
   await historyButton(page).click();
   await shoot('light');
-  await historyRows(page).nth(4).scrollIntoViewIfNeeded();
+  await button(page, /^2024: /).click();
   await shoot('dark');
+  await button(page, 'Clear the date').click();
   await historyRows(page).first().click();
   await shoot('dark');
 } finally {

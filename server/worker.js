@@ -2,13 +2,29 @@ import { constants, getPriority, setPriority } from 'node:os';
 import { Worker, isMainThread, parentPort, workerData } from 'node:worker_threads';
 import { boundedQueue } from './queue.js';
 
+const BUSY_SHARE = 0.5;
+let areRequestsBusy = false;
+
+/**
+ * From now on, a task that starts while this thread is busy runs at a lower priority, so that few
+ * cores go to requests first. Only on Linux is a priority the thread's, and not the process's.
+ */
+export function giveWayToRequests() {
+  if (process.platform !== 'linux') return;
+  let before = performance.eventLoopUtilization();
+  setInterval(() => {
+    areRequestsBusy = performance.eventLoopUtilization(before).utilization > BUSY_SHARE;
+    before = performance.eventLoopUtilization();
+  }, 1000).unref();
+}
+
 /**
  * Calls `task(input)`, an export of the module at `moduleUrl`, on a thread of its own, so that
  * requests are not held up. The thread ends with the task and gives its memory back.
  */
 export function runInWorker(moduleUrl, task, input) {
   return new Promise((resolve, reject) => {
-    const job = { moduleUrl: String(moduleUrl), task, input };
+    const job = { moduleUrl: String(moduleUrl), task, input, givesWay: areRequestsBusy };
     const worker = new Worker(new URL(import.meta.url), {
       workerData: { job },
       // The default lets short-lived rows pile up in tens of megabytes before they are collected.
@@ -38,14 +54,8 @@ const inTurn = boundedQueue({ name: 'imports', atOnce: 1 });
 export const runInTurn = (moduleUrl, task, input, { urgent = false } = {}) =>
   inTurn(() => runInWorker(moduleUrl, task, input), urgent ? 1 : 0);
 
-/** With few cores, requests go first. Only on Linux is a priority the thread's, not the process's. */
-function giveWay() {
-  if (process.platform !== 'linux') return;
-  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-}
-
-async function work({ moduleUrl, task, input }) {
-  giveWay();
+async function work({ moduleUrl, task, input, givesWay }) {
+  if (givesWay) setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   try {
     const module = await import(moduleUrl);
     parentPort.postMessage({ result: await module[task](input) });

@@ -10,6 +10,7 @@ const CREDITS = {
     'Storm Events Database, NOAA National Centers for Environmental Information',
   'Preliminary reports and radar':
     'National Weather Service, archived by the Iowa Environmental Mesonet at Iowa State University',
+  "Radar's estimate of hail": 'Multi-Radar/Multi-Sensor System (MESH), NOAA',
   'Warnings, outlooks and forecasts':
     'National Weather Service, its Storm Prediction Center and its National Blend of Models',
   'Streets and outlines': 'U.S. Census Bureau',

@@ -7,6 +7,7 @@ import { meshJobs } from '../jobs/mesh.js';
 import { createSchedule } from '../jobs/schedule.js';
 import { streetsJobs } from '../jobs/streets.js';
 import { weatherJobs } from '../jobs/weather.js';
+import { giveWayToRequests } from '../worker.js';
 import { importFiles } from './importFiles.js';
 
 const STOP_GRACE_MS = 2000;

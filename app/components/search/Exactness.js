@@ -12,8 +12,11 @@ import { Text } from '../shared/Text';
 export function Exactness({ place }) {
   const { colors } = useTheme();
   const { start } = usePinMove(place);
-  // Why it stands in is said above, with what to do about it.
-  const { title, detail } = exactnessOf({ ...place, standIn: false }, useUnits());
+  // With an address, why it stands in is said above, beside what to do about it.
+  const { title, detail } = exactnessOf(
+    place.address ? { ...place, standIn: false } : place,
+    useUnits(),
+  );
   return (
     <View style={styles.row}>
       <Text kind="caption" tone="muted" style={styles.words}>
