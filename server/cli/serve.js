@@ -42,6 +42,7 @@ export async function serve(services, options) {
   await app.listen({ port: options.port, host: options.host });
   log.info(`Serving at ${app.listeningOrigin}`);
 
+  giveWayToRequests();
   schedule.start();
   await stopSignal;
   schedule.stop();
