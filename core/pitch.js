@@ -13,7 +13,7 @@ export const tiltOf = ({ x, y, z }) => Math.atan2(Math.hypot(x, y), Math.abs(z))
 export const riseOf = (angleDeg) => Math.round(24 * Math.tan(angleDeg * RADIANS)) / 2;
 
 /** Judged on the angle as it is shown, to a tenth of a degree. */
-export const isTooSteep = (angleDeg) => Number(angleDeg.toFixed(1)) > STEEPEST_DEG;
+const isTooSteep = (angleDeg) => Number(angleDeg.toFixed(1)) > STEEPEST_DEG;
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 

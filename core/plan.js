@@ -6,6 +6,6 @@ export const FREE_STATES = 1;
 export const FREE_AREAS = 1;
 export const LATEST_STORM_DAYS = { free: 3, pro: 10 };
 
-export const oldestFreeDay = (today) => addDays(today, -FREE_DAYS);
+const oldestFreeDay = (today) => addDays(today, -FREE_DAYS);
 
 export const isDayFree = (stormDay, today) => stormDay >= oldestFreeDay(today);

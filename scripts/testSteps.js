@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { loadTables } from '../server/places/gazetteer/snapshot.js';
 import { tempDir } from '../testing/tempDir.js';
 import { ensureBrowserBuild } from './browserBuild.js';
@@ -9,7 +10,13 @@ function runUnitTests() {
   const tests = sourceFiles('core', 'server', 'scripts').filter((file) =>
     file.endsWith('.test.js'),
   );
-  run(process.execPath, ['--test', '--test-concurrency=2', '--test-reporter=spec', ...tests]);
+  const atOnce = availableParallelism() > 2 ? 3 : 2;
+  run(process.execPath, [
+    '--test',
+    `--test-concurrency=${atOnce}`,
+    '--test-reporter=spec',
+    ...tests,
+  ]);
 }
 
 // They catch imports that only a browser accepts. Hermes' compiler is not built for Arm Linux.

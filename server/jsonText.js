@@ -2,7 +2,7 @@
 // would take longer than all the rest of a request. These build a reply around such text.
 
 /** A value that is JSON already. */
-export class JsonText {
+class JsonText {
   constructor(text) {
     this.text = text;
   }

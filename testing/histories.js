@@ -63,7 +63,7 @@ export const manyRows = (count) =>
     ),
   );
 
-export const WHOLE_RADAR = { from: '2020-10-14', through: '2025-06-01', gaps: [] };
+const WHOLE_RADAR = { from: '2020-10-14', through: '2025-06-01', gaps: [] };
 
 /** A tornado's fields, for `windRow`. */
 export const TORNADO = {

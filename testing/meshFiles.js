@@ -48,7 +48,7 @@ function picture(patches, background, bits) {
 }
 
 /** A copy of a message with another time, such as a recorded one as the storm day of a test. */
-export function endingAt(message, endsAt) {
+function endingAt(message, endsAt) {
   const [year, ...rest] = new Date(endsAt).toISOString().split(/\D/, 6).map(Number);
   const copy = Buffer.from(message);
   copy.writeUInt16BE(year, TIME_AT);

@@ -79,7 +79,7 @@ export const forecastReplies = (point, issuedAt, summaries) => ({
   [`${GRID_PATH}/stations`]: stationsFile({ KNOT: 2, KOUN: 4, KOKC: 25 }),
 });
 
-export const NOMADS = 'nomads.ncep.noaa.gov/pub/data/nccf/com/blend/prod';
+const NOMADS = 'nomads.ncep.noaa.gov/pub/data/nccf/com/blend/prod';
 
 export function bulletinPath(bulletin, cycle, source = NOMADS) {
   const [date, hour] = [utcStamp(cycle).slice(0, 8), utcStamp(cycle).slice(8, 10)];

@@ -32,7 +32,7 @@ export function streetLabels(runs, { left, top, right, bottom }) {
   const crosshair = { x: (left + right) / 2, y: (top + bottom) / 2 };
   const labels = new Map();
   const taken = [];
-  const isFree = (dot) =>
+  const isClear = (dot) =>
     dot.x >= left &&
     dot.x <= right &&
     dot.y >= top &&
@@ -54,7 +54,7 @@ export function streetLabels(runs, { left, top, right, bottom }) {
       (share) => Math.min(share, 1 - share) * 2 * run.length >= run.width * LEAST_RUN_SHARE,
     )
       .map((share) => dotsOf(run, share))
-      .find((each) => each.every(isFree));
+      .find((each) => each.every(isClear));
     if (!dots) continue;
     taken.push(...dots);
     labels.set(run.name, { name: run.name, ...dots[dots.length >> 1], tiltDeg: tiltOf(run) });

@@ -8,7 +8,7 @@ const FARTHEST_MI = { address: 0.5, street: 3, zip: 15, city: 25 };
  * Whether `place` keeps its address when moved to `point`. It is measured from where search put
  * the house, so that many small moves cannot carry an address across town.
  */
-export function keepsAddressAt(place, point) {
+function keepsAddressAt(place, point) {
   const origin = place.origin ?? place;
   return Boolean(addressOf(place)) && distanceMi(origin, point) <= FARTHEST_MI[origin.precision];
 }

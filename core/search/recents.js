@@ -2,7 +2,7 @@ import { addressIdOf, addressOf, placeKey } from '../place.js';
 import { isFinerThan } from './pins.js';
 import { matchesTyped } from './searchText.js';
 
-export const MAX_RECENTS = 20;
+const MAX_RECENTS = 20;
 const MOST_ABOVE_RESULTS = 3;
 
 /**

@@ -11,7 +11,7 @@ import {
 
 export const central = (clock) => Date.parse(`2024-05-21T${clock}-05:00`);
 export const NOW = central('15:02');
-export const MISSING_FRAME = central('14:50');
+const MISSING_FRAME = central('14:50');
 export const IN_NORMAN = {
   geolocation: { latitude: NORMAN.lat, longitude: NORMAN.lon },
   permissions: ['geolocation'],

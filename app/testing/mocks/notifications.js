@@ -26,6 +26,6 @@ export const getPermissionsAsync = permission;
 export const requestPermissionsAsync = jest.fn(permission);
 export const addNotificationResponseReceivedListener = jest.fn(() => ({ remove() {} }));
 
-export const responseTo = (identifier) => ({ notification: { request: { identifier } } });
+const responseTo = (identifier) => ({ notification: { request: { identifier } } });
 export const getLastNotificationResponse = () => system.launchedBy && responseTo(system.launchedBy);
 export const clearLastNotificationResponse = () => void (system.launchedBy = null);
