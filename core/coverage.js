@@ -1,4 +1,4 @@
-import { addDays, formatDate } from './dates.js';
+import { addDays, shortDate } from './dates.js';
 import { daysIn, later, overlapOf, unionOf } from './ranges.js';
 import { FIRST_STORM_DAY } from './stormDay.js';
 import { withCommas } from './units.js';
@@ -19,8 +19,6 @@ export function coverageOn(coverage, stormDay) {
 
 /** The parts of the gaps that lie within a Range. */
 export const gapsWithin = ({ gaps }, range) => overlapOf(gaps, [range]);
-
-const shortDate = (date) => formatDate(date, { short: true });
 
 /** "May 3, 2024", or "May 3, 2024 to Jun 1, 2024". */
 export const formatRange = ({ from, to }) =>

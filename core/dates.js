@@ -67,6 +67,9 @@ export function formatDate(date, { short = false, year = true } = {}) {
   return year ? `${monthName} ${day}, ${yearNumber}` : `${monthName} ${day}`;
 }
 
+export const shortDate = (date) => formatDate(date, { short: true });
+export const monthAndDay = (date) => formatDate(date, { short: true, year: false });
+
 export const WEEKDAYS = [
   'Sunday',
   'Monday',

@@ -1,4 +1,4 @@
-import { DAY_MS } from './dates.js';
+import { DAY_MS, addMonths } from './dates.js';
 
 export const TRIAL_DAYS = 7;
 
@@ -6,15 +6,6 @@ export const PLANS = {
   yearly: { title: 'Yearly', price: '$59.99', period: 'year', months: 12 },
   monthly: { title: 'Monthly', price: '$9.99', period: 'month', months: 1 },
 };
-
-function addMonths(time, months) {
-  const later = new Date(time);
-  const day = later.getUTCDate();
-  later.setUTCMonth(later.getUTCMonth() + months);
-  // January 31 plus a month ends on February's last day, not in March.
-  if (later.getUTCDate() !== day) later.setUTCDate(0);
-  return later.getTime();
-}
 
 /**
  * What buying `plan` grants: the trial the first time, and after that the plan's period, added to
@@ -26,9 +17,9 @@ export function grantFor(plan, earlier, now) {
     const trialEndsAt = new Date(now + TRIAL_DAYS * DAY_MS).toISOString();
     return { plan, trialEndsAt, expiresAt: trialEndsAt };
   }
-  const start = Math.max(now, Date.parse(earlier.expiresAt));
-  const expiresAt = new Date(addMonths(start, PLANS[plan].months)).toISOString();
-  return { plan, trialEndsAt: null, expiresAt };
+  const start = new Date(Math.max(now, Date.parse(earlier.expiresAt)));
+  const [date, time] = start.toISOString().split('T');
+  return { plan, trialEndsAt: null, expiresAt: `${addMonths(date, PLANS[plan].months)}T${time}` };
 }
 
 export const isInForce = (grant, now) =>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../core/dates.js';
+import { shortDate } from '../../core/dates.js';
 import { ReplayMap } from '../components/layers/ReplayMap';
 import { Heading, Text } from '../components/shared/Text';
 import { TopBar } from '../components/shared/TopBar';
@@ -11,7 +11,7 @@ export function ReplayScreen({ navigation, route }) {
       <TopBar onBack={navigation.goBack}>
         <Heading level={1}>Radar replay</Heading>
         <Text kind="caption" tone="muted" centered>
-          {`${formatDate(report.localDate, { short: true })}, ${report.localTimeLabel}`}
+          {`${shortDate(report.localDate)}, ${report.localTimeLabel}`}
         </Text>
       </TopBar>
       <ReplayMap report={report} />

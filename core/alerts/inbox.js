@@ -1,4 +1,4 @@
-import { DAY_MS, deviceClockOf, deviceDateOf, formatDate } from '../dates.js';
+import { DAY_MS, deviceClockOf, deviceDateOf, monthAndDay } from '../dates.js';
 import { countOf, formatSize } from '../units.js';
 import { MESSAGE_DAYS } from './areas.js';
 
@@ -109,6 +109,6 @@ export function figuresLine({ kind, reportCount, maxHailIn }, units) {
 export function momentLabel(moment, today) {
   const time = Date.parse(moment);
   const date = deviceDateOf(time);
-  const day = date === today ? '' : `${formatDate(date, { short: true, year: false })}, `;
+  const day = date === today ? '' : `${monthAndDay(date)}, `;
   return day + deviceClockOf(time);
 }

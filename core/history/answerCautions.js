@@ -1,10 +1,10 @@
 // What could be missing from an Answer, in words.
 import { formatGaps, gapWarning } from '../coverage.js';
-import { formatDate } from '../dates.js';
+import { formatDate, shortDate } from '../dates.js';
 import { FIRST_RADAR_DAY } from '../radarHail.js';
 import { later, without } from '../ranges.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
-import { savedWords, shortDate } from './dayWords.js';
+import { savedWords } from './dayWords.js';
 
 const since = (gaps, first) =>
   gaps.filter(({ to }) => to >= first).map(({ from, to }) => ({ from: later(from, first), to }));

@@ -1,16 +1,9 @@
 // The lines under an Answer's figure, and the dates around it.
+import { monthAndDay, shortDate } from '../dates.js';
 import { countOf } from '../units.js';
 import { radarGapWords, windGapWords } from './answerCautions.js';
 import { clockAtPin, leadingWindOf } from './atPin.js';
-import {
-  hailReportWords,
-  joined,
-  monthAndDay,
-  shortDate,
-  timeWords,
-  windLines,
-  windReportWords,
-} from './dayWords.js';
+import { hailReportWords, joined, timeWords, windLines, windReportWords } from './dayWords.js';
 import { dateQuestion } from './question.js';
 import { estimateWords, pinWords, radarHoursWords, radarWords } from './radarWords.js';
 import { NEARBY } from './words.js';

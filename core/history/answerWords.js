@@ -1,13 +1,13 @@
 // An Answer in the words that the screen and the PDF share. They give no verdict on a claim.
 import { formatRange } from '../coverage.js';
-import { addMonths, daysBetween, formatDate } from '../dates.js';
+import { addMonths, daysBetween, formatDate, shortDate } from '../dates.js';
 import { everydayName } from '../hailSizes.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
 import { countOf, formatSize, sizeParts } from '../units.js';
 import { NOTABLE, leadOf } from './answer.js';
 import { cautionsOf } from './answerCautions.js';
 import { dateOf, linesOf, nearbyOf, radarWhen } from './answerLines.js';
-import { capitalized, joined, shortDate, timeWords } from './dayWords.js';
+import { capitalized, joined, timeWords } from './dayWords.js';
 import {
   estimateFigure,
   estimateParts,

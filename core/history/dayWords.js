@@ -1,12 +1,9 @@
 // One report or one storm day in a few words, for the screen, the day's map and the PDF.
-import { deviceDateOf, formatDate } from '../dates.js';
+import { deviceDateOf, monthAndDay, shortDate } from '../dates.js';
 import { formatSize, formatSpeed } from '../units.js';
 import { RADAR_DAY_IN, clockAtPin, leadingWindOf } from './atPin.js';
 import { estimateWords } from './radarWords.js';
 import { formatOffset } from './rows.js';
-
-export const shortDate = (date) => formatDate(date, { short: true });
-export const monthAndDay = (date) => formatDate(date, { short: true, year: false });
 
 export const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 

@@ -1,7 +1,6 @@
-import { MONTH_NAMES, addDays, addMonths, formatDate } from '../dates.js';
+import { MONTH_NAMES, addDays, addMonths, formatDate, shortDate } from '../dates.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
 import { countOf } from '../units.js';
-import { shortDate } from './dayWords.js';
 import {
   LONGEST_TYPED_DATE,
   NO_YEAR,

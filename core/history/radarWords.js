@@ -1,5 +1,5 @@
 // Radar's figure is an estimate, and never reads like a reported size.
-import { DAY_MS, formatDate } from '../dates.js';
+import { DAY_MS, monthAndDay } from '../dates.js';
 import { clockInZone } from '../localTime.js';
 import { isSpot } from '../place.js';
 import { stormDayStart } from '../stormDay.js';
@@ -71,7 +71,7 @@ export function radarHoursWords(stormDay, zone) {
   const start = stormDayStart(stormDay);
   const moment = (time) => {
     const { date, hour } = clockInZone(time, zone ?? 'UTC');
-    return `${zone ? `${hour} AM` : '12:00 UTC'} ${formatDate(date, { short: true, year: false })}`;
+    return `${zone ? `${hour} AM` : '12:00 UTC'} ${monthAndDay(date)}`;
   };
   return `between ${moment(start)} and ${moment(start + DAY_MS)}`;
 }

@@ -1,5 +1,5 @@
 import { coverageOn, formatRange, gapWarning, gapsWithin, lastCoveredDay } from '../coverage.js';
-import { deviceClockOf, deviceDateOf, formatDate } from '../dates.js';
+import { deviceClockOf, deviceDateOf, formatDate, monthAndDay, shortDate } from '../dates.js';
 import { countOf, withCommas } from '../units.js';
 import { isNarrowed, narrowingLabel, periodLabel, shownRange, statesLabel } from './filter.js';
 import { shareSaved } from './savedCopy.js';
@@ -34,7 +34,7 @@ function faultNotice({ error, answer, units }, share) {
     return { kind: 'fault', brief: NOT_LOADED, text };
   }
   const { fetchedAt, reports, total } = answer;
-  const day = formatDate(deviceDateOf(fetchedAt), { short: true, year: false });
+  const day = monthAndDay(deviceDateOf(fetchedAt));
   const opening = error.isUnreachable ? OFFLINE : `${error.message} Showing saved data`;
   const isPartial = share === 'some' || reports.length < total;
   const whole = error.isUnreachable ? OFFLINE : 'Showing saved data';
@@ -54,7 +54,7 @@ function gapWords(coverage, range, stormDay) {
   const warning = gapWarning(gapsWithin(coverageOn(coverage, stormDay), range));
   const last = lastCoveredDay(coverage);
   if (!warning || !last || last >= range.from) return warning;
-  const end = formatDate(last, { short: true });
+  const end = shortDate(last);
   return `No data after ${end}, so these days can't be shown. Search an address for its hail history up to then.`;
 }
 

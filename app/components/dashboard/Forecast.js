@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { deviceClockOf, deviceDateOf, formatDate } from '../../../core/dates.js';
+import { deviceClockOf, deviceDateOf, monthAndDay } from '../../../core/dates.js';
 import { forecastQuery } from '../../api/weather';
 import { useTheme } from '../../context/ThemeContext';
 import { useToday } from '../../context/useClock';
@@ -13,7 +13,7 @@ import { Section } from './Section';
 
 function sourceLines({ days, issuedAt, modelStation }) {
   const uses = (source) => days.some((day) => day.source === source);
-  const issuedOn = formatDate(deviceDateOf(issuedAt), { short: true, year: false });
+  const issuedOn = monthAndDay(deviceDateOf(issuedAt));
   return [
     uses('nws') && `National Weather Service, ${issuedOn}, ${deviceClockOf(issuedAt)}`,
     uses('model') && `* Model guidance, near ${modelStation}`,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../core/dates.js';
+import { formatDate, shortDate } from '../../../core/dates.js';
 import { countOf, sizeParts, spokenSize } from '../../../core/units.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useUnits } from '../../context/useSettings';
@@ -37,7 +37,7 @@ export function StormDayCard({ day: { date, reportCount, maxHailIn, states }, lo
     >
       <View style={styles.words}>
         <View style={styles.title}>
-          <Text kind="row">{formatDate(date, { short: true })}</Text>
+          <Text kind="row">{shortDate(date)}</Text>
           {locked && <ProBadge />}
         </View>
         <Text kind="caption" tone="muted">{`${reports} · ${statesLine(states)}`}</Text>

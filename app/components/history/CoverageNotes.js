@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { coverageLines, coverageOn } from '../../../core/coverage.js';
-import { deviceClockOf, deviceDateOf, formatDate } from '../../../core/dates.js';
+import { deviceClockOf, deviceDateOf, shortDate } from '../../../core/dates.js';
 import { RADAR_MEANING } from '../../../core/history/radarWords.js';
 import { NO_REPORT_LINE } from '../../../core/history/words.js';
 import { formatPoint } from '../../../core/place.js';
@@ -12,7 +12,7 @@ import { Heading, Text } from '../shared/Text';
 import { OpeningLine } from './OpeningLine';
 
 export const fetchTimeWords = ({ fetchedAt }) =>
-  `${formatDate(deviceDateOf(fetchedAt), { short: true })} at ${deviceClockOf(fetchedAt)}`;
+  `${shortDate(deviceDateOf(fetchedAt))} at ${deviceClockOf(fetchedAt)}`;
 
 const SOURCES =
   'Final reports and radar come from NOAA, and preliminary reports from the National Weather Service. Any can contain errors.';

@@ -1,6 +1,5 @@
 import { Platform, StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../core/dates.js';
-import { monthAndDay } from '../../../core/history/dayWords.js';
+import { formatDate, monthAndDay } from '../../../core/dates.js';
 import { useTheme } from '../../context/ThemeContext';
 import { LockIcon } from '../../styles/icons';
 import { PAGE_PADDING } from '../../styles/metrics';

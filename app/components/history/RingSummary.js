@@ -1,5 +1,5 @@
+import { shortDate } from '../../../core/dates.js';
 import { clockAtPin } from '../../../core/history/atPin.js';
-import { shortDate } from '../../../core/history/dayWords.js';
 import { formatSize } from '../../../core/units.js';
 import { useUnits } from '../../context/useSettings';
 import { DetailCard } from '../shared/DetailCard';

@@ -1,4 +1,4 @@
-import { formatDate } from '../../../core/dates.js';
+import { monthAndDay } from '../../../core/dates.js';
 import { LOWEST_HAIL_CONTOUR } from '../../../core/outlook.js';
 import { useOutlook } from '../../hooks/layers/useOutlook';
 import { Notice, retryAction } from '../shared/Notice';
@@ -22,7 +22,7 @@ export function OutlookLegend({ choice, isOneLine }) {
       </Notice>
     );
   }
-  const day = current ? formatDate(current.stormDay, { short: true, year: false }) : 'loading…';
+  const day = current ? monthAndDay(current.stormDay) : 'loading…';
   return (
     <KeyCard
       title={`${name}, ${day}`}

@@ -1,4 +1,4 @@
-import { shortDate } from '../../../core/history/dayWords.js';
+import { shortDate } from '../../../core/dates.js';
 import { FIRST_RADAR_DAY, SWATH_SCALE } from '../../../core/radarHail.js';
 import { sizeParts } from '../../../core/units.js';
 import { useUnits } from '../../context/useSettings';

@@ -1,10 +1,10 @@
 // The question, its answer, the drawing, and the reports behind them.
-import { formatDate } from '../../dates.js';
+import { formatDate, shortDate } from '../../dates.js';
 import { countOf } from '../../units.js';
 import { dateOf } from '../answerLines.js';
 import { answerWords, questionWords } from '../answerWords.js';
 import { hailWithin, leadingWindOf, windWithin } from '../atPin.js';
-import { capitalized, shortDate } from '../dayWords.js';
+import { capitalized } from '../dayWords.js';
 import { RADAR_MEANING, radarWords } from '../radarWords.js';
 import { withinWords } from '../words.js';
 import { DRAWING_WIDTH, drawing } from './drawing.js';

@@ -1,3 +1,4 @@
+import { shortDate } from '../../dates.js';
 import { sizeStep } from '../../hailSizes.js';
 import { formatSize } from '../../units.js';
 import { hasRadarOn } from '../answer.js';
@@ -6,7 +7,6 @@ import {
   hailRowLine,
   joined,
   savedWords,
-  shortDate,
   timeWords,
   windKindWords,
   windOffsetWords,

@@ -1,7 +1,7 @@
+import { shortDate } from '../../dates.js';
 import { FIRST_RADAR_DAY } from '../../radarHail.js';
 import { leadOf } from '../answer.js';
 import { isRadarDay } from '../atPin.js';
-import { shortDate } from '../dayWords.js';
 import { radarHoursWords } from '../radarWords.js';
 
 /**

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../core/dates.js';
+import { monthAndDay, shortDate } from '../../../../core/dates.js';
 import { capitalized, windOffsetWords } from '../../../../core/history/dayWords.js';
 import { sizeWords } from '../../../../core/history/words.js';
 import { commentText, magnitudeOf, sourceWords } from '../../../../core/map/reportPins.js';
@@ -17,11 +17,11 @@ import { Text } from '../../shared/Text';
 const NO_FIGURE = { hail: 'No size given', wind: 'No speed given' };
 
 function detailsOf({ localDate, stormDay, localTimeLabel, county, state }) {
-  const night = `Storm day ${formatDate(stormDay, { short: true, year: false })}`;
+  const night = `Storm day ${monthAndDay(stormDay)}`;
   return [
     {
       label: 'Date',
-      value: formatDate(localDate, { short: true }),
+      value: shortDate(localDate),
       note: localDate === stormDay ? localTimeLabel : `${localTimeLabel}\n${night}`,
     },
     { label: 'County', value: county || 'Not given', note: state },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../core/dates.js';
+import { shortDate } from '../../../../core/dates.js';
 import { windOffsetWords } from '../../../../core/history/dayWords.js';
 import { reportTitle } from '../../../../core/map/reportPins.js';
 import { withCommas } from '../../../../core/units.js';
@@ -49,7 +49,7 @@ function ReportRow({ report, age, onPress }) {
   return (
     <Row
       title={reportTitle(report, units)}
-      detail={`${formatDate(localDate, { short: true })}, ${localTimeLabel}\n${where}`}
+      detail={`${shortDate(localDate)}, ${localTimeLabel}\n${where}`}
       trailing={<PinShape report={report} age={age} />}
       onPress={onPress}
     />

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../core/dates.js';
+import { shortDate } from '../../../../core/dates.js';
 import { joined } from '../../../../core/history/dayWords.js';
 import { OUTER_RING_MI } from '../../../../core/history/rows.js';
 import { narrowingLabel, periodLabel, statesLabel } from '../../../../core/map/filter.js';
@@ -68,7 +68,7 @@ function DayChip() {
     : joined(statesLabel(filter.states), narrowingLabel(filter, units));
   return (
     <Pill style={styles.day}>
-      <PillWords title={formatDate(day, { short: true })} detail={detail} />
+      <PillWords title={shortDate(day)} detail={detail} />
       <IconButton
         icon={XIcon}
         label="Show all days"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../../core/dates.js';
+import { shortDate } from '../../../../core/dates.js';
 import { readTypedRange } from '../../../../core/map/filter.js';
 import { useToday } from '../../../context/useClock';
 import { Button } from '../../shared/Button';
@@ -10,8 +10,8 @@ import { SheetInput } from '../../shared/Sheet';
 const ENDS = { from: 'First day', to: 'Last day' };
 
 const written = ({ from, to }) => ({
-  from: formatDate(from, { short: true }),
-  to: formatDate(to, { short: true }),
+  from: shortDate(from),
+  to: shortDate(to),
 });
 
 export function CustomRange({ range, onChange }) {
