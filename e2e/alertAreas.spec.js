@@ -21,10 +21,10 @@ test('acceptance 6: with the network off the tile says so, with the last success
   page,
   context,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  const agency = await standIn(
+  const agency = await fakeAgency(
     alertFeeds([alertMessage('NEW.KOUN.TO.W.0001', { at: Date.parse(NOW) })]),
   );
   const server = await serve(liveArgs(agency));
@@ -62,10 +62,10 @@ test('acceptance 6: with the network off the tile says so, with the last success
 test('a dead warnings feed is not calm weather, on the tile or in the Inbox', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  const agency = await standIn({ [WARNINGS_PATH]: { title: 'Unexpected Problem' } });
+  const agency = await fakeAgency({ [WARNINGS_PATH]: { title: 'Unexpected Problem' } });
   await openApp(await serve(liveArgs(agency)), {
     records: { areas: [{ ...HOME, warnings: true }] },
   });

@@ -16,10 +16,10 @@ test.use(IN_NORMAN);
 test('shows the risk, ten days, the latest storms with their gap, and the radar', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  await openApp(await serveFeeds({ page, serve, standIn }, stormyFeeds(), withStorms()));
+  await openApp(await serveFeeds({ page, serve, fakeAgency }, stormyFeeds(), withStorms()));
   await openTab(page, 'Dashboard');
   await expect(picture(page, 'Hail risk 30%, Norman, OK, Tuesday, May 21')).toBeVisible();
   await expect(picture(page, 'May 21: Thunderstorms, high 80°, low 61°')).toBeVisible();
@@ -41,11 +41,11 @@ test('shows the risk, ten days, the latest storms with their gap, and the radar'
 test('a part whose feed is down says so, and the others stand', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
   const feeds = { ...stormyFeeds(), [outlookPath(1, 'hail')]: '<html>Error</html>' };
-  await openApp(await serveFeeds({ page, serve, standIn }, feeds));
+  await openApp(await serveFeeds({ page, serve, fakeAgency }, feeds));
   await openTab(page, 'Dashboard');
   await expect(page.getByRole('heading', { name: 'Risk unavailable' })).toBeVisible();
   await expect(page.getByText("Couldn't load the latest storms.")).toBeVisible();

@@ -33,7 +33,7 @@ function watch(page) {
 test('in the demo every screen and route shows data, with no error, over plain HTTP', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
   test.slow();
@@ -136,7 +136,7 @@ test('in the demo every screen and route shows data, with no error, over plain H
   expect(unseen.sort()).toEqual(BEHIND_NO_SCREEN.sort());
   expect(seen.errors).toEqual([]);
 
-  const otherSite = await standIn({ page: `<!doctype html><img src="${tile}">` });
+  const otherSite = await fakeAgency({ page: `<!doctype html><img src="${tile}">` });
   await page.goto(`${otherSite.url}/page`);
   expect(await page.locator('img').evaluate((image) => image.naturalWidth)).toBe(256);
 });

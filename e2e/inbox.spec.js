@@ -39,11 +39,11 @@ test('acceptance 12: a scripted digest is pushed, and the Inbox shows its figure
 test('acceptance 12: hail in the feed reaches the Inbox through the server', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
   const reports = [{ time: '2024-05-20T22:00Z', sizeIn: 4 }];
-  const agency = await standIn({ ...alertFeeds(), ...lsrReplies(reports) });
+  const agency = await fakeAgency({ ...alertFeeds(), ...lsrReplies(reports) });
   const server = await serve(liveArgs(agency));
   const subscribed = page.waitForResponse(/install\/areas\/OUN/);
   await openApp(server, { pro: true, records: { areas: [{ ...HOME, stormReports: true }] } });
@@ -76,13 +76,13 @@ test('acceptance 12: hail in the feed reaches the Inbox through the server', asy
 test('a swipe deletes for good, a deleted area leaves its messages, and they last 14 days', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
   const warnings = ['NEW.KOUN.TO.W.0001', 'NEW.KOUN.FF.W.0001'].map((vtec) =>
     alertMessage(vtec, { at: Date.parse(NOW) }),
   );
-  const agency = await standIn(alertFeeds(warnings));
+  const agency = await fakeAgency(alertFeeds(warnings));
   const server = await serve(liveArgs(agency));
   const subscribed = page.waitForResponse(/install\/areas\/OUN/);
   await page.clock.install({ time: NOW });

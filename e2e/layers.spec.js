@@ -26,10 +26,10 @@ test.use(IN_NORMAN);
 test('outlooks draw with a legend, a quiet day says so, and layers survive a restart', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  await openApp(await serveFeeds({ page, serve, standIn }, stormyFeeds()));
+  await openApp(await serveFeeds({ page, serve, fakeAgency }, stormyFeeds()));
   await button(page, 'Layers').click();
   await page.getByRole('radio', { name: 'Satellite' }).click();
   await expect(page.getByRole('radio', { name: 'Satellite' })).toBeChecked();
@@ -60,10 +60,10 @@ test('outlooks draw with a legend, a quiet day says so, and layers survive a res
 test('live radar scrubs over two hours, marks a missing frame, plays and pauses', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  await openApp(await serveFeeds({ page, serve, standIn }, stormyFeeds()), RADAR_ON);
+  await openApp(await serveFeeds({ page, serve, fakeAgency }, stormyFeeds()), RADAR_ON);
   await expect(tilesOf(page, '15:00').first()).toBeVisible();
   await scrubber(page).press('ArrowLeft');
   await scrubber(page).press('ArrowLeft');
@@ -91,10 +91,10 @@ test('live radar scrubs over two hours, marks a missing frame, plays and pauses'
 test('offline, radar and the outlook say so and offer Retry', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  await openApp(await serveFeeds({ page, serve, standIn }, stormyFeeds()), RADAR_ON);
+  await openApp(await serveFeeds({ page, serve, fakeAgency }, stormyFeeds()), RADAR_ON);
   await expectFrame(page, '3:00 PM, Radar');
   await page.route(/\/(radar|outlook)/, (route) => route.abort());
   await scrubber(page).press('ArrowLeft');
@@ -116,12 +116,12 @@ test('offline, radar and the outlook say so and offer Retry', async ({
 test("a replay opens at the report's time, in its zone, an hour from each end", async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
   const storms = writeNceiFolder([{ ...NORMAN, time: central('12:13'), sizeIn: 2 }]);
   const feeds = { ...stormyFeeds(), [radarPath(central('12:15'))]: '<html>Error</html>' };
-  await openApp(await serveFeeds({ page, serve, standIn }, feeds, ['--import', storms]), {
+  await openApp(await serveFeeds({ page, serve, fakeAgency }, feeds, ['--import', storms]), {
     pro: true,
   });
   await button(page, 'Hail 2.00 inches, May 21, 2024').click();

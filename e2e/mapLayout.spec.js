@@ -40,9 +40,14 @@ for (const colorScheme of ['light', 'dark']) {
   test.describe(`${viewport.width} by ${viewport.height}, ${colorScheme}`, () => {
     test.use({ viewport, colorScheme });
 
-    test('nothing over the map covers anything else', async ({ page, serve, standIn, openApp }) => {
+    test('nothing over the map covers anything else', async ({
+      page,
+      serve,
+      fakeAgency,
+      openApp,
+    }) => {
       const storms = writeNceiFolder([{ time: '2024-05-10T22:00Z' }], { firstYear: 2024 });
-      const server = await serveFeeds({ page, serve, standIn }, stormyFeeds(), [
+      const server = await serveFeeds({ page, serve, fakeAgency }, stormyFeeds(), [
         '--import',
         storms,
       ]);
@@ -84,11 +89,14 @@ test.describe('320 by 568', () => {
   test('the map keeps half the screen under two layers, and under three notices', async ({
     page,
     serve,
-    standIn,
+    fakeAgency,
     openApp,
   }) => {
     const storms = writeNceiFolder([{ time: '2024-05-10T22:00Z' }], { firstYear: 2024 });
-    const server = await serveFeeds({ page, serve, standIn }, stormyFeeds(), ['--import', storms]);
+    const server = await serveFeeds({ page, serve, fakeAgency }, stormyFeeds(), [
+      '--import',
+      storms,
+    ]);
     const layers = { mapStyle: 'standard', outlook: { kind: 'hail', day: 1 }, radar: true };
     await openApp(server, { records: { layers, filter: filterOf({ singleDay: '2024-05-10' }) } });
     await expect(page.getByText('Hail probability, May 21')).toBeVisible();

@@ -32,10 +32,10 @@ async function startMoving(page) {
 }
 
 /** A server that is still downloading Norman's streets, until `release` is called. */
-async function serveDownloading(serve, standIn) {
+async function serveDownloading(serve, fakeAgency) {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  const census = await standIn({
+  const census = await fakeAgency({
     [addrfeatPath('40027')]: (request, response) =>
       released.then(() => response.end(addrfeatZip())),
   });
@@ -55,10 +55,10 @@ async function chooseStandIn(page) {
 test('a stand-in and its recent become the address once its streets arrive, for one lookup', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  const server = await serveDownloading(serve, standIn);
+  const server = await serveDownloading(serve, fakeAgency);
   await openApp(server);
   await chooseStandIn(page);
   await expectAccessible(page);
@@ -75,10 +75,10 @@ test('a stand-in and its recent become the address once its streets arrive, for 
 test('a moved stand-in takes the address alone, and a search finds it again', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
-  const server = await serveDownloading(serve, standIn);
+  const server = await serveDownloading(serve, fakeAgency);
   await openApp(server);
   await chooseStandIn(page);
   const { x, y } = await startMoving(page);

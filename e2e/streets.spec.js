@@ -7,12 +7,12 @@ test.use({ geolocation: { latitude: 35.2226, longitude: -97.44 }, permissions: [
 test('Move pin draws the streets once they arrive, and my location is never an old fix', async ({
   page,
   serve,
-  standIn,
+  fakeAgency,
   openApp,
 }) => {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  const census = await standIn({
+  const census = await fakeAgency({
     [addrfeatPath('40027')]: (request, response) =>
       released.then(() => response.end(addrfeatZip())),
   });

@@ -2,21 +2,21 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { startStandIn } from '../testing/standIn.js';
+import { startFakeAgency } from '../testing/fakeAgency.js';
 import { tempDir } from '../testing/tempDir.js';
 import { createUpstream } from './upstream.js';
 
 const FILE = 'https://agency.example/35.2,-97.4';
 
 async function upstreamAnswering(t, reply, settings) {
-  const standIn = await startStandIn({ 'agency.example/35.2,-97.4': reply });
-  t.after(standIn.close);
+  const fakeAgency = await startFakeAgency({ 'agency.example/35.2,-97.4': reply });
+  t.after(fakeAgency.close);
   const upstream = createUpstream({
-    mirror: standIn.url,
+    mirror: fakeAgency.url,
     limits: { retryDelayMs: 1 },
     ...settings,
   });
-  return { upstream, requests: standIn.requests };
+  return { upstream, requests: fakeAgency.requests };
 }
 
 test('a request goes to the mirror and says who asks', async (t) => {

@@ -21,7 +21,7 @@ export function writeCountyFile(text = countyFileText(COUNTIES)) {
   return file;
 }
 
-/** Stand-in replies for the page that lists the county-to-office file, and for the file. */
+/** Fake replies for the page that lists the county-to-office file, and for the file. */
 export const countyFileReplies = (text = countyFileText(COUNTIES), name = 'bp01ja24.dbx') => ({
   'www.weather.gov/gis/ZoneCounty': `<a href="/source/gis/Shapefiles/County/${name}">${name}</a>`,
   [`www.weather.gov/source/gis/Shapefiles/County/${name}`]: text,

@@ -6,7 +6,7 @@ import { WARNINGS_PATH, alertsReply } from '../server/sample/alertFiles.js';
 import { createUpstream } from '../server/upstream.js';
 import { openWeather } from '../server/weather/index.js';
 import { writeCountyFile } from './alertFiles.js';
-import { startStandIn } from './standIn.js';
+import { startFakeAgency } from './fakeAgency.js';
 import { tempDir } from './tempDir.js';
 
 export const FAR_FUTURE = '2099-01-01T00:00:00.000Z';
@@ -23,15 +23,15 @@ export const areaWith = (officeCode, fields, createdAt = '2024-01-01T00:00:00.00
 
 /**
  * The alerts service with a clock, storm reports, gaps and outlooks that a test sets through
- * `world`. The counties are real, and the agency is a stand-in.
+ * `world`. The counties are real, and the agency is a fake.
  */
 export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } = {}) {
-  const standIn = await startStandIn();
+  const fakeAgency = await startFakeAgency();
   const world = { now: Date.parse(startAt), reports: [], outlooks: {}, gaps: [] };
   const surroundings = {
     dataDir: tempDir(),
     clock: () => world.now,
-    upstream: createUpstream({ mirror: standIn.url, limits: { retries: 0 } }),
+    upstream: createUpstream({ mirror: fakeAgency.url, limits: { retries: 0 } }),
     log: quiet,
   };
   places ??= openPlaces({ ...surroundings, upstream: createUpstream({ offline: true }) });
@@ -53,7 +53,7 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
 
   const rig = {
     world,
-    standIn,
+    fakeAgency,
     dataDir: surroundings.dataDir,
     alerts: open(),
     setTime(time) {
@@ -65,7 +65,7 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
       rig.alerts = open();
     },
     poll(messages) {
-      standIn.replies[WARNINGS_PATH] = alertsReply(messages);
+      fakeAgency.replies[WARNINGS_PATH] = alertsReply(messages);
       return rig.alerts.pollWarnings();
     },
     /** Registers a phone, Pro unless told otherwise, and returns a reader of all its messages. */
@@ -83,7 +83,7 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
   t.after(() => {
     rig.alerts.close();
     realWeather.close();
-    standIn.close();
+    fakeAgency.close();
   });
   if (countyFile) await rig.alerts.importFile(countyFile);
   return rig;

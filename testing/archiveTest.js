@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { STATES } from '../core/states.js';
+import { startFakeAgency } from './fakeAgency.js';
 import { testApp, testServices } from './services.js';
-import { startStandIn } from './standIn.js';
 import { NORMAN } from './stormFiles.js';
 import { tempDir } from './tempDir.js';
 
@@ -23,16 +23,16 @@ export const nationwideReports = (year, count, lastMonth = 12) =>
     lon: -100,
   }));
 
-/** An archive behind the HTTP app. With `replies` it syncs from a stand-in, and else it is offline. */
+/** An archive behind the HTTP app. With `replies` it syncs from a fake agency, and else it is offline. */
 export async function archiveTest(t, { now = '2024-09-10T18:00Z', replies, ...options } = {}) {
-  const standIn = replies && (await startStandIn(replies));
-  t.after(() => standIn?.close());
-  const services = testServices(t, { now: Date.parse(now), upstream: standIn?.url, ...options });
+  const fakeAgency = replies && (await startFakeAgency(replies));
+  t.after(() => fakeAgency?.close());
+  const services = testServices(t, { now: Date.parse(now), upstream: fakeAgency?.url, ...options });
   const app = await testApp(t, services);
   const get = async (url) => (await app.inject(url)).json();
   const history = async ({ lat, lon } = NORMAN) => get(`/history?lat=${lat}&lon=${lon}`);
   return {
-    ...{ services, app, standIn, get, history },
+    ...{ services, app, fakeAgency, get, history },
     archive: services.archive,
     load: (name, content, how) => services.archive.importFile(fileOf(name, content), how),
     /** Norman's history in brief: "2024-05-03 NCEI 1,1.75", with every report's source and size. */

@@ -1,8 +1,8 @@
-// The places service against a stand-in for the Census server.
+// The places service against a fake of the Census server.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { loadGazetteer } from '../server/places/gazetteer/index.js';
+import { startFakeAgency } from './fakeAgency.js';
 import { testPlaces } from './places.js';
-import { startStandIn } from './standIn.js';
 import { addrfeatPath, addrfeatZip, block } from './streetFiles.js';
 
 export const WEB_PAGE = '<html>Request rejected</html>';
@@ -22,7 +22,7 @@ export function everyCounty() {
 
 /** `asked()` lists the counties requested so far. Closed when the test ends. */
 export async function online(t, replies, options) {
-  const census = await startStandIn(replies);
+  const census = await startFakeAgency(replies);
   const places = testPlaces({ mirror: census.url, ...options });
   t.after(() => {
     places.close();

@@ -5,7 +5,7 @@ import { tempDir } from './tempDir.js';
 
 const MAIN = fileURLToPath(new URL('../server/cli/main.js', import.meta.url));
 
-/** Starts the real command, offline unless `args` name a stand-in. */
+/** Starts the real command, offline unless `args` name a fake agency. */
 export function spawnHailServer(args, { env, main = MAIN, nodeArgs = [] } = {}) {
   const network = args.includes('--upstream') ? [] : ['--offline'];
   const child = spawn(process.execPath, [...nodeArgs, main, ...args, ...network], {

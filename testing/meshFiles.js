@@ -113,7 +113,7 @@ export const hailCore = ({ lat, lon, inches, reach = 0 }) => [
   { lat, lon, mm: inches * 25.4, reach },
 ];
 
-/** For a stand-in's replies: the gzipped file at NOAA's address for it. */
+/** For a fake agency's replies: the gzipped file at NOAA's address for it. */
 export const meshReply = (grid, message = meshMessage(grid)) => ({
   [meshPath(grid)]: gzipSync(message),
 });

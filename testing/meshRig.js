@@ -2,17 +2,17 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openMesh } from '../server/mesh/index.js';
 import { createUpstream } from '../server/upstream.js';
+import { startFakeAgency } from './fakeAgency.js';
 import { testApp, testServices } from './services.js';
-import { startStandIn } from './standIn.js';
 import { tempDir } from './tempDir.js';
 
-/** Radar's estimates over a stand-in for NOAA's archive, on a clock that the test sets: `rig.now`. */
+/** Radar's estimates over a fake of NOAA's archive, on a clock that the test sets: `rig.now`. */
 export async function meshRig(t, now, { replies, ...options } = {}) {
-  const standIn = await startStandIn(replies);
-  t.after(standIn.close);
+  const fakeAgency = await startFakeAgency(replies);
+  t.after(fakeAgency.close);
   const services = testServices(t, options);
-  const rig = { now: Date.parse(now), standIn, services, lines: services.lines };
-  const upstream = createUpstream({ mirror: standIn.url, limits: { retryDelayMs: 0 } });
+  const rig = { now: Date.parse(now), fakeAgency, services, lines: services.lines };
+  const upstream = createUpstream({ mirror: fakeAgency.url, limits: { retryDelayMs: 0 } });
   const { dataDir, radarSince, log } = services;
   const mesh = openMesh({ dataDir, radarSince, log, upstream, clock: () => rig.now }, services);
   t.after(mesh.close);
@@ -29,6 +29,7 @@ export async function meshRig(t, now, { replies, ...options } = {}) {
       return mesh.importFile(file);
     },
     /** The times in the names of the files asked for since the last call, as "0521-1300". */
-    asked: () => standIn.requests.splice(0).map((path) => /(\d{4}-\d{4})00\.grib2/.exec(path)[1]),
+    asked: () =>
+      fakeAgency.requests.splice(0).map((path) => /(\d{4}-\d{4})00\.grib2/.exec(path)[1]),
   });
 }

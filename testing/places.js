@@ -3,7 +3,7 @@ import { createUpstream } from '../server/upstream.js';
 import { writeAddrfeatZip } from './streetFiles.js';
 import { tempDir } from './tempDir.js';
 
-/** The places service alone, offline unless given a stand-in's address. `lines` collects its log. */
+/** The places service alone, offline unless given a fake agency's address. `lines` collects its log. */
 export function testPlaces({ mirror, limits, ...surroundings } = {}) {
   const lines = [];
   const keep = (line) => lines.push(line);

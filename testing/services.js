@@ -4,7 +4,7 @@ import { tempDir } from './tempDir.js';
 
 /**
  * The server's parts in this process, on an empty data folder, offline unless `upstream` names a
- * stand-in. Closed when the test ends; `lines` collects the log.
+ * fake agency. Closed when the test ends; `lines` collects the log.
  */
 export function testServices(t, options = {}) {
   const lines = [];

@@ -156,7 +156,7 @@ export function writeNceiFolder(reports, options) {
 export const nceiIndex = (names) =>
   `<html><body>${names.map((name) => `<a href="${name}">${name}</a>`).join('\n')}</body></html>`;
 
-/** Stand-in replies for NCEI's index and `nceiFiles`. */
+/** Fake replies for NCEI's index and `nceiFiles`. */
 export function nceiReplies(reports, options) {
   const files = Object.entries(nceiFiles(reports, options));
   return {
@@ -165,7 +165,7 @@ export function nceiReplies(reports, options) {
   };
 }
 
-/** A stand-in reply for the feed, which gives those of `reports` that lie in the window asked for. */
+/** A fake reply for the feed, which gives those of `reports` that lie in the window asked for. */
 export const lsrReplies = (reports) => ({
   [LSR_PATH](request, response) {
     const query = new URLSearchParams(request.url.split('?')[1]);

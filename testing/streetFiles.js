@@ -110,5 +110,5 @@ export function writeAddrfeatZip(fips = '40027', rows = NORMAN_BLOCKS, year = TI
   return file;
 }
 
-/** Where a stand-in serves a county's zip. */
+/** Where a fake agency serves a county's zip. */
 export const addrfeatPath = (fips, year) => countyUrl(fips, year).replace('https://', '');

@@ -1,4 +1,4 @@
-// Stand-in replies for the weather feeds.
+// Fake replies for the weather feeds.
 import { addDays, utcDateOf } from '../core/dates.js';
 import {
   bulletinFile,

@@ -1,17 +1,17 @@
 import { createUpstream } from '../server/upstream.js';
 import { openWeather } from '../server/weather/index.js';
+import { startFakeAgency } from './fakeAgency.js';
 import { testApp, testServices } from './services.js';
-import { startStandIn } from './standIn.js';
 import { tempDir } from './tempDir.js';
 
-/** The HTTP app over a stand-in for the weather feeds, on a clock that the test sets: `rig.now`. */
+/** The HTTP app over a fake of the weather feeds, on a clock that the test sets: `rig.now`. */
 export async function weatherRig(t, now, replies, { dataDir = tempDir(), rateLimit } = {}) {
-  const standIn = await startStandIn(replies);
-  t.after(standIn.close);
+  const fakeAgency = await startFakeAgency(replies);
+  t.after(fakeAgency.close);
   const services = testServices(t);
-  const rig = { now, standIn, dataDir, lines: services.lines };
+  const rig = { now, fakeAgency, dataDir, lines: services.lines };
   const clock = () => rig.now;
-  const upstream = createUpstream({ mirror: standIn.url, limits: { retryDelayMs: 0 } });
+  const upstream = createUpstream({ mirror: fakeAgency.url, limits: { retryDelayMs: 0 } });
   const weather = openWeather({ dataDir, clock, upstream, log: services.log });
   t.after(weather.close);
   const parts = Object.create(services, { weather: { value: weather }, clock: { value: clock } });
@@ -19,7 +19,7 @@ export async function weatherRig(t, now, replies, { dataDir = tempDir(), rateLim
   return Object.assign(rig, {
     weather,
     get: (url, remoteAddress) => app.inject({ url, remoteAddress }),
-    asked: (part) => standIn.requests.filter((path) => path.includes(part)).length,
+    asked: (part) => fakeAgency.requests.filter((path) => path.includes(part)).length,
   });
 }
 

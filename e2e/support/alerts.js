@@ -8,7 +8,7 @@ export const NOW = '2024-05-21T22:00:00Z';
 
 export const HOME = withArea([], { officeCode: 'OUN', name: 'Home' }, 0)[0];
 
-/** The stand-in's replies for these warnings, and for the county table. */
+/** The fake agency's replies for these warnings, and for the county table. */
 export const alertFeeds = (warnings = []) => ({
   [WARNINGS_PATH]: alertsReply(warnings),
   ...countyFileReplies(),

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import axe from 'axe-core';
+import { startFakeAgency } from '../../testing/fakeAgency.js';
 import { startHailServer } from '../../testing/hailServer.js';
-import { startStandIn } from '../../testing/standIn.js';
 import { storedRecords } from '../../testing/storedRecords.js';
 import { sharedServers } from './sharedServers.js';
 
@@ -42,7 +42,7 @@ export const test = base.extend({
 
   /**
    * `serve(args, options)` gives the real server. Nothing but installs can change an offline one, so
-   * tests share it. One with a stand-in, or with `options`, is this test's alone.
+   * tests share it. One with a fake agency, or with `options`, is this test's alone.
    */
   serve: ({ offlineServers, serveAlone }, use) =>
     use((args = [], options) =>
@@ -51,8 +51,8 @@ export const test = base.extend({
         : offlineServers.serve(args),
     ),
 
-  /** `standIn(replies)` starts a stand-in for the agencies, for `--upstream`. */
-  standIn: stoppedAfterwards(startStandIn, (standIn) => standIn.close()),
+  /** `fakeAgency(replies)` starts a fake of the agencies, for `--upstream`. */
+  fakeAgency: stoppedAfterwards(startFakeAgency, (fakeAgency) => fakeAgency.close()),
 
   /** `openApp(server, options)` takes the options of `storedRecords`; a reload keeps what changed. */
   async openApp({ page }, use) {

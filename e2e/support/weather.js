@@ -40,9 +40,9 @@ export const stormyFeeds = () => ({
   ...radarReplies(picture, { from: central('10:00'), to: NOW, without: [MISSING_FRAME] }),
 });
 
-/** Starts the server on a stand-in with these replies, and sets both clocks to NOW. */
-export async function serveFeeds({ page, serve, standIn }, replies, args = []) {
-  const feeds = await standIn(replies);
+/** Starts the server on a fake agency with these replies, and sets both clocks to NOW. */
+export async function serveFeeds({ page, serve, fakeAgency }, replies, args = []) {
+  const feeds = await fakeAgency(replies);
   await page.clock.install({ time: NOW });
   return serve(['--upstream', feeds.url, '--now', new Date(NOW).toISOString(), ...args]);
 }

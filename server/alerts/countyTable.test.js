@@ -53,20 +53,20 @@ test('the newest edition that is in effect is the one taken', () => {
 });
 
 test('a point has no office until the table is downloaded, which happens once', async (t) => {
-  const { alerts, standIn } = await alertsRig(t, NOW, { countyFile: null });
+  const { alerts, fakeAgency } = await alertsRig(t, NOW, { countyFile: null });
   await assert.rejects(alerts.officesAt(NORMAN), { statusCode: 503 });
-  Object.assign(standIn.replies, countyFileReplies());
+  Object.assign(fakeAgency.replies, countyFileReplies());
   await alerts.downloadCounties();
   await alerts.downloadCounties();
-  assert.equal(standIn.requests.filter((path) => path.endsWith('.dbx')).length, 1);
+  assert.equal(fakeAgency.requests.filter((path) => path.endsWith('.dbx')).length, 1);
   assert.deepEqual(await alerts.officesAt(NORMAN), ['OUN']);
   await assert.rejects(alerts.officesAt({ lat: 26, lon: -90 }), { statusCode: 404 });
 });
 
 test('in a split county the agency decides, and without it both offices are given', async (t) => {
-  const { alerts, standIn } = await alertsRig(t, NOW);
+  const { alerts, fakeAgency } = await alertsRig(t, NOW);
   assert.deepEqual(await alerts.officesAt(PAHRUMP), ['LKN', 'VEF']);
-  standIn.replies['api.weather.gov/points/36.21,-115.98'] = {
+  fakeAgency.replies['api.weather.gov/points/36.21,-115.98'] = {
     properties: { gridId: 'VEF', gridX: 1, gridY: 1, timeZone: 'America/Los_Angeles' },
   };
   assert.deepEqual(await alerts.officesAt(PAHRUMP), ['VEF']);

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { writeCountyFile } from '../../testing/alertFiles.js';
 import { FAR_FUTURE, alertsRig, areaWith } from '../../testing/alertsRig.js';
+import { startFakeAgency } from '../../testing/fakeAgency.js';
 import { testServices } from '../../testing/services.js';
-import { startStandIn } from '../../testing/standIn.js';
 import { lsrReplies } from '../../testing/stormFiles.js';
 
 const NORMAN = { lat: 35.22, lon: -97.44, county: 'Cleveland', state: 'OK' };
@@ -47,9 +47,9 @@ test('a digest gives the count and largest size of the new hail in each area', a
 test('hail whose size an office corrects is counted once', async (t) => {
   const now = Date.parse('2024-05-21T22:00Z');
   const feed = [{ time: '2024-05-21T21:30Z', sizeIn: 1 }];
-  const standIn = await startStandIn(lsrReplies(feed));
-  t.after(standIn.close);
-  const { alerts, archive } = testServices(t, { upstream: standIn.url, now });
+  const fakeAgency = await startFakeAgency(lsrReplies(feed));
+  t.after(fakeAgency.close);
+  const { alerts, archive } = testServices(t, { upstream: fakeAgency.url, now });
   await alerts.importFile(writeCountyFile());
   const { pushToken } = alerts.installs.register('phone', {
     proUntil: FAR_FUTURE,

@@ -30,7 +30,7 @@ test('a warning is told once, through its updates and a restart', async (t) => {
   await rig.poll([first, message('CON.KOUN.SV.W.0012'), message('EXT.KOUN.SV.W.0012')]);
   assert.deepEqual([count(), inbox().length], [1, 1]);
   assert.equal(
-    rig.standIn.requests[0],
+    rig.fakeAgency.requests[0],
     `${WARNINGS_PATH}?status=actual&event=Tornado%20Warning,Severe%20Thunderstorm%20Warning,Flash%20Flood%20Warning`,
   );
 });
@@ -167,7 +167,7 @@ test('a dead feed is a 503 and never a zero', async (t) => {
     (request, response) => response.writeHead(500).end(),
   ];
   for (const failure of failures) {
-    rig.standIn.replies[WARNINGS_PATH] = failure;
+    rig.fakeAgency.replies[WARNINGS_PATH] = failure;
     await assert.rejects(rig.alerts.pollWarnings(), /api\.weather\.gov/);
   }
   assert.equal(count(), 2);

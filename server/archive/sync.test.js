@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { archiveTest } from '../../testing/archiveTest.js';
-import { startStandIn } from '../../testing/standIn.js';
+import { startFakeAgency } from '../../testing/fakeAgency.js';
 import {
   LSR_PATH,
   NCEI_PATH,
@@ -40,31 +40,31 @@ const agencies = (final = FINAL, options) => ({
 async function synced(t) {
   const made = await archiveTest(t, { replies: agencies() });
   await made.archive.sync();
-  return { ...made, replies: made.standIn.replies };
+  return { ...made, replies: made.fakeAgency.replies };
 }
 
 /** An archive whose clock and request limits a test can move. */
 async function adjustable(t, replies) {
   const dataDir = tempDir();
-  const standIn = await startStandIn(replies);
-  t.after(() => standIn.close());
+  const fakeAgency = await startFakeAgency(replies);
+  t.after(() => fakeAgency.close());
   const time = { now: Date.parse('2024-09-10T18:00Z') };
   const limits = { retries: 0 };
   const warnings = [];
   const log = { info() {}, warn: (line) => warnings.push(line) };
-  const upstream = createUpstream({ mirror: standIn.url, limits });
+  const upstream = createUpstream({ mirror: fakeAgency.url, limits });
   const archive = openArchive({ dataDir, clock: () => time.now, upstream, log });
   t.after(() => archive.close());
-  return { archive, standIn, time, limits, warnings };
+  return { archive, fakeAgency, time, limits, warnings };
 }
 
 test("the feed fills from NCEI's last whole storm day, one source a day", async (t) => {
-  const { brief, archive, standIn, services } = await synced(t);
+  const { brief, archive, fakeAgency, services } = await synced(t);
   assert.deepEqual(await brief(), SYNCED);
   const { finalThrough, preliminaryThrough, gaps } = archive.coverage();
   assert.deepEqual([finalThrough, preliminaryThrough], ['2024-08-30', '2024-09-10']);
   assert.deepEqual(gaps, [BEFORE_2024]);
-  assert.deepEqual(standIn.requests.slice(2), [
+  assert.deepEqual(fakeAgency.requests.slice(2), [
     `${LSR_PATH}?sts=2024-09-08T12:00Z&ets=2024-09-11T12:00Z&fmt=csv`,
     `${LSR_PATH}?sts=2024-08-31T12:00Z&ets=2024-09-08T12:00Z&fmt=csv`,
   ]);
@@ -73,7 +73,7 @@ test("the feed fills from NCEI's last whole storm day, one source a day", async 
 
 test('years come newest first, each served as it lands, and only once', async (t) => {
   const replies = agencies(FINAL, { firstYear: 2023 });
-  const { archive, standIn, services } = await archiveTest(t, { replies });
+  const { archive, fakeAgency, services } = await archiveTest(t, { replies });
   const [path, bytes] = Object.entries(replies).find(([name]) => name.includes('d2023'));
   let meanwhile;
   replies[path] = (request, response) => {
@@ -86,7 +86,7 @@ test('years come newest first, each served as it lands, and only once', async (t
   assert.equal(archive.coverage().loading, null);
   assert.match(services.lines.join('\n'), /\[1\/2\] NCEI 2024: 2 hail.*\n\[2\/2\] NCEI 2023/);
   await archive.sync();
-  assert.equal(standIn.requests.filter((url) => url.endsWith('.gz')).length, 2);
+  assert.equal(fakeAgency.requests.filter((url) => url.endsWith('.gz')).length, 2);
 });
 
 test('a year that was imported unchecked is fetched all the same', async (t) => {
@@ -138,13 +138,13 @@ const FAULTS = [
 ];
 for (const [fault, nceiReply, lsrReply, message] of FAULTS) {
   test(`${fault} from either source leaves the last good data serving`, async (t) => {
-    const { archive, standIn, limits } = await adjustable(t, agencies());
+    const { archive, fakeAgency, limits } = await adjustable(t, agencies());
     await archive.sync();
     if (fault === 'a time-out') limits.timeoutMs = 1000;
     const before = archive.history(NORMAN);
-    standIn.replies[NCEI_PATH] = nceiIndex([REISSUE]);
-    standIn.replies[NCEI_PATH + REISSUE] = nceiReply;
-    standIn.replies[LSR_PATH] = lsrReply;
+    fakeAgency.replies[NCEI_PATH] = nceiIndex([REISSUE]);
+    fakeAgency.replies[NCEI_PATH + REISSUE] = nceiReply;
+    fakeAgency.replies[LSR_PATH] = lsrReply;
     const failure = await archive.sync().catch((error) => error);
     const [ncei, lsr] = failure.message.split('\n');
     assert.match(ncei, new RegExp(`^NCEI 2024: .*${message.source}`));
@@ -160,9 +160,9 @@ const sizesIn = (archive) =>
     .map(({ stormDay, max5 }) => `${stormDay} ${max5}`);
 
 test('a day that shrinks holds up no other, and is believed after an hour', async (t) => {
-  const { archive, standIn, time, warnings } = await adjustable(t, agencies());
+  const { archive, fakeAgency, time, warnings } = await adjustable(t, agencies());
   await archive.sync();
-  Object.assign(standIn.replies, lsrReplies([hail('09-10T17:00', 3)]));
+  Object.assign(fakeAgency.replies, lsrReplies([hail('09-10T17:00', 3)]));
   for (const minutes of [0, 5, 54]) {
     time.now += minutes * 60_000;
     await archive.syncRecent();
@@ -176,10 +176,10 @@ test('a day that shrinks holds up no other, and is believed after an hour', asyn
 });
 
 test('a shrink that passes is forgotten', async (t) => {
-  const { archive, standIn, time } = await adjustable(t, agencies());
+  const { archive, fakeAgency, time } = await adjustable(t, agencies());
   await archive.sync();
   for (const feed of [[], FEED, []]) {
-    Object.assign(standIn.replies, lsrReplies(feed));
+    Object.assign(fakeAgency.replies, lsrReplies(feed));
     time.now += 3_600_000;
     await archive.syncRecent();
   }
@@ -209,13 +209,13 @@ test('a silent source is the cause of the failure, so that it is soon tried agai
 });
 
 test('a week in which the feed was down is a gap, until it is fetched', async (t) => {
-  const { archive, standIn, time } = await adjustable(t, agencies());
+  const { archive, fakeAgency, time } = await adjustable(t, agencies());
   await archive.sync();
-  standIn.replies[LSR_PATH] = (request, response) => response.writeHead(503).end();
+  fakeAgency.replies[LSR_PATH] = (request, response) => response.writeHead(503).end();
   time.now = Date.parse('2024-09-17T18:00Z');
   await assert.rejects(archive.syncRecent(), /answered 503/);
   assert.deepEqual(archive.coverage().gaps.at(-1), { from: '2024-09-10', to: '2024-09-17' });
-  Object.assign(standIn.replies, lsrReplies(FEED));
+  Object.assign(fakeAgency.replies, lsrReplies(FEED));
   await archive.syncRecent();
   assert.deepEqual(archive.coverage().gaps.at(-1), { from: '2024-09-10', to: '2024-09-14' });
   await archive.syncDue();
@@ -223,13 +223,13 @@ test('a week in which the feed was down is a gap, until it is fetched', async (t
 });
 
 test('older days are fetched again daily, and a late report then joins its day', async (t) => {
-  const { archive, standIn, time } = await adjustable(t, agencies());
+  const { archive, fakeAgency, time } = await adjustable(t, agencies());
   await archive.sync();
-  Object.assign(standIn.replies, lsrReplies([...FEED, hail('09-03T22:00', 1.5)]));
+  Object.assign(fakeAgency.replies, lsrReplies([...FEED, hail('09-03T22:00', 1.5)]));
   const late = { from: Date.parse('2024-09-03T22:00Z'), to: Date.parse('2024-09-03T22:00Z') };
-  standIn.requests.length = 0;
+  fakeAgency.requests.length = 0;
   await archive.syncDue();
-  assert.deepEqual(standIn.requests, []);
+  assert.deepEqual(fakeAgency.requests, []);
   time.now = Date.parse('2024-09-11T18:01Z');
   await archive.syncDue();
   assert.equal(archive.reportsBetween(late)[0].sizeIn, 1.5);

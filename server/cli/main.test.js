@@ -5,8 +5,8 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { startFakeAgency } from '../../testing/fakeAgency.js';
 import { runHailServer, startHailServer } from '../../testing/hailServer.js';
-import { startStandIn } from '../../testing/standIn.js';
 import { tempDir } from '../../testing/tempDir.js';
 
 test('serve answers on an empty folder, logs no query, and stops cleanly on SIGTERM', async () => {
@@ -21,9 +21,9 @@ test('serve answers on an empty folder, logs no query, and stops cleanly on SIGT
 
 test('with no network it says so once, with the time', async (t) => {
   const hangUp = (request, response) => response.destroy();
-  const standIn = await startStandIn(new Proxy({}, { get: () => hangUp }));
-  t.after(standIn.close);
-  const server = await startHailServer(['--upstream', standIn.url]);
+  const fakeAgency = await startFakeAgency(new Proxy({}, { get: () => hangUp }));
+  t.after(fakeAgency.close);
+  const server = await startHailServer(['--upstream', fakeAgency.url]);
   t.after(server.stop);
   const metrics = async () => (await fetch(`${server.url}/metrics`)).text();
   while (!/failures{name="Radar hail archive"} [1-9]/.test(await metrics())) await sleep(50);
@@ -67,9 +67,9 @@ test('a damaged file that can be downloaded again is set aside, and the rest is 
 });
 
 test('a port that is taken is named', async (t) => {
-  const standIn = await startStandIn();
-  t.after(standIn.close);
-  const { port } = new URL(standIn.url);
+  const fakeAgency = await startFakeAgency();
+  t.after(fakeAgency.close);
+  const { port } = new URL(fakeAgency.url);
   const { code, output } = await runHailServer(['serve', '--port', port, '--data', tempDir()]);
   assert.match(output, new RegExp(`Port ${port} is in use.*--port`));
   assert.equal(code, 1);

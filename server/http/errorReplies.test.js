@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { startFakeAgency } from '../../testing/fakeAgency.js';
 import { testApp, testServices } from '../../testing/services.js';
-import { startStandIn } from '../../testing/standIn.js';
 import { failWith } from '../../testing/weatherRig.js';
 
 const POINT = 'lat=35.2226&lon=-97.4395';
@@ -22,9 +22,9 @@ const AGENCIES = {
 
 for (const [trouble, reply] of Object.entries(AGENCIES)) {
   test(`when the agencies ${trouble}, phones get plain words and the log gets the cause`, async (t) => {
-    const standIn = await startStandIn(new Proxy({}, { get: () => reply }));
-    t.after(standIn.close);
-    const services = testServices(t, { upstream: standIn.url });
+    const fakeAgency = await startFakeAgency(new Proxy({}, { get: () => reply }));
+    t.after(fakeAgency.close);
+    const services = testServices(t, { upstream: fakeAgency.url });
     const app = await testApp(t, services);
     await Promise.allSettled([services.weather.refreshOutlooks(), services.alerts.pollWarnings()]);
     for (const answer of await Promise.all(ASKED_BY_PHONES.map((url) => app.inject(url)))) {

@@ -20,7 +20,7 @@ test('counties with new hail of an inch or more are fetched, the hardest hit fir
     { time: '2024-09-08T14:00Z', sizeIn: 3, ...ENID },
   ];
   const replies = { ...lsrReplies(reports), ...everyCounty() };
-  const { services, standIn } = await archiveTest(t, { now: '2024-09-10T18:00Z', replies });
+  const { services, fakeAgency } = await archiveTest(t, { now: '2024-09-10T18:00Z', replies });
   await services.archive.syncRecent();
   const [job] = streetsJobs(services);
   await job.run();
@@ -28,7 +28,7 @@ test('counties with new hail of an inch or more are fetched, the hardest hit fir
   await job.run();
   assert.deepEqual(services.places.queueDepth(), { asked: 0, ahead: 0 });
   assert.deepEqual(
-    standIn.requests.filter((path) => path.includes('census')),
+    fakeAgency.requests.filter((path) => path.includes('census')),
     [addrfeatPath('40027'), addrfeatPath('40143')],
   );
   assert.equal(services.places.search('412 Maple St, Tulsa OK 74103')[0].precision, 'address');

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS, addDays } from '../../core/dates.js';
 import { FIRST_RADAR_DAY } from '../../core/radarHail.js';
+import { startFakeAgency } from '../../testing/fakeAgency.js';
 import { runHailServer, startHailServer } from '../../testing/hailServer.js';
 import {
   hailCore,
@@ -12,7 +13,6 @@ import {
   meshReply,
 } from '../../testing/meshFiles.js';
 import { meshRig } from '../../testing/meshRig.js';
-import { startStandIn } from '../../testing/standIn.js';
 import { lsrReplies, nceiReplies } from '../../testing/stormFiles.js';
 import { tempDir } from '../../testing/tempDir.js';
 import { failWith } from '../../testing/weatherRig.js';
@@ -167,20 +167,20 @@ test('a day whose own file is missing stays preliminary, from its hours', async 
 });
 
 async function mirror(t, replies) {
-  const standIn = await startStandIn({
+  const fakeAgency = await startFakeAgency({
     ...nceiReplies([{ time: '2024-01-05T20:00Z' }], { firstYear: 2024 }),
     ...lsrReplies([]),
     ...replies,
   });
-  t.after(standIn.close);
-  const args = ['--upstream', standIn.url, '--now', '2024-05-21T12:30Z'];
-  const gridsAsked = () => standIn.requests.filter((path) => path.includes('mrms'));
-  return { standIn, args, gridsAsked };
+  t.after(fakeAgency.close);
+  const args = ['--upstream', fakeAgency.url, '--now', '2024-05-21T12:30Z'];
+  const gridsAsked = () => fakeAgency.requests.filter((path) => path.includes('mrms'));
+  return { fakeAgency, args, gridsAsked };
 }
 
 test('the backfill waits for the reports, and resumes after kill -9 with whole days', async (t) => {
   const files = meshDayReplies([16, 17, 18, 19, 20].map(may));
-  const { standIn, args, gridsAsked } = await mirror(t, { ...files, [pathOn(17)]: () => {} });
+  const { fakeAgency, args, gridsAsked } = await mirror(t, { ...files, [pathOn(17)]: () => {} });
   const data = tempDir();
   const options = [...args, '--radar-since', may(16)];
   const server = await startHailServer(options, { data });
@@ -194,8 +194,8 @@ test('the backfill waits for the reports, and resumes after kill -9 with whole d
   assert.ok(server.output.indexOf('NCEI 2024') < server.output.indexOf('days to fetch'));
   assert.match(server.output, /NCEI 2024/);
 
-  Object.assign(standIn.replies, files);
-  standIn.requests.length = 0;
+  Object.assign(fakeAgency.replies, files);
+  fakeAgency.requests.length = 0;
   const { code, output } = await runHailServer(['sync', '--data', data, ...options]);
   assert.equal(code, 0, output);
   assert.match(output, /days held: 5 of 5\.\n/);

@@ -11,7 +11,7 @@ const timeOfStamp = (stamp) =>
   Date.parse(stamp.replace(/(....)(..)(..)(..)(..)/, '$1-$2-$3T$4:$5Z'));
 
 /**
- * The demo's stand-in for `fetch`: it makes up the file that a weather agency would send, so that
+ * The demo's replacement for `fetch`: it makes up the file that a weather agency would send, so that
  * the real readers run and no request leaves the process.
  */
 export function sampleAgencies(clock, reportsBetween) {

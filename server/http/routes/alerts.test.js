@@ -7,9 +7,9 @@ import { OFFICES } from '../../../core/alerts/offices.js';
 import { distanceMi } from '../../../core/geo.js';
 import { writeCountyFile } from '../../../testing/alertFiles.js';
 import { FAR_FUTURE, areaWith } from '../../../testing/alertsRig.js';
+import { startFakeAgency } from '../../../testing/fakeAgency.js';
 import { runHailServer } from '../../../testing/hailServer.js';
 import { testApp, testServices } from '../../../testing/services.js';
-import { startStandIn } from '../../../testing/standIn.js';
 import { alertsJobs } from '../../jobs/alerts.js';
 import { WARNINGS_PATH, alertMessage, alertsReply } from '../../sample/alertFiles.js';
 
@@ -30,9 +30,9 @@ async function setUp(t, serviceOptions, appOptions) {
 test('/alerts/check is a 503 until a poll succeeds', async (t) => {
   const warning = alertMessage('NEW.KOUN.TO.W.0001', { at: Date.now() });
   const newer = alertMessage('NEW.KTSA.FF.W.0001', { at: Date.now() + 1 });
-  const standIn = await startStandIn({ [WARNINGS_PATH]: alertsReply([newer, warning]) });
-  t.after(standIn.close);
-  const { services, call } = await setUp(t, { upstream: standIn.url });
+  const fakeAgency = await startFakeAgency({ [WARNINGS_PATH]: alertsReply([newer, warning]) });
+  t.after(fakeAgency.close);
+  const { services, call } = await setUp(t, { upstream: fakeAgency.url });
   assert.equal((await call('GET', '/alerts/check?areas=OUN')).status, 503);
   await services.alerts.pollWarnings();
   const reply = await call('GET', '/alerts/check?areas=oun,%20TSA');

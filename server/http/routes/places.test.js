@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stateOf, until } from '../../../testing/census.js';
+import { startFakeAgency } from '../../../testing/fakeAgency.js';
 import { testApp, testServices } from '../../../testing/services.js';
-import { startStandIn } from '../../../testing/standIn.js';
 import { writeAddrfeatZip } from '../../../testing/streetFiles.js';
 
 test('/geocode gives places with their precision, and is never cached', async (t) => {
@@ -53,7 +53,7 @@ test('a bad parameter is a 400 that names it', async (t) => {
 });
 
 test('/geocode says when streets could not be checked, and tries again with retry', async (t) => {
-  const census = await startStandIn();
+  const census = await startFakeAgency();
   t.after(census.close);
   const services = testServices(t, { upstream: census.url });
   const app = await testApp(t, services);

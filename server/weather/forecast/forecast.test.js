@@ -50,7 +50,7 @@ test('days without guidance are unavailable: none loaded, too far away, or too o
   assert.deepEqual(brief((await rig.days())[7]), ['2024-05-28', null, null, null]);
   await rig.weather.refreshGuidance();
   rig.now = CYCLE + 37 * HOUR_MS;
-  rig.standIn.replies[FORECAST] = forecastFile(rig.now - 12 * HOUR_MS);
+  rig.fakeAgency.replies[FORECAST] = forecastFile(rig.now - 12 * HOUR_MS);
   assert.equal(await rig.sources(), 'nnnnnnn---');
 
   const far = await rigAt(t, MORNING, { [`${GRID_PATH}/stations`]: stationsFile({ KOUN: 51 }) });
@@ -108,13 +108,13 @@ test('a house is rounded before it goes upstream, shares its neighbours’ reque
   const rig = await rigAt(t, MORNING);
   await Promise.all([rig.get(URL), rig.get('/forecast?lat=35.2211&lon=-97.4412')]);
   await rig.get(URL);
-  assert.deepEqual(rig.standIn.requests.toSorted(), [
+  assert.deepEqual(rig.fakeAgency.requests.toSorted(), [
     FORECAST,
     `${GRID_PATH}/stations`,
     'api.weather.gov/points/35.22,-97.44',
   ]);
 
-  rig.standIn.replies['api.weather.gov/points/36.11,-97.44'] = failWith(500);
+  rig.fakeAgency.replies['api.weather.gov/points/36.11,-97.44'] = failWith(500);
   const failed = await rig.get('/forecast?lat=36.11&lon=-97.44');
   assert.equal(failed.statusCode, 503);
   assert.doesNotMatch(failed.body + rig.lines.join(), /36\.11/);
@@ -132,7 +132,7 @@ test('the forecast is asked for again after an hour, and the grid after a day', 
 test('a 500 is tried twice; then the saved copy serves with its age, until it is too old', async (t) => {
   const rig = await rigAt(t, MORNING);
   await rig.get(URL);
-  rig.standIn.replies[FORECAST] = failWith(500);
+  rig.fakeAgency.replies[FORECAST] = failWith(500);
   rig.now += 2 * HOUR_MS;
   const { issuedAt, days } = (await rig.get(URL)).json();
   assert.deepEqual([issuedAt, days[0].highF], [new Date(MORNING).toISOString(), 80]);
@@ -149,7 +149,7 @@ test('with no forecast the model stands in, marked; with neither it is a 503', a
     { title: 'Problem' },
     { properties: { periods: [] } },
   ]) {
-    rig.standIn.replies[FORECAST] = bad;
+    rig.fakeAgency.replies[FORECAST] = bad;
     assert.equal((await rig.get(URL)).statusCode, 503);
   }
   await rig.weather.refreshGuidance();
@@ -159,7 +159,7 @@ test('with no forecast the model stands in, marked; with neither it is a 503', a
 test('a point that the service does not cover is a 404', async (t) => {
   const rig = await rigAt(t, MORNING);
   for (const reply of [failWith(404), { properties: { gridId: null, gridX: null, gridY: null } }]) {
-    rig.standIn.replies[pointPath(HOUSE)] = reply;
+    rig.fakeAgency.replies[pointPath(HOUSE)] = reply;
     assert.equal((await rig.get(URL)).statusCode, 404);
   }
 });
@@ -188,9 +188,9 @@ test('half a pair, an error page or the wrong cycle leaves the stored guidance a
   await rig.weather.refreshGuidance();
   const next = CYCLE + 24 * HOUR_MS;
   rig.now = next + 3 * HOUR_MS;
-  Object.assign(rig.standIn.replies, bulletinReplies(next, { stations: ['KOKC'] }));
+  Object.assign(rig.fakeAgency.replies, bulletinReplies(next, { stations: ['KOKC'] }));
   for (const bad of [failWith(404), '<html>Slow down</html>', bulletinFile('nbx', CYCLE)]) {
-    rig.standIn.replies[bulletinPath('nbx', next)] = bad;
+    rig.fakeAgency.replies[bulletinPath('nbx', next)] = bad;
     await assert.rejects(rig.weather.refreshGuidance());
     assert.equal((await rig.get(URL)).json().modelStation, 'KOUN Airport');
   }

@@ -95,7 +95,7 @@ test('a bad file is reported, and the last good one stays', async (t) => {
     brokenOutline,
     noGeometry,
   ]) {
-    rig.standIn.replies[outlookPath(1, 'hail')] = bad;
+    rig.fakeAgency.replies[outlookPath(1, 'hail')] = bad;
     await assert.rejects(rig.weather.refreshOutlooks(), /^AggregateError: day1otlk_hail[^;]*$/);
     assert.equal((await rig.get(RISK)).json().probability, 30);
   }

@@ -56,7 +56,7 @@ test('a missing frame is a 404 that nobody keeps, and is looked for again after 
     assert.deepEqual([reply.statusCode, reply.headers['cache-control']], [404, 'no-store']);
   }
   assert.equal(rig.asked('n0q_'), 1);
-  Object.assign(rig.standIn.replies, today());
+  Object.assign(rig.fakeAgency.replies, today());
   rig.now += MINUTE_MS + 1;
   assert.deepEqual((await rig.get('/radar/frame?t=2024-05-21T20:00Z')).json(), { ready: true });
 });
@@ -71,7 +71,7 @@ test('a picture that is not a whole national frame is never a tile', async (t) =
   ];
   for (const [number, [picture, reason]] of bad.entries()) {
     const time = at('19:00') + number * FRAME_MS;
-    rig.standIn.replies[radarPath(time)] = picture;
+    rig.fakeAgency.replies[radarPath(time)] = picture;
     assert.equal((await rig.get(tileUrl(time))).statusCode, 404);
     assert.match(rig.lines.at(-1), reason);
   }
@@ -82,7 +82,7 @@ test('a source that fails is a 503, for tiles and for the list', async (t) => {
   const rig = await weatherRig(t, NOW, { [radarPath(at('20:00'))]: failWith(502) });
   assert.equal((await rig.get(tileUrl(NOW))).statusCode, 503);
   for (const list of [failWith(500), '<html></html>', { error: 'No scans' }]) {
-    rig.standIn.replies[RADAR_LIST_PATH] = list;
+    rig.fakeAgency.replies[RADAR_LIST_PATH] = list;
     assert.equal((await rig.get('/radar/frames')).statusCode, 503);
   }
 });
@@ -153,7 +153,7 @@ test('live frames go ahead of a full queue of replays, the newest first', async 
   const frames = live.map((time) => rig.weather.radar.prepare(time).catch(() => false));
   slow.open();
   assert.deepEqual(await Promise.all(frames.slice(2)), [true, true, true]);
-  const asked = rig.standIn.requests.slice(-3).map((path) => path.slice(-8, -4));
+  const asked = rig.fakeAgency.requests.slice(-3).map((path) => path.slice(-8, -4));
   assert.deepEqual(asked, ['1920', '1915', '1910']);
   stuck.open();
   await Promise.all([...replays, ...frames]);
@@ -202,5 +202,5 @@ test('bad parameters are named, and reach no source', async (t) => {
     const reply = await rig.get(url);
     assert.deepEqual([reply.statusCode, reply.json().message.split(' ')[0]], [400, name], url);
   }
-  assert.deepEqual(rig.standIn.requests, []);
+  assert.deepEqual(rig.fakeAgency.requests, []);
 });

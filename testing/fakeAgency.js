@@ -6,7 +6,7 @@ import { createServer } from 'node:http';
  * a Buffer, an object to send as JSON, or `(request, response) => void`. It can be changed while
  * the server runs; anything not in it is a 404.
  */
-export async function startStandIn(replies = {}) {
+export async function startFakeAgency(replies = {}) {
   const requests = [];
   const server = createServer((request, response) => {
     requests.push(request.url.slice(1));
