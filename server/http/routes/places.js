@@ -5,7 +5,7 @@ import { boolean, latitude, listOf, longitude, number, object, text } from '../s
 
 const NEAR = /^\s*(-?\d+(?:\.\d+)?)\s*,\s*(-?\d+(?:\.\d+)?)\s*$/;
 
-const place = object(
+export const placeSchema = object(
   {
     label: text,
     lat: number,
@@ -18,8 +18,21 @@ const place = object(
     pending: { ...boolean, description: 'The streets around it are downloading: ask again' },
     unchecked: { ...boolean, description: 'Its streets are not held, and not on their way' },
     sample: { ...boolean, description: "From the demo's made-up streets" },
+    unit: { ...text, description: 'The unit, the same however it was spelled: 2 for Apt 2 or #2' },
+    lossDate: { ...text, description: 'The date of loss that the text gives, as YYYY-MM-DD' },
+    claimNumber: { ...text, description: 'The claim number that the text gives' },
   },
-  ['clear', 'standIn', 'address', 'pending', 'unchecked', 'sample'],
+  [
+    'clear',
+    'standIn',
+    'address',
+    'pending',
+    'unchecked',
+    'sample',
+    'unit',
+    'lossDate',
+    'claimNumber',
+  ],
 );
 
 function readNear(near) {
@@ -43,7 +56,7 @@ export async function placesRoutes(app, { services: { places } }) {
           },
           ['near', 'retry'],
         ),
-        response: { 200: listOf(place) },
+        response: { 200: listOf(placeSchema) },
       },
       // A reply changes as soon as its streets arrive, and the query is someone's home.
       config: { cache: 'no-store' },
