@@ -22,6 +22,7 @@ export function largeReplyTurns({ atOnce, perClient, maxWaiting, waitMs, stallMs
   const underWay = new Set();
   const waiting = new Set();
   const heldBy = new Map();
+  const watched = new WeakSet();
   watchQueue('large replies', () => waiting.size);
 
   const hasRoomFor = ({ client }) =>
@@ -48,9 +49,19 @@ export function largeReplyTurns({ atOnce, perClient, maxWaiting, waitMs, stallMs
     if (next) begin(next);
   }
 
+  /** When a connection drops, a reply that was pipelined behind another never closes. */
+  function watch(socket) {
+    if (watched.has(socket)) return;
+    watched.add(socket);
+    socket.once('close', () => {
+      for (const turn of [...waiting, ...underWay]) if (turn.socket === socket) end(turn);
+    });
+  }
+
   return async (request, reply) => {
-    if (request.raw.destroyed) throw busy();
-    const turn = { client: clientOf(request.ip) };
+    const { socket } = request.raw;
+    if (socket.destroyed) throw busy();
+    const turn = { client: clientOf(request.ip), socket };
     const begun = new Promise((resolve, reject) => {
       turn.proceed = resolve;
       if (hasRoomFor(turn)) return begin(turn);
@@ -58,8 +69,8 @@ export function largeReplyTurns({ atOnce, perClient, maxWaiting, waitMs, stallMs
       waiting.add(turn);
       setTimeout(() => waiting.delete(turn) && reject(busy()), waitMs).unref();
     });
-    // When a connection drops, a request that was pipelined behind another closes but its reply does not.
-    for (const side of [request.raw, reply.raw]) side.once('close', () => end(turn));
+    reply.raw.once('close', () => end(turn));
+    watch(socket);
     await begun;
     reply.raw.setTimeout(stallMs, () => reply.raw.destroy());
   };

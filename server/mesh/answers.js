@@ -31,11 +31,11 @@ export function createAnswers(reader, { clock, dataDir, log }) {
     return known;
   }
 
-  function historyAt(point) {
+  function historyAt(point, { from, to } = {}) {
     const { held, today, coverage } = standing();
-    const { hail, unseen } = pointHistory(reader, placeKeyPoint(point));
+    const asked = [from ? dayNumberOf(from) : 0, to ? Math.min(dayNumberOf(to), today) : today];
+    const { hail, unseen } = pointHistory(reader, placeKeyPoint(point), asked);
     const days = [...hail.keys()]
-      .filter((day) => day <= today)
       .sort((a, b) => b - a)
       .map((day) => ({
         stormDay: stormDayNumbered(day),
@@ -44,8 +44,7 @@ export function createAnswers(reader, { clock, dataDir, log }) {
         preliminary: held.get(day) !== null,
       }));
     if (unseen.length === 0) return { days, ...coverage };
-    const noRadar = rangesOf(unseen.filter((day) => day <= today));
-    return { days, ...coverage, gaps: unionOf([...coverage.gaps, ...noRadar]) };
+    return { days, ...coverage, gaps: unionOf([...coverage.gaps, ...rangesOf(unseen)]) };
   }
 
   function describe(stormDay) {
@@ -60,16 +59,18 @@ export function createAnswers(reader, { clock, dataDir, log }) {
   }
 
   /** A store that can't be read is one long gap, so that the storm reports are still served. */
-  const orGap = (read, empty) => (input) => {
-    try {
-      return read(input);
-    } catch (error) {
-      if (!isStorageFault(error)) throw error;
-      const fault = explain(Object.assign(error, { file: storeFile(dataDir) }));
-      if (fault !== faultSaid) log.warn((faultSaid = fault));
-      return { ...empty, ...coverageOf(new Map(), clock()) };
-    }
-  };
+  const orGap =
+    (read, empty) =>
+    (...inputs) => {
+      try {
+        return read(...inputs);
+      } catch (error) {
+        if (!isStorageFault(error)) throw error;
+        const fault = explain(Object.assign(error, { file: storeFile(dataDir) }));
+        if (fault !== faultSaid) log.warn((faultSaid = fault));
+        return { ...empty, ...coverageOf(new Map(), clock()) };
+      }
+    };
 
   return {
     coverage: orGap(() => standing().coverage),

@@ -17,16 +17,17 @@ function blocksNear(point) {
 
 /**
  * What the store has at a point, by day number, in hundredths of an inch.
+ * @param {[number, number]} days the first and the last
  * @returns {{ hail: Map<number, { atPin: number, max1: number }>, unseen: number[] }} `unseen` are
  *   the days, in order, on which no radar saw the point's own cell
  */
-export function pointHistory(reader, point) {
+export function pointHistory(reader, point, days) {
   const [row, column] = [rowAt(point.lat), columnAt(point.lon)];
   const hail = new Map();
   const unseen = [];
   for (const [block, { rows, places }] of blocksNear(point)) {
     const pin = block === blockOf(row, column) ? placeInBlock(row, column) : -1;
-    reader.eachCellOfBlock(block, rows, (day, place, value) => {
+    reader.eachCellOfBlock(block, rows, days, (day, place, value) => {
       if (!places[place]) return;
       if (value === NO_RADAR) {
         if (place === pin) unseen.push(day);

@@ -32,7 +32,9 @@ export function openReader({ dataDir, log }) {
   const db = openReplaceable(storeFile(dataDir), openStoreFile, log);
   const version = db.prepare('PRAGMA data_version').pluck();
   const allDays = db.prepare('SELECT day, spans, sample FROM days').raw();
-  const ofBlock = db.prepare(`SELECT ${gathered('day')} FROM blocks WHERE block = ?`).raw();
+  const ofBlock = db
+    .prepare(`SELECT ${gathered('day')} FROM blocks WHERE block = ? AND day BETWEEN ? AND ?`)
+    .raw();
   const ofDay = db
     .prepare(
       `SELECT ${gathered('block')} FROM json_each(?) CROSS JOIN blocks ON block = value AND day = ?`,
@@ -59,8 +61,9 @@ export function openReader({ dataDir, log }) {
     /** Makes a function whose reads all see the store at one moment. */
     atOnce: (read) => db.transaction(read),
 
-    /** `visit(day, place, value)` for a block's cells on every day, in the `rows` that have a bit. */
-    eachCellOfBlock: (block, rows, visit) => eachGathered(ofBlock.get(block), visit, rows),
+    /** `visit(day, place, value)` for a block's cells from day `first` to `last`, in the `rows` that have a bit. */
+    eachCellOfBlock: (block, rows, [first, last], visit) =>
+      eachGathered(ofBlock.get(block, first, last), visit, rows),
 
     /** `visit(row, column, value)` for a held day's cells in the blocks that a box of cells touches. */
     eachCellOfDay(day, box, visit) {
