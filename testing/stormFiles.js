@@ -1,6 +1,6 @@
 // Storm files in the agencies' formats, from reports of our own. Every field of a report is
 // optional: `{ type, time (ISO or ms), sizeIn, windMph, lat, lon, state, county, comment,
-// recordNumber, windBasis, rating, endLat, endLon }`,
+// recordNumber, reporter, summary, windBasis, rating, endLat, endLon }`,
 // and `cells` overrides columns by name. The default is 1-inch hail in Norman.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -15,9 +15,9 @@ export const NCEI_PATH = 'www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles/'
 export const LSR_PATH = 'mesonet.agron.iastate.edu/cgi-bin/request/gis/lsr.py';
 
 const NCEI_COLUMNS =
-  'BEGIN_YEARMONTH,BEGIN_DAY,BEGIN_TIME,EVENT_ID,STATE,YEAR,EVENT_TYPE,CZ_NAME,CZ_TIMEZONE,MAGNITUDE,MAGNITUDE_TYPE,TOR_F_SCALE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EPISODE_NARRATIVE,EVENT_NARRATIVE,DATA_SOURCE';
+  'BEGIN_YEARMONTH,BEGIN_DAY,BEGIN_TIME,EVENT_ID,STATE,YEAR,EVENT_TYPE,CZ_NAME,CZ_TIMEZONE,SOURCE,MAGNITUDE,MAGNITUDE_TYPE,TOR_F_SCALE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EPISODE_NARRATIVE,EVENT_NARRATIVE,DATA_SOURCE';
 const SEARCH_PAGE_COLUMNS =
-  'EVENT_ID,CZ_NAME_STR,BEGIN_DATE,BEGIN_TIME,EVENT_TYPE,MAGNITUDE,TOR_F_SCALE,STATE_ABBR,CZ_TIMEZONE,MAGNITUDE_TYPE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EVENT_NARRATIVE';
+  'EVENT_ID,CZ_NAME_STR,BEGIN_DATE,BEGIN_TIME,EVENT_TYPE,MAGNITUDE,TOR_F_SCALE,STATE_ABBR,CZ_TIMEZONE,MAGNITUDE_TYPE,SOURCE,BEGIN_LAT,BEGIN_LON,END_LAT,END_LON,EVENT_NARRATIVE,EPISODE_NARRATIVE';
 const LSR_COLUMNS =
   'VALID,VALID2,LAT,LON,MAG,WFO,TYPECODE,TYPETEXT,CITY,COUNTY,STATE,SOURCE,REMARK,UGC,UGCNAME,QUALIFIER';
 const NCEI_TYPES = { hail: 'Hail', wind: 'Thunderstorm Wind', tornado: 'Tornado' };
@@ -68,6 +68,8 @@ function nceiRow(given, index) {
     BEGIN_LON: report.lon,
     END_LAT: report.endLat,
     END_LON: report.endLon,
+    SOURCE: report.reporter,
+    EPISODE_NARRATIVE: report.summary,
     EVENT_NARRATIVE: report.comment,
     DATA_SOURCE: 'CSV',
     ...report.cells,
@@ -100,7 +102,7 @@ function lsrRow(given) {
     CITY: 'Norman',
     COUNTY: report.county,
     STATE: report.state,
-    SOURCE: 'Public',
+    SOURCE: report.reporter ?? 'Public',
     REMARK: report.comment.replaceAll(',', '_'),
     QUALIFIER: { measured: 'M', estimated: 'E' }[report.windBasis],
     ...report.cells,

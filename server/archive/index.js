@@ -95,10 +95,16 @@ export function openArchive(surroundings) {
     reportsBetween: reader.reportsBetween,
 
     /** `{ rows, coverage, windDays, nearestHail }` at a point, to be written by `jsonObject`. */
-    history(point) {
-      const found = reader.history(point);
+    history(point, period) {
+      const found = reader.history(point, period);
       if (!found) throw nothingToServe();
       return found;
+    },
+
+    /** `{ summaries, nearestHail, coverage }` of one storm day at a point, likewise. */
+    dayAround(point, stormDay) {
+      refuseIfEmpty();
+      return reader.dayAround(point, stormDay);
     },
 
     searchReports(filter) {

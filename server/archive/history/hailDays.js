@@ -7,8 +7,7 @@ function sightingsAt(grid, slots, recordsOf, point) {
   return slots.map((slot, at) => sightingOf(records[at], point, spotAt(grid, slot)));
 }
 
-function daysIn({ hail, hailRingsAround, preliminary }, recordsOf, point) {
-  const days = hailRingsAround(point.lat, point.lon);
+function rowsOf({ hail, preliminary }, days, recordsOf, point) {
   const sightings = sightingsAt(
     hail,
     days.flatMap(({ slots }) => slots),
@@ -25,12 +24,16 @@ function daysIn({ hail, hailRingsAround, preliminary }, recordsOf, point) {
   }));
 }
 
-/** The storm days with hail within 5 miles, newest first. */
-export const hailDays = ({ layers, recordsOf }, point) =>
-  layers
-    .flatMap((layer) => daysIn(layer, recordsOf, point))
+/** The wanted storm days with hail within 5 miles, newest first, and whether any day at all has. */
+export function hailDays({ layers, recordsOf }, point, isWanted) {
+  const found = layers.map(({ hailRingsAround }) => hailRingsAround(point.lat, point.lon));
+  const rows = found
+    .map((days) => days.filter(({ day }) => isWanted(day)))
+    .flatMap((days, at) => rowsOf(layers[at], days, recordsOf, point))
     .sort((a, b) => (a.stormDay < b.stormDay ? 1 : -1))
     .map(jsonObject);
+  return { rows, hasHail: found.some((days) => days.length > 0) };
+}
 
 /** Null only if the archive holds no hail at all. */
 export function nearestHail({ layers, recordsOf }, point) {

@@ -7,11 +7,13 @@ import { TRACK_STEP_MI, nearestOnTrack } from './tracks.js';
 const REACH_MI = RINGS_MI.at(-1);
 
 /** A track has many points in its grid, and may come a little nearer than any of them. */
-function candidatesAround(layers, point) {
-  const found = layers.flatMap(({ wind, tornado }) => [
-    ...pointsWithin(wind, point, REACH_MI),
-    ...pointsWithin(tornado, point, REACH_MI + TRACK_STEP_MI),
-  ]);
+function candidatesAround(layers, point, isWanted) {
+  const found = layers
+    .flatMap(({ wind, tornado }) => [
+      ...pointsWithin(wind, point, REACH_MI),
+      ...pointsWithin(tornado, point, REACH_MI + TRACK_STEP_MI),
+    ])
+    .filter(({ grid, slot }) => isWanted(grid.days[slot]));
   return new Map(found.map(({ grid, slot }) => [grid.rowIds[slot], grid.days[slot]]));
 }
 
@@ -40,8 +42,8 @@ function dayOf([day, sightings]) {
 }
 
 /** The storm days with a wind report or a tornado's track within 5 miles, newest first. */
-export function windDays({ layers, detailsOf }, point) {
-  const dayByRowId = candidatesAround(layers, point);
+export function windDays({ layers, detailsOf }, point, isWanted) {
+  const dayByRowId = candidatesAround(layers, point, isWanted);
   const details = detailsOf([...dayByRowId.keys()]);
   const days = new Map();
   [...dayByRowId.values()].forEach((day, at) => {

@@ -22,13 +22,14 @@ export function loadSample({ dataDir, now }) {
     const today = stormDayOf(now);
     const since = ledger.sampleSince ?? today;
     const firstPreliminary = addDays(since, -PRELIMINARY_DAYS);
-    if (!ledger.sample) {
+    // A new format that keeps more of a report asks for every year again, and so for these.
+    const isIntact = ledger.years.get(FIRST_YEAR)?.intact;
+    if (!isIntact) {
       db.prepare('UPDATE archive SET sample_since = ?').run(since);
       const dates = [{ from: FIRST_STORM_DAY, to: firstPreliminary }];
-      recordFinalYear(db, { year: FIRST_YEAR, dates });
+      recordFinalYear(db, { year: FIRST_YEAR, dates, intact: true });
     }
-    const from =
-      ledger.sample && !ledger.lacksTracks ? stormDayOf(ledger.updatedAt) : FIRST_STORM_DAY;
+    const from = isIntact ? stormDayOf(ledger.updatedAt) : FIRST_STORM_DAY;
     const days = [...eachDay({ from, to: today })];
     const reportsOn = (day) =>
       sampleReports(day, since, day >= firstPreliminary).filter(({ time }) => time <= now);

@@ -28,7 +28,12 @@ const REGIONS = [
 ].map(([lat, lon, peakDay]) => ({ lat, lon, peakDay }));
 
 const SIZES = [0.75, 0.88, 1, 1, 1, 1.25, 1.5, 1.75, 1.75, 2, 2.5, 2.75, 3, 4];
-const WITNESSES = ['A trained spotter', 'A resident', 'An emergency manager', 'A storm chaser'];
+const WITNESSES = [
+  ['Trained Spotter', 'A trained spotter'],
+  ['Public', 'A resident'],
+  ['Emergency Manager', 'An emergency manager'],
+  ['Storm Chaser', 'A storm chaser'],
+];
 const DAMAGE = [
   'Large tree limbs were blown down',
   'Power lines were down',
@@ -64,7 +69,7 @@ const moved = ({ lat, lon }, northMi, eastMi) => ({
 
 function observation(random, strength, mustBeHail) {
   const kind = mustBeHail ? 0 : random();
-  const none = { sizeIn: null, windMph: null };
+  const none = { sizeIn: null, windMph: null, reporter: 'Emergency Manager' };
   if (kind > 0.97)
     return { ...none, type: 'tornado', comment: 'A brief tornado crossed open fields.' };
   if (kind > 0.7) {
@@ -72,8 +77,22 @@ function observation(random, strength, mustBeHail) {
     return { ...none, type: 'wind', windMph, comment: `${pick(random, DAMAGE)}.` };
   }
   const sizeIn = SIZES[Math.floor(strength * (0.3 + 0.7 * random()) * SIZES.length)];
-  const seen = `${pick(random, WITNESSES)} reported hail of ${everydayName(sizeIn)} size.`;
-  return { ...none, type: 'hail', sizeIn, comment: random() < 0.6 ? seen : '' };
+  const [reporter, witness] = pick(random, WITNESSES);
+  const seen = `${witness} reported hail of ${everydayName(sizeIn)} size.`;
+  return { ...none, type: 'hail', sizeIn, reporter, comment: random() < 0.6 ? seen : '' };
+}
+
+function summaryOf(reports) {
+  const largest = Math.max(...reports.map(({ sizeIn }) => sizeIn));
+  const has = (type) => reports.some((report) => report.type === type);
+  return [
+    'Thunderstorms formed along a front in warm, humid air and moved east.',
+    `The strongest dropped hail of ${everydayName(largest)} size.`,
+    has('wind') && 'Gusts did damage along its path.',
+    has('tornado') && 'It also produced a brief tornado.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Reports along a track through `centre`, where there is always hail. One storm in six is at night. */
@@ -95,7 +114,8 @@ function swath(random, stormDay, centre) {
       reports.push({ ...spot, time: time + 4 * MINUTE_MS, ...observation(random, strength, true) });
     }
   }
-  return reports;
+  const summary = summaryOf(reports);
+  return reports.map((report) => ({ ...report, summary }));
 }
 
 function stormCentres(random, stormDay, sampleSince) {
@@ -140,6 +160,7 @@ export function sampleReports(stormDay, sampleSince, preliminary = false) {
       if (!state) return [];
       const id = `sample-${stormDay}-${index}`;
       const origin = { id, county, state, source: 'sample', preliminary, recordNumber: null };
-      return [{ ...report, ...origin, ...windDetails(random, report, preliminary) }];
+      const summary = preliminary ? null : report.summary;
+      return [{ ...report, ...origin, summary, ...windDetails(random, report, preliminary) }];
     });
 }

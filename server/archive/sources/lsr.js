@@ -68,7 +68,7 @@ function rowOf(cell) {
     typeText,
     office: cell('WFO').toUpperCase(),
     place: cell('CITY').toUpperCase(),
-    reporter: cell('SOURCE').toUpperCase(),
+    reporter: cell('SOURCE') || null,
   };
 }
 

@@ -79,11 +79,11 @@ test("a zone's code is no county, and a county's code gives its name", async () 
 });
 
 const COMMAS = [
-  [{ CITY: 'Norman, East' }, ['NORMAN, EAST', 'Cleveland', 'PUBLIC']],
-  [{ CITY: 'Norman,OK' }, ['NORMAN,OK', 'Cleveland', 'PUBLIC']],
-  [{ COUNTY: 'Cleveland, East' }, ['NORMAN', 'Cleveland, East', 'PUBLIC']],
-  [{ COUNTY: 'Cleveland,East' }, ['NORMAN', 'Cleveland,East', 'PUBLIC']],
-  [{ SOURCE: 'Fire,EMS' }, ['NORMAN', 'Cleveland', 'FIRE,EMS']],
+  [{ CITY: 'Norman, East' }, ['NORMAN, EAST', 'Cleveland', 'Public']],
+  [{ CITY: 'Norman,OK' }, ['NORMAN,OK', 'Cleveland', 'Public']],
+  [{ COUNTY: 'Cleveland, East' }, ['NORMAN', 'Cleveland, East', 'Public']],
+  [{ COUNTY: 'Cleveland,East' }, ['NORMAN', 'Cleveland,East', 'Public']],
+  [{ SOURCE: 'Fire,EMS' }, ['NORMAN', 'Cleveland', 'Fire,EMS']],
   [{ CITY: 'A, B', COUNTY: 'C, D', SOURCE: 'E, F' }, ['A, B', 'C, D', 'E, F']],
 ];
 test('a comma in a place, a county or a source moves no other value', async () => {

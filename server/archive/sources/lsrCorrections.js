@@ -16,6 +16,7 @@ const REACH_MS = CORRECTION_REACH_DAYS * 24 * HOUR_MS;
 export const timesCorrected = ({ comment }) =>
   CORRECTION.test(comment) ? comment.match(PREFIX).length : 0;
 
+const reporterOf = ({ reporter }) => (reporter ?? '').toUpperCase();
 const placeKeyOf = (text) => text.split('.')[0].slice(0, PLACE_LETTERS);
 
 /** The row that a correction must mean. In doubt there is none: a true report is worth more. */
@@ -36,7 +37,7 @@ function meantBy(correction, rowsByPlace) {
       apart(row) <= REACH_MS &&
       typeWords.startsWith(row.typeText) &&
       rest.startsWith(row.place) &&
-      (row.reporter === correction.reporter || sameRemark(row)) &&
+      (reporterOf(row) === reporterOf(correction) || sameRemark(row)) &&
       (row.state === correction.state || (row.office && row.office === correction.office)) &&
       timesCorrected(row) === timesCorrected(correction) - 1 &&
       !(wasMistimed && sameMinute(row)) &&

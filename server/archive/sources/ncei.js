@@ -66,13 +66,28 @@ function windDetailsOf({ type, windMph }, cell) {
   };
 }
 
+/** A cell is a slice of the file's text, and would keep all of that in memory. */
+const copyOf = (cell) => Buffer.from(cell).toString();
+
+/** Gives one copy of a cell to all the rows that repeat it, and null for an empty one. */
+function sharedCopies() {
+  const copies = new Map();
+  return (cell) => {
+    if (!cell) return null;
+    const copy = copies.get(cell) ?? copyOf(cell);
+    copies.set(copy, copy);
+    return copy;
+  };
+}
+
 // Object.assign, because a spread is several times slower here.
-const reportOf = (layout, row, cell) =>
+const reportOf = (layout, row, cell, shared) =>
   Object.assign(row, windDetailsOf(row, cell), {
     id: `ncei-${row.year}-${row.recordNumber}`,
     county: countyName(cell(layout.countyColumn), row.state),
-    // A copy: a cell is a slice of the file's text, and would keep all of that in memory.
-    comment: Buffer.from(cell('EVENT_NARRATIVE')).toString(),
+    comment: copyOf(cell('EVENT_NARRATIVE')),
+    reporter: shared(cell('SOURCE')),
+    summary: shared(cell('EPISODE_NARRATIVE')),
     source: 'NCEI',
     preliminary: false,
   });
@@ -124,6 +139,7 @@ export async function readNcei(file, now) {
   let rowCount = 0;
   const years = new Map();
   const seen = new Map();
+  const shared = sharedCopies();
   const skipped = skippedRows();
 
   function keep(report, { reports }, line) {
@@ -151,7 +167,7 @@ export async function readNcei(file, now) {
     if (problem) return skipped.addUnreadable(line, problem);
     skipped.checkNumbers(line, row, ['BEGIN_LAT', 'BEGIN_LON', 'MAGNITUDE'].map(cell));
     const flaw = flawOf(row, now);
-    return flaw ? skipped.add(flaw) : keep(reportOf(layout, row, cell), year, line);
+    return flaw ? skipped.add(flaw) : keep(reportOf(layout, row, cell, shared), year, line);
   });
   skipped.refuseIfMisread(seen.size);
   return { years: [...years.values()], skipped, fromSearchPage: layout.fromSearchPage, rowCount };

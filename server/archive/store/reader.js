@@ -3,34 +3,20 @@ import { stormDayOf } from '../../../core/stormDay.js';
 import { withFileInErrors } from '../../database.js';
 import { jsonList } from '../../jsonText.js';
 import { coverageOf } from '../coverage.js';
+import { dayAround } from '../history/dayAround.js';
 import { hailDays, nearestHail } from '../history/hailDays.js';
+import { dayFilter } from '../history/sightings.js';
 import { windDays } from '../history/windDays.js';
 import { readLayers, storeMissingDayPoints } from './dayPoints.js';
+import { historyReaders } from './historyReaders.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
-
-const BY_ROW_ID = 'FROM json_each(?) AS ids CROSS JOIN reports ON row_id = ids.value';
-
-/** The stored JSON of the reports with these row ids, in the same order. */
-export function recordReader(db) {
-  const select = db.prepare(`SELECT record ${BY_ROW_ID}`).pluck();
-  return (rowIds) => select.all(JSON.stringify(rowIds));
-}
-
-function windDetailReader(db) {
-  const select = db
-    .prepare(
-      `SELECT record, reports.type, wind_mph, lat, lon, wind_basis, rating, end_lat, end_lon ${BY_ROW_ID}`,
-    )
-    .raw();
-  return (rowIds) => select.all(JSON.stringify(rowIds));
-}
 
 /** The request thread's view of the archive. Once open it never writes, so it waits for no import. */
 export function openReader({ dataDir, clock, loading }) {
   const db = openArchiveDatabase(dataDir);
   withFileInErrors(db.name, storeMissingDayPoints)(db);
   const dataVersion = db.prepare('PRAGMA data_version').pluck();
-  const readers = { recordsOf: recordReader(db), detailsOf: windDetailReader(db) };
+  const readers = historyReaders(db);
   const newestDays = db.prepare(`
     SELECT storm_day AS date, report_count AS reportCount, max_hail_in AS maxHailIn, states
     FROM storm_days WHERE storm_day <= ? ORDER BY storm_day DESC LIMIT ?`);
@@ -59,17 +45,18 @@ export function openReader({ dataDir, clock, loading }) {
   }
 
   /** Undefined where a few days of the feed are all there is: too little to call a history empty. */
-  function history(point) {
+  function history(point, period) {
     const { revision } = ledger();
     if (index.revision !== revision)
       index = { revision, layers: readLayers(db, index.layers), ...readers };
-    const rows = hailDays(index, point);
-    if (!rows.length && !ledger().hasFinal) return undefined;
+    const isWanted = dayFilter(period);
+    const { rows, hasHail } = hailDays(index, point, isWanted);
+    if (!hasHail && !ledger().hasFinal) return undefined;
     return {
       rows: jsonList(rows),
       coverage: coverage(),
-      windDays: jsonList(windDays(index, point)),
-      nearestHail: rows.length ? null : nearestHail(index, point),
+      windDays: jsonList(windDays(index, point, isWanted)),
+      nearestHail: hasHail ? null : nearestHail(index, point),
     };
   }
 
@@ -81,6 +68,11 @@ export function openReader({ dataDir, clock, loading }) {
     coverage: withFileInErrors(db.name, coverage),
 
     history: inOneView(history),
+
+    dayAround: inOneView((point, stormDay) => ({
+      ...dayAround(readers, point, stormDay),
+      coverage: coverage(),
+    })),
 
     stormDays: inOneView((limit) => ({
       days: newestDays

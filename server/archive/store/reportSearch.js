@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../../core/dates.js';
 import { withCommas } from '../../../core/units.js';
 import { Refusal, explain, isStorageFault } from '../../errors.js';
 import { coverageOf } from '../coverage.js';
-import { recordReader } from './reader.js';
+import { recordReader } from './historyReaders.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
 const MAX_REPORTS = 50_000;

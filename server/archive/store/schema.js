@@ -86,6 +86,15 @@ const MIGRATIONS = [
   );
   CREATE INDEX day_points_by_source ON day_points (preliminary);
   `,
+  `
+  ALTER TABLE reports ADD reporter TEXT;
+  ALTER TABLE reports ADD summary_id INTEGER;
+  UPDATE final_years SET intact = 0;
+
+  -- A forecast office's account of a whole storm, which its reports share.
+  CREATE TABLE summaries (summary_id INTEGER PRIMARY KEY, storm_day TEXT NOT NULL, text TEXT NOT NULL);
+  CREATE INDEX summaries_by_day ON summaries (storm_day);
+  `,
 ];
 
 export const openArchiveDatabase = (dataDir) =>

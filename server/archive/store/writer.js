@@ -3,6 +3,7 @@ import { stormDayOf } from '../../../core/stormDay.js';
 import { stormDayEnd } from '../coverage.js';
 import { storeDayPoints } from './dayPoints.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
+import { dropUnusedSummaries, summaryKeeper } from './summaries.js';
 
 /** A report as it is served: the StormReport of the API. */
 function recordOf(report) {
@@ -40,14 +41,15 @@ export function prepareForStore(reports) {
 /** Changes reports, and notes the storm days on which anything differs. */
 function reportEditor(db, changedDays) {
   const erase = db.prepare('DELETE FROM reports WHERE id = ? RETURNING storm_day').pluck();
-  const isHeld = db.prepare(`
-    SELECT 1 FROM reports WHERE id = ?
-      AND (record, wind_basis, rating, end_lat, end_lon, lacks_track) IS (?, ?, ?, ?, ?, ?)`);
+  const details = 'record, wind_basis, rating, end_lat, end_lon, lacks_track, reporter, summary_id';
+  const isHeld = db.prepare(
+    `SELECT 1 FROM reports WHERE id = ? AND (${details}) IS (?, ?, ?, ?, ?, ?, ?, ?)`,
+  );
   const insertIfNew = db.prepare(`
     INSERT INTO reports
-      (id, preliminary, served, storm_day, time, type, state, size_in, wind_mph, lat, lon,
-       record, wind_basis, rating, end_lat, end_lon, lacks_track)
-    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`);
+      (id, preliminary, served, storm_day, time, type, state, size_in, wind_mph, lat, lon, ${details})
+    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`);
+  const summaryIdOf = summaryKeeper(db);
 
   function add(reports) {
     for (const report of inStoringOrder(reports)) {
@@ -66,7 +68,8 @@ function reportEditor(db, changedDays) {
         lat,
         lon,
       ];
-      const served = [record, windBasis, rating, endLat, endLon, Number(lacksTrack)];
+      const wind = [windBasis, rating, endLat, endLon, Number(lacksTrack)];
+      const served = [record, ...wind, report.reporter, summaryIdOf(report)];
       const insert = () => insertIfNew.run(...searched, ...served).changes;
       if (!insert()) {
         if (isHeld.get(id, ...served)) continue;
@@ -149,6 +152,7 @@ export function changeArchive(dataDir, now, change) {
     if (changedDays.size) {
       settleDays(db, changedDays);
       storeDayPoints(db, changedDays);
+      dropUnusedSummaries(db, changedDays);
       db.prepare('UPDATE archive SET revision = revision + 1, updated_at = ?').run(now);
     }
     return result;

@@ -33,7 +33,12 @@ const reportFields = {
   recordNumber: nullable(text),
 };
 
-const nearbyFields = { ...reportFields, distanceMi: number, bearingDeg: number };
+const nearbyFields = {
+  ...reportFields,
+  reporter: nullable({ ...text, description: 'Who reported it, as the source writes it' }),
+  distanceMi: number,
+  bearingDeg: number,
+};
 
 const historyRow = object({
   stormDay: date,
@@ -90,6 +95,11 @@ export const historyReply = object({
   nearestHail: nullable(object(nearbyFields)),
   zone: { ...text, description: 'The IANA time zone at the point' },
   locality: object({ town: text, county: text, state: text }),
+});
+export const historyDayReply = object({
+  summaries: listOf(text),
+  nearestHail: nullable(object(nearbyFields)),
+  coverage,
 });
 export const reportsReply = object({ reports: listOf(object(reportFields)), coverage });
 export const tooManyReply = object({ message: text, count: integer });

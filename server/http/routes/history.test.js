@@ -11,8 +11,9 @@ import {
   milesNorthOf,
   nceiCsv,
   nceiFileName,
+  searchPageCsv,
 } from '../../../testing/stormFiles.js';
-import { historyReply } from './archiveSchemas.js';
+import { historyDayReply, historyReply } from './archiveSchemas.js';
 
 async function holding(t, reports) {
   const made = await archiveTest(t);
@@ -155,4 +156,69 @@ test('a history names its place and zone, and a point outside the coverage is a 
   for (const query of ['lat=43.65&lon=-79.38', 'lat=27&lon=-90']) {
     assert.equal((await app.inject(`/history?${query}`)).statusCode, 404);
   }
+});
+
+test('each report says who made it, as its source writes that', async (t) => {
+  const { history, load } = await holding(t, [
+    { reporter: 'Trained Spotter' },
+    { ...away(1, 1) },
+    { type: 'wind', reporter: 'A "mesonet" }' },
+  ]);
+  const june = { time: '2024-06-03T22:00Z', recordNumber: 9, reporter: 'CoCoRaHS' };
+  await load('page.csv', searchPageCsv([june]));
+  await load('lsr.csv', lsrCsv([{ time: '2024-07-01T22:00Z', reporter: 'Emergency Mngr' }]));
+  const { rows, windDays } = await history();
+  assert.deepEqual(
+    [...rows, ...windDays].flatMap(({ reports }) => reports.map(({ reporter }) => reporter)),
+    ['Emergency Mngr', 'CoCoRaHS', 'Trained Spotter', null, 'A "mesonet" }'],
+  );
+});
+
+const dayPath = (day, { lat, lon } = NORMAN) => `/history/day?lat=${lat}&lon=${lon}&day=${day}`;
+
+test("a day has each summary of its reports within 5 miles once, hail's first", async (t) => {
+  const track = { ...milesNorthOf(NORMAN, -40), endLat: NORMAN.lat, endLon: NORMAN.lon };
+  const { get } = await holding(t, [
+    { type: 'tornado', ...track, summary: 'A long track.' },
+    { ...away(3, 1), summary: 'A second storm.' },
+    ...[1, 2].map((miles) => ({ ...away(miles, 1), summary: 'Hail, "wind"\nand rain.' })),
+    away(0.5, 1),
+    { ...away(5.01, 1), summary: 'Too far.' },
+    { time: '2024-05-04T22:00Z', summary: 'Another day.' },
+  ]);
+  const reply = await get(dayPath('2024-05-03'));
+  assertFits(historyDayReply, reply);
+  assert.deepEqual(
+    [reply.summaries, reply.nearestHail],
+    [['Hail, "wind"\nand rain.', 'A second storm.', 'A long track.'], null],
+  );
+});
+
+test("a day with no hail in the rings has that day's nearest, up to 25 miles", async (t) => {
+  const east = (degrees) => ({ lon: NORMAN.lon + degrees });
+  const { get } = await holding(t, [
+    ...[away(6.4, 1), away(6.4, 1.5), away(-7, 3), { type: 'wind' }],
+    { time: '2024-05-04T22:00Z', ...east(0.44) },
+    { time: '2024-05-05T22:00Z', ...east(0.445) },
+    { time: '2024-05-06T22:00Z', sizeIn: 'UNK' },
+    { time: '2024-05-06T22:00Z', ...away(6, 1) },
+  ]);
+  const nearestOn = async (day) => {
+    const reply = await get(dayPath(`2024-05-0${day}`));
+    assertFits(historyDayReply, reply);
+    const { nearestHail } = reply;
+    return nearestHail && `${nearestHail.sizeIn} at ${nearestHail.distanceMi.toFixed(1)}`;
+  };
+  const found = await Promise.all([3, 4, 5, 6, 7].map(nearestOn));
+  assert.deepEqual(found, ['1.5 at 6.4', '1 at 24.8', null, null, null]);
+});
+
+test('a day that is no storm day is refused, and so is an empty archive', async (t) => {
+  const { app } = await archiveTest(t);
+  for (const day of ['', '2024-02-30', '5/3/2024', '2014-12-30', '2024-09-11']) {
+    const reply = await app.inject(dayPath(day));
+    assert.deepEqual([reply.statusCode, reply.json().message.slice(0, 4)], [400, 'day ']);
+  }
+  assert.equal((await app.inject(dayPath('2024-05-03', { lat: 27, lon: -90 }))).statusCode, 404);
+  assert.equal((await app.inject(dayPath('2024-05-03'))).statusCode, 503);
 });
