@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { AREA_TOGGLES } from '../core/alerts/areas.js';
 import { openAlerts } from '../server/alerts/index.js';
-import { openPlaces } from '../server/places/index.js';
 import { WARNINGS_PATH, alertsReply } from '../server/sample/alertFiles.js';
 import { createUpstream } from '../server/upstream.js';
 import { openWeather } from '../server/weather/index.js';
@@ -12,7 +11,6 @@ import { tempDir } from './tempDir.js';
 export const FAR_FUTURE = '2099-01-01T00:00:00.000Z';
 
 const quiet = { info() {}, warn() {} };
-let places;
 
 /** An area with the named toggles on; with all four if none is named. */
 export const areaWith = (officeCode, fields, createdAt = '2024-01-01T00:00:00.000Z') => ({
@@ -34,7 +32,6 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
     upstream: createUpstream({ mirror: fakeAgency.url, limits: { retries: 0 } }),
     log: quiet,
   };
-  places ??= openPlaces({ ...surroundings, upstream: createUpstream({ offline: true }) });
   const archive = {
     isSample: () => world.isSample,
     coverage: () => ({ gaps: world.gaps }),
@@ -49,7 +46,7 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
     officeAt: realWeather.officeAt,
     hailOutlookFor: (stormDay) => world.outlooks[stormDay] ?? null,
   };
-  const open = () => openAlerts(surroundings, { archive, places, weather });
+  const open = () => openAlerts(surroundings, { archive, weather });
 
   const rig = {
     world,

@@ -1,4 +1,4 @@
-import { areaPoint, subscriptionOf } from '../../core/alerts/areas.js';
+import { officeQueryOf, subscriptionOf } from '../../core/alerts/areas.js';
 import { request } from './client';
 
 const bearing = (secret) => ({ headers: { Authorization: `Bearer ${secret}` } });
@@ -7,7 +7,7 @@ export const checkWarnings = (officeCodes, signal) =>
   request('/alerts/check', { params: { areas: officeCodes }, signal });
 
 export const findOfficeCodes = async (place) =>
-  (await request('/offices', { params: areaPoint(place) })).officeCodes;
+  (await request('/offices', { params: officeQueryOf(place) })).officeCodes;
 
 export const putInstall = (installId, data) =>
   request('/install', { method: 'PUT', data, ...bearing(installId) });

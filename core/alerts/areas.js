@@ -39,6 +39,16 @@ export const areaPoint = ({ lat, lon }) => ({
   lon: Number(lon.toFixed(2)),
 });
 
+/** What finds a place's office. A ZIP or a town is named too, since its own county decides. */
+export function officeQueryOf(place) {
+  const { label, precision } = place;
+  return {
+    ...areaPoint(place),
+    ...(precision === 'zip' && { zip: label.slice(-5) }),
+    ...(precision === 'city' && { town: label.split(', ')[0], state: label.slice(-2) }),
+  };
+}
+
 /** Lists of areas are oldest first; a new one is the youngest even if the clock was set back. */
 export function withArea(areas, { officeCode, name, point }, now) {
   if (areas.some((area) => area.officeCode === officeCode)) return areas;

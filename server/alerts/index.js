@@ -4,7 +4,7 @@ import { openCountyTable } from './countyTable.js';
 import { createInstalls } from './installs.js';
 import { createMailbox } from './mailbox.js';
 import { sendNews } from './news.js';
-import { createOfficeFinder } from './officeFinder.js';
+import { countyOf, createOfficeFinder } from './officeFinder.js';
 import { sendOutlooks } from './outlookMessages.js';
 import { sendDigests, sendSummaries } from './reportMessages.js';
 import { lockStore, openAlertsStore } from './store.js';
@@ -35,7 +35,7 @@ export function openAlerts(surroundings, services) {
   async function officesAt(point) {
     const offices = await finder.officesAt(point);
     if (offices.length > 0) return offices;
-    if (services.places.localityAt(point)) {
+    if (countyOf(point)) {
       throw unavailable('The list of offices for that county is not ready yet.');
     }
     throw notFound('lat and lon are outside the lower 48 states and DC');

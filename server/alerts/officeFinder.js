@@ -3,6 +3,8 @@ import { OFFICES } from '../../core/alerts/offices.js';
 import { distanceMi } from '../../core/geo.js';
 import { polygonsContain } from '../../core/polygons.js';
 import { Refusal } from '../errors.js';
+import { isPlanningRegion } from '../places/gazetteer/counties.js';
+import { loadGazetteer } from '../places/gazetteer/index.js';
 
 const OUTLINE_STEP_MI = 1;
 
@@ -21,11 +23,19 @@ function* pointsAlong(ring) {
   }
 }
 
+/** The outlines are rough, so a ZIP or a town that comes with the point is surer of its county. */
+export function countyOf({ zip, town, state, lat, lon }) {
+  const { zipWithCode, townNamed, localityAt } = loadGazetteer();
+  const named = zip ? zipWithCode(zip) : town && townNamed(town, state, { lat, lon });
+  if (!named) return localityAt({ lat, lon })?.countyFips;
+  return isPlanningRegion(named.county) ? named.postalTown.county : named.county;
+}
+
 /** Places points and regions in forecast offices, by way of their counties. */
 export function createOfficeFinder(services, countyTable) {
   function officesOfCountyAt(point) {
-    const locality = services.places.localityAt(point);
-    return locality ? countyTable.officesOf(locality.countyFips) : [];
+    const county = countyOf(point);
+    return county ? countyTable.officesOf(county) : [];
   }
 
   /**

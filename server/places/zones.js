@@ -68,6 +68,13 @@ const NAMESAKES = [
   [/\/Boise/, MOUNTAIN],
 ];
 
+const CANADA = 'Vancouver|Creston|Edmonton|Swift_Current|Regina|Winnipeg|Atikokan|Toronto|Moncton';
+const MEXICO = 'Tijuana|Hermosillo|Ciudad_Juarez|Chihuahua|Ojinaga|Matamoros|Monterrey';
+const ACROSS_THE_BORDER = new RegExp(`/(${CANADA}|${MEXICO})$`);
+
+/** Whether the map of zones puts a point in Canada or Mexico, as it does some of our own towns. */
+export const hasForeignZone = ({ lat, lon }) => ACROSS_THE_BORDER.test(lookUpZone(lat, lon));
+
 function zonesIn({ state, county }) {
   const main = STATE_BY_CODE.get(state).zone;
   const [second, wholly, partly] = SECOND_ZONES[state] ?? [];

@@ -9,6 +9,12 @@ const officeList = {
   description: 'Forecast office codes, comma-separated',
 };
 
+const placeNames = {
+  zip: { ...text, pattern: '^\\d{5}$', description: 'The ZIP code that the point stands for' },
+  town: { ...text, maxLength: 100, description: 'Or the town, as /geocode names it' },
+  state: { ...text, maxLength: 2, description: "That town's state" },
+};
+
 const warning = object({
   id: text,
   areaId: text,
@@ -45,7 +51,7 @@ export async function alertsRoutes(app, { services, rateLimit }) {
     {
       schema: {
         summary: "A point's forecast office, or all that share its county if that is not known",
-        querystring: object(pointQuery),
+        querystring: object({ ...pointQuery, ...placeNames }, Object.keys(placeNames)),
         response: { 200: object({ officeCodes: listOf(text) }) },
       },
     },

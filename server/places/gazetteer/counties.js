@@ -4,6 +4,12 @@ import { polygonsContain, polygonsOf } from '../../../core/polygons.js';
 import { stateOfCounty } from '../../../core/states.js';
 import { loadOnce } from './sources.js';
 
+/** How far an outline may be from the true line. */
+export const OUTLINE_ERROR_MI = 1;
+
+/** Connecticut's ZIPs and streets go by these. The outlines and the weather go by its old counties. */
+export const isPlanningRegion = (fips) => fips.startsWith('091');
+
 function toCounty({ id, properties, geometry }) {
   const polygons = polygonsOf(geometry);
   const corners = polygons.flat(2);
@@ -44,7 +50,7 @@ function milesTo({ outline }, point) {
   return polygonsContain(polygons, point) ? 0 : milesToOutline(polygons, point);
 }
 
-/** The counties of the lower 48 and DC, with outlines that are good to about a mile. */
+/** The counties of the lower 48 and DC, with rough outlines. */
 export function readCounties() {
   const atlas = loadOnce('us-atlas/counties-10m.json');
   return atlas.objects.counties.geometries

@@ -1,4 +1,5 @@
 import { distanceMi, isInCoverageBox } from '../../../core/geo.js';
+import { hasForeignZone } from '../zones.js';
 import { countiesAround } from './counties.js';
 import { indexCounties } from './countyNames.js';
 import { indexByLocation, leastBy } from './grid.js';
@@ -14,7 +15,17 @@ const FAR_ISLANDS = [
   { lat: 42.982, lon: -70.613 },
 ];
 const FAR_ISLAND_MI = 15;
+// Toward Canada and Mexico they cut off less: the riverfront of Calais, Maine, by 0.3 miles.
+const BORDER_MI = 0.35;
 const TOWN_REACH_MI = [20, 150];
+const SAME_TOWN_MI = 5;
+
+/** How far outside the outlines a point may lie, and still be in the country. */
+function marginAt(point) {
+  if (hasForeignZone(point)) return BORDER_MI;
+  const isFarOut = FAR_ISLANDS.some((island) => distanceMi(island, point) <= SHORE_MI);
+  return isFarOut ? FAR_ISLAND_MI : SHORE_MI;
+}
 
 function open() {
   const { counties, towns, zips, names } = loadTables();
@@ -41,9 +52,7 @@ function open() {
 
   /** The town and county at a point; null outside the lower 48 and DC. */
   function localityAt(point) {
-    const isFarOut = FAR_ISLANDS.some((island) => distanceMi(island, point) <= SHORE_MI);
-    const reach = isFarOut ? FAR_ISLAND_MI : SHORE_MI;
-    const [county] = isInCoverageBox(point) ? countiesAround(counties, point, reach) : [];
+    const [county] = isInCoverageBox(point) ? countiesAround(counties, point, marginAt(point)) : [];
     if (!county) return null;
     const { name, state } = nearestTown(point, county.state);
     return {
@@ -64,6 +73,8 @@ function open() {
     countiesNamed: (key) => countiesByName.get(key),
     zipWithCode: (code) => zipIndex.first(String(code).padStart(5, '0')),
     zipsAround: indexByLocation(zips.filter(({ hasArea }) => hasArea)),
+    townNamed: (name, state, near) =>
+      townsAround(near, SAME_TOWN_MI).find((town) => town.name === name && town.state === state),
     localityAt,
   };
 }

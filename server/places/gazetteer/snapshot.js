@@ -81,6 +81,7 @@ function inflate({ counties, towns: t, zips: z, names }) {
     name,
     countyName: t.countyName[at],
     state: t.state[at],
+    county: t.county[at],
     lat: t.lat[at],
     lon: t.lon[at],
     population: t.population[at],

@@ -1,6 +1,6 @@
 import { distanceMi } from '../../../core/geo.js';
 import { keyOf, splitWords } from '../query/words.js';
-import { countiesAround, readCounties } from './counties.js';
+import { OUTLINE_ERROR_MI, countiesAround, isPlanningRegion, readCounties } from './counties.js';
 import { countyLabel } from './countyNames.js';
 import { addTo, leastBy } from './grid.js';
 import { censusPlaces, populatedPlaces, postalCodes } from './sources.js';
@@ -11,6 +11,7 @@ import { DOMINANCE, radiusMi } from './townNames.js';
  * @property {string} name
  * @property {string} countyName '' unless it takes that to tell the town from another in its state
  * @property {string} state
+ * @property {string} county FIPS code
  * @property {number} lat
  * @property {number} lon
  * @property {number} population
@@ -69,7 +70,7 @@ function createTownList() {
   const byName = new Map();
 
   /** The town of that name within `miles` of its edge, or else a new one. */
-  function findOrAdd({ name, state, lat, lon, population }, miles) {
+  function findOrAdd({ name, state, county, lat, lon, population }, miles) {
     const names = namesOf(name, state);
     const keys = names.map((each) => state + nameKey(each));
     const away = (town) => distanceMi(town, { lat, lon });
@@ -83,6 +84,7 @@ function createTownList() {
         name: names[0],
         countyName: '',
         state,
+        county,
         lat,
         lon,
         population: size,
@@ -98,16 +100,37 @@ function createTownList() {
   return { towns, byName, findOrAdd };
 }
 
-function readZips() {
+const isOffshore = (counties, point) =>
+  countiesAround(counties, point, OUTLINE_ERROR_MI).length === 0;
+
+function readZips(counties) {
   const zips = new Map();
   const postalNames = new Map();
   for (const { code, name, state, county, area, ...point } of postalCodes()) {
-    const { lat, lon } = area && distanceMi(area, point) > STRAY_ZIP_MI ? area : point;
+    const isStray =
+      area &&
+      (distanceMi(area, point) > STRAY_ZIP_MI ||
+        (isOffshore(counties, point) && !isOffshore(counties, area)));
+    const { lat, lon } = isStray ? area : point;
     const hasArea = Boolean(area);
     zips.set(code, { code, state, county, lat, lon, hasArea, postalTown: null, towns: [] });
     postalNames.set(code, name);
   }
   return { zips, postalNames };
+}
+
+/**
+ * Near a county line a place's listing is surer than our outlines. Far from the listed county it
+ * is the listing that is wrong, as when it puts a Miami ZIP in Putnam County.
+ */
+function checkedCounty(counties, place) {
+  const within = (miles) =>
+    countiesAround(counties, place, miles)
+      .filter(({ state }) => state === place.state)
+      .map(({ fips }) => fips);
+  const near = within(OUTLINE_ERROR_MI);
+  if (near.includes(place.county)) return place.county;
+  return near[0] ?? within(STRAY_ZIP_MI)[0] ?? place.county;
 }
 
 /** Gives a town its county where the state has another of the name, unless it dwarfs that one. */
@@ -116,9 +139,7 @@ function tellNamesakesApart(byName, counties) {
     const [largest, next] = namesakes.sort((a, b) => b.population - a.population);
     const dominant = largest.population >= DOMINANCE * next.population;
     for (const town of namesakes.slice(dominant ? 1 : 0)) {
-      const county = countiesAround(counties, town, STRAY_ZIP_MI).find(
-        ({ state }) => state === town.state,
-      );
+      const county = counties.find(({ fips }) => fips === town.county);
       if (county) town.countyName = countyLabel(county);
     }
   }
@@ -156,12 +177,13 @@ function listNames(byName) {
  */
 export function buildTables() {
   const { towns, byName, findOrAdd } = createTownList();
-  const { zips, postalNames } = readZips();
+  const counties = readCounties();
+  const { zips, postalNames } = readZips(counties);
 
   for (const place of populatedPlaces()) {
     const town = findOrAdd(place, SAME_LISTING_MI);
-    const { lat, lon, population } = place;
-    if (population > town.population) Object.assign(town, { lat, lon, population });
+    const { county, lat, lon, population } = place;
+    if (population > town.population) Object.assign(town, { county, lat, lon, population });
   }
   for (const place of censusPlaces()) {
     const town = findOrAdd(place, SAME_TOWN_MI);
@@ -172,13 +194,23 @@ export function buildTables() {
     for (const zip of town.zips) if (!zip.towns.includes(town)) zip.towns.push(town);
   }
   for (const zip of zips.values()) {
-    const { code, state, lat, lon, hasArea } = zip;
+    const { code, state, county, lat, lon, hasArea } = zip;
     // The point of a ZIP without streets is too often wrong to found a second town on.
     const reach = hasArea ? SAME_POST_OFFICE_MI : Infinity;
-    zip.postalTown = findOrAdd({ name: postalNames.get(code), state, lat, lon }, reach);
+    zip.postalTown = findOrAdd({ name: postalNames.get(code), state, county, lat, lon }, reach);
     if (!zip.postalTown.zips.includes(zip)) zip.postalTown.zips.push(zip);
+    // Many such ZIPs are listed at the middle of their county, counting its lake or bay.
+    if (!hasArea && isOffshore(counties, zip))
+      Object.assign(zip, { lat: zip.postalTown.lat, lon: zip.postalTown.lon });
   }
-  const counties = readCounties();
+  for (const town of towns) {
+    town.county ??= town.zips.find(({ postalTown }) => postalTown === town)?.county;
+    town.county = checkedCounty(counties, town);
+  }
+  // The middle of a wide ZIP can be far from the county of its post office.
+  for (const zip of zips.values())
+    if (zip.county !== zip.postalTown.county && !isPlanningRegion(zip.county))
+      zip.county = checkedCounty(counties, zip);
   tellNamesakesApart(byName, counties);
   return {
     counties,
