@@ -28,6 +28,8 @@ import { FIRST_STORM_DAY, stormDayOf } from '../stormDay.js';
 
 const KINDS = ['hail', 'radar', 'wind'];
 
+export const byKind = (valueOf) => Object.fromEntries(KINDS.map((kind) => [kind, valueOf(kind)]));
+
 /** Joins pieces of days, each a `stormDay` with some of a Day's fields. */
 function daysOf(pieces) {
   const days = new Map();
@@ -40,9 +42,10 @@ const piecesOf = (kind, rows = []) =>
 
 /**
  * What a reply of /history lacks reads as not available, never as none.
+ * @param {{ from?: string, to?: string }} [span] the storm days that were asked for, if not all
  * @returns {History}
  */
-export function historyOf(reply, fetchedAt) {
+export function historyOf(reply, fetchedAt, span) {
   const { rows, coverage, windDays, radar, zone, locality, nearestHail } = reply;
   return {
     days: daysOf([
@@ -59,13 +62,16 @@ export function historyOf(reply, fetchedAt) {
     locality: locality ?? null,
     nearestHail: nearestHail ?? null,
     fetchedAt,
+    ...(span && { span }),
   };
 }
 
-const coveredBy = (from, to, gaps) => (to ? without([{ from, to }], gaps) : []);
-
 /** The storm days that a history speaks for, as Ranges, for each kind of day. */
-export function coveredDays({ coverage, radarCoverage: radar, hasWind, windGaps }) {
+export function coveredDays({ coverage, radarCoverage: radar, hasWind, windGaps, span }) {
+  const coveredBy = (from, to, gaps) =>
+    to
+      ? without([{ from: later(from, span?.from ?? from), to: earlier(to, span?.to ?? to) }], gaps)
+      : [];
   const hail = coveredBy(FIRST_STORM_DAY, lastCoveredDay(coverage), coverage.gaps);
   return {
     hail,
@@ -102,9 +108,7 @@ function coveredTogether(saved, fresh) {
   const lastEnded = addDays(stormDayOf(Math.min(saved.fetchedAt, fresh.fetchedAt)), -1);
   const ended = [{ from: FIRST_STORM_DAY, to: lastEnded }];
   const [before, now] = [coveredDays(saved), coveredDays(fresh)];
-  return Object.fromEntries(
-    KINDS.map((kind) => [kind, unionOf([...now[kind], ...overlapOf(before[kind], ended)])]),
-  );
+  return byKind((kind) => unionOf([...now[kind], ...overlapOf(before[kind], ended)]));
 }
 
 /** Gaps up to the last day that is covered or that `statedGaps` name. */

@@ -1,0 +1,31 @@
+import { shortDate } from '../dates.js';
+import { cautionsOf, nightPhrase } from './cautions.js';
+import { capitalized, joined } from './dayWords.js';
+import { hailPhrase, radarPhrase, windPhrase } from './phrases.js';
+
+/**
+ * An Evidence as the figure of a row in a list of addresses.
+ * @returns {{ hail: Phrase, radar: Phrase, detail: string, caution: string }} either text may be empty
+ */
+export function briefOf(evidence, options) {
+  const { kind, date, rank, wind, nights } = evidence;
+  const hail = hailPhrase(evidence.hail, options);
+  const radar = radarPhrase(evidence.radar, options);
+  const isPreliminary = (evidence.hail.report ?? evidence.radar.estimate)?.preliminary;
+  const cautions = [
+    ...(evidence.hail.report ? [] : nights.map((night) => nightPhrase(night, evidence))),
+    ...cautionsOf(evidence),
+  ].map(({ short }) => short);
+  const caution = joined(...new Set([...cautions, isPreliminary && 'preliminary']));
+  return {
+    hail,
+    radar,
+    detail: joined(
+      hail.offset,
+      radar.isAtPin === false && 'radar within a mile',
+      kind !== 'date' && date && shortDate(date),
+      kind === 'date' && !rank && wind.reports.length > 0 && windPhrase(wind, options).short,
+    ),
+    caution: caution && capitalized(caution),
+  };
+}
