@@ -41,6 +41,10 @@ class File {
     this.uri = destination.uri;
   }
 
+  write(text) {
+    files.set(this.uri, { text });
+  }
+
   delete() {
     if (!files.delete(this.uri)) throw new Error('The file does not exist.');
   }

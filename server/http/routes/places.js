@@ -35,7 +35,7 @@ export const placeSchema = object(
   ],
 );
 
-function readNear(near) {
+export function readNear(near) {
   if (!near) return undefined;
   const [lat, lon] = NEAR.exec(near)?.slice(1).map(Number) ?? [];
   if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lat, lon };
