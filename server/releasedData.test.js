@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { RELEASED_NOW, releasedDataDir, releasedJson } from '../testing/releasedData.js';
+import { RELEASED_NOW, RELEASES, releasedDataDir, releasedJson } from '../testing/releasedData.js';
 import { testApp, testServices } from '../testing/services.js';
 import { openGuidanceStore } from './weather/forecast/guidanceStore.js';
 
@@ -14,32 +14,39 @@ function inShapeOf(released, value) {
   );
 }
 
-test('a data folder of 0.1.0 gives every answer that it gave then', async (t) => {
-  const services = testServices(t, { data: releasedDataDir(), now: Date.parse(RELEASED_NOW) });
-  const app = await testApp(t, services);
-  const headers = { authorization: `Bearer ${releasedJson('phone')['hail:push-token']}` };
-  for (const [url, released] of Object.entries(releasedJson('replies'))) {
-    const reply = await app.inject({ url, headers });
-    assert.deepEqual(inShapeOf(released, reply.json()), released, url);
-  }
-});
-
-test("0.1.0's install keeps its areas, and its model forecast stays", async (t) => {
-  const data = releasedDataDir();
-  const app = await testApp(t, testServices(t, { data, now: Date.parse(RELEASED_NOW) }));
-  const reply = await app.inject({
-    method: 'PUT',
-    url: '/install',
-    headers: { authorization: `Bearer ${releasedJson('phone')['hail:install-id']}` },
-    payload: { newsOptIn: true, proUntil: null },
+for (const release of RELEASES) {
+  test(`a data folder of ${release} gives every answer that it gave then`, async (t) => {
+    const services = testServices(t, {
+      data: releasedDataDir(release),
+      now: Date.parse(RELEASED_NOW),
+    });
+    const app = await testApp(t, services);
+    const headers = {
+      authorization: `Bearer ${releasedJson(release, 'phone')['hail:push-token']}`,
+    };
+    for (const [url, released] of Object.entries(releasedJson(release, 'replies'))) {
+      const reply = await app.inject({ url, headers });
+      assert.deepEqual(inShapeOf(released, reply.json()), released, url);
+    }
   });
-  const held = reply.json().areas.map(({ officeCode, warnings }) => [officeCode, warnings]);
-  assert.deepEqual(held, [
-    ['OUN', true],
-    ['PSR', false],
-  ]);
 
-  const guidance = openGuidanceStore(join(data, 'guidance.db'));
-  t.after(guidance.close);
-  assert.equal(guidance.periodsAt('KOUN', 0).length, 21);
-});
+  test(`${release}'s install keeps its areas, and its model forecast stays`, async (t) => {
+    const data = releasedDataDir(release);
+    const app = await testApp(t, testServices(t, { data, now: Date.parse(RELEASED_NOW) }));
+    const reply = await app.inject({
+      method: 'PUT',
+      url: '/install',
+      headers: { authorization: `Bearer ${releasedJson(release, 'phone')['hail:install-id']}` },
+      payload: { newsOptIn: true, proUntil: null },
+    });
+    const held = reply.json().areas.map(({ officeCode, warnings }) => [officeCode, warnings]);
+    assert.deepEqual(held, [
+      ['OUN', true],
+      ['PSR', false],
+    ]);
+
+    const guidance = openGuidanceStore(join(data, 'guidance.db'));
+    t.after(guidance.close);
+    assert.equal(guidance.periodsAt('KOUN', 0).length, 21);
+  });
+}
