@@ -28,6 +28,7 @@ const subjectsOf = (folder) => inFolder(folder, SUBJECT_RANKS);
 const SERVER_RANKS = inFolder('server', [
   ['cli'],
   ['http', 'jobs', 'sample'],
+  ['area'],
   ['alerts', 'mesh'],
   ['archive', 'places', 'weather'],
   ['tiles', 'upstream.js', 'database.js', 'worker.js', 'queue.js', 'errors.js', 'clock.js'],
@@ -48,8 +49,8 @@ const zones = [
     .flatMap((ranks) => [...oneWay(ranks), ...ranks.flatMap(apart)]),
   ...apart(['app', 'server']),
   ...apart(SERVER_RANKS[1]),
-  ...apart(SERVER_RANKS[2]),
   ...apart(SERVER_RANKS[3]),
+  ...apart(SERVER_RANKS[4]),
   { target: 'core', from: ['app', 'server', 'node_modules'] },
   {
     target: ['app', 'server', 'core'],

@@ -3,6 +3,9 @@
 /** The first storm day in NOAA's open archive. */
 export const FIRST_RADAR_DAY = '2020-10-14';
 
+/** From this estimate up, radar alone makes a storm day, and lists a street. */
+export const RADAR_DAY_IN = 0.75;
+
 /**
  * A swath's colours, in both themes. One hue, and one that means nothing else here: reported sizes
  * and live radar run from green to red, and pins are blue.

@@ -107,6 +107,12 @@ export function openArchive(surroundings) {
       return reader.dayAround(point, stormDay);
     },
 
+    /** `{ reports, coverage }`: the hail reported in a region, on one storm day or on all. */
+    hailIn(region, stormDay) {
+      refuseIfEmpty();
+      return reader.hailIn(region, stormDay);
+    },
+
     searchReports(filter) {
       refuseIfEmpty();
       return search(filter);

@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import { openAlerts } from '../alerts/index.js';
 import { openArchive } from '../archive/index.js';
+import { openArea } from '../area/index.js';
 import { createClock } from '../clock.js';
 import { openMesh } from '../mesh/index.js';
 import { openPlaces } from '../places/index.js';
@@ -57,8 +58,11 @@ export function openServices(options, log) {
     get mesh() {
       return (opened.mesh ??= openMesh(surroundings, this));
     },
+    get area() {
+      return (opened.area ??= openArea(this));
+    },
     async close() {
-      for (const service of Object.values(opened).reverse()) await service.close();
+      for (const service of Object.values(opened).reverse()) await service.close?.();
     },
   };
   return services;

@@ -13,6 +13,7 @@ import { LARGE_REPLY_LIMITS, largeReplyTurns } from './largeReplies.js';
 import { measure } from './metrics.js';
 import { alertsRoutes } from './routes/alerts.js';
 import { archiveRoutes } from './routes/archive.js';
+import { areaRoutes } from './routes/area.js';
 import { historyRoutes } from './routes/history.js';
 import { monitoringRoutes } from './routes/monitoring.js';
 import { placesRoutes } from './routes/places.js';
@@ -73,6 +74,7 @@ export async function buildApp(services, options = {}) {
   for (const routes of [
     archiveRoutes,
     historyRoutes,
+    areaRoutes,
     placesRoutes,
     townsRoutes,
     weatherRoutes,

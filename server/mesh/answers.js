@@ -3,6 +3,7 @@ import { placeKeyPoint } from '../../core/place.js';
 import { unionOf } from '../../core/ranges.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { explain, isStorageFault, notFound } from '../errors.js';
+import { areaHail, estimatesOn } from './areaHail.js';
 import { coverageOf, rangesOf, timesOverdue } from './coverage.js';
 import { GRID } from './grid.js';
 import { pointHistory } from './pointHistory.js';
@@ -13,6 +14,16 @@ const isoSpan = ({ from, to }) => ({
   from: new Date(from).toISOString(),
   to: new Date(to).toISOString(),
 });
+
+const daysAsked = ({ from, to } = {}, today) => [
+  from ? dayNumberOf(from) : 0,
+  to ? Math.min(dayNumberOf(to), today) : today,
+];
+
+const withUnseen = (coverage, unseen) =>
+  unseen.length === 0
+    ? coverage
+    : { ...coverage, gaps: unionOf([...coverage.gaps, ...rangesOf(unseen)]) };
 
 /** What the routes ask of the store. */
 export function createAnswers(reader, { clock, dataDir, log }) {
@@ -31,10 +42,9 @@ export function createAnswers(reader, { clock, dataDir, log }) {
     return known;
   }
 
-  function historyAt(point, { from, to } = {}) {
+  function historyAt(point, range) {
     const { held, today, coverage } = standing();
-    const asked = [from ? dayNumberOf(from) : 0, to ? Math.min(dayNumberOf(to), today) : today];
-    const { hail, unseen } = pointHistory(reader, placeKeyPoint(point), asked);
+    const { hail, unseen } = pointHistory(reader, placeKeyPoint(point), daysAsked(range, today));
     const days = [...hail.keys()]
       .sort((a, b) => b - a)
       .map((day) => ({
@@ -43,8 +53,31 @@ export function createAnswers(reader, { clock, dataDir, log }) {
         max1: hail.get(day).max1 / 100,
         preliminary: held.get(day) !== null,
       }));
-    if (unseen.length === 0) return { days, ...coverage };
-    return { days, ...coverage, gaps: unionOf([...coverage.gaps, ...rangesOf(unseen)]) };
+    return { days, ...withUnseen(coverage, unseen) };
+  }
+
+  /** `share` is of the cells' weight. A day on which no radar saw one of them is a gap. */
+  function historyOver(cells, range) {
+    const { held, today, coverage } = standing();
+    const whole = cells.reduce((sum, { weight }) => sum + weight, 0);
+    const tallies = [...areaHail(reader, cells, daysAsked(range, today))].sort(([a], [b]) => a - b);
+    const days = tallies
+      .filter(([, { largest }]) => largest > 0)
+      .map(([day, { largest, withInch }]) => ({
+        stormDay: stormDayNumbered(day),
+        max: largest / 100,
+        share: withInch / whole,
+        preliminary: held.get(day) !== null,
+      }));
+    const unseen = tallies.filter(([, tally]) => tally.unseen > 0).map(([day]) => day);
+    return { days, ...withUnseen(coverage, unseen) };
+  }
+
+  /** @returns {(lat: number, lon: number) => number} inches, or 0 where there is no estimate */
+  function inchesOn(stormDay) {
+    const { held, today } = standing();
+    const day = dayNumberOf(stormDay);
+    return day <= today && held.has(day) ? estimatesOn(reader, day) : () => 0;
   }
 
   function describe(stormDay) {
@@ -75,6 +108,8 @@ export function createAnswers(reader, { clock, dataDir, log }) {
   return {
     coverage: orGap(() => standing().coverage),
     historyAt: orGap(reader.atOnce(historyAt), { days: [] }),
+    historyOver: orGap(reader.atOnce(historyOver), { days: [] }),
+    inchesOn,
     day: describe,
     tile: reader.atOnce((stormDay, tile) => ({
       ...describe(stormDay),

@@ -10,6 +10,7 @@ import { createPrefetch } from './downloads/prefetch.js';
 import { DOWNLOAD_LIMITS, createDownloadQueue } from './downloads/queue.js';
 import { loadGazetteer } from './gazetteer/index.js';
 import { largestTownsWithin } from './largestTowns.js';
+import { areaNamed } from './namedAreas.js';
 import { search } from './search.js';
 import { createStreetMap } from './streetMap/index.js';
 import { createAreas } from './streets/areas.js';
@@ -62,6 +63,20 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
     }),
 
     streetsWithin: withFileInErrors(database, createStreetMap({ store, queue, countyLists })),
+
+    areaNamed: (name) => areaNamed(gazetteer, name),
+
+    countiesOf: countyLists.around,
+
+    /** Queues the counties that are lacking, and says whether they are `pending` or `unchecked`. */
+    askForStreets(counties, asker) {
+      queue.ask(counties, asker);
+      return queue.marksOf(counties);
+    },
+
+    eachRangeOfZip: withFileInErrors(database, store.eachRangeOfZip),
+
+    eachNamedRangeOfZip: withFileInErrors(database, store.eachNamedRangeOfZip),
 
     fetchStreetsAt: prefetch.atPoints,
 

@@ -3,6 +3,7 @@ import { stormDayOf } from '../../../core/stormDay.js';
 import { withFileInErrors } from '../../database.js';
 import { jsonList } from '../../jsonText.js';
 import { coverageOf } from '../coverage.js';
+import { hailIn } from '../history/areaHail.js';
 import { dayAround } from '../history/dayAround.js';
 import { hailDays, nearestHail } from '../history/hailDays.js';
 import { dayFilter } from '../history/sightings.js';
@@ -44,11 +45,15 @@ export function openReader({ dataDir, clock, loading }) {
     return { ...seen.coverage, loading: loading() };
   }
 
-  /** Undefined where a few days of the feed are all there is: too little to call a history empty. */
-  function history(point, period) {
+  function updateIndex() {
     const { revision } = ledger();
     if (index.revision !== revision)
       index = { revision, layers: readLayers(db, index.layers), ...readers };
+  }
+
+  /** Undefined where a few days of the feed are all there is: too little to call a history empty. */
+  function history(point, period) {
+    updateIndex();
     const isWanted = dayFilter(period);
     const { rows, hasHail } = hailDays(index, point, isWanted);
     if (!hasHail && !ledger().hasFinal) return undefined;
@@ -73,6 +78,11 @@ export function openReader({ dataDir, clock, loading }) {
       ...dayAround(readers, point, stormDay),
       coverage: coverage(),
     })),
+
+    hailIn: inOneView((region, stormDay) => {
+      updateIndex();
+      return { reports: hailIn(index, region, stormDay), coverage: coverage() };
+    }),
 
     stormDays: inOneView((limit) => ({
       days: newestDays

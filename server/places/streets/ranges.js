@@ -97,6 +97,22 @@ export function sidesOf(bytes) {
   });
 }
 
+/**
+ * `visit(lat, lon, from, to, offset)` for the middle of each range, which begins at that byte. It
+ * makes no object, since a city has hundreds of thousands.
+ */
+export function eachMiddle(bytes, visit) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const read = (at) => view.getInt32(at * 4, true);
+  const halfway = (a, b) => Math.round((read(a) + read(b)) / 2) / SCALE;
+  for (let at = 0, count; at * 4 < bytes.length; at += HEAD + 2 * count) {
+    count = read(at + 3);
+    const before = at + HEAD + 2 * ((count - 1) >> 1);
+    const after = at + HEAD + 2 * (count >> 1);
+    visit(halfway(before, after), halfway(before + 1, after + 1), read(at), read(at + 1), at * 4);
+  }
+}
+
 /** A point on the street, halfway through its numbers. */
 export function middleOf(bytes) {
   const ranges = rangesIn(bytes).sort((a, b) => a.from + a.to - b.from - b.to);

@@ -1,5 +1,6 @@
 import { withFileInErrors, openDatabase } from '../../database.js';
 import { REACH } from './ranges.js';
+import { wholeZipReaders } from './wholeZips.js';
 
 // The name's parts are stored as splitsOf gave them: changing its first split takes a migration.
 const MIGRATIONS = [
@@ -141,6 +142,7 @@ export function openStreetStore(file) {
     hasCore: (core) => Boolean(anyWithCore.get(core)),
     hasCoreStarting: (start) => Boolean(anyStarting.get({ start })),
     rangesInZip: (code) => rangesInZip.all(Number(code)),
+    ...wholeZipReaders(db),
     pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
     withIds: (ids) => withIds.all(JSON.stringify(ids)),
     county: (fips) => county.get(fips),

@@ -1,0 +1,119 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { STATE_BY_CODE } from '../../core/states.js';
+import { notFound } from '../errors.js';
+import { zoneAt } from '../places/zones.js';
+import { boundedQueue } from '../queue.js';
+import { Footprint } from './footprint.js';
+import { stormDaysOf } from './stormDays.js';
+import { hardestHitFirst, streetsHit } from './streetsHit.js';
+
+const AREA_LIMITS = {
+  /** A town's list is cut here, at about 200 KB. */
+  mostStreets: 2000,
+  /** Each holds up to about 15 MB while it is read. */
+  townsAtOnce: 2,
+  townsWaiting: 50,
+  /** How long a town may be read before other requests get a turn. */
+  turnMs: 5,
+};
+
+const NO_SUCH_ZIP = 'No such zip in the lower 48 states and DC.';
+const NO_SUCH_TOWN = 'No such town in the lower 48 states and DC. Give its state, like Norman, OK.';
+
+/** A town or ZIP as a whole: its address ranges, joined to radar's grid and to the hail reports. */
+export function openArea({ archive, mesh, places, sample }, otherLimits) {
+  const limits = { ...AREA_LIMITS, ...otherLimits };
+  const inTurn = boundedQueue({
+    name: 'towns',
+    atOnce: limits.townsAtOnce,
+    maxWaiting: limits.townsWaiting,
+    busyMessage: 'The server is busy. Try again in a moment.',
+  });
+
+  /** One ZIP is a single short step, and waits for no town. Small towns go before cities. */
+  const forArea =
+    (answer) =>
+    async (name, ...details) => {
+      const area = places.areaNamed(name);
+      if (!area) throw notFound(name.zip ? NO_SUCH_ZIP : NO_SUCH_TOWN);
+      const { length } = area.zips;
+      const task = () => answer(area, ...details);
+      return length === 1 ? task() : inTurn(task, -length);
+    };
+
+  /**
+   * Asks for the counties that are lacking, and calls `readZip(code, footprint)` for each ZIP.
+   * @returns the footprint that it filled, and what every answer says `about` its area
+   */
+  async function survey({ label, zips }, asker, readZip) {
+    let turnEnds = performance.now() + limits.turnMs;
+    async function eachZip(visit) {
+      for (const zip of zips) {
+        if (performance.now() > turnEnds) {
+          await letRequestsIn();
+          turnEnds = performance.now() + limits.turnMs;
+        }
+        visit(zip);
+      }
+    }
+
+    const counties = [];
+    await eachZip((zip) => counties.push(...places.countiesOf(zip)));
+    // Before the reading, so that a county which arrives partway through it is still marked.
+    const marks = places.askForStreets([...new Set(counties)], asker);
+    const footprint = new Footprint();
+    await eachZip(({ code }) => readZip(code, footprint));
+
+    const isEmpty = footprint.count === 0;
+    const about = {
+      label,
+      zips: zips.map(({ code }) => code).sort(),
+      rangeCount: footprint.count,
+      bounds: isEmpty ? null : footprint.bounds,
+      // The demo's streets are all that there are.
+      ...((isEmpty || !sample) && marks),
+      ...(isEmpty && !marks.pending && { unchecked: true }),
+    };
+    return { footprint, about };
+  }
+
+  function zoneOf({ center, state }) {
+    const locality = places.localityAt(center);
+    return locality ? zoneAt(center, locality) : STATE_BY_CODE.get(state).zone;
+  }
+
+  async function storms(area, asker) {
+    const { footprint, about } = await survey(area, asker, (code, { add }) =>
+      places.eachRangeOfZip(code, add),
+    );
+    const { reports, coverage } = archive.hailIn(footprint.region());
+    const radar = mesh.historyOver(footprint.cells());
+    return { ...about, days: stormDaysOf(reports, radar), coverage, radar, zone: zoneOf(area) };
+  }
+
+  async function streets(area, stormDay, asker) {
+    const inchesAt = mesh.inchesOn(stormDay);
+    const byZip = [];
+    const { footprint, about } = await survey(area, asker, (code, { add }) => {
+      const eachRange = (visit) => places.eachNamedRangeOfZip(code, visit);
+      const noteAndEstimate = (lat, lon) => {
+        add(lat, lon);
+        return inchesAt(lat, lon);
+      };
+      byZip.push(streetsHit(code, eachRange, noteAndEstimate).sort(hardestHitFirst));
+    });
+    const all = byZip.flat().sort(hardestHitFirst);
+    const isCut = area.zips.length > 1 && all.length > limits.mostStreets;
+    return {
+      ...about,
+      stormDay,
+      streets: isCut ? all.slice(0, limits.mostStreets) : all,
+      streetCount: all.length,
+      truncated: isCut,
+      ...archive.hailIn(footprint.region(), stormDay),
+      radar: mesh.historyOver(footprint.cells(), { from: stormDay, to: stormDay }),
+    };
+  }
+
+  return { storms: forArea(storms), streets: forArea(streets) };
+}
