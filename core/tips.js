@@ -4,6 +4,10 @@ export const TIPS = {
     title: 'See one storm day',
     text: 'Press and hold a report to see only its day.',
   },
+  dropPin: {
+    title: 'Check any spot',
+    text: 'Press and hold the map where it is empty to drop a pin there.',
+  },
   fanOut: {
     title: 'Open stacked reports',
     text: 'Tap a numbered circle to zoom in. Reports at one spot fan out.',

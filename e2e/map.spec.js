@@ -11,7 +11,7 @@ import {
   serveStorms,
   sheet,
 } from './support/map.js';
-import { searchFor } from './support/search.js';
+import { placeCard, searchFor } from './support/search.js';
 
 const MONTH = [PINS.woodward, PINS.wind, PINS.tulsa, PINS.norman];
 const inOklahoma = { records: { filter: filterOf() } };
@@ -34,6 +34,13 @@ test('acceptance 5: a long press shows only that day, and the X brings all back'
 
   await button(page, 'Show all days').click();
   await expectPins(page, MONTH);
+
+  // On empty map it drops a pin. Its card comes up under the finger, which presses nothing there.
+  const hasCard = () => expect(placeCard(page)).toContainText(/^Pin near .*TX.*Placed by hand/);
+  await longPress(page, mapOf(page), hasCard, { x: 195, y: 610 });
+  await hasCard();
+  await expect(button(page, /^Pin at Pin near/)).toBeInViewport();
+  await expect(button(page, 'Filter: Texas')).toBeVisible();
 });
 
 test('acceptance 10: reports at one spot fan out, and each card opens', async ({

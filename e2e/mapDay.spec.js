@@ -89,7 +89,7 @@ test("a history's day shows each report's size, steps to others, and has radar's
   await expect(swathTile(page, '2024-05-15')).toBeVisible();
 });
 
-test('a latest storm offers its swath as a layer, and gives the filter back', async ({
+test('a latest storm has its swath until that is turned off, and gives the filter back', async ({
   page,
   serve,
   openApp,
@@ -102,14 +102,16 @@ test('a latest storm offers its swath as a layer, and gives the filter back', as
   await button(page, /May 10/).click();
   await expectPins(page, [PINS.norman]);
 
+  await expect(swathTile(page, '2024-05-10')).toBeVisible();
+  await expect(page.getByText('Radar estimate')).toBeVisible();
+  await button(page, 'Show all days').click();
+  await expect(swathTile(page, '2024-05-10')).toHaveCount(0);
+
+  await openTab(page, 'Dashboard');
+  await button(page, /May 10/).click();
   const swathSwitch = page.getByRole('switch', { name: 'Hail swath' });
   await button(page, 'Layers').click();
   await swathSwitch.click();
-  await button(page, 'Close Layers').click();
-  await expect(swathTile(page, '2024-05-10')).toBeVisible();
-  await expect(page.getByText('Radar estimate')).toBeVisible();
-
-  await button(page, 'Show all days').click();
   await expect(swathTile(page, '2024-05-10')).toHaveCount(0);
   await page.reload();
   await expect(button(page, 'Filter: OK, KS, 2024 season · Hail 1.50 in+')).toBeVisible();

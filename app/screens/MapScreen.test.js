@@ -87,8 +87,6 @@ describe('with a Google key', () => {
   test('a long press near a pin isolates its day, and a pan draws what is in view', async () => {
     await open();
     await expectMarkers(['2 reports', labelOf(lone)]);
-    touch('longPress', { lat: 34, lon: -97 });
-    expect(screen.queryByLabelText('Show all days')).toBeNull();
     touch('longPress', { lat: lone.lat + 0.05, lon: lone.lon });
     await expectMarkers([labelOf(lone)]);
     await press('Show all days');
@@ -96,6 +94,27 @@ describe('with a Google key', () => {
     const tulsa = { latitude: 36.15, longitude: -95.99, latitudeDelta: 0.4, longitudeDelta: 0.3 };
     fireEvent(mapView(), 'regionChangeComplete', tulsa);
     await expectMarkers(['2 reports']);
+  });
+
+  test('a long press on empty map drops a pin at that zoom, unless the user has moved on', async () => {
+    await open();
+    await expectMarkers(['2 reports', labelOf(lone)]);
+    const { longitudeDelta } = mapView().props.camera;
+    touch('longPress', { lat: 34, lon: -97 });
+    await expectMarkers(['2 reports', labelOf(lone), 'Pin at 34.0000, -97.0000']);
+    expect(screen.getByText(/^Placed by hand/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Show all days')).toBeNull();
+    expect(mapView().props.camera.longitude).toBe(-97);
+    expect(mapView().props.camera.longitudeDelta).toBeCloseTo(longitudeDelta);
+
+    let nameTown;
+    answerWith({ '/locality': () => new Promise((resolve) => (nameTown = resolve)) });
+    touch('longPress', { lat: 35, lon: -98 });
+    await waitFor(() => expect(nameTown).toBeDefined());
+    await fireEventAsync(screen.getByRole('searchbox'), 'focus');
+    nameTown({ label: 'Chickasha, OK', state: 'OK' });
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(screen.queryByLabelText(/Chickasha/)).toBeNull();
   });
 
   test('a long press on a cluster of several days zooms in', async () => {

@@ -51,6 +51,12 @@ function rangeOf(period, today) {
 export const shownRange = ({ period, singleDay }, today) =>
   singleDay ? { from: singleDay, to: singleDay } : rangeOf(period, today);
 
+/** The storm day of a filter that shows just one, or else null. */
+export function onlyDayOf(filter, today) {
+  const { from, to } = shownRange(filter, today);
+  return from === to ? from : null;
+}
+
 function faultIn({ date, fault }, today) {
   if (!date) return fault ?? 'Type a date, like 5/3/2024.';
   if (date < FIRST_STORM_DAY) return `Reports begin on ${formatDate(FIRST_STORM_DAY)}.`;
@@ -86,7 +92,15 @@ export function statesForStorm(own, hit, isPro) {
   return isPro ? ownFirst : ownFirst.slice(0, FREE_STATES);
 }
 
-/** All of one storm day, in those states. */
+/**
+ * A look at one storm day, which leaves the user's filter as it is.
+ * @typedef {object} StormView
+ * @property {string} stormDay
+ * @property {string[]} states those that are shown
+ * @property {string[]} [hitStates] those whose reports were counted on the card that opened it
+ */
+
+/** All of a StormView's day, in its states. */
 export const filterForStorm = ({ stormDay, states }) => ({
   ...FIRST_FILTER,
   states,

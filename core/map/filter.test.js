@@ -4,6 +4,7 @@ import {
   FIRST_FILTER,
   statesForStorm,
   narrowingLabel,
+  onlyDayOf,
   readTypedRange,
   reportsMatching,
   requestFor,
@@ -43,6 +44,13 @@ test('a single day is asked for only when it is outside the period', () => {
   const asked = (singleDay) => requestFor(filter({ singleDay }), TODAY);
   assert.deepEqual(asked('2027-01-02'), asked(null));
   assert.equal(asked('2024-05-03').params.day, '2024-05-03');
+});
+
+test('a range of one date shows one day, as a chosen day does', () => {
+  const custom = (from, to) => filter({ period: { preset: 'custom', from, to } });
+  assert.equal(onlyDayOf(custom('2024-05-03', '2024-05-03'), TODAY), '2024-05-03');
+  assert.equal(onlyDayOf(filter({ singleDay: '2027-01-02' }), TODAY), '2027-01-02');
+  assert.equal(onlyDayOf(custom('2024-05-03', '2024-05-04'), TODAY), null);
 });
 
 test('seasons run from March to September, once they have begun', () => {

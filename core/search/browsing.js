@@ -9,8 +9,7 @@ import { isRecentOf } from './recents.js';
  * @property {'resting' | 'searching' | 'moving' | 'history' | 'day'} activity
  * @property {Visit | null} visit set while the activity is the history or one day of it
  * @property {Question | null} question it outlasts a change of place
- * @property {{ stormDay: string, states: string[] } | null} stormView one of the latest storms,
- *   which the map shows in place of the user's filter
+ * @property {StormView | null} stormView a day that the map shows in place of the user's filter
  *
  * @typedef {object} Visit one opening of the place's history
  * @property {number} openedAt
@@ -66,9 +65,9 @@ const EVENTS = {
   questionAsked: (state, { question }) => ({ ...state, question }),
   dateChanged: (state, { today }) => ({ ...state, question: questionOn(state.question, today) }),
 
-  stormOpened: (state, { stormDay, states }) => ({
+  stormOpened: (state, { stormDay, states, hitStates }) => ({
     ...withPlace(state, null),
-    stormView: { stormDay, states },
+    stormView: { stormDay, states, ...(hitStates && { hitStates }) },
   }),
   stormStatesChanged: (state, { states }) =>
     state.stormView ? { ...state, stormView: { ...state.stormView, states } } : state,

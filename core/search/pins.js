@@ -22,10 +22,15 @@ export function hasMoved(place, point) {
 const pointLabel = (point, town) => (town ? `Pin near ${town.label}` : formatPoint(point));
 
 /** @param {{ label: string, state: string } | null} town the nearest, if the server has said */
+export function handPin(at, town) {
+  const point = placeKeyPoint(at);
+  const label = pointLabel(point, town);
+  return { ...point, label, precision: 'point', placedBy: 'hand', state: town?.state };
+}
+
 export function movedPin(place, to, town) {
-  const point = placeKeyPoint(to);
-  const pin = { ...point, precision: 'point', placedBy: 'hand', state: town?.state };
-  if (!keepsAddressAt(place, point)) return { ...pin, label: pointLabel(point, town) };
+  const pin = handPin(to, town);
+  if (!keepsAddressAt(place, pin)) return pin;
   return { ...pin, label: addressOf(place), origin: place.origin ?? place, sample: place.sample };
 }
 
@@ -33,11 +38,11 @@ export function movedPin(place, to, town) {
 export const isSameRecentAt = (place, point) =>
   addressOf(place) ? keepsAddressAt(place, point) : Boolean(place.placedBy);
 
-export function devicePin({ accuracyM, ...fix }, town) {
-  const point = placeKeyPoint(fix);
-  const label = pointLabel(point, town);
-  return { ...point, label, precision: 'point', placedBy: 'device', accuracyM, state: town?.state };
-}
+export const devicePin = (fix, town) => ({
+  ...handPin(fix, town),
+  placedBy: 'device',
+  accuracyM: fix.accuracyM,
+});
 
 /** Whether `place` is more exact than `standIn`, and in its area. */
 export const isFinerThan = (standIn, place) =>

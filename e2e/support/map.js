@@ -62,14 +62,15 @@ export async function openFilter(page) {
   await expect(sheet(page, 'Filter')).toBeInViewport({ ratio: 0.9 });
 }
 
-/** A real touch, held until `then` has passed. */
-export async function longPress(page, locator, then) {
-  await locator.click({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
+/** A real touch, held until `then` has passed, at `position` in `locator` or else in its middle. */
+export async function longPress(page, locator, then, position) {
+  await locator.click({ trial: true, position });
+  const box = await locator.boundingBox();
+  const { x, y } = position ?? { x: box.width / 2, y: box.height / 2 };
   const session = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', [{ x: x + width / 2, y: y + height / 2 }]);
+  await touch('touchStart', [{ x: box.x + x, y: box.y + y }]);
   await then();
   await touch('touchEnd', []);
 }

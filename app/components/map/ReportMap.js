@@ -5,6 +5,7 @@ import { useMapCamera } from '../../context/MapCameraContext';
 import { useLayout } from '../../context/useLayout';
 import { changeFilter } from '../../context/useMapFilter';
 import { useLayers } from '../../hooks/layers/useLayers';
+import { useDropPin } from '../../hooks/map/useDropPin';
 import { useReportPins } from '../../hooks/map/useReportPins';
 import { useShownReports } from '../../hooks/map/useShownReports';
 import { tick } from '../../services/haptics';
@@ -38,6 +39,7 @@ export function ReportMap({ view, onViewChange }) {
     view,
     flyTo,
     onDay: isolate,
+    onGround: useDropPin(view.zoom),
     onStack: (stack) => setSheet({ list: { title: 'Reports at this spot', reports: stack } }),
     onReport(report) {
       setSheet({ report });

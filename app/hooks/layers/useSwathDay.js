@@ -1,15 +1,15 @@
+import { onlyDayOf } from '../../../core/map/filter.js';
 import { useBrowsing } from '../../context/BrowsingContext';
+import { useToday } from '../../context/useClock';
 import { useShownFilter } from '../../context/useMapFilter';
 import { useLayers } from './useLayers';
 
-/**
- * The `stormDay` whose swaths the map draws, or null. A history's day always has them; on any other
- * single day they are a layer that the user `canChoose`.
- */
+/** The `stormDay` whose swath the map draws, or null. The user `canChoose` while it shows one day. */
 export function useSwathDay() {
   const historyDay = useBrowsing(({ activity, visit }) => activity === 'day' && visit.stormDay);
-  const singleDay = useShownFilter()?.singleDay ?? null;
-  const { swath } = useLayers();
-  if (historyDay) return { stormDay: historyDay, canChoose: false };
-  return { stormDay: swath ? singleDay : null, canChoose: singleDay !== null };
+  const filter = useShownFilter();
+  const today = useToday();
+  const { swath = true } = useLayers();
+  const shownDay = historyDay || (filter && onlyDayOf(filter, today));
+  return { stormDay: swath ? shownDay : null, canChoose: shownDay !== null };
 }

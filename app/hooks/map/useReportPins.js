@@ -39,6 +39,7 @@ export function useReportPins({
   onReport,
   onStack,
   onDay,
+  onGround,
 }) {
   const units = useUnits();
   const [opened, setOpened] = useState(null);
@@ -68,13 +69,12 @@ export function useReportPins({
     return flyTo({ ...center, zoom: view.zoom });
   }
 
-  /** A long press picks the day under the finger. Where there is none to pick, it is a tap. */
+  /** A long press on a pin picks its day. Where there is none to pick, it is a tap. */
   function hold(point) {
     const pin = underFinger(drawn, point, view.zoom);
-    if (!pin) return;
+    if (!pin) return onGround(point);
     const day = from !== to && soleDayOf(pin.count === 1 ? [pin.report] : membersOf(index, [pin]));
-    if (day) onDay(day);
-    else press(pin);
+    return day ? onDay(day) : press(pin);
   }
 
   const inView = clusters.filter((cluster) => isWithin(cluster, view.bounds));

@@ -16,14 +16,14 @@ async function surroundingsOf(point) {
 }
 
 /**
- * `pin` calls `onPoint(point, town)` with what `findPoint` resolves to. Once the component has
- * gone, the user has moved on, and a late answer places nothing.
+ * `pin(given)` calls `onPoint(point, town)` with what `findPoint(given)` resolves to. Once the
+ * component has gone, or after `giveUp`, the user has moved on, and a late answer places nothing.
  */
 export function usePointPin(findPoint, onPoint) {
   const showToast = useToast();
-  const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      const point = await findPoint();
+  const { mutate, reset, isPending } = useMutation({
+    async mutationFn(given) {
+      const point = await findPoint(given);
       return { point, ...(point && (await surroundingsOf(point))) };
     },
   });
@@ -31,5 +31,5 @@ export function usePointPin(findPoint, onPoint) {
     if (isOutside) showToast({ message: OUTSIDE });
     else if (point) onPoint(point, town);
   }
-  return { isBusy: isPending, pin: () => mutate(undefined, { onSuccess }) };
+  return { isBusy: isPending, pin: (given) => mutate(given, { onSuccess }), giveUp: reset };
 }
