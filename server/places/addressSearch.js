@@ -1,8 +1,8 @@
 import { EXACT } from './gazetteer/nameIndex.js';
 import { townFits } from './gazetteer/townNames.js';
+import { splitsOf } from './names/streetName.js';
+import { oneEditApart } from './names/words.js';
 import { readingsOf, whereabouts } from './query/index.js';
-import { splitsOf } from './query/streetName.js';
-import { oneEditApart } from './query/words.js';
 import { MAX_RESULTS, addressResult, clearIf, streetResult, tellTwinsApart } from './results.js';
 import { areaResults, differs, standIns } from './standIns.js';
 import { placeOnBorder } from './streets/borders.js';

@@ -1,7 +1,7 @@
 // Which of the numbers in a text is the house: the street tables judge between them.
 import { searchAddress } from './addressSearch.js';
+import { splitsOf } from './names/streetName.js';
 import { spansOf } from './query/index.js';
-import { splitsOf } from './query/streetName.js';
 import { distinct, unconfirmed } from './results.js';
 
 const MOST_LINES = 4;

@@ -2,7 +2,7 @@
 import { distanceMi } from '../../core/geo.js';
 import { STATES } from '../../core/states.js';
 import { leastBy } from './gazetteer/grid.js';
-import { keyOf, splitWords } from './query/words.js';
+import { keyOf, splitWords } from './names/words.js';
 import { townResult, zipResult } from './results.js';
 
 /**

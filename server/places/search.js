@@ -2,10 +2,10 @@ import { isInCoverageBox } from '../../core/geo.js';
 import { searchStreets } from './addressSearch.js';
 import { leastBy } from './gazetteer/grid.js';
 import { searchHouses } from './houseSearch.js';
+import { isPlainSuffix } from './names/streetName.js';
+import { splitWords } from './names/words.js';
 import { readEndings } from './query/ending.js';
 import { findPoint, readText, spanOf, withLinksRead } from './query/index.js';
-import { isPlainSuffix } from './query/streetName.js';
-import { splitWords } from './query/words.js';
 import { MAX_RESULTS, clearIf, pointResult, unconfirmed } from './results.js';
 import { searchTowns, searchZips } from './townSearch.js';
 

@@ -1,6 +1,6 @@
 import { EXACT, STARTED, Shortlist } from './gazetteer/nameIndex.js';
 import { DOMINANCE } from './gazetteer/townNames.js';
-import { keyOf, withPossessive } from './query/words.js';
+import { keyOf, withPossessive } from './names/words.js';
 import { MAX_RESULTS, clearIf, townResult, zipResult } from './results.js';
 
 const MIN_TYPO_LETTERS = 4;

@@ -4,8 +4,8 @@ import { distanceMi } from '../../../core/geo.js';
 import { STATE_BY_CODE } from '../../../core/states.js';
 import { countiesAround } from '../gazetteer/counties.js';
 import { radiusMi } from '../gazetteer/townNames.js';
-import { stateCodeOf } from '../query/ending.js';
-import { splitWords } from '../query/words.js';
+import { stateCodeOf } from '../names/states.js';
+import { splitWords } from '../names/words.js';
 
 // Since 2022 the Census files Connecticut by planning region. Our outlines have its old counties.
 const CONNECTICUT = [

@@ -1,4 +1,4 @@
-import { keyOf, splitWords } from '../query/words.js';
+import { keyOf, splitWords } from '../names/words.js';
 import { addTo, leastBy } from './grid.js';
 
 /**

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { oneEditApart } from '../query/words.js';
+import { oneEditApart } from '../names/words.js';
 import { PrefixTree } from './prefixTree.js';
 
 const word = (minLength) =>

@@ -1,5 +1,5 @@
 import { distanceMi } from '../../../core/geo.js';
-import { keyOf, splitWords } from '../query/words.js';
+import { keyOf, splitWords } from '../names/words.js';
 import { OUTLINE_ERROR_MI, countiesAround, isPlanningRegion, readCounties } from './counties.js';
 import { countyLabel } from './countyNames.js';
 import { addTo, leastBy } from './grid.js';

@@ -1,5 +1,5 @@
 import { STATES } from '../../../core/states.js';
-import { isStreetWord, oneEditApart } from './words.js';
+import { isStreetWord, oneEditApart } from '../names/words.js';
 
 // Known so that they bind like any state, and find nothing.
 const NOT_COVERED = [

@@ -8,12 +8,12 @@
 //
 // The street tables then price each reading. Where they have no such street, `whereabouts` picks
 // the town or ZIP that stands in, and `sureStreet` says how much of the street may be repeated.
+import { splitWords } from '../names/words.js';
 import { houseLinesIn } from './paste/houseLines.js';
 import { withLocalities } from './paste/locality.js';
 import { withSpacePut } from './paste/missingSpace.js';
 import { withSurroundings } from './paste/surroundings.js';
 import { tidy } from './paste/tidy.js';
-import { splitWords } from './words.js';
 
 export { withLinksRead } from './paste/links.js';
 export { findPoint } from './point.js';

@@ -1,13 +1,13 @@
 import { STATE_BY_CODE } from '../../../core/states.js';
 import { EXACT, STARTED } from '../gazetteer/nameIndex.js';
 import { townFits } from '../gazetteer/townNames.js';
+import { takesLongNumbers } from '../names/routes.js';
+import { isPlainSuffix, looksComplete } from '../names/streetName.js';
+import { DIRECTIONS } from '../names/words.js';
 import { readEndings } from './ending.js';
-import { takesLongNumbers } from './routes.js';
 import { streetLength } from './streetEnds.js';
-import { isPlainSuffix, looksComplete } from './streetName.js';
 import { streetsIn } from './streetPart.js';
 import { townsBefore } from './townPart.js';
-import { DIRECTIONS } from './words.js';
 
 /**
  * One way to divide a query into a street and where it lies.

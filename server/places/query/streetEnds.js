@@ -1,8 +1,8 @@
 // Where a street's name stops, judged by its shape and with no table.
-import { isGluedRoute, isModifier, routeKind, takesLongNumbers } from './routes.js';
-import { isPlainSuffix } from './streetName.js';
+import { isGluedRoute, isModifier, routeKind, takesLongNumbers } from '../names/routes.js';
+import { isPlainSuffix } from '../names/streetName.js';
+import { DIRECTIONS, isStreetWord } from '../names/words.js';
 import { isUnit, isUnitWord } from './unit.js';
-import { DIRECTIONS, isStreetWord } from './words.js';
 
 const LONGEST_NAME = 8;
 const ROAD = /^(highway|hwy|route|rte?|road|rd|loop|spur)$/;

@@ -1,8 +1,8 @@
-import { routeKind } from './routes.js';
+import { routeKind } from '../names/routes.js';
+import { looksComplete } from '../names/streetName.js';
+import { DIRECTIONS, isStreetWord } from '../names/words.js';
 import { withoutTail } from './streetEnds.js';
-import { looksComplete } from './streetName.js';
 import { isUnit, isUnitWord } from './unit.js';
-import { DIRECTIONS, isStreetWord } from './words.js';
 
 const MOST_WORDS = 12;
 const COST = { unit: 0.2, bareUnit: 1, leftOut: 3 };

@@ -1,7 +1,7 @@
 // With no table to bear it out, "Pat Smith" after a number could pass for a street, and be stored.
+import { DIRECTIONS, SUFFIXES, isStreetWord } from '../names/words.js';
 import { isParticle, isProse, streetEnds, withoutTail } from './streetEnds.js';
 import { isUnit } from './unit.js';
-import { DIRECTIONS, SUFFIXES, isStreetWord } from './words.js';
 
 /**
  * How far a number's place in the text says that it is a house: one that opens the text was typed

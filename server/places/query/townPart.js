@@ -1,8 +1,8 @@
 import { distanceMi } from '../../../core/geo.js';
 import { EXACT } from '../gazetteer/nameIndex.js';
+import { isPlainSuffix, looksComplete } from '../names/streetName.js';
 import { matchTowns } from '../townSearch.js';
 import { stateCodeOf } from './ending.js';
-import { isPlainSuffix, looksComplete } from './streetName.js';
 
 const MOST_WORDS = 6;
 const FAMOUS = 200_000;

@@ -1,4 +1,4 @@
-import { DIRECTIONS } from './words.js';
+import { DIRECTIONS } from '../names/words.js';
 
 const UNIT_WORDS = new Set(
   `# apt apartment appt unit ste suite bldg building fl flr floor rm room lot trlr trailer spc space

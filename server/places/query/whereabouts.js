@@ -1,9 +1,9 @@
 import { leastBy } from '../gazetteer/grid.js';
 import { EXACT, TYPO } from '../gazetteer/nameIndex.js';
 import { townFits } from '../gazetteer/townNames.js';
+import { isPlainSuffix } from '../names/streetName.js';
+import { DIRECTIONS } from '../names/words.js';
 import { isLikelyTown } from '../townSearch.js';
-import { isPlainSuffix } from './streetName.js';
-import { DIRECTIONS } from './words.js';
 
 const COST = { incomplete: 1, unlikelyTown: 1.2 };
 const FEWEST_TOWN_LETTERS = 3;

@@ -1,7 +1,7 @@
 import { distanceMi } from '../../../core/geo.js';
 import { EXACT } from '../gazetteer/nameIndex.js';
 import { remoteness } from '../gazetteer/townNames.js';
-import { ROUTE_MARK } from '../query/routes.js';
+import { ROUTE_MARK } from '../names/routes.js';
 import { findCorrected } from './corrections.js';
 import { findNamed, findStarted } from './findStreets.js';
 import { CONFLICT, UNCONFIRMED, UNRELATED } from './nameMatch.js';

@@ -1,14 +1,14 @@
 // Streets whose names are one slip from what was typed.
-import { ORDINALS, isOrdinal } from '../query/numberWords.js';
-import { ROUTE_MARK } from '../query/routes.js';
-import { isPlainSuffix, splitsOf } from '../query/streetName.js';
+import { ORDINALS, isOrdinal } from '../names/numberWords.js';
+import { ROUTE_MARK } from '../names/routes.js';
+import { isPlainSuffix, splitsOf } from '../names/streetName.js';
 import {
   DIRECTIONS,
   SHORT_SUFFIXES,
   SUFFIXES,
   oneEditApart,
   isStreetWord,
-} from '../query/words.js';
+} from '../names/words.js';
 import { withSplits } from './findStreets.js';
 import { CONFLICT } from './nameMatch.js';
 

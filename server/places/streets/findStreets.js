@@ -1,9 +1,9 @@
 // A street in an Area, by its name whole or half typed. Each way gives { street, cost, addsDirection }[].
 import { leastBy } from '../gazetteer/grid.js';
-import { ORDINALS, isOrdinal, withDigits } from '../query/numberWords.js';
-import { ROUTE_MARK, startedRouteKinds } from '../query/routes.js';
-import { splitsOf } from '../query/streetName.js';
-import { DIRECTIONS, keyOf, withPossessive } from '../query/words.js';
+import { ORDINALS, isOrdinal, withDigits } from '../names/numberWords.js';
+import { ROUTE_MARK, startedRouteKinds } from '../names/routes.js';
+import { splitsOf } from '../names/streetName.js';
+import { DIRECTIONS, keyOf, withPossessive } from '../names/words.js';
 import { CONFLICT, addsDirection, continuesName, nameCost } from './nameMatch.js';
 
 const STARTED = 2.5;

@@ -1,6 +1,6 @@
 // What a difference between the typed name and a street's name costs.
-import { ANY_HIGHWAY, ANY_ROAD, ROUTE_MARK } from '../query/routes.js';
-import { DIRECTIONS, SHORT_SUFFIXES, SUFFIXES, oneEditApart } from '../query/words.js';
+import { ANY_HIGHWAY, ANY_ROAD, ROUTE_MARK } from '../names/routes.js';
+import { DIRECTIONS, SHORT_SUFFIXES, SUFFIXES, oneEditApart } from '../names/words.js';
 
 const MOVED = 0.5;
 const LEFT_OUT = 1;

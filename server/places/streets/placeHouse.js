@@ -1,6 +1,6 @@
 import { distanceMi } from '../../../core/geo.js';
 import { isInAnotherTown, isWithinTown, remoteness } from '../gazetteer/townNames.js';
-import { ROUTE_MARK } from '../query/routes.js';
+import { ROUTE_MARK } from '../names/routes.js';
 import { REACH, locateNumber } from './ranges.js';
 
 /**

@@ -1,9 +1,9 @@
+import { readRoute, routeKind } from '../../names/routes.js';
+import { isPlainSuffix, looksComplete } from '../../names/streetName.js';
+import { DIRECTIONS, SUFFIXES } from '../../names/words.js';
 import { houseAt, isReference } from '../house.js';
-import { readRoute, routeKind } from '../routes.js';
 import { isProse, streetEnds, streetLength } from '../streetEnds.js';
-import { isPlainSuffix, looksComplete } from '../streetName.js';
 import { isUnitWord } from '../unit.js';
-import { DIRECTIONS, SUFFIXES } from '../words.js';
 
 /**
  * A number and the words beside it, which may be a house and its street.

@@ -1,10 +1,10 @@
 import { distanceMi } from '../../../../core/geo.js';
 import { leastBy } from '../../gazetteer/grid.js';
 import { townFits } from '../../gazetteer/townNames.js';
+import { inFull, keyOf, isStreetWord } from '../../names/words.js';
 import { stateAt, zipOf } from '../ending.js';
 import { isReference } from '../house.js';
 import { streetEnds } from '../streetEnds.js';
-import { inFull, keyOf, isStreetWord } from '../words.js';
 
 /**
  * A run of words that says where: a town, county, state or ZIP, or several of them.

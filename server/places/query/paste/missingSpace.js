@@ -1,5 +1,5 @@
+import { isStreetWord } from '../../names/words.js';
 import { stateCodeOf } from '../ending.js';
-import { isStreetWord } from '../words.js';
 import { localityAt, withLocalities } from './locality.js';
 
 const LOOK_BACK = 3;

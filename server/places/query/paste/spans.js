@@ -1,7 +1,7 @@
 import { leastBy } from '../../gazetteer/grid.js';
+import { isStreetWord, keyOf } from '../../names/words.js';
 import { isLikelyTown, matchTowns } from '../../townSearch.js';
 import { readEndings, stateCodeOf } from '../ending.js';
-import { isStreetWord, keyOf } from '../words.js';
 import { SHORT_REACH } from './surroundings.js';
 
 /**

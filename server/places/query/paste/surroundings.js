@@ -1,6 +1,6 @@
 // What follows each HouseLine, up to the next address.
+import { looksComplete } from '../../names/streetName.js';
 import { isProse, streetLength } from '../streetEnds.js';
-import { looksComplete } from '../streetName.js';
 
 /**
  * @typedef {import('./houseLines.js').HouseLine & Surroundings} Line

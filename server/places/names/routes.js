@@ -1,5 +1,5 @@
 // Numbered roads: "US-90", "U.S. Highway 90" and "Hwy 90" all have the core "#90".
-import { stateCodeOf } from './ending.js';
+import { stateCodeOf } from './states.js';
 import { keyOf } from './words.js';
 
 export const ROUTE_MARK = '#';
