@@ -1,0 +1,4 @@
+import { Share } from 'react-native';
+
+/** @returns {Promise<'shared' | 'copied'>} */
+export const shareText = (message) => Share.share({ message }).then(() => 'shared');
