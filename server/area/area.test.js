@@ -115,6 +115,12 @@ test('a day with no grid has its reports and no streets, and says so', async (t)
   assert.deepEqual([day.streets, day.reports.length, day.radar.through], [[], 1, null]);
 });
 
+test('an estimate too small for a storm day is still told', async (t) => {
+  const { get } = await holding(t, { rows: [eastBlock('Oak St')], cells: [[EAST, 74]] });
+  const { days, lesserDays } = await get('/area?zip=73071');
+  assert.deepEqual([days, lesserDays], [[], [{ stormDay: DAY, radarMax: 0.74 }]]);
+});
+
 test('a day on which no radar saw part of the area is a gap', async (t) => {
   const rows = [eastBlock('Oak St'), eastBlock('Elm St', FAR_EAST)];
   const cells = [

@@ -4,7 +4,7 @@ import { notFound } from '../errors.js';
 import { zoneAt } from '../places/zones.js';
 import { boundedQueue } from '../queue.js';
 import { Footprint } from './footprint.js';
-import { stormDaysOf } from './stormDays.js';
+import { lesserDaysOf, stormDaysOf } from './stormDays.js';
 import { hardestHitFirst, streetsHit } from './streetsHit.js';
 
 const AREA_LIMITS = {
@@ -88,7 +88,9 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
     );
     const { reports, coverage } = archive.hailIn(footprint.region());
     const radar = mesh.historyOver(footprint.cells());
-    return { ...about, days: stormDaysOf(reports, radar), coverage, radar, zone: zoneOf(area) };
+    const days = stormDaysOf(reports, radar);
+    const lesserDays = lesserDaysOf(days, radar);
+    return { ...about, days, lesserDays, coverage, radar, zone: zoneOf(area) };
   }
 
   async function streets(area, stormDay, asker) {

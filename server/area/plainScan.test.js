@@ -113,6 +113,12 @@ async function assertEqualsScan({ get }, name, allRanges, storms) {
     scans.map(({ day }) => day).filter((day) => day.reportMax || day.radarMax >= 0.75),
     name,
   );
+  assert.deepEqual(
+    area.lesserDays,
+    scans
+      .filter(({ day }) => !day.reportMax && day.radarMax && day.radarMax < 0.75)
+      .map(({ day: { stormDay, radarMax } }) => ({ stormDay, radarMax })),
+  );
 
   let streetCount = 0;
   for (const { day, sizes, byStreet } of scans) {

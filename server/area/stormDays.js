@@ -2,6 +2,13 @@ import { RADAR_DAY_IN } from '../../core/radarHail.js';
 import { isWithin } from '../../core/ranges.js';
 import { addTo } from '../places/gazetteer/grid.js';
 
+const timeAndSize = ({ occurredAtUtc, localDate, localTimeLabel, sizeIn }) => ({
+  occurredAtUtc,
+  localDate,
+  localTimeLabel,
+  sizeIn,
+});
+
 /**
  * An area's storm days, newest first: those with a report, or with enough on radar.
  * @param {object[]} reports its StormReports of hail
@@ -27,7 +34,16 @@ export function stormDaysOf(reports, { days, from, gaps }) {
         radarShare: estimate?.share || (sawAll(stormDay) ? 0 : null),
         reportMax: Math.max(0, ...own.map(({ sizeIn }) => sizeIn)) || null,
         preliminary: [estimate, ...own].some((each) => each?.preliminary),
-        reports: own.map(({ occurredAtUtc, sizeIn }) => ({ occurredAtUtc, sizeIn })),
+        reports: own.map(timeAndSize),
       };
     });
+}
+
+/** The estimates that made no storm day. Without them, such a date would read as having none. */
+export function lesserDaysOf(stormDays, radar) {
+  const listed = new Set(stormDays.map(({ stormDay }) => stormDay));
+  return radar.days
+    .filter(({ stormDay }) => !listed.has(stormDay))
+    .map(({ stormDay, max }) => ({ stormDay, radarMax: max }))
+    .reverse();
 }

@@ -35,8 +35,20 @@ const stormDay = object({
   radarShare: nullable({ ...number, description: 'The part of the ranges with an inch or more' }),
   reportMax: nullable(number),
   preliminary: boolean,
-  reports: listOf(object({ occurredAtUtc: text, sizeIn: nullable(number) })),
+  reports: listOf(
+    object({
+      occurredAtUtc: text,
+      localDate: text,
+      localTimeLabel: text,
+      sizeIn: nullable(number),
+    }),
+  ),
 });
+
+const lesserDays = {
+  ...listOf(object({ stormDay: text, radarMax: number })),
+  description: 'Days with no report, and an estimate under 0.75 inch',
+};
 
 const houseNumber = { type: ['integer', 'string'], description: 'Text if like 72-05 or N12W3456' };
 
@@ -53,7 +65,7 @@ const street = object({
 const stormsSchema = {
   summary: 'The storm days of a whole ZIP or town, and how much of it each one hit',
   querystring: object(areaQuery, Object.keys(areaQuery)),
-  response: { 200: areaReply({ days: listOf(stormDay), zone }) },
+  response: { 200: areaReply({ days: listOf(stormDay), lesserDays, zone }) },
 };
 
 const streetsSchema = {
