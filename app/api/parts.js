@@ -4,15 +4,18 @@ import { queryClient } from './queryClient';
 /** A script that stalls has no time-out of its own. */
 const LONGEST_WAIT_MS = 8000;
 
-/** Starts to fetch what `load` imports, while there is a signal. Returns the query of its exports. */
+/** The query of the exports of what `load` imports. */
+export const partQuery = (name, load) => ({
+  queryKey: ['part', name],
+  queryFn: load,
+  staleTime: Infinity,
+  gcTime: Infinity,
+  structuralSharing: false,
+});
+
+/** Starts to fetch a part, while there is a signal. Returns its query. */
 export function fetchPart(name, load) {
-  const query = {
-    queryKey: ['part', name],
-    queryFn: load,
-    staleTime: Infinity,
-    gcTime: Infinity,
-    structuralSharing: false,
-  };
+  const query = partQuery(name, load);
   queryClient.prefetchQuery(query);
   return query;
 }
