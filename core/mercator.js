@@ -75,3 +75,9 @@ export function viewFitting(bounds, { width, height }) {
   const zoom = Math.floor(4 * Math.log2(fitting / worldPixels(0))) / 4;
   return { ...centerOf(bounds), zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) };
 }
+
+/** A line of `[lon, lat]` as `[x, y, x, y, …]`, in whole pixels of the world at `zoom`. */
+export const pixelsOfLine = (line, zoom) =>
+  line
+    .flatMap(([lon, lat]) => [worldX(lon), worldY(lat)])
+    .map((share) => Math.round(share * worldPixels(zoom)));

@@ -1,16 +1,17 @@
-// Writes the browser map's land and borders: those of the covered states alone, already projected.
+// Writes the app's outlines, of the covered states alone: the states as TopoJSON, and for the
+// browser's map the county lines, already projected.
 import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { merge, mesh } from 'topojson-client';
-import { worldPixels, worldX, worldY } from '../core/mercator.js';
+import { mesh } from 'topojson-client';
+import { pixelsOfLine } from '../core/mercator.js';
 import { STATES } from '../core/states.js';
 import { APP } from './run.js';
 
-/** A pixel is then about 120 m, which is finer than the source. */
-const ZOOM = 10;
+/** A pixel is then about 240 m, which is finer than the source's steps from east to west. */
+const ZOOM = 9;
 
-const atlas = createRequire(import.meta.url)('us-atlas/counties-10m.json');
+const atlasOf = (name) => createRequire(import.meta.url)(`us-atlas/${name}-10m.json`);
 const stateOf = ({ id }) => id.slice(0, 2);
 const covered = (collection) => ({
   ...collection,
@@ -19,20 +20,33 @@ const covered = (collection) => ({
   ),
 });
 
+function states() {
+  const { type, transform, objects, arcs } = atlasOf('states');
+  const shapes = covered(objects.states);
+  // TopoJSON gives an arc that is followed backwards as the complement of its index.
+  const used = new Set(shapes.geometries.flatMap((shape) => shape.arcs.flat(2)));
+  const isUsed = (index) => used.has(index) || used.has(~index);
+  return {
+    type,
+    transform,
+    objects: { states: shapes },
+    arcs: arcs.map((arc, index) => (isUsed(index) ? arc : [])),
+  };
+}
+
 /** A line as `[x, y, dx, dy, …]` in pixels. Small steps compress well. */
 function stepsOf(line) {
-  const pixels = line
-    .flatMap(([lon, lat]) => [worldX(lon), worldY(lat)])
-    .map((share) => Math.round(share * worldPixels(ZOOM)));
+  const pixels = pixelsOfLine(line, ZOOM);
   return pixels.map((pixel, index) => pixel - (pixels[index - 2] ?? 0));
 }
 
-const [states, counties] = [atlas.objects.states, atlas.objects.counties].map(covered);
-const isWithinState = (a, b) => a !== b && stateOf(a) === stateOf(b);
-const outlines = {
-  zoom: ZOOM,
-  land: merge(atlas, states.geometries).coordinates.flat().map(stepsOf),
-  county: mesh(atlas, counties, isWithinState).coordinates.map(stepsOf),
-  state: mesh(atlas, states, (a, b) => a !== b).coordinates.map(stepsOf),
-};
-writeFileSync(join(APP, 'assets/outlines.json'), `${JSON.stringify(outlines)}\n`);
+function countyLines() {
+  const atlas = atlasOf('counties');
+  const isWithinState = (a, b) => a !== b && stateOf(a) === stateOf(b);
+  const { coordinates } = mesh(atlas, covered(atlas.objects.counties), isWithinState);
+  return { zoom: ZOOM, lines: coordinates.map(stepsOf) };
+}
+
+for (const [name, draw] of Object.entries({ states, countyLines })) {
+  writeFileSync(join(APP, `assets/${name}.json`), `${JSON.stringify(draw())}\n`);
+}

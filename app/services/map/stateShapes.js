@@ -1,16 +1,19 @@
 // The states' outlines travel with the app, so that it knows the state at a point with no signal.
-import { feature, merge } from 'topojson-client';
-import atlas from 'us-atlas/states-10m.json';
+import { feature, merge, mesh } from 'topojson-client';
 import { distanceMi } from '../../../core/geo.js';
 import { boundsOf } from '../../../core/mercator.js';
 import { polygonsContain, polygonsOf } from '../../../core/polygons.js';
 import { STATES, STATE_BY_CODE } from '../../../core/states.js';
+import atlas from '../../assets/states.json';
 
 const shapeOf = (code) =>
   atlas.objects.states.geometries.find(({ id }) => id === STATE_BY_CODE.get(code).fips);
 
 /** The polygons of some states, with the borders between them left out. */
 export const outlineOf = (codes) => merge(atlas, codes.map(shapeOf)).coordinates;
+
+/** The lines between states. */
+export const stateBorders = () => mesh(atlas, atlas.objects.states, (a, b) => a !== b).coordinates;
 
 const cornersOf = (polygons) => polygons.flat(2).map(([lon, lat]) => ({ lat, lon }));
 

@@ -1,26 +1,35 @@
 import leaflet from 'leaflet';
-import outlines from '../../../assets/outlines.json';
+import { pixelsOfLine } from '../../../../core/mercator.js';
+import { STATES } from '../../../../core/states.js';
+import countyLines from '../../../assets/countyLines.json';
+import { outlineOf, stateBorders } from '../../../services/map/stateShapes';
 
-/** From the steps that scripts/drawOutlines.js wrote, to pixels at its zoom and their box. */
-function lineOf(steps) {
+const projected = (line) => Int32Array.from(pixelsOfLine(line, countyLines.zoom));
+
+/** From the steps that scripts/drawOutlines.js wrote, to pixels at its zoom. */
+function summed(steps) {
   const pixels = Int32Array.from(steps);
-  let [left, top, right, bottom] = [steps[0], steps[1], steps[0], steps[1]];
+  for (let at = 2; at < pixels.length; at += 1) pixels[at] += pixels[at - 2];
+  return pixels;
+}
+
+function withBox(pixels) {
+  let [left, top, right, bottom] = [pixels[0], pixels[1], pixels[0], pixels[1]];
   for (let at = 2; at < pixels.length; at += 2) {
-    const x = (pixels[at] += pixels[at - 2]);
-    const y = (pixels[at + 1] += pixels[at - 1]);
-    left = Math.min(left, x);
-    right = Math.max(right, x);
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
+    left = Math.min(left, pixels[at]);
+    right = Math.max(right, pixels[at]);
+    top = Math.min(top, pixels[at + 1]);
+    bottom = Math.max(bottom, pixels[at + 1]);
   }
   return { pixels, left, top, right, bottom };
 }
 
+const land = outlineOf(STATES.map(({ code }) => code)).flat();
 const SHAPES = [
-  { name: 'land', width: 1, isFilled: true },
-  { name: 'county', width: 0.75 },
-  { name: 'state', width: 1 },
-].map((shape) => ({ ...shape, lines: outlines[shape.name].map(lineOf) }));
+  { name: 'land', width: 1, isFilled: true, lines: land.map(projected).map(withBox) },
+  { name: 'county', width: 0.75, lines: countyLines.lines.map(summed).map(withBox) },
+  { name: 'state', width: 1, lines: stateBorders().map(projected).map(withBox) },
+];
 
 function trace(context, lines, { scale, origin, bounds }) {
   const [min, max] = [bounds.min, bounds.max].map((corner) => corner.add(origin).divideBy(scale));
@@ -47,7 +56,7 @@ export const GroundLayer = leaflet.Canvas.extend({
 
   _draw() {
     const { _ctx: context, _map: map, _bounds: bounds } = this;
-    const scale = map.getZoomScale(map.getZoom(), outlines.zoom);
+    const scale = map.getZoomScale(map.getZoom(), countyLines.zoom);
     for (const { name, width, isFilled, lines } of SHAPES) {
       const color = this.options.colors[name];
       trace(context, lines, { scale, origin: map.getPixelOrigin(), bounds });
