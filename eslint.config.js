@@ -18,7 +18,7 @@ const APP_RANKS = inFolder('app', [
 ]);
 const SUBJECT_RANKS = [
   ['dashboard', 'profile'],
-  ['map', 'alerts', 'paywall', 'pitch'],
+  ['map', 'alerts', 'lists', 'paywall', 'pitch'],
   ['search', 'layers'],
   ['history'],
   ['pdf', 'canvas'],
@@ -29,7 +29,7 @@ const SERVER_RANKS = inFolder('server', [
   ['cli'],
   ['http', 'jobs', 'sample'],
   ['area'],
-  ['alerts', 'mesh'],
+  ['alerts', 'lists', 'mesh'],
   ['archive', 'places', 'weather'],
   ['tiles', 'upstream.js', 'database.js', 'worker.js', 'queue.js', 'errors.js', 'clock.js'],
 ]);

@@ -15,6 +15,7 @@ import { alertsRoutes } from './routes/alerts.js';
 import { archiveRoutes } from './routes/archive.js';
 import { areaRoutes } from './routes/area.js';
 import { historyRoutes } from './routes/history.js';
+import { listsRoutes } from './routes/lists.js';
 import { monitoringRoutes } from './routes/monitoring.js';
 import { placesRoutes } from './routes/places.js';
 import { radarHailRoutes } from './routes/radarHail.js';
@@ -76,6 +77,7 @@ export async function buildApp(services, options = {}) {
     historyRoutes,
     areaRoutes,
     placesRoutes,
+    listsRoutes,
     townsRoutes,
     weatherRoutes,
     radarHailRoutes,

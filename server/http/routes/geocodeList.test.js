@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { startFakeAgency } from '../../../testing/fakeAgency.js';
+import { testApp, testServices } from '../../../testing/services.js';
+import { writeAddrfeatZip } from '../../../testing/streetFiles.js';
+
+const post = (app, body) => app.inject({ method: 'POST', url: '/geocode/list', body });
+
+const briefOf = ({ line, place }) =>
+  [
+    line,
+    place?.address ?? place?.label.split(',')[0] ?? 'none',
+    place?.unit,
+    place?.lossDate,
+    place?.claimNumber,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+// prettier-ignore
+const LISTS = [
+  ['412 Maple St, Norman OK\r\n\r\n414 Maple St, Norman OK\r\nThanks, Susan', '1 412 Maple St', '3 414 Maple St', '4 none'],
+  ['Karen Warren\tNorman\tOK\t73069\t412 Maple St\r\t\t\rJo Hill\tNorman\tOK\t73069\t', '1 412 Maple St', '3 none'],
+  ['Customer addresses\nName,Address\n"Hill, Jo", "412 Maple St, Norman, OK"', '3 412 Maple St'],
+  ['"Jo,412 Maple St,Norman OK\nAl,414 Maple St,Norman OK,2"', '1 412 Maple St', '2 414 Maple St'],
+  ['Claim,Address\nHill, Jo,412 Maple St, Norman, OK', '2 412 Maple St'],
+  ['Street Name\tHouse No\tZip\nMaple St\t412\t73069.0', '2 412 Maple St'],
+  ['1 Elm St\tBoston\tMA\t2108', '1 1 Elm St, Boston, MA 02108'],
+  ['Jo Hill\n412 Maple St\nNorman, OK 73069\n\n414 Maple St\nNorman, OK', '1 none', '2 412 Maple St', '5 414 Maple St'],
+  [`Notes\tAddress\n${'Gutters. '.repeat(300)}\t412 Maple St, Norman OK`, '2 412 Maple St'],
+];
+
+test('/geocode/list places each row, however the list was saved', async (t) => {
+  const services = testServices(t);
+  await services.places.importFile(writeAddrfeatZip());
+  const app = await testApp(t, services);
+  const read = [];
+  for (const [text] of LISTS)
+    read.push([text, ...(await post(app, { text })).json().rows.map(briefOf)]);
+  assert.deepEqual(read, LISTS);
+
+  const [place] = (await app.inject('/geocode?q=412+Maple+St&near=35.2,-97.4')).json();
+  const reply = await post(app, { text: '412 Maple St', near: '35.2,-97.4' });
+  assert.deepEqual(reply.json(), { rows: [{ line: 1, place }] });
+  assert.doesNotMatch(services.lines.join(), /Maple/);
+});
+
+test('/geocode/list takes 500 rows, answers others meanwhile, and says why it refuses', async (t) => {
+  const app = await testApp(t, testServices(t));
+  const listOf = (count) => `2024 Claims\nAddress\n${'412 Maple St, Norman OK\n'.repeat(count)}`;
+  let isDone = false;
+  const whole = post(app, { text: listOf(500) }).finally(() => (isDone = true));
+  let searches = 0;
+  for (; !isDone; searches += 1) await app.inject('/geocode?q=norman').then(nextTurn);
+  assert.equal((await whole).json().rows.length, 500);
+  assert.ok(searches > 3);
+
+  for (const [body, status, message] of [
+    [{ text: listOf(501) }, 422, /text has over 500 rows/],
+    [{ text: 'a\n'.repeat(100_000) }, 422, /text has over 500 rows/],
+    [{ text: 'a'.repeat(250_001) }, 400, /^text .* 250000/],
+    [
+      { text: '1 Elm St 73069, 11/08/2023\n3 Elm St 73069, 21/05/2024' },
+      422,
+      /Line 2 .*21\/05\/2024/,
+    ],
+    [{}, 400, /^text /],
+    [{ text: 'a', near: 'here' }, 400, /^near /],
+  ]) {
+    const reply = await post(app, body);
+    assert.equal(reply.statusCode, status);
+    assert.match(reply.json().message, message);
+  }
+});
+
+test("a list's counties wait behind a single search's", async (t) => {
+  const census = await startFakeAgency();
+  t.after(census.close);
+  const services = testServices(t, { upstream: census.url });
+  const app = await testApp(t, services);
+  const { rows } = (
+    await post(app, { text: '1 Elm St 67202\n1 Elm St 02108\n1 Elm St 80903' })
+  ).json();
+  assert.equal(rows.at(-1).place.pending, true);
+  const { asked, ahead } = services.places.queueDepth();
+  assert.deepEqual([asked, ahead > 1], [0, true]);
+});

@@ -1,0 +1,83 @@
+// A pasted list as one text to search for each row.
+import { MAX_LIST_ROWS, TOO_MANY_ROWS } from '../../core/lists/limits.js';
+import { linesOf, mayHoldHouse } from '../../core/lists/pastedText.js';
+import { MAX_QUERY_LENGTH } from '../../core/search/searchText.js';
+import { Refusal } from '../errors.js';
+import { isEmpty, recordsOf } from './cells.js';
+import { columnsOf, isSurelyHeader, labelled } from './headings.js';
+
+const MOST_LINES = MAX_LIST_ROWS * 6;
+
+/** After a state whose ZIPs begin with a zero. */
+const SHORT_ZIP = /(?<=\b(?:CT|MA|ME|NH|NJ|RI|VT)[\s,]{1,3})\d{4}(?=(-\d{4})?([\t,]|$))/;
+const TOWN_LINE = /^[a-z][a-z .'-]{1,40}(,? [a-z]{2}\.?,? \d{5}(-\d{4})?|, [a-z]{2})$/i;
+const DAY_FIRST =
+  /(?<![\w/.-])(1[3-9]|2\d|3[01])([/.-])(0?[1-9]|1[0-2])\2(20\d\d|(?<=\/)\d\d)(?![\w/-])/;
+
+/** A row that is too long to read loses its longest notes. */
+function fitted(parts, separator) {
+  let room = MAX_QUERY_LENGTH;
+  const byWorth = parts.toSorted(
+    (a, b) => b.isNeeded - a.isNeeded || a.text.length - b.text.length,
+  );
+  const kept = new Set(byWorth.filter(({ text }) => (room -= text.length + separator.length) >= 0));
+  return parts
+    .filter((part) => kept.has(part))
+    .map(({ text }) => text)
+    .join(separator);
+}
+
+function queryOf({ cells, delimiter }, columns) {
+  // With more cells than headings, there is no telling which is under which.
+  if (cells.findLastIndex(Boolean) < columns.length) return fitted(labelled(cells, columns), '\n');
+  const parts = cells.filter(Boolean).map((text) => ({ text, isNeeded: false }));
+  return fitted(parts, delimiter === ',' ? ', ' : '\t').replace(SHORT_ZIP, '0$&');
+}
+
+function rowsIn(records) {
+  const rows = [];
+  let columns = [];
+  let hasBegun = false;
+  for (const record of records) {
+    const { line, lastLine, cells } = record;
+    const header = columnsOf(cells);
+    if (header && ((!hasBegun && columns.length === 0) || isSurelyHeader(header, columns))) {
+      if (!hasBegun) for (const row of rows) row.isAboveHeader = true;
+      // A lone heading may as well be a title, and says nothing of the cells.
+      columns = cells.filter(Boolean).length > 1 ? header : [];
+      continue;
+    }
+    hasBegun ||= mayHoldHouse(cells.join(' ')) && (columns.length > 0 || rows.length > 1);
+    const query = queryOf(record, columns);
+    const above = rows.at(-1);
+    const endsEnvelope =
+      TOWN_LINE.test(query) && above?.lastLine === line - 1 && mayHoldHouse(above.query);
+    if (endsEnvelope) Object.assign(above, { lastLine, query: `${above.query}\n${query}` });
+    else rows.push({ line, lastLine, query, isAboveHeader: false });
+  }
+  return rows;
+}
+
+/** One such date means that 11/08 may be August too. */
+function refuseDayFirst(lines) {
+  const at = lines.findIndex((line) => DAY_FIRST.test(line));
+  if (at < 0) return;
+  const [date] = DAY_FIRST.exec(lines[at]);
+  throw new Refusal(
+    422,
+    `Line ${at + 1} of the text has ${date}. Write every date with the month first.`,
+  );
+}
+
+/** @returns {{ line: number, lastLine: number, query: string, isAboveHeader: boolean }[]} */
+export function rowsOf(text) {
+  const lines = linesOf(text);
+  if (lines.filter((line) => !isEmpty(line)).length > MOST_LINES)
+    throw new Refusal(422, TOO_MANY_ROWS);
+  const rows = rowsIn(recordsOf(lines));
+  // A title or a greeting does not count.
+  const first = rows.findIndex((row) => !row.isAboveHeader && mayHoldHouse(row.query));
+  if (rows.length - Math.max(first, 0) > MAX_LIST_ROWS) throw new Refusal(422, TOO_MANY_ROWS);
+  refuseDayFirst(lines);
+  return rows;
+}
