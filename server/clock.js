@@ -3,3 +3,6 @@ export function createClock(startAt) {
   const shift = startAt === undefined ? 0 : startAt - Date.now();
   return () => Date.now() + shift;
 }
+
+/** Whether `time` was under `ms` ago. One that lies ahead was read from a clock since set back. */
+export const isRecent = (time, now, ms) => Math.abs(now - time) < ms;

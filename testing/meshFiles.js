@@ -125,6 +125,18 @@ export const meshDayReplies = (stormDays, message = meshMessage({ endsAt: 0 })) 
     ...stormDays.map(dayFile).map((file) => meshReply(file, endingAt(message, file.endsAt))),
   );
 
+/** The bucket's listing, as S3 gives it, of the files among `replies`. */
+export const meshListing = (replies) => ({
+  'noaa-mrms-pds.s3.amazonaws.com/'(request, response) {
+    const prefix = new URLSearchParams(request.url.split('?')[1]).get('prefix');
+    const contents = Object.keys(replies)
+      .map((path) => path.slice(path.indexOf('/') + 1))
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => `<Contents><Key>${key}</Key></Contents>`);
+    response.end(`<?xml version="1.0"?><ListBucketResult>${contents.join('')}</ListBucketResult>`);
+  },
+});
+
 export const meshPath = ({ minutes = 1440, endsAt }) =>
   gridUrl({ minutes, endsAt }).replace('https://', '');
 

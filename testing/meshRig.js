@@ -23,13 +23,15 @@ export async function meshRig(t, now, { replies, ...options } = {}) {
       app ??= await testApp(t, Object.create(services, { mesh: { value: mesh } }));
       return app.inject(url);
     },
-    importBytes(bytes) {
+    importBytes(bytes, how) {
       const file = join(tempDir(), 'grid.grib2');
       writeFileSync(file, bytes);
-      return mesh.importFile(file);
+      return mesh.importFile(file, how);
     },
-    /** The times in the names of the files asked for since the last call, as "0521-1300". */
+    /** The times in the names of the files asked for since the last call, as "0521-1300", or "listing". */
     asked: () =>
-      fakeAgency.requests.splice(0).map((path) => /(\d{4}-\d{4})00\.grib2/.exec(path)[1]),
+      fakeAgency.requests
+        .splice(0)
+        .map((path) => /(\d{4}-\d{4})\d\d\.grib2/.exec(path)?.[1] ?? 'listing'),
   });
 }

@@ -10,11 +10,6 @@ import { pointHistory } from './pointHistory.js';
 import { dayNumberOf, storeFile, stormDayNumbered } from './store.js';
 import { swathCells, swathTile } from './swath.js';
 
-const isoSpan = ({ from, to }) => ({
-  from: new Date(from).toISOString(),
-  to: new Date(to).toISOString(),
-});
-
 const daysAsked = ({ from, to } = {}, today) => [
   from ? dayNumberOf(from) : 0,
   to ? Math.min(dayNumberOf(to), today) : today,
@@ -87,7 +82,7 @@ export function createAnswers(reader, { clock, dataDir, log }) {
       throw notFound(`Radar's estimate is not available for ${formatDate(stormDay)}.`);
     }
     const spans = held.get(day);
-    const lacking = spans ? timesOverdue(stormDay, spans, clock()).map(isoSpan) : [];
+    const lacking = spans ? timesOverdue(stormDay, spans, clock()) : [];
     return { stormDay, preliminary: spans !== null, lacking };
   }
 

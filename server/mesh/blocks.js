@@ -71,18 +71,27 @@ export function createSwaths() {
   };
 }
 
-function merged(runs, otherRuns) {
+function decode(runs = []) {
   const values = new Uint16Array(PLACES);
-  const raise = (place, value) => (values[place] = Math.max(values[place], value));
-  for (const each of [runs, otherRuns]) eachCell(each, 0, each.length, raise);
-  return encode(values);
+  eachCell(runs, 0, runs.length, (place, value) => (values[place] = value));
+  return values;
 }
 
-/** A map of `[block, runs]` entries. Where a block comes twice, each cell has its larger value. */
-export function largestOf(entries) {
+/**
+ * Two maps of stored blocks as one, in which each cell has its larger hail.
+ * @param {(held: boolean, fresh: boolean) => boolean} isUnseen decides for a cell with no hail, from
+ *   whether each of the two says that no radar saw it
+ */
+export function largestOf(held, fresh, isUnseen) {
   const blocks = new Map();
-  for (const [block, runs] of entries) {
-    blocks.set(block, blocks.has(block) ? merged(blocks.get(block), runs) : runs);
+  for (const block of new Set([...held.keys(), ...fresh.keys()])) {
+    const freshValues = decode(fresh.get(block));
+    const values = decode(held.get(block)).map((value, place) => {
+      const larger = Math.max(value, freshValues[place]);
+      if (larger !== NO_RADAR) return larger;
+      return isUnseen(value === NO_RADAR, freshValues[place] === NO_RADAR) ? NO_RADAR : 0;
+    });
+    if (values.some(Boolean)) blocks.set(block, encode(values));
   }
   return blocks;
 }

@@ -27,7 +27,7 @@ test('stored blocks give back the largest value of each cell, also when two are 
         expected[[row, column]] = Math.max(size, expected[[row, column]] ?? 0);
       }
       const found = {};
-      for (const [block, runs] of largestOf([...stored(some), ...stored(others)])) {
+      for (const [block, runs] of largestOf(stored(some), stored(others), (a, b) => a || b)) {
         eachCell(runs, 0, runs.length, (place, size) => {
           found[[rowOf(block, place), columnOf(block, place)]] = size;
         });

@@ -13,9 +13,12 @@ export function timesLacking(stormDay, spans, until) {
   return lacking(spans, { from, to: Math.min(from + DAY_MS, until) });
 }
 
-/** The times for which a preliminary day is overdue. */
+/** The times for which a preliminary day is overdue, as the routes write them. */
 export const timesOverdue = (stormDay, spans, now) =>
-  timesLacking(stormDay, spans, now - MOST_BEHIND_MS);
+  timesLacking(stormDay, spans, now - MOST_BEHIND_MS).map(({ from, to }) => ({
+    from: new Date(from).toISOString(),
+    to: new Date(to).toISOString(),
+  }));
 
 /** Day numbers, in order, as ranges of storm days. */
 export function rangesOf(days) {
@@ -30,16 +33,25 @@ export function rangesOf(days) {
 /**
  * A day is a gap unless all of it is held, though what is held of it is still shown.
  * @param {Map<number, import('./spans.js').Span[] | null>} held each day's spans, or null if final
- * @returns {{ from: string, through: string | null, gaps: import('../../core/ranges.js').Range[] }}
+ * @returns {{ from: string, through: string | null, gaps: import('../../core/ranges.js').Range[],
+ *   partial: { stormDay: string, lacking: { from: string, to: string }[] }[] }} `partial` are the
+ *   gaps of which some hours are held
  */
 export function coverageOf(held, now) {
   const days = Array.from({ length: dayNumberOf(stormDayOf(now)) + 1 }, (_, day) => day);
-  const isWhole = (day, spans) =>
-    spans === null || (spans && timesOverdue(stormDayNumbered(day), spans, now).length === 0);
+  const partial = days
+    .filter((day) => held.get(day))
+    .map((day) => {
+      const stormDay = stormDayNumbered(day);
+      return { stormDay, lacking: timesOverdue(stormDay, held.get(day), now) };
+    })
+    .filter((day) => day.lacking.length > 0);
+  const partialDays = new Set(partial.map(({ stormDay }) => dayNumberOf(stormDay)));
   const last = days.findLast((day) => held.has(day));
   return {
     from: FIRST_RADAR_DAY,
     through: last === undefined ? null : stormDayNumbered(last),
-    gaps: rangesOf(days.filter((day) => !isWhole(day, held.get(day)))),
+    gaps: rangesOf(days.filter((day) => !held.has(day) || partialDays.has(day))),
+    partial,
   };
 }

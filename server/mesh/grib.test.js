@@ -130,6 +130,11 @@ test("a negative scale is a sign and a magnitude, and not two's complement", asy
 test('the storm day comes from the message: the 24 hours to 12Z, or an hour within them', async () => {
   for (const [time, minutes, stormDay, final] of [
     ['2024-05-22T12:00Z', 1440, '2024-05-21', true],
+    ['2024-05-22T12:00:39Z', 1440, '2024-05-21', true],
+    ['2024-05-22T12:04Z', 1440, '2024-05-21', true],
+    ['2024-05-22T11:58Z', 1440, '2024-05-21', true],
+    ['2024-05-22T12:02Z', 60, '2024-05-21', false],
+    ['2024-05-22T12:59:30Z', 60, '2024-05-22', false],
     ['2020-10-15T12:00Z', 1440, '2020-10-14', true],
     ['2024-05-22T12:00Z', 60, '2024-05-21', false],
     ['2024-05-22T13:00Z', 60, '2024-05-22', false],
@@ -161,7 +166,7 @@ test('a file that is not a good grid is refused with the reason', async () => {
     [meshMessage({ endsAt, parameter: 28 }), /product 209\.3\.28, not MRMS's 24-hour/],
     [ending('2024-05-22T10:00Z'), /24 hours end at 2024-05-22T10:00Z, not at 12:00Z/],
     [ending('2024-05-22T12:30Z'), /not at 12:00Z, so it mixes two storm days/],
-    [ending('2024-05-22T12:58Z', 60), /mixes two storm days/],
+    [ending('2024-05-22T12:40Z', 60), /mixes two storm days/],
     [ending('2020-10-14T12:00Z'), /before 2020-10-14/],
     [ending('2024-06-01T12:00Z'), /in the future/],
     [edited((bytes) => (bytes[7] = 1)), /edition 1/],

@@ -6,7 +6,7 @@ import { stormDayStart } from '../../core/stormDay.js';
 import { watchQueue } from '../queue.js';
 import { runInTurn, runInWorker } from '../worker.js';
 import { createAnswers } from './answers.js';
-import { createBackfill } from './backfill.js';
+import { createBackfill, witnessFiles } from './backfill.js';
 import { MAX_FILE_BYTES, TOO_LARGE, openGridFile } from './gridFile.js';
 import { openReader } from './reader.js';
 import { createRunningDay } from './runningDay.js';
@@ -26,8 +26,8 @@ export function openMesh(surroundings, services) {
 
   const load = (grid) =>
     runInTurn(LOAD_GRID, 'loadGrid', { ...grid, dataDir, asked: statesBlocks() });
-  const source = createSource(surroundings, load);
   const since = later(radarSince, FIRST_RADAR_DAY);
+  const source = createSource(surroundings, load, () => witnessFiles(heldDays(), since, clock()));
   const backfill = createBackfill(surroundings, source, heldDays, since);
   const updateRunningDay = createRunningDay(surroundings, source, heldDays, since);
   const isFetching = radarSince !== 'off';
@@ -58,10 +58,10 @@ export function openMesh(surroundings, services) {
       return heldDays().get(dayNumberOf(through))?.at(-1).to ?? stormDayStart(through) + DAY_MS;
     },
 
-    async importFile(file) {
+    async importFile(file, { force = false } = {}) {
       refuseIfSample();
       if ((await stat(file)).size > MAX_FILE_BYTES) throw new Error(TOO_LARGE);
-      return load(await openGridFile(await readFile(file), clock()));
+      return load({ ...(await openGridFile(await readFile(file), clock())), replace: force });
     },
 
     /** Fetches all that is lacking, today included. */

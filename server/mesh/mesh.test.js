@@ -6,6 +6,7 @@ import { distanceMi } from '../../core/geo.js';
 import { placeKeyPoint } from '../../core/place.js';
 import { FIRST_RADAR_DAY, SWATH_SCALE } from '../../core/radarHail.js';
 import { seededRandom } from '../../core/random.js';
+import { isWithin } from '../../core/ranges.js';
 import {
   NO_COVERAGE,
   RECORDED_DAYS,
@@ -22,7 +23,7 @@ import { tempDir } from '../../testing/tempDir.js';
 import { tileAt } from '../../testing/weatherFiles.js';
 import { importFiles } from '../cli/importFiles.js';
 import { loadGazetteer } from '../places/gazetteer/index.js';
-import { createSwaths } from './blocks.js';
+import { NO_RADAR, createSwaths } from './blocks.js';
 import { blockOf, columnAt, latOfRow, lonOfColumn, rowAt } from './grid.js';
 import { dayFile } from './source.js';
 import { statesBlocks } from './statesBlocks.js';
@@ -39,7 +40,9 @@ const dayOf = (patches, stormDay = DAY) => meshMessage({ ...dayFile(stormDay), p
 function store({ dataDir }, stormDay, cells) {
   const swaths = createSwaths();
   for (const cell of cells) swaths.raiseCell(...cell);
-  changeStore(dataDir, (saveDay) => saveDay({ stormDay, blocks: swaths.close(), final: true }));
+  changeStore(dataDir, (saveDay) =>
+    saveDay({ stormDay, blocks: swaths.close(), final: true, replace: true }),
+  );
 }
 
 const cellAt = ({ lat, lon }, hundredths) => [rowAt(lat), columnAt(lon), hundredths];
@@ -47,7 +50,13 @@ const cellAt = ({ lat, lon }, hundredths) => [rowAt(lat), columnAt(lon), hundred
 test('with no grid at all, every day is a gap', async (t) => {
   const { mesh } = await meshRig(t, NOW);
   const gaps = [{ from: FIRST_RADAR_DAY, to: '2024-05-23' }];
-  assert.deepEqual(mesh.historyAt(PIN), { days: [], from: FIRST_RADAR_DAY, through: null, gaps });
+  assert.deepEqual(mesh.historyAt(PIN), {
+    days: [],
+    from: FIRST_RADAR_DAY,
+    through: null,
+    gaps,
+    partial: [],
+  });
   assert.equal(mesh.newestAt(), null);
 });
 
@@ -69,6 +78,7 @@ test('imported grids are in /history, beside reports that they leave alone', asy
   const coverage = {
     from: FIRST_RADAR_DAY,
     through: DAY,
+    partial: [],
     gaps: [
       { from: FIRST_RADAR_DAY, to: '2024-05-18' },
       { from: '2024-05-22', to: '2024-05-23' },
@@ -170,21 +180,42 @@ test('a history and the cells around a point equal a scan of every cell', async 
   }
 });
 
-test('a day loaded again changes nothing, a new file replaces it whole, and a bad one not at all', async (t) => {
+test('a second grid of a day erases no storm, unless it is forced', async (t) => {
   const rig = await meshRig(t, NOW);
   const state = () => [PIN, moved(90, 0)].map((point) => rig.mesh.historyAt(point).days[0]?.atPin);
-  const first = dayOf(hailCore({ ...PIN, inches: 2 }));
-  await rig.importBytes(first);
-  await rig.importBytes(first);
-  assert.deepEqual(state(), [2, undefined]);
-  const second = hailCore({ ...moved(90, 0), inches: 1 });
-  await assert.rejects(
-    rig.importBytes(dayOf([...second, { ...moved(-900, 0), mm: 5000 }])),
-    /5000 mm/,
-  );
-  assert.deepEqual(state(), [2, undefined]);
-  await rig.importBytes(dayOf(second));
-  assert.deepEqual(state(), [undefined, 1]);
+  store(rig.services, DAY, [cellAt(PIN, 200), cellAt(moved(90, 0), 60)]);
+  await rig.importBytes(dayOf([]));
+  assert.deepEqual(state(), [2, 0.6]);
+  await rig.importBytes(dayOf(hailCore({ ...moved(90, 0), inches: 1 })));
+  assert.deepEqual(state(), [2, 1]);
+  await rig.importBytes(dayOf([]), { force: true });
+  assert.deepEqual(state(), [undefined, undefined]);
+});
+
+test('a cell that any hour missed is unseen, until a whole day has seen it', async (t) => {
+  const { mesh, services } = await meshRig(t, NOW);
+  const span = { from: dayFile('2024-05-20').endsAt, to: dayFile(DAY).endsAt };
+  const isGapAfter = ([final, isSeen]) => {
+    const swaths = createSwaths();
+    if (!isSeen) swaths.raiseCell(...cellAt(PIN, NO_RADAR));
+    const grid = { stormDay: DAY, blocks: swaths.close(), final, span };
+    changeStore(services.dataDir, (saveDay) => saveDay(grid));
+    return isWithin(mesh.historyAt(PIN).gaps, DAY);
+  };
+  const hours = [true, false, true].map((isSeen) => [false, isSeen]);
+  assert.deepEqual(hours.map(isGapAfter), [false, true, true]);
+  const days = [false, true, false].map((isSeen) => [true, isSeen]);
+  assert.deepEqual(days.map(isGapAfter), [true, false, false]);
+});
+
+test('up to 100 absurd cells are dropped, and a grid with more is refused', async (t) => {
+  const rig = await meshRig(t, NOW);
+  const absurd = [0, 1, 2, 3].map((step) => ({ ...moved(-90, 10 * step), mm: 1437, reach: 2 }));
+  await rig.importBytes(dayOf([...hailCore({ ...PIN, inches: 2 }), ...absurd]));
+  const more = [...hailCore({ ...PIN, inches: 3 }), ...absurd, { ...moved(-900, 0), mm: 5000 }];
+  await assert.rejects(rig.importBytes(dayOf(more)), /over 100 impossible cells/);
+  const largest = [PIN, moved(-90, 0)].map((point) => rig.mesh.historyAt(point).days[0]?.max1);
+  assert.deepEqual(largest, [2, undefined]);
 });
 
 async function colorAt(rig, point, z) {

@@ -1,11 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import { DAY_MS, HOUR_MS, MINUTE_MS, addDays } from '../../core/dates.js';
 import { stormDayOf, stormDayStart } from '../../core/stormDay.js';
+import { isRecent } from '../clock.js';
 import { timesLacking } from './coverage.js';
+import { FILES_EVERY_MS } from './gridFile.js';
 import { dayFile, hourFile } from './source.js';
 import { dayNumberOf } from './store.js';
 
-const FILES_EVERY_MS = 2 * MINUTE_MS;
 /** A file is published some minutes after its time, and a few never are. */
 const STEPS_TO_TRY = [0, -1, -2, -3, -4, -5, 1, 2];
 /** A file that is this late is asked for once an hour, and not at every poll. */
@@ -19,7 +20,7 @@ export function createRunningDay({ clock }, source, heldDays, since) {
   const lateAskedAt = new LRUCache({ max: 1000 });
 
   async function fetchHour(endsAt) {
-    if (clock() - lateAskedAt.get(endsAt) < HOUR_MS) return false;
+    if (isRecent(lateAskedAt.get(endsAt), clock(), HOUR_MS)) return false;
     const isLoaded = await source.fetchFile(hourFile(endsAt));
     if (!isLoaded && clock() - endsAt > LATE_MS) lateAskedAt.set(endsAt, clock());
     return isLoaded;

@@ -3,47 +3,69 @@ import { DAY_MS } from '../../core/dates.js';
 import { stormDayStart } from '../../core/stormDay.js';
 import { isStorageFault } from '../errors.js';
 import { UpstreamError } from '../upstream.js';
-import { MAX_FILE_BYTES, openGridFile, utcMinute } from './gridFile.js';
+import { MAX_FILE_BYTES, STAMP_SLACK_MS, openGridFile, utcMinute } from './gridFile.js';
+import { createRefusalWatch } from './refusals.js';
 
+const BUCKET = 'https://noaa-mrms-pds.s3.amazonaws.com';
 const LIMITS = { maxBytes: MAX_FILE_BYTES, timeoutMs: 120_000 };
+const LISTING_LIMITS = { timeoutMs: 10_000, retries: 0 };
+const LISTED_STAMP = /_(\d{4})(\d\d)(\d\d)-(\d\d)(\d\d)(\d\d)\.grib2\.gz</g;
 
-/** The file with the largest hail of the `minutes` up to the time `endsAt`. */
-export function gridUrl({ minutes, endsAt }) {
+function pathOf({ minutes, endsAt }) {
   const product = `MESH_Max_${minutes}min_00.50`;
   const [date, time] = new Date(endsAt).toISOString().replace(/[-:]/g, '').split(/[T.]/);
-  return `https://noaa-mrms-pds.s3.amazonaws.com/CONUS/${product}/${date}/MRMS_${product}_${date}-${time}.grib2.gz`;
+  return [`CONUS/${product}/${date}/`, `MRMS_${product}_${date}-${time}.grib2.gz`];
 }
+
+/** The file with the largest hail of the `minutes` up to the time `endsAt`. */
+export const gridUrl = (file) => `${BUCKET}/${pathOf(file).join('')}`;
 
 export const dayFile = (stormDay) => ({ minutes: 1440, endsAt: stormDayStart(stormDay) + DAY_MS });
 export const hourFile = (endsAt) => ({ minutes: 60, endsAt });
 
+/** `bytes` is null if the source lacks the file. A web page in its place is a `refusal` too. */
+async function ask(upstream, file) {
+  const url = gridUrl(file);
+  try {
+    const bytes = await upstream.bytes(url, LIMITS);
+    const isPage = /^\s*</.test(bytes.toString('latin1', 0, 100));
+    return { bytes, refusal: isPage && new UpstreamError(url, 'sent a web page') };
+  } catch (error) {
+    if (error.status !== 403 && error.status !== 404) throw error;
+    return { bytes: null, refusal: error.status === 403 && error };
+  }
+}
+
 /**
- * Both steps reject only for what would stop the next file too: an outage, or our own storage.
+ * Downloading and keeping reject only for what would stop the next file too: an outage, or our own
+ * storage.
  * @param {(grid: object) => Promise<string>} load stores what openGridFile gave
+ * @param {() => object[]} witnesses files of which a source that is up should answer for some
  */
-export function createSource({ upstream, clock, log }, load) {
-  /** The file's bytes, or null if the source lacks it. */
+export function createSource({ upstream, clock, log }, load, witnesses) {
+  const isAnswered = async (file) => !(await ask(upstream, file)).refusal;
+  const refusals = createRefusalWatch({ clock, isAnswered, witnesses });
+
+  /** The file's bytes, or null if the source lacks it or will not give it. */
   async function download(file) {
-    try {
-      return await upstream.bytes(gridUrl(file), LIMITS);
-    } catch (error) {
-      if (error instanceof UpstreamError && error.status === 404) return null;
-      throw error;
-    }
+    const { bytes, refusal } = await ask(upstream, file);
+    if (!refusal) refusals.noteAnswer(file);
+    else if (await refusals.isOutage()) throw refusal;
+    return bytes;
   }
 
   /** Whether the bytes were the file that was asked for, and are now stored. */
   async function keep(file, bytes) {
     try {
       const grid = await openGridFile(bytes, clock());
-      if (grid.endsAt !== file.endsAt || grid.minutes !== file.minutes) {
+      if (Math.abs(grid.endsAt - file.endsAt) > STAMP_SLACK_MS || grid.minutes !== file.minutes) {
         throw new Error(`it holds the ${grid.minutes} minutes up to ${utcMinute(grid.endsAt)}`);
       }
       await load(grid);
       return true;
     } catch (error) {
       if (isStorageFault(error)) throw error;
-      log.warn(`Radar hail: ${gridUrl(file).split('/').at(-1)} was refused: ${error.message}`);
+      log.warn(`Radar hail: ${pathOf(file)[1]} was refused: ${error.message}`);
       return false;
     }
   }
@@ -53,5 +75,14 @@ export function createSource({ upstream, clock, log }, load) {
     return bytes !== null && keep(file, bytes);
   }
 
-  return { download, keep, fetchFile };
+  /** The times of the files in this one's folder: a date's 720 at most, which is one page. */
+  async function stampsBeside(file) {
+    const url = `${BUCKET}/?list-type=2&prefix=${pathOf(file)[0]}`;
+    const listing = await upstream.text(url, LISTING_LIMITS);
+    return [...listing.matchAll(LISTED_STAMP)].map(([, year, month, ...rest]) =>
+      Date.UTC(year, month - 1, ...rest),
+    );
+  }
+
+  return { download, keep, fetchFile, stampsBeside };
 }

@@ -31,6 +31,12 @@ export const storeFile = (dataDir) => join(dataDir, 'mesh.db');
 
 export const openStoreFile = (file) => openDatabase(file, MIGRATIONS);
 
+/** A cell that any hour missed is unseen, until a whole day's grid has seen it. */
+function unseenRule(wasFinal, isFinal) {
+  if (wasFinal) return (held, fresh) => held && fresh;
+  return isFinal ? (held, fresh) => fresh : (held, fresh) => held || fresh;
+}
+
 function dayWriter(db) {
   const heldDay = db.prepare(
     'SELECT spans, overview FROM days JOIN overviews USING (day) WHERE day = ?',
@@ -43,15 +49,19 @@ function dayWriter(db) {
   const putDay = db.prepare('REPLACE INTO days VALUES (?, ?, ?)');
 
   /**
-   * A final day replaces what was held. Part of a day is added to the other parts, cell by cell,
-   * unless the day is final: then nothing changes, and the result is false.
+   * Adds a whole day, which is `final`, or a `span` of one. Each cell keeps its larger hail, unless
+   * a whole day is to `replace` what is held. A span changes no final day, and the result is false.
    */
-  return function saveDay({ stormDay, blocks, final, span, sample = false }) {
+  return function saveDay({ stormDay, blocks, final, span, sample = false, replace = sample }) {
     const day = dayNumberOf(stormDay);
-    const { spans = '[]', overview = [] } = heldDay.get(day) ?? {};
-    if (!final && spans === null) return false;
-    const held = blocksListed(overview).map((block) => [block, takeBlock.get(block, day)]);
-    const kept = final ? blocks : largestOf([...held, ...blocks]);
+    const { spans = '[]', overview } = heldDay.get(day) ?? {};
+    const wasFinal = spans === null;
+    if (!final && wasFinal) return false;
+    const held = new Map(
+      blocksListed(overview ?? []).map((block) => [block, takeBlock.get(block, day)]),
+    );
+    const isAlone = !overview || (final && replace);
+    const kept = isAlone ? blocks : largestOf(held, blocks, unseenRule(wasFinal, final));
     kept.forEach((runs, block) => putBlock.run(block, day, runs));
     putOverview.run(day, overviewOf(kept));
     putDay.run(day, final ? null : JSON.stringify(joined([...JSON.parse(spans), span])), +sample);

@@ -10,6 +10,9 @@ const CLEAR = 0;
 const FAINT = 1;
 const IMPOSSIBLE = 0xffff;
 
+/** NOAA's grids have a stray absurd cell now and then. More than this, and one is being misread. */
+const MOST_IMPOSSIBLE = 100;
+
 // Hail falls inside a wider echo of smaller sizes. Interference and clutter stand in clear air.
 const REACH = 2;
 const WINDOW = 2 * REACH + 1;
@@ -53,12 +56,19 @@ export async function swathsOf({ bits, mmOf, eachRow }, asked) {
   const swaths = createSwaths();
   const rows = Array.from({ length: WINDOW }, () => new Uint16Array(GRID.width));
   let dropped = 0;
+  let impossible = 0;
 
   /** The cells of a row from `from` up to `to`, which all have one code. */
   function siftRun(row, from, to, code) {
     const kind = kinds[code];
     if (kind === CLEAR || kind === FAINT) return;
-    if (kind === IMPOSSIBLE) throw new Error(`it has a size of ${mmOf(code)} mm`);
+    if (kind === IMPOSSIBLE) {
+      impossible += to - from;
+      if (impossible <= MOST_IMPOSSIBLE) return;
+      throw new Error(
+        `it has over ${MOST_IMPOSSIBLE} impossible cells, such as a size of ${mmOf(code)} mm`,
+      );
+    }
     for (let column = from; column < to; column += 1) {
       if (kind === NO_RADAR && !asked[blockOf(row, column)]) column |= SIDE - 1;
       else if (kind !== NO_RADAR && clearAround(rows, kinds, column) > MOST_CLEAR_AROUND)
@@ -82,5 +92,5 @@ export async function swathsOf({ bits, mmOf, eachRow }, asked) {
     rows[row % WINDOW].set(codes);
     if (row >= WINDOW - 1) sift(row - REACH);
   });
-  return { blocks: swaths.close(), dropped };
+  return { blocks: swaths.close(), dropped: dropped + impossible };
 }

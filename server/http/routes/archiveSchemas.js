@@ -71,7 +71,15 @@ const stormDay = object({
   states: listOf(text),
 });
 
-const radarCoverage = { from: date, through: nullable(text), gaps };
+const radarCoverage = {
+  from: date,
+  through: nullable(text),
+  gaps,
+  partial: {
+    ...listOf(object({ stormDay: date, lacking: listOf(object({ from: text, to: text })) })),
+    description: 'The gaps of which some hours are held, with the times that they lack',
+  },
+};
 const radarDay = object({
   stormDay: date,
   atPin: nullable(number),
