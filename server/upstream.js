@@ -27,6 +27,9 @@ export function silenceBehind(error) {
   return silences.every(Boolean) ? silences[0] : undefined;
 }
 
+/** The time by the source's own clock, if its reply gives that. */
+export const sentAtOf = (reply) => Date.parse(reply.headers.get('date')) || undefined;
+
 async function* capped(url, body, maxBytes) {
   let size = 0;
   for await (const chunk of body ?? []) {
@@ -65,7 +68,7 @@ export function createUpstream({ offline = false, mirror, contact, limits, send 
     try {
       const reply = await send(address(url), { headers, signal: AbortSignal.timeout(timeoutMs) });
       answers += 1;
-      if (reply.ok) return await consume(capped(url, reply.body, maxBytes));
+      if (reply.ok) return await consume(capped(url, reply.body, maxBytes), reply);
       await reply.body?.cancel();
       const { status } = reply;
       throw new UpstreamError(url, `answered ${status}`, { status });
@@ -100,15 +103,19 @@ export function createUpstream({ offline = false, mirror, contact, limits, send 
     }
   }
 
-  /** The file appears whole or not at all. */
+  /**
+   * The file appears whole or not at all.
+   * @returns {Promise<{ sentAt?: number }>}
+   */
   async function download(url, file, options) {
     const partial = `${file}.part`;
     await mkdir(dirname(file), { recursive: true });
     try {
-      await request(url, { timeoutMs: 600_000, ...options }, (chunks) =>
-        pipeline(chunks, createWriteStream(partial)),
+      const sentAt = await request(url, { timeoutMs: 600_000, ...options }, (chunks, reply) =>
+        pipeline(chunks, createWriteStream(partial)).then(() => sentAtOf(reply)),
       );
       await rename(partial, file);
+      return { sentAt };
     } finally {
       await rm(partial, { force: true });
     }

@@ -3,7 +3,7 @@ import { unionOf, without } from '../../core/ranges.js';
 import { FIRST_STORM_DAY, stormDayOf, stormDayStart } from '../../core/stormDay.js';
 
 /** How long the feed may be silent before the storm day in progress counts as a gap. */
-const FEED_SILENCE_MS = 30 * MINUTE_MS;
+export const FEED_SILENCE_MS = 30 * MINUTE_MS;
 
 export const stormDayEnd = (stormDay) => stormDayStart(stormDay) + DAY_MS;
 

@@ -4,8 +4,17 @@ import { gzipSync } from 'node:zlib';
 import { zipSync } from 'fflate';
 import { archiveTest, fileOf, nationwideReports } from '../../testing/archiveTest.js';
 import { testServices } from '../../testing/services.js';
-import { lsrCsv, nceiCsv, nceiFileName, searchPageCsv } from '../../testing/stormFiles.js';
+import {
+  NCEI_PATH,
+  lsrCsv,
+  lsrReplies,
+  nceiCsv,
+  nceiFileName,
+  nceiIndex,
+  searchPageCsv,
+} from '../../testing/stormFiles.js';
 import { importFiles } from '../cli/importFiles.js';
+import { editionOf } from './sources/nceiFiles.js';
 
 const hail = (time, sizeIn = 1) => ({ time, sizeIn });
 const FORCE = { force: true };
@@ -110,6 +119,92 @@ for (const [what, [name, reports]] of Object.entries(EXTRACTS)) {
     assert.deepEqual(reply.coverage.gaps, [{ from: '2015-01-01', to: '2024-09-10' }]);
   });
 }
+
+const YEAR = nationwideReports(2023, 1000, 6).map((each, recordNumber) => ({
+  ...each,
+  recordNumber,
+}));
+const yearWithout = (isLeftOut) => gzipSync(nceiCsv(YEAR.filter((report) => !isLeftOut(report))));
+const WHOLE = yearWithout(() => false);
+const FILTERED = yearWithout(({ state }) => state === 'AL');
+const countIn = async ({ get }) => (await get('/reports')).reports.length;
+
+test("only NCEI's exact name, or a browser's copy of it, is a whole year", () => {
+  const named = (ending) => editionOf(FILE_2023.replace('.csv.gz', ending), 2023);
+  for (const ending of ['.csv.gz', ' (1).csv.gz', '(2).csv.gz', '.csv (1).gz', '.CSV.GZ']) {
+    assert.equal(named(ending), '20240401', ending);
+  }
+  for (const ending of ['-filtered.csv.gz', ' (TX).csv.gz', '1.csv.gz', '.csv', '.csv.gz.gz']) {
+    assert.equal(named(ending), undefined, ending);
+  }
+  assert.equal(editionOf(`Texas ${FILE_2023}`, 2023), undefined);
+});
+
+test('the same edition removes no report under any name, unless forced', async (t) => {
+  const made = await archiveTest(t);
+  await made.load(FILE_2023, WHOLE);
+  const before = await made.get('/reports');
+  for (const ending of ['-filtered.csv.gz', ' (1).csv.gz', '.csv.gz']) {
+    await made.load(FILE_2023.replace('.csv.gz', ending), FILTERED);
+  }
+  const lessJune = yearWithout(({ time }) => time > Date.parse('2023-06-01'));
+  assert.match(await made.load(FILE_2023, lessJune), /more of this edition is loaded.*--force/);
+  assert.deepEqual(await made.get('/reports'), before);
+  await made.load(FILE_2023, FILTERED, FORCE);
+  assert.equal(await countIn(made), 979);
+});
+
+for (const way of ['import', 'sync']) {
+  test(`a fuller file of the same edition adds what was missing, by ${way}`, async (t) => {
+    const ncei = { [NCEI_PATH]: nceiIndex([FILE_2023]), [NCEI_PATH + FILE_2023]: WHOLE };
+    const replies = { ...ncei, ...lsrReplies([]) };
+    const made = await archiveTest(t, { now: '2023-07-02T18:00Z', replies });
+    await made.load(FILE_2023, FILTERED);
+    await (way === 'sync' ? made.archive.sync() : made.load(FILE_2023, WHOLE));
+    assert.equal(await countIn(made), 1000);
+  });
+}
+
+test("a newer edition that loses all of a state's or a month's 20 reports is refused unless forced", async (t) => {
+  const made = await archiveTest(t);
+  const edition = (month) => nceiFileName(2023, `20240${month}01`);
+  await made.load(FILE_2023, WHOLE);
+  await assert.rejects(made.load(edition(5), FILTERED), /all 21 reports from AL .*--force/);
+  const lessMarch = yearWithout(({ time }) => new Date(time).getUTCMonth() === 2);
+  await assert.rejects(made.load(edition(5), lessMarch), /all 166 reports of 2023-03/);
+  assert.equal(await countIn(made), 1000);
+  await made.load(
+    edition(5),
+    yearWithout(({ recordNumber }) => [0, 49].includes(recordNumber)),
+  );
+  await made.load(edition(6), FILTERED);
+  assert.equal(await countIn(made), 979);
+  await made.load(edition(7), lessMarch, FORCE);
+  assert.equal(await countIn(made), 834);
+});
+
+test("nor does a first edition take away all of a state's preliminary reports", async (t) => {
+  const made = await archiveTest(t);
+  await made.load('lsr.csv', lsrCsv(YEAR.filter(({ state }) => state === 'AL')));
+  await assert.rejects(made.load(FILE_2023, FILTERED), /all 21 reports from AL .*--force/);
+  assert.equal(await countIn(made), 21);
+  await made.load(FILE_2023, WHOLE);
+  assert.equal(await countIn(made), 1000);
+});
+
+test('an extract with fewer columns takes no detail from a report', async (t) => {
+  const { load, history, get } = await archiveTest(t);
+  const tornado = { type: 'tornado', recordNumber: 1 };
+  const details = { rating: 'EF2', endLat: 35.3, endLon: -97.3, reporter: 'NWS Storm Survey' };
+  await load('a.csv', nceiCsv([{ ...tornado, ...details, summary: 'An outbreak.' }]));
+  const fewer = nceiCsv([{ ...tornado, comment: 'Revised.' }]).replace('END_LAT', 'NOTES');
+  await load('b.csv', fewer);
+  const { windDays, coverage } = await history();
+  const [report] = windDays[0].reports;
+  assert.deepEqual(report, { ...report, ...details, comment: 'Revised.' });
+  const { summaries } = await get('/history/day?lat=35.22&lon=-97.44&day=2024-05-03');
+  assert.deepEqual([summaries, coverage.lacksTracks], [['An outbreak.'], false]);
+});
 
 test('a file of other event types is no calm year', async (t) => {
   const { load, archive } = await archiveTest(t);

@@ -1,8 +1,8 @@
-import { basename } from 'node:path';
 import { DAY_MS } from '../../core/dates.js';
+import { isRecent } from '../clock.js';
 import { unavailable } from '../errors.js';
 import { runInTurn, runInWorker } from '../worker.js';
-import { nceiFilesIn } from './sources/nceiFiles.js';
+import { mendFeedDays } from './store/feedDays.js';
 import { openReader } from './store/reader.js';
 import { createReportSearch } from './store/reportSearch.js';
 import { createSync } from './sync.js';
@@ -31,18 +31,14 @@ export function openArchive(surroundings) {
   const isEmpty = () => reader.ledger().updatedAt === null;
   const hasFinalReports = () => reader.ledger().hasFinal;
 
+  const followClock = () => mendFeedDays(dataDir, reader.ledger(), clock());
+  followClock();
+
   function refuseIfSample() {
     if (!isSample()) return;
     throw new Error(
       `${dataDir} is for sample data, and takes no real reports. Use another --data.`,
     );
-  }
-
-  /** NCEI gives a file a new name whenever it changes, so a sync does not fetch this one either. */
-  function holdsEdition(fileName) {
-    const [{ name, year, edition } = {}] = nceiFilesIn(fileName);
-    const held = reader.ledger().years.get(year);
-    return name === fileName && held?.intact && held.edition === edition;
   }
 
   /** For the operator, when NCEI is out of reach. */
@@ -126,11 +122,10 @@ export function openArchive(surroundings) {
     /** Several can be under way at once. They land in the order of the calls. */
     async importFile(file, { force } = {}) {
       refuseIfSample();
-      if (!force && holdsEdition(basename(file))) {
-        return 'this edition is loaded already (--force reads it again)';
-      }
+      const years = force ? [] : [...reader.ledger().years.values()];
+      const loaded = years.map(({ fingerprint }) => fingerprint);
       return inOrder((turn) =>
-        runInWorker(LOAD_FILE, 'importFile', withSetting({ file, force, turn })),
+        runInWorker(LOAD_FILE, 'importFile', withSetting({ file, force, loaded, turn })),
       );
     },
 
@@ -143,11 +138,12 @@ export function openArchive(surroundings) {
 
     /** Like `sync`, but only what has not been fetched for a day, and not the recent days. */
     async syncDue() {
-      const failures = clock() - nceiCheckedAt >= DAY_MS ? await syncFinalYears({}) : [];
+      const failures = isRecent(nceiCheckedAt, clock(), DAY_MS) ? [] : await syncFinalYears({});
       rejectIfAny([...failures, ...(await sources.dueFeedDays())]);
     },
 
     async syncRecent() {
+      followClock();
       const [failure] = await sources.recentFeedDays();
       if (failure) throw failure;
     },

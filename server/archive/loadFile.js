@@ -4,10 +4,11 @@ import { withCommas } from '../../core/units.js';
 import { readLsr } from './sources/lsr.js';
 import { readNcei } from './sources/ncei.js';
 import { editionOf } from './sources/nceiFiles.js';
-import { openStormFile } from './sources/stormFile.js';
+import { fingerprintOf, openStormFile } from './sources/stormFile.js';
 import { storeFinalYear } from './store/finalYears.js';
 import { addPreliminary, storeFeedWindow } from './store/preliminaryDays.js';
-import { changeArchive, prepareForStore } from './store/writer.js';
+import { prepareForStore } from './store/reportEditor.js';
+import { changeArchive } from './store/writer.js';
 import { waitFor } from './turns.js';
 
 const SEARCH_PAGE_ROWS = 500;
@@ -64,8 +65,12 @@ async function openAs(kind, file) {
   return opened;
 }
 
-/** A file that the operator gave, of either kind. */
+/** A file that the operator gave, of either kind. `task.loaded` has the fingerprints to pass over. */
 export async function importFile(task) {
+  const fingerprint = await fingerprintOf(task.file);
+  if (task.loaded.includes(fingerprint)) {
+    return 'this edition is loaded already (--force reads it again)';
+  }
   const opened = await openStormFile(task.file);
   if (opened.kind === 'lsr') {
     const read = await readLsr(opened);
@@ -77,7 +82,7 @@ export async function importFile(task) {
     const left = read.skipped.describe();
     throw new Error(`it holds no rows from 2015 up to now${left && ` (skipped: ${left})`}`);
   }
-  return storeYears(task, read, { downloaded: false, gzipped: opened.gzipped });
+  return storeYears(task, read, { downloaded: false, fingerprint });
 }
 
 /** NCEI's own file for `task.year`. */
@@ -88,11 +93,13 @@ export async function loadDownloadedYear(task) {
   for (const { year, reports } of years) {
     if (year !== task.year) skipped.add('of another year', reports.length);
   }
-  return storeYears(task, { years: own, skipped }, { downloaded: true });
+  const origin = { downloaded: true, fingerprint: await fingerprintOf(task.file) };
+  return storeYears(task, { years: own, skipped }, origin);
 }
 
 /**
- * The feed's answer, at `task.askedAt`, for the storm days of `task.window`.
+ * The feed's answer, at `task.askedAt`, for the storm days of `task.window`. `task.sentAt` is the
+ * time by the feed's own clock, if it gave that.
  * @returns {Promise<{ summary: string, doubted: { day: string, since: number }[] }>}
  */
 export async function loadFeedWindow(task) {

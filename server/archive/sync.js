@@ -25,6 +25,19 @@ const isWanted = ({ edition }, held) =>
 
 const failureOf = (name, cause) => new Error(`${name}: ${explain(cause)}`, { cause });
 
+function warnOfDoubts(doubted, log) {
+  const warn = (line) => log.warn(`Local Storm Reports: ${line}`);
+  const shrunken = doubted.filter(({ loss }) => !loss).map(({ day }) => day);
+  if (shrunken.length) {
+    warn(
+      `under half of the reports held came back for ${shrunken.join(', ')}. None is removed unless the feed says the same in an hour, or with sync --force.`,
+    );
+  }
+  for (const { day, loss } of doubted) {
+    if (loss) warn(`the answer for ${day} lacks ${loss}. None is removed without sync --force.`);
+  }
+}
+
 /** Runs every step that it can, and returns what went wrong. A dead host is not asked on and on. */
 async function runSteps(steps, log) {
   const failures = [];
@@ -56,8 +69,8 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
   async function fetchAndLoad(url, limits, name, task, input) {
     const folder = join(downloads, randomUUID());
     try {
-      await upstream.download(url, join(folder, name), limits);
-      return await load(task, { ...input, file: join(folder, name) });
+      const { sentAt } = await upstream.download(url, join(folder, name), limits);
+      return await load(task, { ...input, sentAt, file: join(folder, name) });
     } finally {
       await rm(folder, { recursive: true, force: true });
     }
@@ -107,14 +120,8 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
       const input = { window, force, askedAt: clock() };
       const url = `${LSR_SERVICE}?${query}`;
       const loaded = await fetchAndLoad(url, WINDOW_LIMITS, 'lsr.csv', 'loadFeedWindow', input);
-      const days = loaded.doubted
-        .filter(({ since }) => since === input.askedAt)
-        .map(({ day }) => day);
-      if (days.length) {
-        log.warn(
-          `Local Storm Reports: under half of the reports held came back for ${days.join(', ')}. None is removed unless the feed says the same in an hour, or with sync --force.`,
-        );
-      }
+      const fresh = loaded.doubted.filter(({ since }) => since === input.askedAt);
+      warnOfDoubts(fresh, log);
       return loaded.summary;
     },
   });

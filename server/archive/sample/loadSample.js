@@ -1,8 +1,9 @@
 import { addDays } from '../../../core/dates.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../../../core/stormDay.js';
 import { FIRST_YEAR } from '../sources/nceiFiles.js';
+import { recordFeedDays } from '../store/feedDays.js';
 import { recordFinalYear } from '../store/finalYears.js';
-import { eachDay, recordFeedDays } from '../store/preliminaryDays.js';
+import { eachDay } from '../store/preliminaryDays.js';
 import { changeArchive } from '../store/writer.js';
 import { sampleReports } from './storms.js';
 
@@ -33,7 +34,7 @@ export function loadSample({ dataDir, now }) {
     const days = [...eachDay({ from, to: today })];
     const reportsOn = (day) =>
       sampleReports(day, since, day >= firstPreliminary).filter(({ time }) => time <= now);
-    archive.reports.add(days.flatMap(reportsOn));
+    archive.reports.replace([], days.flatMap(reportsOn));
     const preliminaryDays = days.filter((day) => day >= firstPreliminary);
     recordFeedDays(archive, preliminaryDays, now);
   });

@@ -1,5 +1,6 @@
 import { HOUR_MS, dateFromParts } from '../../../core/dates.js';
 import { isInCoverageBox } from '../../../core/geo.js';
+import { stormDayOf } from '../../../core/stormDay.js';
 import { WIND_BASES, columnName, numberIn, remembering, stateIn, utcTime } from './cells.js';
 import { countyName } from './countyNames.js';
 import { eachCsvRow } from './csvRows.js';
@@ -84,6 +85,7 @@ function sharedCopies() {
 const reportOf = (layout, row, cell, shared) =>
   Object.assign(row, windDetailsOf(row, cell), {
     id: `ncei-${row.year}-${row.recordNumber}`,
+    stormDay: stormDayOf(row.time),
     county: countyName(cell(layout.countyColumn), row.state),
     comment: copyOf(cell('EVENT_NARRATIVE')),
     reporter: shared(cell('SOURCE')),

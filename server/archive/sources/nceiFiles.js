@@ -4,10 +4,10 @@ import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 
 export const FIRST_YEAR = Number(FIRST_STORM_DAY.slice(0, 4));
 
-const FILE_NAME = /StormEvents_details-ftp_v[\d.]+_d(\d{4})_c(\d{8})(\.csv\.gz)?/gi;
+const FILE_NAME = /StormEvents_details-ftp_v[\d.]+_d(\d{4})_c(\d{8})\.csv\.gz/gi;
 
 /** The NCEI file names in `text`. `edition` is the date of issue, as YYYYMMDD. */
-export const nceiFilesIn = (text) =>
+const nceiFilesIn = (text) =>
   [...text.matchAll(FILE_NAME)].map(([name, year, edition]) => ({
     name,
     year: Number(year),
@@ -17,7 +17,7 @@ export const nceiFilesIn = (text) =>
 /** The newest edition of each year since 2015 in the folder's HTML index, newest year first. */
 export function newestEditions(indexHtml) {
   const oldestFirst = nceiFilesIn(indexHtml)
-    .filter(({ name, year }) => year >= FIRST_YEAR && name.endsWith('.gz'))
+    .filter(({ year }) => year >= FIRST_YEAR)
     .sort((a, b) => a.edition - b.edition);
   const byYear = new Map(oldestFirst.map((file) => [file.year, file]));
   return [...byYear.values()].sort((a, b) => b.year - a.year);
@@ -25,8 +25,11 @@ export function newestEditions(indexHtml) {
 
 /** The edition of a year that an imported file is, if it is named as NCEI's download of that year. */
 export function editionOf(fileName, year) {
-  const [named] = nceiFilesIn(fileName);
-  return named?.year === year && /\.gz$/i.test(fileName) ? named.edition : undefined;
+  // A browser numbers a second download, before either ending.
+  const unnumbered = fileName.replace(/ ?\(\d+\)(?=(\.csv)?\.gz$)/i, '');
+  const [named] = nceiFilesIn(unnumbered);
+  const isExact = named?.name === unnumbered && named.year === year;
+  return isExact ? named.edition : undefined;
 }
 
 // Since 2015, January has had reports from 10 states or more, and June from 47 or more.
@@ -34,7 +37,7 @@ const STATES_A_MONTH = 3;
 
 const monthsIn = ({ dates }) => Number([...dates].sort().at(-1).slice(5, 7));
 
-export const isTooSmallToJudge = ({ reports, rowCount }) => reports.length < 100 && rowCount < 500;
+const isTooSmallToJudge = ({ reports, rowCount }) => reports.length < 100 && rowCount < 500;
 
 /** Whether rows were plainly taken out of one year of a file, whatever its name says. */
 export function isFiltered(file) {

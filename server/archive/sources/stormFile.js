@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
+import { basename } from 'node:path';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
@@ -57,7 +59,7 @@ function whyUnknown(head) {
 /**
  * Tells a file's kind by its header row, which may stand below a title.
  * @returns {Promise<{ kind: 'ncei' | 'lsr', delimiter: string, names: string[], quoted: boolean,
- *   headerLine: number, gzipped: boolean, bytes: () => AsyncIterable<Buffer> }>}
+ *   headerLine: number, bytes: () => AsyncIterable<Buffer> }>}
  */
 export async function openStormFile(file) {
   const gzipped = GZIP_MAGIC.equals(await buffer(createReadStream(file, { end: 1 })));
@@ -65,9 +67,16 @@ export async function openStormFile(file) {
   const head = await headOf(bytes());
   for (const [index, text] of head.split(/\r\n|\r|\n/).entries()) {
     const header = headerIn(text);
-    if (header) return { ...header, headerLine: index + 1, gzipped, bytes };
+    if (header) return { ...header, headerLine: index + 1, bytes };
   }
   throw unknownFormat(whyUnknown(head));
+}
+
+/** The same only for the same bytes under the same name. */
+export async function fingerprintOf(file) {
+  const hash = createHash('sha256').update(basename(file));
+  for await (const chunk of createReadStream(file)) hash.update(chunk);
+  return hash.digest('hex');
 }
 
 /** The Mesonet's zip names each file in it for the times asked for, and a zip starts with a name. */

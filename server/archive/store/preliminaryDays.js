@@ -1,28 +1,18 @@
 import { HOUR_MS, addDays } from '../../../core/dates.js';
 import { isWithin } from '../../../core/ranges.js';
 import { stormDayOf } from '../../../core/stormDay.js';
-import { stormDayEnd } from '../coverage.js';
+import { isShrunk } from '../../losses.js';
 import { standingReports } from '../sources/lsr.js';
 import { CORRECTION_REACH_DAYS } from '../sources/lsrCorrections.js';
-import { isShrunk, markUpdated } from './writer.js';
+import { flawOf } from '../sources/skippedRows.js';
+import { recordFeedDays } from './feedDays.js';
+import { HELD_COLUMNS, reportLoss } from './reportLoss.js';
 
 /** How long the feed must keep giving a day under half of its reports before that is believed. */
 const SHRINK_DOUBT_MS = HOUR_MS;
 
 export function* eachDay({ from, to }) {
   for (let day = from; day <= to; day = addDays(day, 1)) yield day;
-}
-
-/** Notes that the feed has answered for these storm days, with reports or without. */
-export function recordFeedDays({ db, ledger, changedDays }, days, askedAt) {
-  const before = new Map(ledger.feedDays.map((day) => [day.stormDay, day.askedAt]));
-  const upsert = db.prepare('INSERT OR REPLACE INTO feed_days VALUES (?, ?)');
-  for (const day of days) {
-    upsert.run(day, askedAt);
-    const isWhole = (time) => time >= stormDayEnd(day);
-    if (isWhole(askedAt) !== isWhole(before.get(day))) changedDays.add(day);
-  }
-  if (days.length) markUpdated(db, askedAt);
 }
 
 function byStormDay(rows) {
@@ -67,45 +57,53 @@ function noteFirstIds(db, reports) {
   for (const { id, firstId } of reports) if (firstId !== id) note.run(firstId, id);
 }
 
-/** @returns {number | undefined} since when the feed has given the day too few rows, if it has */
-function shrunkSince(db, day, hasShrunk, askedAt) {
-  const forget = db.prepare('DELETE FROM shrunken_days WHERE storm_day = ?');
+/**
+ * Why the feed's answer for a day is not believed, if it is not. Under half of the reports is
+ * believed in the end, and the loss of a whole state's or type's never is.
+ * @returns {{ day: string, since: number, loss?: string } | undefined}
+ */
+function doubtOf(db, day, held, offered, askedAt) {
   const note = db.prepare(`
     INSERT INTO shrunken_days VALUES (?, ?)
     ON CONFLICT DO UPDATE SET since = min(since, excluded.since) RETURNING since`);
-  const since = hasShrunk ? note.pluck().get(day, askedAt) : undefined;
-  if (askedAt - since < SHRINK_DOUBT_MS) return since;
-  forget.run(day);
-  return undefined;
+  const loss = reportLoss(held, offered);
+  if (!loss && !isShrunk(held.length, offered.length)) return undefined;
+  const since = note.pluck().get(day, askedAt);
+  return loss || askedAt - since < SHRINK_DOUBT_MS ? { day, since, loss } : undefined;
 }
 
 /**
- * Replaces whole storm days with the feed's answer for them. A day that has shrunk is in doubt: it
- * takes what is new, loses nothing, and does not count as answered.
- * @returns {{ stored: object[], doubted: { day: string, since: number }[] }}
+ * Replaces whole storm days with the feed's answer for them. A day that is in doubt takes what is
+ * new, loses nothing, and does not count as answered.
+ * @returns {{ stored: object[], doubted: ReturnType<typeof doubtOf>[] }}
  */
-export function storeFeedWindow(archive, file, { window, askedAt, force, now }) {
+export function storeFeedWindow(archive, file, { window, askedAt, sentAt = Infinity, force, now }) {
   const { db, ledger, reports } = archive;
-  const heldOn = db.prepare('SELECT id FROM reports WHERE storm_day = ? AND preliminary').pluck();
+  const heldOn = db.prepare(
+    `SELECT ${HELD_COLUMNS} FROM reports WHERE storm_day = ? AND preliminary AND time <= ?`,
+  );
   const rowsOn = byStormDay(file.rows);
-  const days = [...eachDay(window)]
-    .filter((day) => !isWithin(ledger.finalDays, day))
-    .map((day) => {
-      const hasShrunk = !force && isShrunk(heldOn.all(day).length, rowsOn.get(day)?.length ?? 0);
-      return { day, since: shrunkSince(db, day, hasShrunk, askedAt) };
-    });
-  const doubted = days.filter(({ since }) => since !== undefined);
-  const answered = days.filter((each) => !doubted.includes(each)).map(({ day }) => day);
+  const offeredOn = (stormDay) =>
+    (rowsOn.get(stormDay) ?? [])
+      .filter((row) => !flawOf(row, now))
+      .map(({ state, type }) => ({ state, type, stormDay }));
+  const days = [...eachDay(window)].filter((day) => !isWithin(ledger.finalDays, day));
+  const doubtOn = (day) => doubtOf(db, day, heldOn.all(day, now), offeredOn(day), askedAt) ?? [];
+  const doubted = force ? [] : days.flatMap(doubtOn);
+  const answered = days.filter((day) => !doubted.some((doubt) => doubt.day === day));
+  const endDoubt = db.prepare('DELETE FROM shrunken_days WHERE storm_day = ?');
+  for (const day of answered) endDoubt.run(day);
 
-  const rows = days.flatMap(({ day }) => rowsOn.get(day) ?? []);
+  const rows = days.flatMap((day) => rowsOn.get(day) ?? []);
   file.skipped.add('outside the days asked for', file.rows.length - rows.length);
   const stored = applyCorrections(archive, { ...file, rows }, new Set(answered), now);
   reports.replace(
-    answered.flatMap((day) => heldOn.all(day)),
+    answered.flatMap((day) => heldOn.all(day, now)).map(({ id }) => id),
     stored,
   );
   noteFirstIds(db, stored);
-  recordFeedDays(archive, answered, askedAt);
+  // Whatever our clock says, the feed cannot answer for what has not happened by its own.
+  recordFeedDays(archive, answered, Math.min(askedAt, sentAt));
   return { stored, doubted };
 }
 

@@ -95,6 +95,13 @@ const MIGRATIONS = [
   CREATE TABLE summaries (summary_id INTEGER PRIMARY KEY, storm_day TEXT NOT NULL, text TEXT NOT NULL);
   CREATE INDEX summaries_by_day ON summaries (storm_day);
   `,
+  `
+  -- Of the file that was last read, which an import need not read again.
+  ALTER TABLE final_years ADD fingerprint TEXT;
+
+  -- When the feed first answered for all of the day.
+  ALTER TABLE feed_days ADD whole_at INTEGER;
+  `,
 ];
 
 export const openArchiveDatabase = (dataDir) =>

@@ -1,97 +1,8 @@
-import { clockInState } from '../../../core/localTime.js';
-import { stormDayOf } from '../../../core/stormDay.js';
 import { stormDayEnd } from '../coverage.js';
 import { storeDayPoints } from './dayPoints.js';
+import { reportEditor } from './reportEditor.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
-import { dropUnusedSummaries, summaryKeeper } from './summaries.js';
-
-/** A report as it is served: the StormReport of the API. */
-function recordOf(report) {
-  const { date, label } = clockInState(report.time, report.state);
-  return JSON.stringify({
-    id: report.id,
-    type: report.type,
-    occurredAtUtc: new Date(report.time).toISOString(),
-    stormDay: report.stormDay,
-    localDate: date,
-    localTimeLabel: label,
-    sizeIn: report.sizeIn,
-    windMph: report.windMph,
-    lat: report.lat,
-    lon: report.lon,
-    county: report.county,
-    state: report.state,
-    comment: report.comment,
-    source: report.source,
-    preliminary: report.preliminary,
-    recordNumber: report.recordNumber,
-  });
-}
-
-function inStoringOrder(reports) {
-  for (const report of reports) report.stormDay ??= stormDayOf(report.time);
-  return reports.sort((a, b) => a.time - b.time);
-}
-
-/** Does ahead of the transaction what needs no database. It more than doubles the memory held. */
-export function prepareForStore(reports) {
-  for (const report of inStoringOrder(reports)) report.record = recordOf(report);
-}
-
-/** Changes reports, and notes the storm days on which anything differs. */
-function reportEditor(db, changedDays) {
-  const erase = db.prepare('DELETE FROM reports WHERE id = ? RETURNING storm_day').pluck();
-  const details = 'record, wind_basis, rating, end_lat, end_lon, lacks_track, reporter, summary_id';
-  const isHeld = db.prepare(
-    `SELECT 1 FROM reports WHERE id = ? AND (${details}) IS (?, ?, ?, ?, ?, ?, ?, ?)`,
-  );
-  const insertIfNew = db.prepare(`
-    INSERT INTO reports
-      (id, preliminary, served, storm_day, time, type, state, size_in, wind_mph, lat, lon, ${details})
-    VALUES (?, ?, 1, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`);
-  const summaryIdOf = summaryKeeper(db);
-
-  function add(reports) {
-    for (const report of inStoringOrder(reports)) {
-      const { id, preliminary, stormDay, time, type, state, sizeIn, windMph, lat, lon } = report;
-      const { windBasis, rating, endLat, endLon, lacksTrack = false } = report;
-      const record = report.record ?? recordOf(report);
-      const searched = [
-        id,
-        Number(preliminary),
-        stormDay,
-        time,
-        type,
-        state,
-        sizeIn,
-        windMph,
-        lat,
-        lon,
-      ];
-      const wind = [windBasis, rating, endLat, endLon, Number(lacksTrack)];
-      const served = [record, ...wind, report.reporter, summaryIdOf(report)];
-      const insert = () => insertIfNew.run(...searched, ...served).changes;
-      if (!insert()) {
-        if (isHeld.get(id, ...served)) continue;
-        remove([id]);
-        insert();
-      }
-      changedDays.add(stormDay);
-    }
-  }
-
-  function remove(ids) {
-    for (const stormDay of ids.flatMap((id) => erase.all(id))) changedDays.add(stormDay);
-  }
-
-  function replace(heldIds, reports) {
-    const kept = new Set(reports.map(({ id }) => id));
-    remove(heldIds.filter((id) => !kept.has(id)));
-    add(reports);
-  }
-
-  return { add, remove, replace };
-}
+import { dropUnusedSummaries } from './summaries.js';
 
 /** Final reports replace preliminary ones on every storm day that they cover whole. */
 function dropSuperseded(db, changedDays) {
@@ -167,5 +78,3 @@ export function changeArchive(dataDir, now, change) {
 }
 
 export const markUpdated = (db, now) => db.prepare('UPDATE archive SET updated_at = ?').run(now);
-
-export const isShrunk = (heldCount, newCount) => newCount * 2 < heldCount;
