@@ -45,6 +45,19 @@ test('a bad file is refused with the cause, and the table stays', async (t) => {
   );
 });
 
+test('a file that lacks a state neither replaces the whole edition nor keeps it away', async (t) => {
+  const countiesOf = (state, office, first, length) =>
+    Array.from({ length }, (_, at) => [state, office, 'County', String(first + at)]);
+  const texas = countiesOf('TX', 'FWD', 48_001, 500);
+  const filtered = writeCountyFile(countyFileText(texas));
+  const { alerts, fakeAgency } = await alertsRig(t, NOW, { countyFile: filtered });
+  const whole = countyFileText([...texas, ...countiesOf('OK', 'OUN', 40_010, 20)]);
+  Object.assign(fakeAgency.replies, countyFileReplies(whole));
+  await alerts.downloadCounties();
+  await assert.rejects(alerts.importFile(filtered), /lacks all 20 counties of OK.*--force/);
+  assert.deepEqual(await alerts.officesAt(NORMAN), ['OUN']);
+});
+
 test('the newest edition that is in effect is the one taken', () => {
   const page = 'bp10se24.dbx bp05mr24.dbx bp19se23.dbx bp01xx24.dbx';
   assert.equal(editionInEffect(page, '2024-09-09').name, 'bp05mr24.dbx');

@@ -1,5 +1,6 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '../../core/dates.js';
+import { isRecent } from '../clock.js';
 import { unavailable } from '../errors.js';
 import { WARNINGS_URL, isInForce, isTornado, readWarnings } from './warningFeed.js';
 import { endedWarningText, warningText } from './wording.js';
@@ -49,7 +50,7 @@ export function createWarnings({ clock, upstream, sample }, mailbox) {
   /** `checkedAt` is when the feed last answered. Tornado warnings come first, then the newest. */
   function check(offices) {
     const now = clock();
-    if (!latest || now - latest.polledAt > STALE_AFTER_MS) {
+    if (!isRecent(latest?.polledAt, now, STALE_AFTER_MS)) {
       throw unavailable('Warnings from the National Weather Service are not available right now.');
     }
     const active = latest.warnings

@@ -171,7 +171,7 @@ test('a dead feed is a 503 and never a zero', async (t) => {
     await assert.rejects(rig.alerts.pollWarnings(), /api\.weather\.gov/);
   }
   assert.equal(count(), 2);
-  rig.world.now += 5 * MINUTE_MS;
+  rig.world.now += 5 * MINUTE_MS - 1;
   assert.equal(count(), 1);
   assert.equal(rig.alerts.checkWarnings(['OUN']).checkedAt, '2024-05-21T20:00:00.000Z');
   rig.world.now += 1;
@@ -179,4 +179,6 @@ test('a dead feed is a 503 and never a zero', async (t) => {
 
   await rig.poll([]);
   assert.equal(count(), 0);
+  rig.world.now -= 60 * MINUTE_MS;
+  assert.throws(count, { statusCode: 503 }, 'a poll by a clock that was ahead is not a fresh one');
 });

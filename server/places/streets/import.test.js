@@ -7,6 +7,7 @@ import { testPlaces } from '../../../testing/places.js';
 import {
   NORMAN_BLOCKS,
   addrfeatZip,
+  block,
   shapefileParts,
   writeAddrfeatZip,
   zipOfFiles,
@@ -88,6 +89,27 @@ test('a bad file is refused by name of its cause, and the good table stays', asy
 
   await places.importFile(saved(bad.at(-1)[0]), { force: true });
   assert.equal(places.search(MAPLE)[0].precision, 'street');
+});
+
+test('only a newer edition takes a range away, and none takes a whole ZIP unless forced', async (t) => {
+  const places = open(t);
+  const others = Array.from({ length: 20 }, (_, at) => at).flatMap((at) =>
+    ['73071', '73072'].map((zip) => block({ name: `Road ${at}`, zip, lat: 35.2, lon: -97.4 })),
+  );
+  const all = [...NORMAN_BLOCKS, ...others];
+  const load = (rows, year, how) => places.importFile(writeAddrfeatZip('40027', rows, year), how);
+  const hasMaple = () => places.search(MAPLE)[0].precision === 'address';
+  await load(others, 2024);
+  await load(all, 2024);
+  for (const year of [2023, 2024]) assert.match(await load(others, year), /not loaded.*--force/);
+  assert.ok(hasMaple());
+
+  const lessOneZip = all.filter(({ ZIPL }) => ZIPL !== '73072');
+  await assert.rejects(load(lessOneZip, 2025), /lacks all 20 streets of ZIP 73072.*--force/);
+  await load(others, 2025);
+  assert.ok(!hasMaple());
+  await load(lessOneZip, 2025, { force: true });
+  assert.ok(hasMaple());
 });
 
 test('unusable ranges are counted', async (t) => {

@@ -1,6 +1,7 @@
 // Runs in a worker.
 import { stateOfCounty } from '../../../core/states.js';
 import { countOf } from '../../../core/units.js';
+import { isShrunk, wholeLoss } from '../../losses.js';
 import { countiesAround, readCounties } from '../gazetteer/counties.js';
 import { leastBy } from '../gazetteer/grid.js';
 import { readAddrfeat } from './addrfeat.js';
@@ -8,8 +9,9 @@ import { readFileName } from './census.js';
 import { openStreetStore } from './store.js';
 import { createTable } from './table.js';
 
-const SMALLEST_SHARE = 0.5;
 const VOTERS = 50;
+
+const streetsOfZip = ({ zip }) => `streets of ZIP ${String(zip).padStart(5, '0')}`;
 
 /** For a file that has lost its name: the county in which most of its streets lie. */
 function countyHolding(points) {
@@ -19,6 +21,21 @@ function countyHolding(points) {
     .filter((point, at) => at % every === 0)
     .flatMap((point) => countiesAround(counties, point, 1)[0]?.fips ?? []);
   return leastBy(votes, (fips) => -votes.filter((vote) => vote === fips).length);
+}
+
+/** Only a newer edition may have fewer ranges. One that has lost too many is refused. */
+function keepsHeld(store, { fips, year, rangeCount, streets }) {
+  const held = store.county(fips);
+  if (!held) return false;
+  const refusal = (why) => new Error(`it ${why}. Import it with --force to replace them`);
+  if (isShrunk(held.rangeCount, rangeCount)) {
+    const offered = countOf(rangeCount, 'address range');
+    throw refusal(`has ${offered}, and county ${fips} already has ${held.rangeCount}`);
+  }
+  if (year <= held.year && rangeCount < held.rangeCount) return true;
+  const loss = wholeLoss(store.streetZipsIn(fips), streets, [streetsOfZip]);
+  if (loss) throw refusal(`lacks ${loss}`);
+  return false;
 }
 
 /**
@@ -47,13 +64,11 @@ export async function importCounty({ database, bytes, knownZips, named, download
 
   const store = openStreetStore(database);
   try {
-    const held = store.county(fips)?.rangeCount ?? 0;
-    if (!force && rangeCount < held * SMALLEST_SHARE) {
-      throw new Error(
-        `it has ${countOf(rangeCount, 'address range')}, and county ${fips} already has ${held}. Import it with --force to replace them`,
-      );
+    const county = { fips, year, rangeCount, streets };
+    if (!force && keepsHeld(store, county)) {
+      return `not loaded, because county ${fips} has a fuller table that is no older (--force loads it)`;
     }
-    store.replaceCounty({ fips, year, rangeCount, streets });
+    store.replaceCounty(county);
   } finally {
     store.close();
   }

@@ -92,6 +92,7 @@ export function openStreetStore(file) {
     WHERE county = ? AND id > ? ORDER BY id LIMIT ?`);
   const withIds = db.prepare(`SELECT name, ranges FROM streets
     WHERE id IN (SELECT value FROM json_each(?))`);
+  const zipsIn = db.prepare('SELECT zip FROM streets WHERE county = ?');
   const county = db.prepare('SELECT * FROM counties WHERE fips = ?');
   const insert = db.prepare(`INSERT INTO streets VALUES (NULL, :county, :zip, :name, :before, :core,
     :suffix, :after, :reversed, :series, :low, :high, :ranges)`);
@@ -145,6 +146,7 @@ export function openStreetStore(file) {
     ...wholeZipReaders(db),
     pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
     withIds: (ids) => withIds.all(JSON.stringify(ids)),
+    streetZipsIn: (fips) => zipsIn.all(fips),
     county: (fips) => county.get(fips),
     replaceCounty: withFileInErrors(file, replaceCounty.immediate),
     sizeInBytes: () =>

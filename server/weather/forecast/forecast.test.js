@@ -196,6 +196,37 @@ test('half a pair, an error page or the wrong cycle leaves the stored guidance a
   }
 });
 
+test('a bulletin that stops short takes no station away, and is fetched once', async (t) => {
+  const rig = await rigAt(t, MORNING);
+  await rig.weather.refreshGuidance();
+  const next = CYCLE + 12 * HOUR_MS;
+  rig.now = next + 3 * HOUR_MS;
+  Object.assign(rig.fakeAgency.replies, bulletinReplies(next, { stations: ['KABQ'] }));
+  await rig.weather.refreshGuidance();
+  await rig.weather.refreshGuidance();
+  assert.deepEqual([await rig.sources(), rig.asked('blend')], ['nnnnnnnmmm', 4]);
+});
+
+test('an earlier forecast and an empty list of stations replace nothing', async (t) => {
+  const rig = await rigAt(t, MORNING);
+  await rig.weather.refreshGuidance();
+  await rig.get(URL);
+  rig.now += 25 * HOUR_MS;
+  rig.fakeAgency.replies[FORECAST] = forecastFile(MORNING - 48 * HOUR_MS);
+  rig.fakeAgency.replies[`${GRID_PATH}/stations`] = stationsFile({});
+  const { issuedAt, modelStation } = (await rig.get(URL)).json();
+  assert.deepEqual([Date.parse(issuedAt), modelStation], [MORNING, 'KOUN Airport']);
+});
+
+test('what was cached by a clock that ran ahead is asked for again once that is set right', async (t) => {
+  const rig = await rigAt(t, MORNING);
+  for (const hours of [120, 2]) {
+    rig.now = MORNING + hours * HOUR_MS;
+    await rig.get(URL);
+  }
+  assert.equal(rig.asked('/forecast'), 2);
+});
+
 test('reads the recorded New York replies', { skip: withoutSharedData }, async (t) => {
   const recorded = (name) => readFileSync(sharedData(`feeds/nws/forecast/${name}.json`));
   const cycle = Date.parse('2026-01-20T12:00Z');

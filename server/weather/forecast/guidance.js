@@ -36,7 +36,8 @@ export function openGuidance({ dataDir, upstream, clock, log }) {
         const url = bulletinUrl(source, cycle, bulletin);
         await upstream.download(url, files[at], { maxBytes: MAX_BULLETIN_BYTES });
       }
-      await runInTurn(STORE, 'storeBulletins', { dbFile, files, cycle });
+      const oldestCycle = cycle - MAX_AGE_MS;
+      await runInTurn(STORE, 'storeBulletins', { dbFile, files, cycle, oldestCycle });
     } finally {
       await Promise.all(files.map((file) => rm(file, { force: true })));
     }

@@ -30,12 +30,16 @@ const fromRow = ([date, isDaytime, temperatureF, precipChance, cloudCover]) => (
   cloudCover,
 });
 
-/** A worker's task: replaces what is stored with one cycle's bulletins, whole or not at all. */
-export async function storeBulletins({ dbFile, files, cycle }) {
+/**
+ * A worker's task: stores one cycle's bulletins, whole or not at all. A station that they leave out
+ * keeps what it has, back to `oldestCycle`.
+ */
+export async function storeBulletins({ dbFile, files, cycle, oldestCycle }) {
   const db = openDatabase(dbFile, MIGRATIONS);
   try {
     const insert = db.prepare('INSERT OR REPLACE INTO guidance VALUES (?, ?, ?, ?)');
-    db.exec('BEGIN IMMEDIATE; DELETE FROM guidance');
+    db.exec('BEGIN IMMEDIATE');
+    db.prepare('DELETE FROM guidance WHERE cycle < ?').run(oldestCycle);
     for (const [bulletin, file] of files.entries()) {
       let stations = 0;
       const lines = createInterface({ input: createReadStream(file, 'latin1') });
@@ -54,12 +58,14 @@ export async function storeBulletins({ dbFile, files, cycle }) {
 
 export function openGuidanceStore(dbFile) {
   const db = openDatabase(dbFile, MIGRATIONS);
-  const anyCycle = db.prepare('SELECT cycle FROM guidance LIMIT 1').pluck();
+  const lastCycle = db.prepare('SELECT cycle FROM guidance ORDER BY rowid DESC LIMIT 1').pluck();
   const ofStation = db
-    .prepare('SELECT periods FROM guidance WHERE station = ? AND cycle >= ?')
+    .prepare(
+      'SELECT periods FROM guidance WHERE station = ? AND cycle >= ? ORDER BY cycle DESC, bulletin',
+    )
     .pluck();
   return {
-    cycle: withFileInErrors(dbFile, () => anyCycle.get() ?? -Infinity),
+    cycle: withFileInErrors(dbFile, () => lastCycle.get() ?? -Infinity),
     periodsAt: (station, oldestCycle) =>
       ofStation.all(station, oldestCycle).flatMap((periods) => JSON.parse(periods).map(fromRow)),
     close: () => db.close(),

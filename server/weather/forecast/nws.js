@@ -36,8 +36,11 @@ export function openNws({ upstream, clock }) {
   }
 
   // When the API fails, the last good answer serves, and the API is asked again next time.
-  function cached({ max, ttl, path, read }) {
-    const load = (key) => ask(path(key), read);
+  function cached({ max, ttl, path, read, isLess }) {
+    async function load(key, held) {
+      const fresh = await ask(path(key), read);
+      return held && isLess?.(fresh, held) ? held : fresh;
+    }
     const cache = timedCache(clock, { max, ttl, load, noDeleteOnFetchRejection: true });
     return (key) =>
       cache
@@ -58,12 +61,14 @@ export function openNws({ upstream, clock }) {
       ttl: HOUR_MS,
       path: (grid) => `gridpoints/${grid}/forecast`,
       read: readForecast,
+      isLess: (fresh, held) => fresh.issuedAt < held.issuedAt && held.issuedAt <= clock(),
     }),
     stationsNear: cached({
       max: 1000,
       ttl: DAY_MS,
       path: (grid) => `gridpoints/${grid}/stations`,
       read: readStations,
+      isLess: (fresh) => fresh.length === 0,
     }),
   };
 }

@@ -24,7 +24,10 @@ export function openOutlooks({ upstream, clock }) {
     const url = `https://www.spc.noaa.gov/products/outlook/${file.name}`;
     try {
       const json = await upstream.json(url, { maxBytes: MAX_FILE_BYTES, timeoutMs: 10_000 });
-      held.set(file, readOutlook(file.kind, json));
+      const outlook = readOutlook(file.kind, json);
+      const [standing] = unexpired((each) => each === file);
+      // A cache on the way can give back an earlier issue.
+      if (!(outlook.issuedAt < standing?.issuedAt)) held.set(file, outlook);
     } catch (error) {
       return new Error(`${file.name}: ${error.message}`, { cause: error });
     }

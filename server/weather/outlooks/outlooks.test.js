@@ -101,6 +101,18 @@ test('a bad file is reported, and the last good one stays', async (t) => {
   }
 });
 
+test('an earlier issue does not replace a later one, and a later one may lower the risk', async (t) => {
+  const rig = await refreshed(t);
+  for (const [issuedAt, probability] of [
+    [Date.parse('2024-05-21T01:00Z'), 30],
+    [NOON, 0],
+  ]) {
+    rig.fakeAgency.replies[outlookPath(1, 'hail')] = outlookFile(DAY, {}, issuedAt);
+    await rig.weather.refreshOutlooks();
+    assert.equal((await rig.get(RISK)).json().probability, probability);
+  }
+});
+
 test('beyond the border there is no risk figure', async (t) => {
   const { get } = await refreshed(t);
   assert.equal((await get('/hail-risk?lat=28.63&lon=-106.07')).statusCode, 404);
