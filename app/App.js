@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
 import { AlertsProvider } from './components/alerts/AlertsProvider';
 import { LiveRadarProvider } from './components/layers/LiveRadarProvider';
+import { AddressUpkeep } from './components/search/AddressUpkeep';
 import { CrashGuard } from './components/shared/CrashGuard';
 import { GestureRoot } from './components/shared/gestures';
 import { TapShield } from './components/shared/TapShield';
@@ -49,6 +50,7 @@ const PROVIDERS = [
   LiveRadarProvider,
   MapCameraProvider,
   AlertsProvider,
+  AddressUpkeep,
 ];
 
 export function App() {

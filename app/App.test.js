@@ -4,8 +4,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Dimensions, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { withRecent } from '../core/search/recents.js';
 import { HOUSE } from '../testing/histories.js';
+import { searched } from '../testing/storedRecords.js';
 import { storageFaults } from './services/records';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from './testing/renderApp';
 
@@ -34,7 +34,7 @@ test('sample data stays marked after a restart with no server', async () => {
 
 test('a failure to draw says so in front of the splash, and Retry finds all that was stored', async () => {
   const stored = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  await renderApp({ records: { recents: withRecent([], HOUSE, 0) } });
+  await renderApp({ records: searched(HOUSE) });
   const before = await stored();
 
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});

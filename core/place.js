@@ -41,8 +41,9 @@ export const placeKeyPoint = ({ lat, lon }) => ({
 
 export const formatPoint = ({ lat, lon }) => `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
 
-/** Whether the pin marks one spot, and not the middle of a street, a ZIP code or a town. */
-export const isSpot = ({ precision }) => precision === 'address' || precision === 'point';
+/** Whether the pin marks one spot, and not the middle of an area or a guess at a house in one. */
+export const isSpot = ({ precision, origin }) =>
+  precision === 'address' || (precision === 'point' && !origin?.standIn);
 
 /** How exact a pin is, in the words of the card, the history and the PDF. */
 export const PRECISION_WORDS = {
@@ -88,6 +89,13 @@ export function exactnessOf(place, units) {
   if (place.standIn) {
     const { title, detail } = PRECISION_WORDS[precision];
     return { title, detail: `${standInWords(place).detail} ${detail}` };
+  }
+  if (place.origin?.standIn) {
+    return {
+      title: 'House not found, pin placed by hand',
+      detail:
+        'Nothing confirms that the pin is on this house. Distances are measured from the pin.',
+    };
   }
   if (placedBy === 'hand') {
     return {

@@ -8,7 +8,9 @@ const ADDRESS = '412 Maple St, Norman, OK 73069';
 
 const pin = (page) => button(page, /^Pin at/);
 const recents = (page) =>
-  page.evaluate(() => JSON.parse(localStorage.getItem('hail:recents')).value);
+  page.evaluate(() =>
+    JSON.parse(localStorage.getItem('hail:recents')).value.map(({ place }) => place),
+  );
 
 async function centerOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -85,7 +87,7 @@ test('a moved stand-in takes the address alone, and a search finds it again', as
   await page.touchscreen.tap(x + 60, y + 40);
   await pixelsOff(page).toBeGreaterThan(70);
   await button(page, 'Set pin').tap();
-  await expect(placeCard(page)).toContainText('Placed by hand');
+  await expect(placeCard(page)).toContainText('House not found, pin placed by hand');
 
   server.release();
   await expect
@@ -94,7 +96,7 @@ test('a moved stand-in takes the address alone, and a search finds it again', as
     )
     .toBe('address');
   await searchFor(page, ADDRESS);
-  await expect(placeCard(page)).toContainText('Placed by hand');
+  await expect(placeCard(page)).toContainText('House not found, pin placed by hand');
   expect(JSON.stringify(await page.evaluate(() => ({ ...localStorage })))).not.toMatch(
     /Example|555-/,
   );

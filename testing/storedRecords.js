@@ -1,4 +1,17 @@
+import { addressFrom } from '../core/search/address.js';
 import { TIPS } from '../core/tips.js';
+
+/** A search result as a recent, for `records.addresses`. */
+export const savedAddress = (result, fields) => ({
+  ...addressFrom(result, `${result.address ?? result.label} ${result.unit}`),
+  searchedAt: '2024-05-01T12:00:00.000Z',
+  ...fields,
+});
+
+/** The `records` of a device on which `places` were searched, in that order. */
+export const searched = (...places) => ({
+  addresses: places.map((place) => savedAddress(place)).reverse(),
+});
 
 /**
  * The `[key, text]` pairs on a device that is past onboarding and has seen every tip.
@@ -20,8 +33,9 @@ export function storedRecords({ pro = false, settings, records } = {}) {
     }),
     ...records,
   };
-  return Object.entries(values).map(([name, value]) => [
-    `hail:${name}`,
-    JSON.stringify({ version: 1, value }),
-  ]);
+  return Object.entries(values).map(([name, value]) =>
+    name === 'addresses'
+      ? ['hail:recents', JSON.stringify({ version: 3, value })]
+      : [`hail:${name}`, JSON.stringify({ version: 1, value })],
+  );
 }

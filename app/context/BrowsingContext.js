@@ -1,5 +1,7 @@
 import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { AT_LAUNCH, afterEvent } from '../../core/search/browsing.js';
+import { bringQuestionsTo, setQuestion } from '../services/search/addresses';
+import { addressesRecord } from '../services/search/addressesRecord';
 import { createSignal } from '../services/signal';
 import { useToday } from './useClock';
 
@@ -13,9 +15,10 @@ function createStore() {
     subscribe: changes.subscribe,
     read: () => state,
     send(type, details) {
-      state = afterEvent(state, { type, ...details });
+      // The question is the address's, and comes back with its record.
+      if (type === 'questionAsked') setQuestion(state.address?.id, details.question);
+      else state = afterEvent(state, { type, ...details });
       changes.emit();
-      return state;
     },
   };
 }
@@ -23,7 +26,14 @@ function createStore() {
 export function BrowsingProvider({ children }) {
   const [store] = useState(createStore);
   const today = useToday();
-  useEffect(() => void store.send('dateChanged', { today }), [store, today]);
+  useEffect(() => void bringQuestionsTo(today), [today]);
+  useEffect(
+    () =>
+      addressesRecord.subscribe(() =>
+        store.send('addressesChanged', { addresses: addressesRecord.snapshot().value }),
+      ),
+    [store],
+  );
   return <BrowsingContext value={store}>{children}</BrowsingContext>;
 }
 
@@ -33,11 +43,19 @@ export function useBrowsing(select) {
   return useSyncExternalStore(subscribe, () => select(read()));
 }
 
-/** Returns `send(type, details)`, for the events of core/search/browsing.js. It gives the new state. */
+/** Returns `send(type, details)`, for the events of core/search/browsing.js. */
 export const useSend = () => use(BrowsingContext).send;
 
-export const usePlace = () => useBrowsing((state) => state.place);
+/** Returns a function that gives the state of the moment, for work that ends later. */
+export const useReadBrowsing = () => use(BrowsingContext).read;
+
+/** The SavedAddress that has the pin, or null. */
+export const useAddress = () => useBrowsing((state) => state.address);
+
+export const usePlace = () => useBrowsing((state) => state.address?.place ?? null);
 
 export const useIsDoing = (activity) => useBrowsing((state) => state.activity === activity);
 
-export const useQuestion = () => useBrowsing((state) => state.question);
+export const useQuestion = () => useBrowsing((state) => state.address?.question ?? null);
+
+export const useLastQuestion = () => useBrowsing((state) => state.lastQuestion);

@@ -1,7 +1,7 @@
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { withRecent } from '../../core/search/recents.js';
 import { HOUSE, historyRow, replyWith } from '../../testing/histories.js';
+import { searched } from '../../testing/storedRecords.js';
 import { useBackKey } from '../hooks/shared/useBackKey';
 import { press, renderApp } from '../testing/renderApp';
 
@@ -24,7 +24,7 @@ async function openHistory() {
   await renderApp({
     pro: true,
     routes: { '/history': replyWith({ hail: [historyRow('2024-05-03')] }) },
-    records: { recents: withRecent([], HOUSE, 0) },
+    records: searched(HOUSE),
   });
   fireEvent(await screen.findByRole('searchbox'), 'focus');
   await press(/^412 Maple St/);

@@ -8,7 +8,6 @@ import {
   within,
 } from '@testing-library/react-native';
 import { deviceDateOf } from '../../core/dates.js';
-import { withRecent } from '../../core/search/recents.js';
 import {
   HOUSE,
   TORNADO,
@@ -17,6 +16,7 @@ import {
   replyWith,
   windRow,
 } from '../../testing/histories.js';
+import { searched } from '../../testing/storedRecords.js';
 import { queryClient } from '../api/queryClient';
 import { quotaRecord } from '../services/search/quota';
 import { savedIndexRecord } from '../services/search/savedHistories';
@@ -40,7 +40,7 @@ const usedLookups = async () => (await quotaRecord.load()).used;
 const start = (options) =>
   renderApp({
     routes: { '/history': WHOLE },
-    records: { recents: withRecent([], HOUSE, 0) },
+    records: searched(HOUSE),
     ...options,
   });
 

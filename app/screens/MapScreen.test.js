@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceDateOf, addDays, formatDate } from '../../core/dates.js';
 import { FIRST_FILTER } from '../../core/map/filter.js';
-import { withRecent } from '../../core/search/recents.js';
 import { HOUSE, TORNADO, historyRow, replyWith, windRow } from '../../testing/histories.js';
+import { searched } from '../../testing/storedRecords.js';
 import { queryClient } from '../api/queryClient';
 import { networkChanges } from '../testing/mocks/network';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
@@ -135,7 +135,7 @@ describe('with a Google key', () => {
         '/history': replyWith({ hail: [historyRow(day)], wind: [windRow(day, [TORNADO])] }),
         '/radar/hail/day': { stormDay: day, preliminary: false, lacking: [] },
       },
-      records: { recents: withRecent([], HOUSE, 0) },
+      records: searched(HOUSE),
     });
     fireEvent(await screen.findByRole('searchbox'), 'focus');
     await press(/^412 Maple St/);

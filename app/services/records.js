@@ -63,8 +63,17 @@ async function storeText(key, text) {
  * @param {object} definition.schema a valibot schema of today's format
  * @param {Function[]} [definition.migrations] each takes a value one version up; only ever append
  * @param {boolean} [definition.givesWay] whether a full store may erase it to make room for others
+ * @param {() => Promise} [definition.makeRoom] erases more, if the store is still too full for it
  */
-export function defineRecord({ name, title, schema, initial, migrations = [], givesWay }) {
+export function defineRecord({
+  name,
+  title,
+  schema,
+  initial,
+  migrations = [],
+  givesWay,
+  makeRoom,
+}) {
   const key = `hail:${name}`;
   if (givesWay) keysThatGiveWay.add(key);
   const newestVersion = migrations.length + 1;
@@ -119,7 +128,10 @@ export function defineRecord({ name, title, schema, initial, migrations = [], gi
   }
 
   const write = (value) =>
-    save(() => storeText(key, JSON.stringify({ version: newestVersion, value })));
+    save(() => {
+      const store = () => storeText(key, JSON.stringify({ version: newestVersion, value }));
+      return makeRoom ? store().catch(() => makeRoom().then(store)) : store();
+    });
 
   async function load() {
     await (state().loading ??= read().catch(readFailed).then(publish));

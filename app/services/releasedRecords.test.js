@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addressOf } from '../../core/place.js';
+import { historyKeysOf } from '../../core/search/address.js';
 import { lookupsLeft } from '../../core/search/quota.js';
-import { historyKeysOf } from '../../core/search/recents.js';
 import STORED from '../../testing/released/0.1.0/phone.json';
 import REPLIES from '../../testing/released/0.1.0/replies.json';
 import { alertCheckRecord, areasRecord, newsOptInRecord } from './alerts/areas';
@@ -11,9 +11,9 @@ import { layersRecord } from './map/layers';
 import { filterRecord } from './map/mapFilter';
 import { loadSavedReports } from './map/savedReports';
 import { forgetRecords, storageFaults } from './records';
+import { addSearch } from './search/addresses';
+import { addressesRecord } from './search/addressesRecord';
 import { quotaRecord } from './search/quota';
-import { addRecent } from './search/recents';
-import { recentsRecord } from './search/recentsRecord';
 import { loadHistory } from './search/savedHistories';
 import { settingsRecord } from './settings';
 
@@ -49,16 +49,14 @@ test("0.1.0's settings, plan, lookups, areas and messages open whole", async () 
 });
 
 test("0.1.0's recents keep their pins, and lose what was pasted around an address", async () => {
-  const recents = await recentsRecord.load();
+  const recents = await addressesRecord.load();
   expect(recents).toMatchObject(
     storedValue('recents').map(({ lat, lon, precision, searchedAt }) => ({
-      lat,
-      lon,
-      precision,
+      place: { lat, lon, precision },
       searchedAt,
     })),
   );
-  expect(recents.map((entry) => addressOf(entry) ?? entry.label)).toEqual([
+  expect(recents.map(({ place }) => addressOf(place) ?? place.label)).toEqual([
     'Pin near Norman, OK',
     'Moore, OK',
     '212 Maple St, Norman, OK 73069',
@@ -71,11 +69,11 @@ test("0.1.0's recents keep their pins, and lose what was pasted around an addres
 
 test("0.1.0's histories and map keep every report, also after a search and a restart", async () => {
   await Promise.all(storedValue('saved-histories').map(({ key }) => loadHistory(key, false)));
-  addRecent({ label: 'Ada, OK', lat: 34.77, lon: -96.68, precision: 'city' });
+  addSearch({ label: 'Ada, OK', lat: 34.77, lon: -96.68, precision: 'city' });
   await new Promise((resolve) => setTimeout(resolve));
   forgetRecords();
 
-  const keys = (await recentsRecord.load()).flatMap(historyKeysOf);
+  const keys = (await addressesRecord.load()).flatMap(historyKeysOf);
   for (const { key } of storedValue('saved-histories')) {
     const { rows, coverage, fetchedAt } = storedValue(`history:${key}`);
     const days = rows.map(({ stormDay, reports, ...figures }) => ({
@@ -115,5 +113,5 @@ test("an address that 0.1.0 kept twice becomes its moved pin, with both pins' hi
     'hail:recents',
     JSON.stringify({ version: 1, value: [estimate, moved] }),
   );
-  expect((await recentsRecord.load()).map(historyKeysOf)).toEqual([[moved.id, estimate.id]]);
+  expect((await addressesRecord.load()).map(historyKeysOf)).toEqual([[moved.id, estimate.id]]);
 });

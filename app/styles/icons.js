@@ -2,6 +2,7 @@
 export { default as ArrowUpLeftIcon } from 'lucide-react-native/icons/arrow-up-left';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as BellOffIcon } from 'lucide-react-native/icons/bell-off';
+export { default as BookmarkIcon } from 'lucide-react-native/icons/bookmark';
 export { default as BuildingIcon } from 'lucide-react-native/icons/building-2';
 export { default as CalendarIcon } from 'lucide-react-native/icons/calendar';
 export { default as CalendarSearchIcon } from 'lucide-react-native/icons/calendar-search';

@@ -1,14 +1,13 @@
-import { questionOn } from '../history/question.js';
 import { placeKey } from '../place.js';
-import { isRecentOf } from './recents.js';
 
 /**
- * The place, and what is being done with it. It lasts for the run.
+ * The open address, and what is being done with it. It lasts for the run.
  * @typedef {object} Browsing
- * @property {Place | null} place
+ * @property {SavedAddress | null} address the one that has the pin, as its record now stands
  * @property {'resting' | 'searching' | 'moving' | 'history' | 'day'} activity
  * @property {Visit | null} visit set while the activity is the history or one day of it
- * @property {Question | null} question it outlasts a change of place
+ * @property {Question | null} lastQuestion to offer at the next address
+ * @property {{ text: string, near?: string }} draft what is in the search field
  * @property {StormView | null} stormView a day that the map shows in place of the user's filter
  *
  * @typedef {object} Visit one opening of the place's history
@@ -20,39 +19,46 @@ import { isRecentOf } from './recents.js';
 
 /** @type {Browsing} */
 export const AT_LAUNCH = {
-  place: null,
+  address: null,
   activity: 'resting',
   visit: null,
-  question: null,
+  lastQuestion: null,
+  draft: { text: '' },
   stormView: null,
 };
 
 const outsideVisit = (state, activity) => ({ ...state, activity, visit: null });
-const withPlace = (state, place) => ({ ...outsideVisit(state, 'resting'), place });
+const withAddress = (state, address) => ({
+  ...outsideVisit(state, 'resting'),
+  address,
+  lastQuestion: state.address?.question ?? state.lastQuestion,
+});
 const inVisit = (state, activity, changes) =>
   state.visit ? { ...state, activity, visit: { ...state.visit, ...changes } } : state;
 
 const EVENTS = {
-  placeChosen: (state, { place }) => withPlace(state, place),
-  placeClosed: (state) => withPlace(state, null),
-  // A pin that stayed would bring its recent back, or use a lookup on a history that is not saved.
-  recentRemoved: (state, { entry }) =>
-    state.place && isRecentOf(entry, state.place) ? { ...state, place: null } : state,
+  addressOpened: (state, { address }) => withAddress(state, address),
+  placeClosed: (state) => withAddress(state, null),
   pinTapped: (state) => (state.visit ? inVisit(state, 'history') : outsideVisit(state, 'resting')),
 
-  // An Undo or a late answer must not bring back a place that the user has left.
-  pinReplaced(state, { from, to }) {
-    if (state.place !== from) return state;
-    return placeKey(from) === placeKey(to) ? { ...state, place: to } : withPlace(state, to);
+  addressesChanged(state, { addresses }) {
+    const address = addresses.find(({ id }) => id === state.address?.id) ?? null;
+    if (address === state.address) return state;
+    const hasSamePin = address && placeKey(address.place) === placeKey(state.address.place);
+    const goesOn = hasSamePin || state.activity === 'searching';
+    return { ...(goesOn ? state : outsideVisit(state, 'resting')), address };
   },
 
-  searchOpened: (state) =>
-    state.activity === 'searching' ? state : outsideVisit(state, 'searching'),
-  moveStarted: (state) => (state.place ? outsideVisit(state, 'moving') : state),
+  textTyped: (state, { text, near }) => ({
+    ...outsideVisit(state, 'searching'),
+    draft: { text, near },
+  }),
+  textUsed: (state) => ({ ...state, draft: AT_LAUNCH.draft }),
+  moveStarted: (state) => (state.address ? outsideVisit(state, 'moving') : state),
   cancelled: (state) => (state.visit ? state : outsideVisit(state, 'resting')),
 
   historyOpened: (state, { place, openedAt, cost }) =>
-    state.place === place
+    state.address?.place === place
       ? { ...state, activity: 'history', visit: { openedAt, cost, list: 'hail', stormDay: null } }
       : state,
   lookupUsed: (state) => inVisit(state, state.activity, { cost: 'free' }),
@@ -62,11 +68,8 @@ const EVENTS = {
   historyLeft: (state) => (state.activity === 'history' ? outsideVisit(state, 'resting') : state),
   visitEnded: (state) => (state.visit ? outsideVisit(state, 'resting') : state),
 
-  questionAsked: (state, { question }) => ({ ...state, question }),
-  dateChanged: (state, { today }) => ({ ...state, question: questionOn(state.question, today) }),
-
   stormOpened: (state, { stormDay, states, hitStates }) => ({
-    ...withPlace(state, null),
+    ...withAddress(state, null),
     stormView: { stormDay, states, ...(hitStates && { hitStates }) },
   }),
   stormStatesChanged: (state, { states }) =>

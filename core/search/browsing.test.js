@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { AT_LAUNCH, afterEvent } from './browsing.js';
-import { withRecent } from './recents.js';
 
-const HOUSE = { label: '412 Maple St', lat: 35, lon: -97 };
-const MOVED = { ...HOUSE, lat: 35.001 };
-const OTHER = { label: '7 Elm St', lat: 36, lon: -97 };
+const HOUSE = { id: 'a', place: { lat: 35, lon: -97 } };
+const MOVED = { id: 'a', place: { lat: 35.001, lon: -97 } };
+const OTHER = { id: 'b', place: { lat: 36, lon: -97 } };
 const JUNE = { from: '2018-06-01', to: '2018-06-30', label: 'June 2018' };
 const STORM = { stormDay: '2024-05-03', states: ['KS'] };
 
-const choose = (place) => ({ type: 'placeChosen', place });
-const open = (place) => ({ type: 'historyOpened', place, openedAt: 1, cost: 'lookup' });
-const replace = (from, to) => ({ type: 'pinReplaced', from, to });
-const remove = (place) => ({ type: 'recentRemoved', entry: withRecent([], place, 0)[0] });
+const choose = (address) => ({ type: 'addressOpened', address });
+const open = ({ place }) => ({ type: 'historyOpened', place, openedAt: 1, cost: 'lookup' });
+const saved = (...addresses) => ({ type: 'addressesChanged', addresses });
+const TYPE = { type: 'textTyped', text: '7 elm' };
 const DAY = { type: 'dayOpened', stormDay: '2024-05-03' };
 const READING = [choose(HOUSE), open(HOUSE)];
 const visit = (changes) => ({
@@ -22,23 +21,23 @@ const visit = (changes) => ({
   stormDay: null,
   ...changes,
 });
-const AT_CARD = { place: HOUSE, activity: 'resting', visit: null };
+const AT_CARD = { address: HOUSE, activity: 'resting', visit: null };
 
 const CASES = [
-  ['a choice ends the search', ['searchOpened', choose(HOUSE)], AT_CARD],
-  ['a search that is closed leaves the pin', [choose(HOUSE), 'searchOpened', 'cancelled'], AT_CARD],
+  ['a choice ends the search', [TYPE, choose(HOUSE)], AT_CARD],
+  ['a search that is closed leaves the pin', [choose(HOUSE), TYPE, 'cancelled'], AT_CARD],
   [
     'a tap on the pin during a search brings back its card',
-    [choose(HOUSE), 'searchOpened', 'pinTapped'],
+    [choose(HOUSE), TYPE, 'pinTapped'],
     AT_CARD,
   ],
   ['and on a day, its history', [...READING, DAY, 'pinTapped'], { activity: 'history' }],
   [
     'a removed recent takes its pin along, and leaves the list open',
-    [choose(HOUSE), 'searchOpened', remove(HOUSE)],
-    { place: null, activity: 'searching' },
+    [choose(HOUSE), TYPE, saved(OTHER)],
+    { address: null, activity: 'searching' },
   ],
-  ["but not another's pin", [choose(HOUSE), remove(OTHER)], AT_CARD],
+  ["but not another's pin", [choose(HOUSE), saved(HOUSE)], AT_CARD],
   ['there is no moving without a pin', ['moveStarted'], { activity: 'resting' }],
   [
     'a day keeps its visit, whose screen leaves',
@@ -61,39 +60,37 @@ const CASES = [
   [
     'a history that opens late is not put on another pin',
     [choose(HOUSE), choose(OTHER), open(HOUSE)],
-    { place: OTHER, visit: null },
+    { address: OTHER, visit: null },
   ],
-  ['another place ends the visit', [...READING, DAY, choose(OTHER)], { place: OTHER, visit: null }],
+  [
+    'another place ends the visit',
+    [...READING, DAY, choose(OTHER)],
+    { address: OTHER, visit: null },
+  ],
   [
     'Undo puts the pin back, and ends the history of the moved one',
-    [choose(HOUSE), 'moveStarted', replace(HOUSE, MOVED), open(MOVED), replace(MOVED, HOUSE)],
+    [choose(HOUSE), 'moveStarted', saved(MOVED), open(MOVED), saved(HOUSE)],
     AT_CARD,
   ],
   [
     'Undo does not bring back a place that was left',
-    [choose(MOVED), choose(OTHER), replace(MOVED, HOUSE)],
-    { place: OTHER },
+    [choose(MOVED), choose(OTHER), saved(OTHER, HOUSE)],
+    { address: OTHER },
   ],
   [
     'news of the same point does not end its history',
-    [...READING, replace(HOUSE, { ...HOUSE, unchecked: true })],
+    [...READING, saved({ ...HOUSE, question: JUNE })],
     { activity: 'history' },
   ],
   [
-    'the question outlasts its place',
-    [
-      ...READING,
-      { type: 'questionAsked', question: JUNE },
-      'historyLeft',
-      'placeClosed',
-      choose(OTHER),
-    ],
-    { question: JUNE },
+    'the next address has its own question, and is offered the last one',
+    [...READING, saved({ ...HOUSE, question: JUNE }), 'historyLeft', 'placeClosed', choose(OTHER)],
+    { address: OTHER, lastQuestion: JUNE },
   ],
   [
     'a latest storm takes the map from a history',
     [...READING, DAY, { type: 'stormOpened', ...STORM }],
-    { place: null, visit: null, stormView: STORM },
+    { address: null, visit: null, stormView: STORM },
   ],
   [
     'a search within a storm keeps it, in that state',

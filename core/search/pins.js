@@ -53,7 +53,14 @@ export const isFinerThan = (standIn, place) =>
 /** `standIn` with what a later search for its address says of its streets; `results` is null if that failed. */
 export function rechecked(standIn, results) {
   const failed = standIn.pending ? { unchecked: true } : standIn;
-  const { pending, unchecked } = results?.find((result) => result.standIn) ?? failed;
+  const { pending, unchecked } = results
+    ? (results.find((result) => result.standIn) ?? {})
+    : failed;
   const isSame = !pending === !standIn.pending && !unchecked === !standIn.unchecked;
   return isSame ? standIn : { ...standIn, pending, unchecked };
 }
+
+/** Where a later search puts the pin of `standIn`: on a finer place that it is sure of, or as it was. */
+export const pinAfter = (standIn, results) =>
+  results?.find((place) => place.clear && isFinerThan(standIn, place)) ??
+  rechecked(standIn, results);

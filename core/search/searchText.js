@@ -1,5 +1,6 @@
 import { formatPoint } from '../place.js';
 import { STATE_BY_CODE } from '../states.js';
+import { spellingsOf } from './spellings.js';
 
 // A character takes up to 9 bytes in a URL, and Node refuses a request whose head is over 16 KB.
 export const MAX_QUERY_LENGTH = 1500;
@@ -38,15 +39,23 @@ export function splitLabel(place) {
 }
 
 // Letter by letter, so that a folded word is as long as the word on screen.
-const fold = (word) => [...word].map((letter) => letter.normalize('NFD')[0].toLowerCase()).join('');
+const fold = (word) =>
+  word.replace(/[^ -~]/g, (letter) => letter.normalize('NFD')[0]).toLowerCase();
 
-const wordsOf = (text) => (text.match(WORDS) ?? []).map(fold);
+export const wordsOf = (text) => (text.match(WORDS) ?? []).map(fold);
 
-/** Whether every typed word starts some word of `text`. */
-export function matchesTyped(text, typed) {
-  const words = wordsOf(text);
-  const starts = wordsOf(typed);
-  return starts.length > 0 && starts.every((start) => words.some((word) => word.startsWith(start)));
+/** The same for the usual spellings of an address. */
+export const plainSpelling = (text) =>
+  wordsOf(text)
+    .map((word) => spellingsOf(word)[0])
+    .join(' ');
+
+/** Whether `after` is a key or two from `before`, and not a paste or a new text. */
+export function isTypedOn(before, after) {
+  const [short, long] = before.length < after.length ? [before, after] : [after, before];
+  const added = long.length - short.length;
+  const at = [...short].findIndex((letter, index) => letter !== long[index]);
+  return added <= 2 && (at < 0 || short.slice(at) === long.slice(at + added));
 }
 
 /**

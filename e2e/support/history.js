@@ -1,13 +1,9 @@
 import { extractText } from 'unpdf';
-import { withRecent } from '../../core/search/recents.js';
 import { splitLabel } from '../../core/search/searchText.js';
 import { button, expect } from './fixtures.js';
 import { placeCard, searchField } from './search.js';
 
-/** The `records` of a device on which `places` were searched. */
-export const searched = (...places) => ({
-  recents: places.reduce((recents, place, index) => withRecent(recents, place, index), []),
-});
+export { searched } from '../../testing/storedRecords.js';
 
 export const recentRow = (page, place) => button(page, new RegExp(`^${splitLabel(place).title}`));
 

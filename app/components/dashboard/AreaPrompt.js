@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { splitLabel } from '../../../core/search/searchText.js';
-import { useRecord } from '../../context/useRecord';
 import { useAddArea } from '../../hooks/alerts/useAddArea';
+import { useAddresses } from '../../hooks/search/useAddresses';
 import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
-import { recentsRecord } from '../../services/search/recentsRecord';
 import { MapPinIcon } from '../../styles/icons';
 import { OfficeLookup } from '../alerts/OfficeLookup';
 import { Button } from '../shared/Button';
@@ -14,7 +13,7 @@ import { NoFigure } from './NoFigure';
 export function AreaPrompt() {
   const navigation = useNavigation();
   const { locate, isLocating } = useDeviceLocation();
-  const [searched] = useRecord(recentsRecord).value;
+  const searched = useAddresses().recents[0]?.place;
   const adding = useAddArea();
   return (
     <>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CLAIM_FIELDS, LONGEST_CLAIM_FIELD } from '../../../core/history/pdf/frontPage.js';
+import { useAddress } from '../../context/BrowsingContext';
 import { useSharePdf } from '../../hooks/pdf/useSharePdf';
-import { claimAt, keepClaim, preparerRecord } from '../../services/pdf/pdfClaims';
+import { preparerRecord } from '../../services/pdf/preparer';
+import { setClaim } from '../../services/search/addresses';
 import { ShareIcon } from '../../styles/icons';
 import { Button } from '../shared/Button';
 import { Chip, Chips } from '../shared/Chip';
@@ -13,16 +15,15 @@ import { Text } from '../shared/Text';
 
 /** @param {{ place, history, question }} props.content */
 export function PdfForm({ content, preparer, onShared }) {
-  const { place, question } = content;
+  const { question } = content;
+  const address = useAddress();
   const sharing = useSharePdf();
   const [isShort, setShort] = useState(false);
-  const [claim, setClaim] = useState(() => ({ ...claimAt(place), preparer }));
+  const claim = { ...address.claim, preparer };
 
   function change(field, typed) {
-    const changed = { ...claim, [field]: typed };
-    setClaim(changed);
-    keepClaim(place, changed);
-    preparerRecord.update(() => changed.preparer);
+    if (field === 'preparer') preparerRecord.update(() => typed);
+    else setClaim(address.id, { [field]: typed });
   }
 
   function share() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { usePlan } from '../../context/PlanContext';
 import { useRecord } from '../../context/useRecord';
-import { claimKey, preparerRecord } from '../../services/pdf/pdfClaims';
+import { preparerRecord } from '../../services/pdf/preparer';
 import { ShareIcon } from '../../styles/icons';
 import { IconButton } from '../shared/IconButton';
 import { Sheet } from '../shared/Sheet';
@@ -21,7 +21,6 @@ export function SharePdfButton({ place, history, question }) {
       {isOpen && preparer.isLoaded && (
         <Sheet title="Share PDF" onClose={close}>
           <PdfForm
-            key={claimKey(place)}
             content={{ place, history, question }}
             preparer={preparer.value}
             onShared={close}

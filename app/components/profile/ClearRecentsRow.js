@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { countOf } from '../../../core/units.js';
-import { useRecents } from '../../hooks/search/useRecents';
+import { useAddresses } from '../../hooks/search/useAddresses';
 import { TrashIcon } from '../../styles/icons';
 import { Dialog } from '../shared/Dialog';
 import { Row } from '../shared/Row';
 
 export function ClearRecentsRow() {
-  const { recents, clear } = useRecents();
+  const { recents, kept, clearRecents } = useAddresses();
   const [isAsking, setAsking] = useState(false);
 
   function confirm() {
-    clear();
+    clearRecents();
     setAsking(false);
   }
 
@@ -27,7 +27,7 @@ export function ClearRecentsRow() {
       {isAsking && (
         <Dialog
           title="Clear recent searches?"
-          message="The hail histories saved with them are removed too."
+          message={`Their dates, claims and saved histories are removed too.${kept.length > 0 ? ' Kept addresses stay.' : ''}`}
           confirm={{ title: 'Clear', look: 'danger', onPress: confirm }}
           onCancel={() => setAsking(false)}
         />

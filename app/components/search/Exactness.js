@@ -9,9 +9,10 @@ import { Press } from '../shared/Press';
 import { Text } from '../shared/Text';
 
 /** How exact the pin is, beside the way to make it more so. */
-export function Exactness({ place }) {
+export function Exactness({ address }) {
+  const { place } = address;
   const { colors } = useTheme();
-  const { start } = usePinMove(place);
+  const { start } = usePinMove(address);
   // With an address, why it stands in is said above, beside what to do about it.
   const { title, detail } = exactnessOf(
     place.address ? { ...place, standIn: false } : place,
@@ -20,7 +21,7 @@ export function Exactness({ place }) {
   return (
     <View style={styles.row}>
       <Text kind="caption" tone="muted" style={styles.words}>
-        <Text kind="caption" bold>
+        <Text kind="caption" tone={place.origin?.standIn ? 'caution' : 'text'} bold>
           {title}.
         </Text>{' '}
         {detail}

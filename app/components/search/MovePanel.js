@@ -11,8 +11,8 @@ const HOW_TO = Platform.select({
 });
 
 /** Takes the card's place while the map moves under the crosshair. */
-export function MovePanel({ place }) {
-  const { isBusy, pin, cancel, reset } = usePinMove(place);
+export function MovePanel({ address }) {
+  const { isBusy, pin, cancel, reset } = usePinMove(address);
   useBackKey(useIsFocused() ? cancel : null);
   return (
     <ScrollView contentContainerStyle={styles.panel}>
@@ -24,7 +24,7 @@ export function MovePanel({ place }) {
         <Button title="Cancel" look="secondary" onPress={cancel} style={styles.button} />
         <Button title="Set pin" busy={isBusy} onPress={pin} style={styles.button} />
       </View>
-      {place.origin && (
+      {address.place.origin && (
         <Button title="Back to where search put it" look="plain" small onPress={reset} />
       )}
     </ScrollView>

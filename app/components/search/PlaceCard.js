@@ -1,21 +1,24 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
-import { splitLabel } from '../../../core/search/searchText.js';
+import { claimLine, pinNameOf } from '../../../core/search/address.js';
 import { useSend } from '../../context/BrowsingContext';
 import { XIcon } from '../../styles/icons';
 import { HistoryButton } from '../history/HistoryButton';
-import { QuestionChip } from '../history/QuestionChip';
+import { KeepButton } from '../history/KeepButton';
 import { Badge } from '../shared/Badge';
 import { IconButton } from '../shared/IconButton';
 import { PlaceLinks } from '../shared/PlaceLinks';
 import { Heading, Text } from '../shared/Text';
 import { Exactness } from './Exactness';
+import { QuestionChip } from './QuestionChip';
+import { NewHail } from './SavedFigure';
 import { StandInNote } from './StandInNote';
 
 /** The pin's card. `onSearch(text)` opens the search list on that text. */
-export function PlaceCard({ place, onSearch }) {
+export function PlaceCard({ address, onSearch }) {
+  const { place } = address;
   const send = useSend();
-  const { title, subtitle } = splitLabel(place);
+  const { title, subtitle } = pinNameOf(address);
   return (
     <ScrollView role="region" aria-label="Chosen place" contentContainerStyle={styles.card}>
       <View style={styles.top}>
@@ -27,7 +30,13 @@ export function PlaceCard({ place, onSearch }) {
             </Text>
             {place.sample && <Badge title={SAMPLE_LABEL} />}
           </View>
+          {claimLine(address) !== '' && (
+            <Text kind="caption" tone="muted">
+              {claimLine(address)}
+            </Text>
+          )}
         </View>
+        <KeepButton address={address} />
         <IconButton
           icon={XIcon}
           label="Close place"
@@ -35,8 +44,9 @@ export function PlaceCard({ place, onSearch }) {
           onPress={() => send('placeClosed')}
         />
       </View>
-      {place.address && <StandInNote key={place.address} place={place} onSearch={onSearch} />}
-      <Exactness place={place} />
+      {place.address && <StandInNote key={address.id} address={address} onSearch={onSearch} />}
+      <Exactness address={address} />
+      <NewHail address={address} />
       <QuestionChip />
       <HistoryButton place={place} />
       <PlaceLinks point={place} />

@@ -2,12 +2,11 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SAMPLE_LABEL } from '../../../core/notices.js';
 import { exactnessOf } from '../../../core/place.js';
-import { matchedRuns, splitLabel } from '../../../core/search/searchText.js';
+import { matchedRuns } from '../../../core/search/searchText.js';
 import { useTheme } from '../../context/ThemeContext';
 import { BuildingIcon, HashIcon, HouseIcon, MapPinIcon, RouteIcon } from '../../styles/icons';
 import { RADIUS } from '../../styles/metrics';
 import { Badge } from '../shared/Badge';
-import { IconButton } from '../shared/IconButton';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';
 import { Text } from '../shared/Text';
@@ -21,20 +20,31 @@ const KIND_ICONS = {
 };
 
 const Matched = ({ text, typed, ...props }) =>
-  matchedRuns(text, typed).map((run, index) => (
-    <Text key={index} bold={run.isMatch} {...props}>
-      {run.text}
-    </Text>
-  ));
+  typed === ''
+    ? text
+    : matchedRuns(text, typed).map((run, index) => (
+        <Text key={index} bold={run.isMatch} {...props}>
+          {run.text}
+        </Text>
+      ));
 
 /**
- * A result or a recent search, with what was `typed` in bold. `action` holds the props of a
- * trailing IconButton, and the children go under the words.
+ * A result or a saved address, under its `name`, with what was `typed` in bold. The children go
+ * under the words, and `actions` at the end. An `icon` of null leaves that out.
  */
-export function PlaceRow({ place, typed = '', icon, isActive, action, onPress, children }) {
+export function PlaceRow({
+  place,
+  name,
+  typed = '',
+  icon = KIND_ICONS[place.precision],
+  isActive,
+  actions,
+  onPress,
+  children,
+}) {
   const { colors } = useTheme();
   const row = useRef(null);
-  const { title, subtitle } = splitLabel(place);
+  const { title, subtitle } = name;
   // An address speaks for itself; anything else says what it is.
   const kind = place.precision === 'address' ? '' : exactnessOf(place).title;
 
@@ -46,7 +56,7 @@ export function PlaceRow({ place, typed = '', icon, isActive, action, onPress, c
   return (
     <View ref={row} style={[styles.row, isActive && { backgroundColor: colors.tint }]}>
       <Press haptic onPress={onPress} style={styles.choice}>
-        <RoundIcon icon={icon ?? KIND_ICONS[place.precision]} size={36} />
+        {icon && <RoundIcon icon={icon} size={36} />}
         <View style={styles.words}>
           <Text kind="row">
             <Matched kind="row" text={title} typed={typed} />
@@ -60,7 +70,7 @@ export function PlaceRow({ place, typed = '', icon, isActive, action, onPress, c
           {children}
         </View>
       </Press>
-      {action && <IconButton tone="muted" {...action} />}
+      {actions}
     </View>
   );
 }

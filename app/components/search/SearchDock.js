@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsDoing, usePlace } from '../../context/BrowsingContext';
+import { useAddress, useIsDoing } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
 import { useSearchBox } from '../../hooks/search/useSearchBox';
@@ -14,7 +14,7 @@ import { SearchList } from './SearchList';
 
 /** Search on a phone: the field, with its list or the pin's card above it. */
 export function SearchDock() {
-  const place = usePlace();
+  const address = useAddress();
   const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
   const { tabBarTop } = useLayout();
   const input = useRef(null);
@@ -24,7 +24,7 @@ export function SearchDock() {
   if (isMoving) {
     return (
       <Panel>
-        <MovePanel place={place} />
+        <MovePanel address={address} />
       </Panel>
     );
   }
@@ -49,9 +49,9 @@ export function SearchDock() {
             </ScrollView>
           </Panel>
         )}
-        {!isSearching && place && (
+        {!isSearching && address && (
           <Panel>
-            <PlaceCard place={place} onSearch={box.fill} />
+            <PlaceCard address={address} onSearch={box.fill} />
           </Panel>
         )}
         <SearchField ref={input} box={box} floating />

@@ -26,6 +26,8 @@ export function SearchField({ ref, box, floating }) {
         placeholder={LABEL}
         placeholderTextColor={colors.muted}
         value={box.text}
+        // The field is made anew when the window crosses the two-pane width.
+        autoFocus={isSearching}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

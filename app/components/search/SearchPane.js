@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useIsDoing, usePlace } from '../../context/BrowsingContext';
+import { useAddress, useIsDoing } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLayout } from '../../context/useLayout';
 import { useSearchBox } from '../../hooks/search/useSearchBox';
@@ -17,7 +17,7 @@ export function SearchPane() {
   const { colors } = useTheme();
   const { insets, tabBarTop } = useLayout();
   const covered = Math.max(tabBarTop, useKeyboardCover());
-  const place = usePlace();
+  const address = useAddress();
   const isMoving = useIsDoing('moving');
   const input = useRef(null);
   const box = useSearchBox(input);
@@ -34,12 +34,12 @@ export function SearchPane() {
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={[styles.content, { paddingBottom: covered + 32 }]}
       >
-        {place && !box.search.typed && (
+        {address && !box.search.typed && (
           <View style={[styles.card, { backgroundColor: colors.card }]}>
             {isMoving ? (
-              <MovePanel place={place} />
+              <MovePanel address={address} />
             ) : (
-              <PlaceCard place={place} onSearch={box.fill} />
+              <PlaceCard address={address} onSearch={box.fill} />
             )}
           </View>
         )}

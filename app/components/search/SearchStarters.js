@@ -14,7 +14,7 @@ import { Heading, Text } from '../shared/Text';
 export function SearchStarters({ box }) {
   const isSample = useIsSample();
   const { locate } = useDeviceLocation();
-  const device = usePointPin(locate, (fix, town) => box.choose(devicePin(fix, town)));
+  const device = usePointPin(locate, (fix, town) => box.choose({ result: devicePin(fix, town) }));
   return (
     <>
       {box.isNewUser && (

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { COVERAGE_NOTE } from '../../../core/notices.js';
+import { nameOf } from '../../../core/search/address.js';
 import { MAX_QUERY_LENGTH } from '../../../core/search/searchText.js';
 import { countOf, withCommas } from '../../../core/units.js';
 import { useIsSample } from '../../context/useIsSample';
@@ -84,7 +85,7 @@ export function SearchStatus({ box }) {
         </Text>
       )}
       <Text aria-live="polite" style={styles.unseen}>
-        {activeRow && activeRow.place.label}
+        {activeRow && nameOf(activeRow.address).label}
       </Text>
     </>
   );

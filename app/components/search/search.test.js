@@ -10,8 +10,8 @@ import {
 import Constants from 'expo-constants';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { withRecent } from '../../../core/search/recents.js';
-import { recentsRecord } from '../../services/search/recentsRecord';
+import { searched } from '../../../testing/storedRecords.js';
+import { addressesRecord } from '../../services/search/addressesRecord';
 import { TAB_BAR_HEIGHT } from '../../styles/metrics';
 import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
 
@@ -29,8 +29,8 @@ const STAND_IN = { ...NORMAN, standIn: true, address: ADDRESS };
 const HOUSE = { ...town('412 Maple St, Norman, OK', 35.23, -97.45), precision: 'address' };
 
 const clear = (place) => [{ ...place, clear: true }];
-const recentsOf = (...places) => places.reduceRight((all, place) => withRecent(all, place, 0), []);
-const savedLabels = async () => (await recentsRecord.load()).map(({ label }) => label);
+const savedPlaces = async () => (await addressesRecord.load()).map(({ place }) => place);
+const savedLabels = async () => (await savedPlaces()).map(({ label }) => label);
 
 const field = () => screen.getByRole('searchbox');
 const type = (text) => fireEvent.changeText(field(), text);
@@ -147,7 +147,7 @@ test('a pin moved far says that it gives up its address, and one outside coverag
     if (lat < 30) throw { status: 404, data: { message: 'Outside.' } };
     return { label: 'Moore, OK', state: 'OK' };
   };
-  await renderApp({ routes: { '/locality': locality }, records: { recents: recentsOf(HOUSE) } });
+  await renderApp({ routes: { '/locality': locality }, records: searched(HOUSE) });
   fireEvent(field(), 'focus');
   await fireEventAsync.press(await findRow('412 Maple St'));
   await press('Move pin');
@@ -174,7 +174,7 @@ test('a pin moved far says that it gives up its address, and one outside coverag
 test('Set pin during a glide takes the point under the crosshair', async () => {
   Constants.expoConfig.extra.hasGoogleMapsKey = { ios: true, android: true };
   const locality = { label: 'Norman, OK', state: 'OK' };
-  await renderApp({ routes: { '/locality': locality }, records: { recents: recentsOf(HOUSE) } });
+  await renderApp({ routes: { '/locality': locality }, records: searched(HOUSE) });
   fireEvent(field(), 'focus');
   await fireEventAsync.press(await findRow('412 Maple St'));
   await press('Move pin');
@@ -185,13 +185,13 @@ test('Set pin during a glide takes the point under the crosshair', async () => {
   fireEvent(map, 'regionChange', { latitude: 35.231, longitude: -97.452, ...spans });
   await press('Set pin');
   await cardSays('Placed by hand.');
-  expect(await recentsRecord.load()).toMatchObject([{ lat: 35.231, lon: -97.452 }]);
+  expect(await savedPlaces()).toMatchObject([{ lat: 35.231, lon: -97.452 }]);
 });
 
 test('recents survive a restart with no server, and a removal can be undone', async () => {
   await renderApp({
     routes: { '/geocode': [NORMAN] },
-    records: { recents: recentsOf(WICHITA, FALLS) },
+    records: searched(FALLS, WICHITA),
   });
   type('norman');
   await fireEventAsync.press(await findRow('Norman'));
@@ -216,15 +216,15 @@ test('a search made before a damaged store has loaded keeps its good entries', a
   AsyncStorage.getItem.mockImplementation((key) =>
     key === 'hail:recents' ? loaded.then(() => read(key)) : read(key),
   );
-  const [good, other] = recentsOf(WICHITA, FALLS);
+  const [good, other] = searched(FALLS, WICHITA).addresses;
   await renderApp({
     routes: { '/geocode': [NORMAN] },
-    records: { recents: [{ ...other, lat: 'north' }, good] },
+    records: { addresses: [{ ...other, place: { ...FALLS, lat: 'north' } }, good] },
   });
   type('norman');
   await fireEventAsync.press(await findRow('Norman'));
-  await cardSays('Norman');
   await act(async () => load());
+  await cardSays('Norman');
   await waitFor(async () => expect(await savedLabels()).toEqual([NORMAN.label, WICHITA.label]));
   AsyncStorage.getItem.mockImplementation(read);
 });
@@ -251,15 +251,17 @@ test('the looking stops when search fails, Retry retries, and an unsure match is
   await cardSays(/Its streets are on their way/);
   answerWith({});
   await cardSays(`Couldn't check the streets for ${ADDRESS}`);
-  expect(await recentsRecord.load()).toMatchObject([{ unchecked: true, pending: undefined }]);
+  expect(await savedPlaces()).toMatchObject([{ unchecked: true, pending: undefined }]);
 
   const geocode = jest.fn(() => [HOUSE]);
   answerWith({ '/geocode': geocode });
   await retry();
-  await press('Show');
-  await findRow('412 Maple St');
+  await findRow('Use');
   expect(geocode.mock.calls[0][0]).toMatchObject({ q: ADDRESS, retry: true });
   expect(await savedLabels()).toEqual([NORMAN.label]);
+  await press(`Use ${HOUSE.label}`);
+  await cardSays('412 Maple St');
+  expect(await savedLabels()).toEqual([HOUSE.label]);
 });
 
 test('a house with no town asks for one, and streets that failed offer Retry in the list', async () => {

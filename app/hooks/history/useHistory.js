@@ -3,9 +3,10 @@ import { useEffect } from 'react';
 import { deviceDateOf } from '../../../core/dates.js';
 import { clockInZone } from '../../../core/localTime.js';
 import { afterLookup } from '../../../core/search/quota.js';
-import { useSend } from '../../context/BrowsingContext';
+import { useAddress, useSend } from '../../context/BrowsingContext';
+import { saveHistory } from '../../services/search/addresses';
+import { noteRead } from '../../services/search/checks';
 import { quotaRecord } from '../../services/search/quota';
-import { saveHistory } from '../../services/search/recents';
 import { useLookups } from './useLookups';
 import { useOpenHistory } from './useOpenHistory';
 import { useVisitHistory } from './useVisitHistory';
@@ -26,6 +27,7 @@ function serverOf(query) {
  */
 export function useHistory(place, visit) {
   const send = useSend();
+  const address = useAddress();
   const { query, history } = useVisitHistory(place, visit);
   const { costOf } = useLookups();
   const { open } = useOpenHistory(place);
@@ -45,6 +47,10 @@ export function useHistory(place, visit) {
   // Intl is slow to start, so it starts while the answer is on its way.
   useEffect(() => afterPaint(() => clockInZone(Date.now(), 'America/Chicago')), []);
   useEffect(() => answer && afterPaint(() => saveHistory(place, answer)), [answer, place]);
+  useEffect(
+    () => void (history && afterPaint(() => noteRead(address, history))),
+    [address, history],
+  );
 
   const isSavedOnly = visit.cost === 'savedCopy';
   const loading = answer?.coverage.loading;

@@ -13,8 +13,8 @@ export function useDropPin(zoom) {
   const { flyTo } = useMapCamera();
   const activity = useBrowsing((state) => state.activity);
 
-  function drop(point, town) {
-    choose(handPin(point, town));
+  async function drop(point, town) {
+    await choose(handPin(point, town));
     flyTo({ ...point, zoom });
   }
   const { pin, giveUp } = usePointPin((point) => point, drop);

@@ -8,17 +8,17 @@ import { useIsSample } from '../../context/useIsSample';
 import { useShownFilter } from '../../context/useMapFilter';
 import { filterRecord } from '../../services/map/mapFilter';
 import { boundsOfStates, nearestState } from '../../services/map/stateShapes';
-import { recentsRecord } from '../../services/search/recentsRecord';
+import { addressesRecord } from '../../services/search/addressesRecord';
 import { useDeviceLocation } from '../shared/useDeviceLocation';
 
 /** The demo always has recent storms there. */
 const SAMPLE_STATE = 'OK';
 
 async function chooseFirstState(position, isSample) {
-  const [lastSearched] = await recentsRecord.load();
+  const [lastSearched] = await addressesRecord.load();
   await filterRecord.update((filter) => {
     if (filter.states.length > 0) return filter;
-    const known = position ?? lastSearched;
+    const known = position ?? lastSearched?.place;
     const state = isSample && !known ? SAMPLE_STATE : nearestState(known ?? COVERAGE_CENTRE);
     return { ...filter, states: [state] };
   });

@@ -1,23 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { isFinerThan, rechecked } from '../../../core/search/pins.js';
+import { isFinerThan, pinAfter } from '../../../core/search/pins.js';
 import { formatNear } from '../../../core/search/searchText.js';
 import { geocodeQuery, retryStreets } from '../../api/geocode';
-import { useIsDoing, useSend } from '../../context/BrowsingContext';
+import { useIsDoing } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
-import { replaceRecent } from '../../services/search/recents';
+import { movePins } from '../../services/search/addresses';
 import { useGoToPlace } from './useGoToPlace';
 
 /**
- * Asks again for the address that `standIn` stands in for. Once search is sure of the house, the
- * pin and its recent move there; until then they carry the latest word on its streets. It rests
+ * Asks again for the house that the pin of `address` stands in for. Once search is sure of it,
+ * the pin moves there; until then it carries the latest word on its streets. It rests
  * during any other activity, so that a history being read never loses its pin.
  */
-export function useExactAddress(standIn) {
-  const send = useSend();
+export function useExactAddress(address) {
+  const standIn = address.place;
   const showToast = useToast();
-  const { showHouse } = useGoToPlace();
+  const { move } = useGoToPlace();
   const isResting = useIsDoing('resting');
   const isInView = useIsFocused() && isResting;
   const asked = [standIn.address, formatNear(standIn)];
@@ -25,21 +25,18 @@ export function useExactAddress(standIn) {
   const finer = query.data?.filter((place) => isFinerThan(standIn, place)) ?? [];
 
   const follow = useEffectEvent(() => {
-    const house = finer.find((place) => place.clear);
-    if (house) {
-      showHouse(standIn, house);
-      return showToast({ message: `Moved the pin to ${house.label}` });
-    }
-    const latest = rechecked(standIn, query.isError ? null : query.data);
-    if (latest === standIn) return undefined;
-    send('pinReplaced', { from: standIn, to: latest });
-    return replaceRecent(standIn, latest);
+    const place = pinAfter(standIn, query.isError ? null : query.data);
+    if (finer.includes(place)) {
+      move(address, place);
+      showToast({ message: `Moved the pin to ${place.label}` });
+    } else if (place !== standIn) movePins([{ address, place }]);
   });
   const isSettled = isInView && query.isFetchedAfterMount && !query.isFetching;
   useEffect(() => void (isSettled && follow()), [isSettled, query.data]);
 
   return {
-    hasUnsureMatch: finer.length > 0 && !finer.some((place) => place.clear),
+    unsureMatches: finer.some((place) => place.clear) ? [] : finer,
+    take: (place) => move(address, place),
     retry: {
       title: 'Retry',
       busy: query.isFetching,

@@ -1,6 +1,6 @@
 import { addressOf } from '../../../core/place.js';
 import { hasMoved, isSameRecentAt, movedPin } from '../../../core/search/pins.js';
-import { useSend } from '../../context/BrowsingContext';
+import { useReadBrowsing, useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useToast } from '../../context/ToastContext';
 import { ZOOMS, useGoToPlace } from './useGoToPlace';
@@ -9,11 +9,13 @@ import { usePointPin } from './usePointPin';
 const CLOSER_TO_MOVE = 2;
 
 /** `start` puts the crosshair on the pin, `pin` moves the pin there, and `reset` to its origin. */
-export function usePinMove(place) {
+export function usePinMove(address) {
+  const { place } = address;
   const send = useSend();
+  const readBrowsing = useReadBrowsing();
   const showToast = useToast();
   const { flyTo, getCenter } = useMapCamera();
-  const { lookAt, choose, replace } = useGoToPlace();
+  const { lookAt, choose, open, move } = useGoToPlace();
 
   function start() {
     send('moveStarted');
@@ -25,11 +27,13 @@ export function usePinMove(place) {
     lookAt(place);
   }
 
-  function moveTo(pin, isSameRecent) {
-    const undoRecents = isSameRecent ? replace(place, pin) : choose(pin);
+  async function moveTo(pin, isSameRecent) {
+    const undoMove = await (isSameRecent ? move(address, pin) : choose(pin));
+    const moved = readBrowsing().address;
     async function undo() {
-      const state = (await undoRecents()) && send('pinReplaced', { from: pin, to: place });
-      if (state && state.place === place) lookAt(place);
+      // An Undo must not bring back a place that the user has left.
+      const isStillOpen = readBrowsing().address?.id === moved.id;
+      if ((await undoMove()) && isStillOpen) open(address);
     }
     const hasLostAddress = addressOf(place) && !isSameRecent;
     showToast({

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { searchRows } from '../../../core/search/recents.js';
+import { searchRows } from '../../../core/search/searchRows.js';
 import { formatNear } from '../../../core/search/searchText.js';
-import { useIsDoing, useSend } from '../../context/BrowsingContext';
+import { useBrowsing, useIsDoing, useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useBackKey } from '../shared/useBackKey';
+import { useAddresses } from './useAddresses';
 import { useGoToPlace } from './useGoToPlace';
 import { usePlaceSearch } from './usePlaceSearch';
-import { useRecents } from './useRecents';
 
 const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -16,35 +16,38 @@ export function useSearchBox(input) {
   const send = useSend();
   const isSearching = useIsDoing('searching');
   const { getCenter } = useMapCamera();
-  const { recents, isLoaded } = useRecents();
-  const { choose: goToPlace } = useGoToPlace();
+  const { addresses, isLoaded } = useAddresses();
+  const goTo = useGoToPlace();
   const isFocused = useIsFocused();
-  const [{ text, near, activeKey, mustChoose }, setDraft] = useState({ text: '' });
+  const { text, near } = useBrowsing((state) => state.draft);
+  const [{ activeKey, mustChoose }, setChoice] = useState({});
   const search = usePlaceSearch(isSearching ? text : '', near);
-  const rows = searchRows(recents, search.typed, search.places);
+  const rows = searchRows(addresses, search);
   const activeIndex = rows.findIndex(({ key }) => key === activeKey);
 
   // Replaced by each edit, choice and close, so that a Search key still waiting knows it is too late.
-  const latestEdit = useRef({ text: '' });
+  const latestEdit = useRef({ text });
 
   function type(typed) {
     latestEdit.current = { text: typed };
-    setDraft({ text: typed, near: formatNear(getCenter()) });
-    send('searchOpened');
+    setChoice({});
+    send('textTyped', { text: typed, near: formatNear(getCenter()) });
   }
 
-  function choose(place) {
+  function choose({ result, address }) {
     latestEdit.current = { text: '' };
-    setDraft({ text: '' });
-    goToPlace(place);
+    send('textUsed');
+    return result ? goTo.choose(result) : goTo.open(address);
   }
 
   async function submit() {
-    if (activeIndex >= 0) return choose(rows[activeIndex].place);
+    if (activeIndex >= 0) return choose(rows[activeIndex]);
     const asked = latestEdit.current;
     const [best] = await search.answerTo(asked.text);
     if (latestEdit.current !== asked) return undefined;
-    return best?.clear ? choose(best) : setDraft((draft) => ({ ...draft, mustChoose: true }));
+    return best?.clear
+      ? choose({ result: best })
+      : setChoice((choice) => ({ ...choice, mustChoose: true }));
   }
 
   function pressKey(event) {
@@ -53,7 +56,7 @@ export function useSearchBox(input) {
     event.preventDefault();
     // The field itself is one stop of the round, between the last row and the first.
     const next = rows[(activeIndex + step + rows.length + 1) % (rows.length + 1)];
-    setDraft((draft) => ({ ...draft, activeKey: next?.key }));
+    setChoice((choice) => ({ ...choice, activeKey: next?.key }));
   }
 
   function fill(typed) {
@@ -76,7 +79,7 @@ export function useSearchBox(input) {
     rows,
     activeRow: isOpen && rows[activeIndex],
     mustChoose,
-    isNewUser: isLoaded && recents.length === 0,
+    isNewUser: isLoaded && addresses.length === 0,
     open: () => type(latestEdit.current.text),
     type,
     fill,

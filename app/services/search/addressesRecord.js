@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import { PRECISION_WORDS, formatPoint, placeKey } from '../../../core/place.js';
+import { PRECISION_WORDS, addressIdOf, formatPoint, placeKey } from '../../../core/place.js';
 import { addressWithin } from '../../../core/search/pastedAddress.js';
-import { recentIdOf } from '../../../core/search/recents.js';
+import { DAY, RANGES } from '../packedReports';
 import { defineRecord } from '../records';
+import { eraseHistories } from './savedHistories';
 
 const PLACE = {
   label: v.string(),
@@ -50,7 +51,8 @@ function byAddress(entries) {
       continue;
     }
     const place = placeOf(stored);
-    const entry = { ...place, id: recentIdOf(place), formerKeys: [] };
+    const id = addressIdOf(place) ?? `${placeKey(place)} ${place.label}`;
+    const entry = { ...place, id, formerKeys: [] };
     const twin = byId.get(entry.id);
     const [kept, other] = !twin || (entry.origin && !twin.origin) ? [entry, twin] : [twin, entry];
     if (other) kept.formerKeys.push(placeKey(other), ...other.formerKeys);
@@ -59,20 +61,48 @@ function byAddress(entries) {
   return [...byId.values()];
 }
 
-/** SearchEntry (core/search/recents.js), newest first. Change it through recents.js. */
-export const recentsRecord = defineRecord({
+/** Version 2 held places alone, with their address for an id. */
+const asAddresses = (entries) =>
+  entries.map((entry, index) => {
+    const { id, searchedAt, formerKeys, clear, ...place } = entry ?? {};
+    const details = { unit: null, question: null, claim: { claimNumber: '', insured: '' } };
+    const check = { summary: null, checkedAt: null, newHail: null, watch: null };
+    return { id: `${index}`, place, ...details, isKept: false, searchedAt, formerKeys, ...check };
+  });
+
+const LIST = v.array(v.unknown());
+const SUMMARY = v.object({
+  fetchedAt: v.number(),
+  reports: LIST,
+  estimates: LIST,
+  covered: v.object({}),
+});
+
+const ADDRESS = v.object({
+  id: v.string(),
+  place: v.object({
+    ...PLACE,
+    accuracyM: v.nullish(v.number()),
+    origin: v.optional(v.object(PLACE)),
+  }),
+  unit: v.nullable(v.string()),
+  question: v.nullable(v.object({ from: DAY, to: DAY, label: v.string() })),
+  claim: v.object({ claimNumber: v.string(), insured: v.string() }),
+  isKept: v.boolean(),
+  searchedAt: v.nullable(v.string()),
+  formerKeys: v.array(v.string()),
+  summary: v.nullable(SUMMARY),
+  checkedAt: v.nullable(v.number()),
+  newHail: v.nullable(SUMMARY),
+  watch: v.nullable(v.object({ from: DAY, preliminary: RANGES, tiers: v.object({}) })),
+});
+
+/** Every SavedAddress, the latest search first. Change it through addresses.js. */
+export const addressesRecord = defineRecord({
   name: 'recents',
-  title: 'recent searches',
-  schema: v.array(
-    v.object({
-      ...PLACE,
-      id: v.string(),
-      searchedAt: v.string(),
-      formerKeys: v.array(v.string()),
-      accuracyM: v.nullish(v.number()),
-      origin: v.optional(v.object(PLACE)),
-    }),
-  ),
+  title: 'saved addresses',
+  schema: v.array(ADDRESS),
   initial: [],
-  migrations: [byAddress],
+  migrations: [byAddress, asAddresses],
+  makeRoom: () => eraseHistories(() => true),
 });

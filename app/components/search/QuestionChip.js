@@ -6,14 +6,14 @@ import { RADIUS } from '../../styles/metrics';
 import { IconButton } from '../shared/IconButton';
 import { Text } from '../shared/Text';
 
-/** The question that the next history will answer, if there is one. */
-export function QuestionChip({ style }) {
+/** The open address's question, if it has one. */
+export function QuestionChip() {
   const { colors } = useTheme();
   const send = useSend();
   const question = useQuestion();
   if (!question) return null;
   return (
-    <View style={[styles.chip, { backgroundColor: colors.tint }, style]}>
+    <View style={[styles.chip, { backgroundColor: colors.tint }]}>
       <CalendarSearchIcon size={18} color={colors.accentText} />
       <Text kind="label" tone="accentText" bold style={styles.label}>
         {question.label}

@@ -1,0 +1,140 @@
+// Bringing saved addresses up to date, with as few storm days as will do.
+import { MINUTE_MS, addDays } from '../dates.js';
+import { stormDaysOf } from '../history/asked.js';
+import { coveredDays } from '../history/days.js';
+import { summaryAfter, summaryOf } from '../history/summary.js';
+import { placeKey, placeKeyPoint } from '../place.js';
+import { daysIn, earlier, later } from '../ranges.js';
+import { MOST_VALUE_BYTES, bytesOf } from '../storedSize.js';
+import { FIRST_STORM_DAY } from '../stormDay.js';
+import { UNCHECKED } from './address.js';
+import { withEach } from './addresses.js';
+import { newHailAfter, watchAfter } from './newHail.js';
+
+export const STALE_MS = 15 * MINUTE_MS;
+const PLACES_A_REQUEST = 100;
+/** The rest of a stored value is room for all else that the most addresses can hold. */
+const MOST_SUMMARY_BYTES = MOST_VALUE_BYTES * 0.4;
+
+export const inBatches = (items) =>
+  Array.from({ length: Math.ceil(items.length / PLACES_A_REQUEST) }, (_, at) =>
+    items.slice(at * PLACES_A_REQUEST, (at + 1) * PLACES_A_REQUEST),
+  );
+
+/** A recent is followed once its history has been opened. */
+export const isFollowed = ({ isKept, watch }) => isKept || watch !== null;
+
+export const isStale = ({ summary }, now) =>
+  !summary || Math.abs(now - summary.fetchedAt) >= STALE_MS;
+
+/** Made-up storms and real ones are never compared. */
+export const onServer = (address, sample) =>
+  address.watch && address.watch.sample !== sample ? { ...address, ...UNCHECKED } : address;
+
+/** It grows when the server loads old years, which a short check would never see. */
+function daysHeldBefore(history, day) {
+  const { hail, radar } = coveredDays({ ...history, span: { to: addDays(day, -1) } });
+  return daysIn(hail) + daysIn(radar);
+}
+
+const firstDayAsked = ({ question }) =>
+  question ? later(stormDaysOf(question).from, FIRST_STORM_DAY) : FIRST_STORM_DAY;
+
+/** Where a check must start. A first reply, as `history`, may show that it must start earlier. */
+function firstDayToCheck(address, history) {
+  const { watch, summary, checkedAt } = address;
+  if (!watch) return FIRST_STORM_DAY;
+  const [awaited] = watch.preliminary;
+  const hasTurnedFinal = awaited?.from <= history?.coverage.finalThrough;
+  const from = hasTurnedFinal ? earlier(awaited.from, watch.from) : watch.from;
+  const hasGrown = history && daysHeldBefore(history, watch.from) > watch.daysHeld;
+  return summary?.fetchedAt === checkedAt && !hasGrown
+    ? from
+    : earlier(from, firstDayAsked(address));
+}
+
+function summaryFrom(address, history) {
+  const { summary, question } = address;
+  const hasAllAsked = !history.span || history.span.from <= firstDayAsked(address);
+  // The old one goes first, so that a server with less data takes nothing away.
+  const updated = summary && summaryAfter(summary, history, question);
+  return updated ?? (hasAllAsked ? summaryOf(history, question) : null);
+}
+
+/** An address with what a History of its pin says. An older one can only answer a new question. */
+export function afterCheck(saved, history) {
+  const { fetchedAt, coverage } = history;
+  const address = onServer(saved, coverage.sample);
+  if (!history.span && fetchedAt <= address.checkedAt) {
+    return address.summary ? address : { ...address, summary: summaryFrom(address, history) };
+  }
+  const watch = watchAfter(address.watch, history);
+  return {
+    ...address,
+    summary: summaryFrom(address, history),
+    checkedAt: fetchedAt,
+    newHail: newHailAfter(address, history),
+    watch: { ...watch, sample: coverage.sample, daysHeld: daysHeldBefore(history, watch.from) },
+  };
+}
+
+/** `afterCheck` for a history that the user has before them. An older copy lacks the new hail. */
+export function afterReading(address, history) {
+  const checked = afterCheck(address, history);
+  return checked.newHail?.fetchedAt <= history.fetchedAt ? { ...checked, newHail: null } : checked;
+}
+
+/**
+ * @param {(places: { lat, lon, from }[]) => Promise<(History | null)[]>} fetchHistories
+ * @returns {Promise<{ before: SavedAddress, after: SavedAddress }[]>} for those within the coverage
+ */
+export async function checkBatch(addresses, fetchHistories) {
+  const checks = [];
+  let asks = addresses.map((before) => ({ before, from: firstDayToCheck(before) }));
+  while (asks.length > 0) {
+    const histories = await fetchHistories(
+      asks.map(({ before, from }) => ({ ...placeKeyPoint(before.place), from })),
+    );
+    asks = asks.flatMap(({ before, from }, at) => {
+      const history = histories[at];
+      if (!history) return [];
+      const after = afterCheck(before, history);
+      const known = onServer(
+        { ...before, summary: after.summary && before.summary },
+        history.coverage.sample,
+      );
+      const needed = firstDayToCheck(known, history);
+      if (needed < from) return [{ before, from: needed }];
+      checks.push({ before, after });
+      return [];
+    });
+  }
+  return checks;
+}
+
+/** A figure can be fetched again, and must never make the list too large to read back. */
+function withinRoom(addresses) {
+  let bytes = 0;
+  return withEach(addresses, (address) =>
+    address.summary && (bytes += bytesOf(address.summary)) > MOST_SUMMARY_BYTES
+      ? { ...address, summary: null }
+      : address,
+  );
+}
+
+/** Takes in `checks`, except where the pin, the question or the last check has changed meanwhile. */
+export function withChecks(addresses, checks) {
+  const byId = new Map(checks.map((check) => [check.before.id, check]));
+  const checked = withEach(addresses, (address) => {
+    const { before, after } = byId.get(address.id) ?? {};
+    const isStill =
+      before !== after &&
+      placeKey(before.place) === placeKey(address.place) &&
+      before.question === address.question &&
+      before.watch === address.watch;
+    if (!isStill) return address;
+    const { summary, checkedAt, newHail, watch } = after;
+    return { ...address, summary, checkedAt, newHail, watch };
+  });
+  return withinRoom(checked);
+}
