@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
 import { isDamage } from './errors.js';
@@ -24,12 +24,17 @@ export function openDatabase(file, migrations) {
   }
 }
 
-/** Renames a database with its log, which would corrupt any other file that it was left beside. */
-export function setAside(file, newName) {
-  for (const ending of ['', '-wal', '-shm']) {
-    rmSync(newName + ending, { force: true });
-    if (existsSync(file + ending)) renameSync(file + ending, newName + ending);
-  }
+const endingsOf = (file) => ['', '-wal', '-shm'].filter((ending) => existsSync(file + ending));
+
+/**
+ * Renames a database with its log, which would corrupt any other file that it was left beside.
+ * @returns {string} `wantedName`, with a number if that is taken
+ */
+export function setAside(file, wantedName) {
+  let name = wantedName;
+  for (let number = 2; endingsOf(name).length > 0; number += 1) name = `${wantedName}-${number}`;
+  for (const ending of endingsOf(file)) renameSync(file + ending, name + ending);
+  return name;
 }
 
 /**
@@ -41,8 +46,8 @@ export function openReplaceable(file, open, log) {
     return open(file);
   } catch (error) {
     if (!isDamage(error)) throw error;
-    setAside(file, `${file}.damaged`);
-    log.warn(`${file} was damaged, and is now ${file}.damaged. An empty one takes its place.`);
+    const name = setAside(file, `${file}.damaged`);
+    log.warn(`${file} was damaged, and is now ${name}. An empty one takes its place.`);
     return open(file);
   }
 }

@@ -25,11 +25,12 @@ function readChecked(file, use) {
   }
 }
 
+const rowsIn = (db, table) => db.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
+
 /** One moment of `db`, its log included, as a single file that appears whole or not at all. */
 function copyTo(db, file, makeRoom) {
   const partial = `${file}.partial`;
-  const counted = (table) => db.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
-  const contents = `${countOf(counted('installs'), 'phone')} and ${countOf(counted('areas'), 'alert area')}`;
+  const contents = `${countOf(rowsIn(db, 'installs'), 'phone')} and ${countOf(rowsIn(db, 'areas'), 'alert area')}`;
   rmSync(partial, { force: true });
   try {
     db.prepare('VACUUM INTO ?').run(partial);
@@ -49,12 +50,21 @@ function refuseStoreItself(file, store) {
 }
 
 /** Safe while a server runs. It replaces an earlier backup at `file`, and nothing else. */
-export function backUp(dataDir, file) {
+export function backUp(dataDir, file, { force = false } = {}) {
   const store = storeFileIn(dataDir);
   if (!existsSync(dirname(file))) throw new Error(`${dirname(file)}: no such folder`);
   refuseStoreItself(file, store);
-  if (statSync(file, { throwIfNoEntry: false })?.size > 0) readChecked(file, () => {});
-  return `Backed up ${readChecked(store, (db) => copyTo(db, file))} to ${file}.`;
+  const hasEarlier = statSync(file, { throwIfNoEntry: false })?.size > 0;
+  const earlierAreas = hasEarlier ? readChecked(file, (db) => rowsIn(db, 'areas')) : 0;
+  return readChecked(store, (db) => {
+    const areas = rowsIn(db, 'areas');
+    if (areas * 2 < earlierAreas && !force) {
+      throw new Error(
+        `${file} has ${countOf(earlierAreas, 'alert area')}, and ${store} has ${areas}. Nothing changed. Restore that backup, or replace it anyway with --force.`,
+      );
+    }
+    return `Backed up ${copyTo(db, file)} to ${file}.`;
+  });
 }
 
 function lockOutServers(dataDir) {
@@ -68,7 +78,6 @@ function lockOutServers(dataDir) {
 
 export function restore(dataDir, file) {
   const store = storeFileIn(dataDir);
-  const replaced = `${store}.replaced`;
   refuseStoreItself(file, store);
   return readChecked(file, (db) => {
     if (db.pragma('user_version', { simple: true }) > STORE_VERSION) {
@@ -76,8 +85,10 @@ export function restore(dataDir, file) {
     }
     const lock = lockOutServers(dataDir);
     try {
-      const kept = existsSync(store) ? ` What it replaced is now ${replaced}.` : '';
-      return `Restored ${copyTo(db, store, () => setAside(store, replaced))}.${kept}`;
+      let replaced;
+      const contents = copyTo(db, store, () => (replaced = setAside(store, `${store}.replaced`)));
+      const kept = existsSync(replaced) ? ` What it replaced is now ${replaced}.` : '';
+      return `Restored ${contents}.${kept}`;
     } finally {
       lock.close();
     }

@@ -67,6 +67,7 @@ test('hail that comes after a restore is no rewrite of a digest that a phone has
   const { rig, inbox, file } = await withBackup(t);
   const norman = { lat: 35.22, lon: -97.44, county: 'Cleveland', state: 'OK' };
   const hail = (firstId) => ({
+    id: firstId,
     firstId,
     type: 'hail',
     sizeIn: 1,
@@ -147,4 +148,30 @@ test('a backup replaces an earlier backup and nothing else', async (t) => {
   }
   assert.deepEqual([readdirSync(folder), existsSync(mistyped)], [['alerts.backup'], false]);
   assert.match(restore(tempDir(), file), /2 phones/);
+});
+
+test('a store with under half of its areas replaces a backup only with --force', async (t) => {
+  const { rig, inbox, file } = await withBackup(t);
+  const other = rig.phone([areaWith('TSA')]);
+  backUp(rig.dataDir, file);
+  rig.alerts.installs.unsubscribe(other.installId, 'TSA');
+  assert.match(backUp(rig.dataDir, file), /1 alert area/);
+
+  rig.alerts.installs.unsubscribe(inbox.installId, 'OUN');
+  const good = readFileSync(file);
+  assert.throws(() => backUp(rig.dataDir, file), /has 1 alert area, and .* has 0\..*--force/);
+  assert.deepEqual(readFileSync(file), good);
+  const { output } = await runHailServer(['backup', file, '--force', '--data', rig.dataDir]);
+  assert.match(output, /Backed up 2 phones and 0 alert areas/);
+});
+
+test('no restore overwrites what an earlier one set aside', async (t) => {
+  const { rig, file } = await withBackup(t);
+  rig.phone([areaWith('TSA')]);
+  rig.restart(() => {
+    assert.match(restore(rig.dataDir, file), /alerts\.db\.replaced\.$/);
+    assert.match(restore(rig.dataDir, file), /alerts\.db\.replaced-2\.$/);
+    const original = `${storeFileIn(rig.dataDir)}.replaced`;
+    assert.match(restore(rig.dataDir, original), /^Restored 2 phones.*replaced-3\.$/);
+  });
 });

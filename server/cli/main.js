@@ -77,8 +77,8 @@ addCommand(
 addCommand(
   'backup <file>',
   'copy the alert areas and messages, which cannot be downloaded again',
-  [],
-  ({ dataDir, log }, options, file) => log.info(backUp(dataDir, file)),
+  [forceOption()],
+  ({ dataDir, log }, options, file) => log.info(backUp(dataDir, file, options)),
 );
 
 addCommand(
