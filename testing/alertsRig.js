@@ -20,12 +20,12 @@ export const areaWith = (officeCode, fields, createdAt = '2024-01-01T00:00:00.00
 });
 
 /**
- * The alerts service with a clock, storm reports, gaps and outlooks that a test sets through
+ * The alerts service with a clock, storm reports and outlooks that a test sets through
  * `world`. The counties are real, and the agency is a fake.
  */
 export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } = {}) {
   const fakeAgency = await startFakeAgency();
-  const world = { now: Date.parse(startAt), reports: [], outlooks: {}, gaps: [] };
+  const world = { now: Date.parse(startAt), reports: [], outlooks: {}, isFeedUp: true };
   const surroundings = {
     dataDir: tempDir(),
     clock: () => world.now,
@@ -34,7 +34,8 @@ export async function alertsRig(t, startAt, { countyFile = writeCountyFile() } =
   };
   const archive = {
     isSample: () => world.isSample,
-    coverage: () => ({ gaps: world.gaps }),
+    coverage: () => ({ updatedAt: world.now }),
+    hasAnsweredFor: () => world.isFeedUp,
     reportsBetween: ({ from, to }) =>
       world.reports.filter(({ occurredAtUtc }) => {
         const time = Date.parse(occurredAtUtc);

@@ -10,7 +10,7 @@ export const MAX_INBOX_ITEMS = 500;
  * @property {string} id
  * @property {'warning' | 'outlook' | 'reportDigest' | 'summary' | 'news'} kind
  * @property {string | null} areaId
- * @property {string | null} areaName as it was on arrival, since the area may be deleted
+ * @property {string | null} areaName its own copy, since the area may be deleted or replaced
  * @property {string} title
  * @property {string} body
  * @property {number | null} reportCount
@@ -46,13 +46,13 @@ const worstOf = (threat, rangFor) =>
 
 /**
  * Files `messages` among `items`. One that is known rewrites its item, and rings again only if its
- * threat has risen. One for an area that has been deleted is dropped.
+ * hail or another threat has risen. One for an area that has been deleted is dropped.
  * @returns {{ items: InboxItem[], ringing: { item: InboxItem, isRise: boolean }[] }}
  */
 export function filed(items, messages, areas, now) {
   const byId = new Map(items.map((item) => [item.id, item]));
   const ringing = [];
-  for (const { stale, threat = {}, reports = [], sample = false, ...message } of messages) {
+  for (const { stale, threat: levels, reports = [], sample = false, ...message } of messages) {
     const area = areas.find(({ id }) => id === message.areaId);
     if (message.areaId !== null && !area) continue;
     const isDigest = reports.length > 0;
@@ -60,6 +60,8 @@ export function filed(items, messages, areas, now) {
     if (isDigest && untold.length === 0) continue;
 
     const earlier = byId.get(message.id);
+    const contents = { ...message, ...(isDigest && reportFigures(untold)) };
+    const threat = { hailIn: contents.maxHailIn ?? 0, ...levels };
     const rings = !stale && isWorse(threat, earlier?.rangFor);
     const item = {
       receivedAt: new Date(now).toISOString(),
@@ -67,11 +69,10 @@ export function filed(items, messages, areas, now) {
       deleted: false,
       rangFor: null,
       ...earlier,
-      ...message,
-      ...(isDigest && reportFigures(untold)),
+      ...contents,
       ...(rings && { read: false, deleted: false, rangFor: worstOf(threat, earlier?.rangFor) }),
       sentAt: earlier?.sentAt ?? message.sentAt,
-      areaName: area?.name ?? null,
+      areaName: earlier && !rings ? earlier.areaName : (area?.name ?? null),
       reportIds: untold.map(({ id }) => id),
       sample,
     };

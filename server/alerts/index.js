@@ -7,6 +7,7 @@ import { sendNews } from './news.js';
 import { countyOf, createOfficeFinder } from './officeFinder.js';
 import { sendOutlooks } from './outlookMessages.js';
 import { sendDigests, sendSummaries } from './reportMessages.js';
+import { createReviser } from './revisions.js';
 import { lockStore, openAlertsStore } from './store.js';
 import { createWarnings } from './warnings.js';
 
@@ -51,6 +52,7 @@ export function openAlerts(surroundings, services) {
     sendOutlooks: unlessSample(sendOutlooks),
     sendDigests: unlessSample(sendDigests),
     sendSummaries: unlessSample(sendSummaries),
+    reviseMessages: unlessSample(createReviser(parts)),
     sendNews: async (text) => sendNews(mailbox, text),
     messagesFor: installs.messagesFor,
     async prune() {

@@ -6,9 +6,30 @@ import { FREE_AREAS } from '../../core/plan.js';
 const PAGE_SIZE = 100;
 const FRESH_MS = 12 * HOUR_MS;
 const BLANK = { office: null, reportCount: null, maxHailIn: null, endsAt: null, counties: null };
-const REWRITTEN = ['title', 'body', 'maxHailIn', 'endsAt', 'counties', 'threat'];
-const COLUMNS = ['key', 'kind', 'office', 'reportCount', 'reports', ...REWRITTEN];
+const REWRITTEN = [
+  'title',
+  'body',
+  'reportCount',
+  'maxHailIn',
+  'endsAt',
+  'counties',
+  'threat',
+  'reports',
+];
+const COLUMNS = ['key', 'kind', 'office', ...REWRITTEN];
 const parametersFor = (columns) => columns.map((column) => `:${column}`);
+
+const rowOf = ({ threat = {}, reports = [], ...message }) => ({
+  ...BLANK,
+  ...message,
+  threat: JSON.stringify(threat),
+  reports: JSON.stringify(reports),
+});
+const differs = (row, earlier) => REWRITTEN.some((column) => earlier?.[column] !== row[column]);
+
+/** A digest whose reports have all been withdrawn is as much over as a warning that has ended. */
+const isStale = ({ reportCount, endsAt, roseAt, sentAt }, now) =>
+  reportCount === 0 || (endsAt ?? (roseAt ?? sentAt) + FRESH_MS) <= now;
 
 const IS_FREE_AREA = `${FREE_AREAS} > (
   SELECT count(*) FROM areas AS older WHERE older.install = areas.install
@@ -39,7 +60,8 @@ const OPT_INS = [...AREA_TOGGLES, { kind: 'news', field: 'newsOptIn' }].map(
  * @property {number} [endsAt] when a warning ends
  * @property {string} [counties] where a warning holds
  * @property {Record<string, number>} [threat] a warning's levels; a phone rings again if one rises
- * @property {{ id: string, sizeIn: number | null }[]} [reports] what a digest counts
+ * @property {{ id: string, sizeIn?: number | null, withdrawn?: true }[]} [reports] what a digest
+ *   counts, or once did
  */
 
 /** Messages, and who was sent each. */
@@ -63,6 +85,11 @@ export function createMailbox(db, clock) {
          ON CONFLICT DO UPDATE SET position = :position WHERE :isRewritten`,
       ),
     ]),
+  );
+  const redeliver = db.prepare('UPDATE deliveries SET position = :position WHERE message = :id');
+  const markRisen = db.prepare('UPDATE messages SET roseAt = :now WHERE key = :key');
+  const sentTo = db.prepare(
+    'SELECT key, sentAt, reports FROM messages WHERE office = ? AND kind = ? AND sentAt > ?',
   );
   const withdraw = db.prepare(
     `DELETE FROM deliveries WHERE install = :install AND NOT (
@@ -91,18 +118,20 @@ export function createMailbox(db, clock) {
    * Gives a Message to all who opted in and do not have it yet, and returns their number. If its
    * key has been sent with other contents, those who have it get it again.
    */
-  const send = db.transaction(({ threat = {}, reports = [], ...message }) => {
-    const row = {
-      ...BLANK,
-      ...message,
-      threat: JSON.stringify(threat),
-      reports: JSON.stringify(reports),
-      now: clock(),
-    };
-    const earlier = findMessage.get(row.key);
-    const isRewritten = Number(REWRITTEN.some((column) => earlier?.[column] !== row[column]));
+  const send = db.transaction((message) => {
+    const row = { ...rowOf(message), now: clock() };
+    const isRewritten = Number(differs(row, findMessage.get(row.key)));
     const delivery = { ...row, ...saveMessage.get(row), ...advance.get(Date.now()), isRewritten };
     return deliver.get(row.kind).run(delivery).changes;
+  }).immediate;
+
+  /** Changes a Message that has been sent, for those who have it and nobody else. */
+  const rewrite = db.transaction((message) => {
+    const row = { ...rowOf(message), now: clock() };
+    const earlier = findMessage.get(row.key);
+    if (!differs(row, earlier)) return;
+    redeliver.run({ ...saveMessage.get(row), ...advance.get(Date.now()) });
+    if (row.maxHailIn > (earlier.maxHailIn ?? 0)) markRisen.run(row);
   }).immediate;
 
   /** Marks `keys` as dealt with and sends `message`, if one is given: both, or neither. */
@@ -126,9 +155,9 @@ export function createMailbox(db, clock) {
       reportCount: row.reportCount,
       maxHailIn: row.maxHailIn,
       threat: JSON.parse(row.threat),
-      reports: JSON.parse(row.reports),
+      reports: JSON.parse(row.reports).filter(({ withdrawn }) => !withdrawn),
       sentAt: new Date(row.sentAt).toISOString(),
-      stale: (row.endsAt ?? row.sentAt + FRESH_MS) <= clock(),
+      stale: isStale(row, clock()),
     }));
     return { messages, cursor: shown.at(-1)?.position ?? after, more: rows.length > PAGE_SIZE };
   }
@@ -140,11 +169,16 @@ export function createMailbox(db, clock) {
 
   return {
     send,
+    rewrite,
     settle,
     read,
     prune,
     isSettled: (key) => findHandled.get(key) !== undefined,
     endOf: (key) => findMessage.get(key)?.endsAt,
+    sentTo: (office, kind) =>
+      sentTo
+        .all(office, kind, oldestKept())
+        .map((row) => ({ ...row, reports: JSON.parse(row.reports) })),
     openWarnings: () => openWarnings.all(clock()),
     /** Takes back from an install whatever it is no longer opted in to. */
     withdrawUnwanted: (install) => withdraw.run({ install }),

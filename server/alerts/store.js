@@ -63,6 +63,9 @@ const MIGRATIONS = [
    ALTER TABLE messages ADD COLUMN counties TEXT;
    ALTER TABLE messages ADD COLUMN threat TEXT NOT NULL DEFAULT '{}';
    ALTER TABLE messages ADD COLUMN reports TEXT NOT NULL DEFAULT '[]';`,
+
+  // When a late or corrected report last raised the largest size of a digest or summary.
+  'ALTER TABLE messages ADD COLUMN roseAt INTEGER; CREATE INDEX messagesByOffice ON messages (office);',
 ];
 
 export const STORE_VERSION = MIGRATIONS.length;

@@ -55,6 +55,12 @@ export const missingOutlookText = (date) => ({
 });
 
 export function digestText(reports, office) {
+  if (reports.length === 0) {
+    return {
+      title: 'Hail report withdrawn',
+      body: 'The weather service no longer lists this hail in this area.',
+    };
+  }
   const latest = Math.max(...reports.map((report) => Date.parse(report.occurredAtUtc)));
   return {
     title: 'Hail reported',

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../core/dates.js';
+import { stormDayOf } from '../../core/stormDay.js';
 import { isRecent } from '../clock.js';
 import { unavailable } from '../errors.js';
 import { runInTurn, runInWorker } from '../worker.js';
@@ -89,6 +90,15 @@ export function openArchive(surroundings) {
      * has a `firstId`, which stays the same through its corrections.
      */
     reportsBetween: reader.reportsBetween,
+
+    /** Whether a recent span of time has no gap, and the feed has been read since it ended. */
+    hasAnsweredFor({ from, to }) {
+      const [first, last] = [stormDayOf(from), stormDayOf(to)];
+      return (
+        reader.ledger().feedDays.some((day) => day.stormDay === last && day.askedAt >= to) &&
+        !reader.coverage().gaps.some((gap) => gap.from <= last && gap.to >= first)
+      );
+    },
 
     /** `{ rows, coverage, windDays, nearestHail }` at a point, to be written by `jsonObject`. */
     history(point, period) {

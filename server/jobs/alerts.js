@@ -12,5 +12,6 @@ export function alertsJobs({ alerts, upstream, sample }) {
     { name: 'report digests', everyMs: MINUTE_MS / 4, run: alerts.sendDigests },
     { name: 'morning outlooks', everyMs: MINUTE_MS, run: alerts.sendOutlooks },
     { name: 'evening summaries', everyMs: MINUTE_MS, run: alerts.sendSummaries },
+    { name: 'corrected and late reports', everyMs: MINUTE_MS / 4, run: alerts.reviseMessages },
   ];
 }

@@ -9,6 +9,12 @@ import { showNotification } from './notifications';
 // Version 1 did not keep what an item had rung for. Of that, only its hail size is known.
 const withRings = (item) => ({ ...item, rangFor: { hailIn: item?.maxHailIn ?? 0 }, reportIds: [] });
 
+// Version 2 kept that for warnings alone.
+const withRungSize = (item) => ({
+  ...item,
+  rangFor: item?.rangFor && { hailIn: item.maxHailIn ?? 0, ...item.rangFor },
+});
+
 export const inboxRecord = defineRecord({
   name: 'inbox',
   title: 'inbox',
@@ -32,7 +38,7 @@ export const inboxRecord = defineRecord({
     }),
   ),
   initial: [],
-  migrations: [(items) => items?.map?.(withRings)],
+  migrations: [(items) => items?.map?.(withRings), (items) => items?.map?.(withRungSize)],
 });
 
 export const changeItem = (id, changes) =>
@@ -46,9 +52,11 @@ export const pruneInbox = () =>
     return kept.length === items.length ? items : kept;
   });
 
+const riseOf = ({ kind }) => (kind === 'warning' ? ', upgraded' : ', updated');
+
 const notificationOf = ({ item, isRise }, units) => ({
   id: item.id,
-  title: [item.title + (isRise ? ', upgraded' : ''), item.areaName].filter(Boolean).join(': '),
+  title: [item.title + (isRise ? riseOf(item) : ''), item.areaName].filter(Boolean).join(': '),
   body: [figuresLine(item, units), item.body.split('\n')[0]].filter(Boolean).join('. '),
 });
 
