@@ -4,23 +4,39 @@ import { historyKeysOf } from '../../core/search/address.js';
 import { lookupsLeft } from '../../core/search/quota.js';
 import STORED from '../../testing/released/0.1.0/phone.json';
 import REPLIES from '../../testing/released/0.1.0/replies.json';
+import STORED_020 from '../../testing/released/0.2.0/phone.json';
 import { alertCheckRecord, areasRecord, newsOptInRecord } from './alerts/areas';
 import { inboxRecord } from './alerts/inbox';
 import { Billing } from './billing';
 import { layersRecord } from './map/layers';
 import { filterRecord } from './map/mapFilter';
 import { loadSavedReports } from './map/savedReports';
+import { preparerRecord } from './pdf/preparer';
 import { forgetRecords, storageFaults } from './records';
-import { addSearch } from './search/addresses';
+import { addSearch, saveHistory } from './search/addresses';
 import { addressesRecord } from './search/addressesRecord';
+import { answerFromSaved } from './search/checks';
 import { quotaRecord } from './search/quota';
 import { loadHistory } from './search/savedHistories';
 import { settingsRecord } from './settings';
 
-const storedValue = (name) => JSON.parse(STORED[`hail:${name}`]).value;
+const storedValue = (name, stored = STORED) => JSON.parse(stored[`hail:${name}`]).value;
 const reportsById = new Map(
   REPLIES['/reports?from=2015-01-01&to=2024-05-21'].reports.map((report) => [report.id, report]),
 );
+
+const UNCHANGED = {
+  settings: settingsRecord,
+  filter: filterRecord,
+  layers: layersRecord,
+  quota: quotaRecord,
+  inbox: inboxRecord,
+  'alert-check': alertCheckRecord,
+};
+const ADA = { label: 'Ada, OK', lat: 34.77, lon: -96.68, precision: 'city' };
+
+/** Work on saved histories goes in turn, and no address is at this point. */
+const settled = () => saveHistory({ lat: 0, lon: 0 });
 
 const onFault = jest.fn();
 beforeAll(() => void storageFaults.subscribe(onFault));
@@ -28,15 +44,7 @@ beforeEach(() => AsyncStorage.multiSet(Object.entries(STORED)));
 afterEach(() => expect(onFault).not.toHaveBeenCalled());
 
 test("0.1.0's settings, plan, lookups, areas and messages open whole", async () => {
-  const unchanged = {
-    settings: settingsRecord,
-    filter: filterRecord,
-    layers: layersRecord,
-    quota: quotaRecord,
-    inbox: inboxRecord,
-    'alert-check': alertCheckRecord,
-  };
-  for (const [name, record] of Object.entries(unchanged)) {
+  for (const [name, record] of Object.entries(UNCHANGED)) {
     expect(await record.load()).toMatchObject(storedValue(name));
   }
   expect(await newsOptInRecord.load()).toBe(true);
@@ -69,8 +77,8 @@ test("0.1.0's recents keep their pins, and lose what was pasted around an addres
 
 test("0.1.0's histories and map keep every report, also after a search and a restart", async () => {
   await Promise.all(storedValue('saved-histories').map(({ key }) => loadHistory(key, false)));
-  addSearch({ label: 'Ada, OK', lat: 34.77, lon: -96.68, precision: 'city' });
-  await new Promise((resolve) => setTimeout(resolve));
+  await addSearch(ADA);
+  await settled();
   forgetRecords();
 
   const keys = (await addressesRecord.load()).flatMap(historyKeysOf);
@@ -114,4 +122,53 @@ test("an address that 0.1.0 kept twice becomes its moved pin, with both pins' hi
     JSON.stringify({ version: 1, value: [estimate, moved] }),
   );
   expect((await addressesRecord.load()).map(historyKeysOf)).toEqual([[moved.id, estimate.id]]);
+});
+
+describe('0.2.0', () => {
+  const valueOf = (name) => storedValue(name, STORED_020);
+  beforeEach(async () => {
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(Object.entries(STORED_020));
+  });
+
+  test('settings, plan, lookups, areas, messages and the map open whole', async () => {
+    const records = { ...UNCHANGED, areas: areasRecord };
+    for (const [name, record] of Object.entries(records)) {
+      expect(await record.load()).toMatchObject(valueOf(name));
+    }
+    expect(await preparerRecord.load()).toBe('Example Roofing');
+    expect((await Billing.getEntitlement()).expiresAt).toBe(valueOf('purchase').expiresAt);
+    expect((await loadSavedReports(false)).reports.map(({ comment }) => comment)).toEqual(
+      valueOf('map-comments').comments,
+    );
+  });
+
+  test('recents keep their moved pins, figures and histories, also after a search and a restart', async () => {
+    await answerFromSaved(false);
+    await addSearch(ADA);
+    await settled();
+    forgetRecords();
+
+    const [, ...addresses] = await addressesRecord.load();
+    expect(addresses).toMatchObject(
+      valueOf('recents').map(({ id, clear, searchedAt, formerKeys, ...place }) => ({
+        place,
+        searchedAt,
+        formerKeys,
+      })),
+    );
+    expect(new Set(addresses.map(({ id }) => id)).size).toBe(addresses.length);
+    expect(addresses.filter(({ summary }) => summary).map(({ place }) => place.label)).toEqual([
+      '212 Maple St, Norman, OK 73069',
+      '412 Maple St, Norman, OK 73069',
+    ]);
+    for (const { key, sample } of valueOf('saved-histories')) {
+      const text = STORED_020[`hail:${sample ? 'sample-' : ''}history:${key}`];
+      const named = (values) =>
+        Object.fromEntries(JSON.parse(text).value.fields.map((field, at) => [field, values[at]]));
+      const withNames = (name, value) => (name === 'reports' ? value.map(named) : value);
+      const { fields, ...history } = JSON.parse(text, withNames).value;
+      expect(await loadHistory(key, sample)).toMatchObject(history);
+    }
+  });
 });
