@@ -1,5 +1,6 @@
 import { distanceMi } from '../geo.js';
 import { addressOf, formatPoint, placeKey, placeKeyPoint } from '../place.js';
+import { formatNear } from './searchText.js';
 
 /** How far a house can be from the point that search gave for it. */
 const FARTHEST_MI = { address: 0.5, street: 3, zip: 15, city: 25 };
@@ -49,6 +50,12 @@ export const isFinerThan = (standIn, place) =>
   Boolean(standIn.standIn) &&
   FARTHEST_MI[place.precision] < FARTHEST_MI[standIn.precision] &&
   distanceMi(standIn, place) <= FARTHEST_MI[standIn.precision];
+
+/** How to ask again for a stand-in's house. Only an address that 0.1.0 saved may not say where it is. */
+export function searchFor({ address, state, ...point }) {
+  const isWhole = new RegExp(`, ${state}( \\d{5})?$`).test(address);
+  return { q: address, near: isWhole ? undefined : formatNear(point) };
+}
 
 /** `standIn` with what a later search for its address says of its streets; `results` is null if that failed. */
 export function rechecked(standIn, results) {

@@ -5,23 +5,21 @@ import { spellingsOf } from './spellings.js';
 // A character takes up to 9 bytes in a URL, and Node refuses a request whose head is over 16 KB.
 export const MAX_QUERY_LENGTH = 1500;
 
-// A tab parts the cells of a row.
-const LINE_BREAKS = /[\n\r\t\u2028\u2029]/;
+const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
 // Pasted text carries direction marks and zero-width spaces.
 const UNSEEN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // An emoji parts words as a space does, and half of one cannot go in a URL.
-const SPACE = /[\s\ud800-\udfff]+/g;
+const SPACE = /(?:[^\S\n\t]|[\ud800-\udfff])+/g;
 const WORDS = /[a-z0-9\u00c0-\u024f]+/gi;
 
-/** Typed or pasted text as one tidy line. */
+/** Typed or pasted text, tidied. Its lines and cells stay, since they tell a house from what is beside it. */
 export const cleanQuery = (text) =>
   text
     .replace(UNSEEN, '')
-    .split(LINE_BREAKS)
-    .map((line) => line.replace(SPACE, ' ').trim())
-    .filter(Boolean)
-    .join(', ')
-    .replace(/,,/g, ',');
+    .replace(LINE_BREAK, '\n')
+    .replace(SPACE, ' ')
+    .replace(/ ?([\n\t]) ?/g, '$1')
+    .trim();
 
 /** Rounded to about 7 miles: enough to rank by, and too coarse to name a home. */
 export const formatNear = ({ lat, lon }) => `${lat.toFixed(1)},${lon.toFixed(1)}`;

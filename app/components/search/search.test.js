@@ -88,6 +88,21 @@ test('the Search key chooses only from the reply to the text that it was pressed
   expect(await savedLabels()).toEqual([NORMAN.label]);
 });
 
+test('while a reply is slow, the old rows stay for a key, and go for a new text', async () => {
+  const server = heldReplies();
+  await renderApp(server);
+  type('wichit');
+  await server.answer('wichit', [WICHITA]);
+  await findRow('Wichita');
+  type('wichita');
+  await server.asked('wichita');
+  expect(screen.getByRole('button', row('Wichita'))).toBeTruthy();
+  for (const text of ['wichita falls tx', 'n', 'no']) {
+    type(text);
+    expect(screen.queryByRole('button', row('Wichita'))).toBeNull();
+  }
+});
+
 test('after a failure the old list is gone, also while Retry waits', async () => {
   await renderApp({ routes: { '/geocode': clear(WICHITA) } });
   type('wichita');
@@ -107,7 +122,7 @@ test('after a failure the old list is gone, also while Retry waits', async () =>
   expect(card()).toBeNull();
 });
 
-test('a paste is asked as one line, and too long a one is explained and kept', async () => {
+test('a paste is asked with its lines, and too long a one is explained and kept', async () => {
   const geocode = jest.fn(() => [HOUSE]);
   await renderApp({ routes: { '/geocode': geocode } });
   type('x'.repeat(1501));
@@ -116,7 +131,7 @@ test('a paste is asked as one line, and too long a one is explained and kept', a
   type('412 Maple St\r\nNorman  OK\n');
   await findRow('412 Maple St');
   expect(geocode.mock.calls.map(([params]) => params)).toEqual([
-    { q: '412 Maple St, Norman OK', near: expect.stringMatching(/^\d+\.\d,-\d+\.\d$/) },
+    { q: '412 Maple St\nNorman OK', near: expect.stringMatching(/^\d+\.\d,-\d+\.\d$/) },
   ]);
 });
 
@@ -236,7 +251,7 @@ test('a recent that was only a stand-in becomes exact when it is opened later', 
   await cardSays(`Couldn't find the house at ${ADDRESS}`);
   expect(await AsyncStorage.getItem('hail:recents')).not.toMatch(/Pat|555/);
 
-  answerWith({ '/geocode': ({ q }) => (q === ADDRESS ? clear(HOUSE) : []) });
+  answerWith({ '/geocode': ({ q, near }) => (q === ADDRESS && !near ? clear(HOUSE) : []) });
   await restartApp();
   type('412 map');
   await fireEventAsync.press(await findRow('Norman'));

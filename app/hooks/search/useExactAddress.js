@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { isFinerThan, pinAfter } from '../../../core/search/pins.js';
-import { formatNear } from '../../../core/search/searchText.js';
+import { isFinerThan, pinAfter, searchFor } from '../../../core/search/pins.js';
 import { geocodeQuery, retryStreets } from '../../api/geocode';
 import { useIsDoing } from '../../context/BrowsingContext';
 import { useToast } from '../../context/ToastContext';
@@ -20,8 +19,8 @@ export function useExactAddress(address) {
   const { move } = useGoToPlace();
   const isResting = useIsDoing('resting');
   const isInView = useIsFocused() && isResting;
-  const asked = [standIn.address, formatNear(standIn)];
-  const query = useQuery({ ...geocodeQuery(...asked), enabled: isInView, staleTime: 0 });
+  const { q, near } = searchFor(standIn);
+  const query = useQuery({ ...geocodeQuery(q, near), enabled: isInView, staleTime: 0 });
   const finer = query.data?.filter((place) => isFinerThan(standIn, place)) ?? [];
 
   const follow = useEffectEvent(() => {
@@ -40,7 +39,7 @@ export function useExactAddress(address) {
     retry: {
       title: 'Retry',
       busy: query.isFetching,
-      onPress: () => retryStreets(query, ...asked),
+      onPress: () => retryStreets(query, q, near),
     },
   };
 }
