@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { AlertsTile } from '../components/alerts/AlertsTile';
+import { AddressNews } from '../components/dashboard/AddressNews';
 import { Forecast } from '../components/dashboard/Forecast';
 import { LatestStorms } from '../components/dashboard/LatestStorms';
 import { RadarPreview } from '../components/dashboard/RadarPreview';
@@ -18,6 +19,7 @@ export function DashboardScreen() {
       {/* A browser has no pull to refresh. */}
       {Platform.OS !== 'web' && <Tip name="pullToRefresh" />}
       <RiskGauge spot={spot} />
+      <AddressNews />
       <AlertsTile />
       {spot && <Forecast spot={spot} />}
       <LatestStorms />

@@ -5,6 +5,7 @@ import { hailPhrase, radarPhrase, windPhrase } from './phrases.js';
 
 /**
  * An Evidence as the figure of a row in a list of addresses.
+ * @param {{ place, units, asOf?: string }} options `asOf` dates a figure that is no longer fresh
  * @returns {{ hail: Phrase, radar: Phrase, detail: string, caution: string }} either text may be empty
  */
 export function briefOf(evidence, options) {
@@ -12,9 +13,10 @@ export function briefOf(evidence, options) {
   const hail = hailPhrase(evidence.hail, options);
   const radar = radarPhrase(evidence.radar, options);
   const isPreliminary = (evidence.hail.report ?? evidence.radar.estimate)?.preliminary;
+  const doubts = cautionsOf(evidence);
   const cautions = [
     ...(evidence.hail.report ? [] : nights.map((night) => nightPhrase(night, evidence))),
-    ...cautionsOf(evidence),
+    ...doubts,
   ].map(({ short }) => short);
   const caution = joined(...new Set([...cautions, isPreliminary && 'preliminary']));
   return {
@@ -25,6 +27,7 @@ export function briefOf(evidence, options) {
       radar.isAtPin === false && 'radar within a mile',
       kind !== 'date' && date && shortDate(date),
       kind === 'date' && !rank && wind.reports.length > 0 && windPhrase(wind, options).short,
+      options.asOf && !doubts.some(({ isDated }) => isDated) && `as of ${options.asOf}`,
     ),
     caution: caution && capitalized(caution),
   };

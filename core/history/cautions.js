@@ -25,6 +25,7 @@ function gapCaution({ question, cover, fetchedAt, zone }) {
     long: `No report data for ${when}.`,
     short: short.filter(Boolean).join(', '),
     canRefresh: true,
+    isDated: isOld,
   };
 }
 

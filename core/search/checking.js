@@ -1,5 +1,5 @@
 // Bringing saved addresses up to date, with as few storm days as will do.
-import { MINUTE_MS, addDays } from '../dates.js';
+import { MINUTE_MS, addDays, deviceClockOf, deviceDateOf, shortDate } from '../dates.js';
 import { stormDaysOf } from '../history/asked.js';
 import { coveredDays } from '../history/days.js';
 import { summaryAfter, summaryOf } from '../history/summary.js';
@@ -26,6 +26,13 @@ export const isFollowed = ({ isKept, watch }) => isKept || watch !== null;
 
 export const isStale = ({ summary }, now) =>
   !summary || Math.abs(now - summary.fetchedAt) >= STALE_MS;
+
+/** When a Summary that is no longer fresh was fetched: the time if that was today, else the date. */
+export function staleSince({ fetchedAt }, now) {
+  if (now - fetchedAt < STALE_MS) return undefined;
+  const date = deviceDateOf(fetchedAt);
+  return date === deviceDateOf(now) ? deviceClockOf(fetchedAt) : shortDate(date);
+}
 
 /** Made-up storms and real ones are never compared. */
 export const onServer = (address, sample) =>

@@ -16,6 +16,7 @@ const LATE_DAYS = 14;
  * @property {string} from every day from this one on
  * @property {Range[]} preliminary and those whose reports were seen before they were final
  * @property {Record<string, number>} tiers the best class that each of them has had, of the first two
+ * @property {boolean} hasGap the last check lacked the reports of some day since `from`
  */
 
 const evidenceOfDay = (history, day) =>
@@ -26,7 +27,8 @@ const closeDays = (history, days) => days.map((day) => evidenceOfDay(history, da
 /** @param {Watch | null} watch null at an address's first check, which sets its baseline */
 export function watchAfter(watch, history) {
   const covered = coveredDays(history).hail;
-  const late = addDays(stormDayOf(history.fetchedAt), -LATE_DAYS);
+  const current = stormDayOf(history.fetchedAt);
+  const late = addDays(current, -LATE_DAYS);
   // A server whose feed was down has not yet said what fell then.
   const [unheard] = watch ? without([{ from: watch.from, to: late }], covered) : [];
   const from = unheard?.from ?? late;
@@ -42,7 +44,7 @@ export function watchAfter(watch, history) {
   for (const { stormDay, rank } of closeDays(history, watched)) {
     tiers[stormDay] = Math.min(rank.tier, tiers[stormDay] ?? Infinity);
   }
-  return { from, preliminary, tiers };
+  return { from, preliminary, tiers, hasGap: without([{ from, to: current }], covered).length > 0 };
 }
 
 /** An estimate is never late: one that turns up on an older day was only being loaded. */

@@ -7,11 +7,12 @@ import { Text } from '../shared/Text';
 import { EstimateBadge } from './EstimateBadge';
 
 /** A Summary as the figure of a row. The list gives `now`, so that its rows share one clock. */
-export function SummaryFigure({ summary, place, now }) {
+export function SummaryFigure({ summary, place, now, asOf }) {
   const units = useUnits();
   const { hail, radar, detail, caution } = briefOf(evidenceOfSummary(summary, now), {
     place,
     units,
+    asOf,
   });
   return (
     <View style={styles.figure}>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useThisHour } from '../../context/useClock';
+import { staleSince } from '../../../core/search/checking.js';
+import { useClock, useThisHour } from '../../context/useClock';
 import { SummaryFigure } from '../history/SummaryFigure';
 import { Badge } from '../shared/Badge';
 import { Text } from '../shared/Text';
@@ -43,7 +44,10 @@ export function SavedFigure({ address }) {
   );
 }
 
-const Figure = (props) => <SummaryFigure now={useThisHour()} {...props} />;
+function Figure({ summary, place }) {
+  const asOf = useClock((now) => staleSince(summary, now));
+  return <SummaryFigure summary={summary} place={place} now={useThisHour()} asOf={asOf} />;
+}
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

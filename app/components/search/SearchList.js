@@ -4,6 +4,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useAddresses } from '../../hooks/search/useAddresses';
 import { Appear } from '../shared/Appear';
 import { AddressRow } from './AddressRow';
+import { CheckNotice } from './CheckNotice';
 import { ResultRow } from './ResultRow';
 import { SearchStarters } from './SearchStarters';
 import { SearchStatus } from './SearchStatus';
@@ -19,6 +20,7 @@ export function SearchList({ box }) {
     <View>
       {/* Keyed, so that a slow location fix cannot replace a place chosen meanwhile. */}
       {!typed && <SearchStarters key={open?.id} box={box} />}
+      {!typed && <CheckNotice />}
       <SearchStatus box={box} />
       {box.rows.map((row, index) => {
         const { key, address } = row;

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { placeKey } from '../../../core/place.js';
 import { useBrowsing } from '../../context/BrowsingContext';
 import { useIsSample } from '../../context/useIsSample';
-import { answerFromSaved } from '../../services/search/checks';
+import { answerFromSaved, keepFiguresOf } from '../../services/search/checks';
 import { useAddresses } from './useAddresses';
 import { useChecks } from './useChecks';
 
@@ -19,6 +19,7 @@ export function useAnswering() {
   const asked = `${isSample} ${unanswered}`;
   const tried = useRef(null);
 
+  useEffect(() => void keepFiguresOf(isSample), [isSample]);
   useEffect(() => {
     if (isVisiting || isFetching || tried.current === asked) return;
     tried.current = asked;

@@ -42,9 +42,12 @@ async function withSavedHistories(addresses, sample) {
   return (await Promise.all(pairs)).filter(([, history]) => history);
 }
 
+/** Drops the figures that came from the other kind of server. */
+export const keepFiguresOf = (sample) =>
+  addressesRecord.update((all) => withEach(all, (address) => onServer(address, sample)));
+
 /** Gives each address that has no figure the one in its saved history. It asks no server. */
 export async function answerFromSaved(sample) {
-  await addressesRecord.update((all) => withEach(all, (address) => onServer(address, sample)));
   const unanswered = (await addressesRecord.load()).filter(({ summary }) => !summary);
   const pairs = await withSavedHistories(unanswered, sample);
   await takeIn(pairs.map(([before, history]) => ({ before, after: afterCheck(before, history) })));
