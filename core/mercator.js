@@ -58,6 +58,9 @@ export function pointToward(center, miles, bearingDeg) {
 export const isWithin = ({ lat, lon }, { south, north, west, east }) =>
   lat >= south && lat <= north && lon >= west && lon <= east;
 
+export const overlaps = (a, b) =>
+  a.south <= b.north && a.north >= b.south && a.west <= b.east && a.east >= b.west;
+
 export const centerOf = ({ south, north, west, east }) =>
   pointAt(worldX((west + east) / 2), (worldY(south) + worldY(north)) / 2);
 

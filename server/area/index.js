@@ -1,9 +1,11 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import { RADAR_DAY_IN } from '../../core/radarHail.js';
 import { STATE_BY_CODE } from '../../core/states.js';
 import { notFound } from '../errors.js';
 import { zoneAt } from '../places/zones.js';
 import { boundedQueue } from '../queue.js';
-import { Footprint } from './footprint.js';
+import { footprintOf, together } from './footprint.js';
 import { lesserDaysOf, stormDaysOf } from './stormDays.js';
 import { hardestHitFirst, streetsHit } from './streetsHit.js';
 
@@ -15,7 +17,12 @@ const AREA_LIMITS = {
   townsWaiting: 50,
   /** How long a town may be read before other requests get a turn. */
   turnMs: 5,
+  /** The footprints that are kept: about 25 MB, or three cities of Houston's size. */
+  rangesKept: 1_000_000,
 };
+
+/** What a footprint's cell takes in memory, beside its ranges. */
+const CELL_IN_RANGES = 10;
 
 const NO_SUCH_ZIP = 'No such zip in the lower 48 states and DC.';
 const NO_SUCH_TOWN = 'No such town in the lower 48 states and DC. Give its state, like Norman, OK.';
@@ -30,6 +37,20 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
     busyMessage: 'The server is busy. Try again in a moment.',
   });
 
+  const footprints = new LRUCache({
+    maxSize: limits.rangesKept,
+    sizeCalculation: ({ count, cells }) => count + CELL_IN_RANGES * (cells.size + 1),
+    memoMethod: (code) => footprintOf((visit) => places.eachRangeOfZip(code, visit)),
+  });
+  let keptVersion;
+
+  function footprintOfZip(code) {
+    const version = places.streetsVersion();
+    if (version !== keptVersion) footprints.clear();
+    keptVersion = version;
+    return footprints.memo(code);
+  }
+
   /** One ZIP is a single short step, and waits for no town. Small towns go before cities. */
   const forArea =
     (answer) =>
@@ -43,7 +64,7 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
 
   /**
    * Asks for the counties that are lacking, and calls `readZip(code, footprint)` for each ZIP.
-   * @returns the footprint that it filled, and what every answer says `about` its area
+   * @returns the ZIPs' footprints together, and what every answer says `about` its area
    */
   async function survey({ label, zips }, asker, readZip) {
     let turnEnds = performance.now() + limits.turnMs;
@@ -61,8 +82,12 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
     await eachZip((zip) => counties.push(...places.countiesOf(zip)));
     // Before the reading, so that a county which arrives partway through it is still marked.
     const marks = places.askForStreets([...new Set(counties)], asker);
-    const footprint = new Footprint();
-    await eachZip(({ code }) => readZip(code, footprint));
+    const ofZips = [];
+    await eachZip(({ code }) => {
+      ofZips.push(footprintOfZip(code));
+      readZip?.(code, ofZips.at(-1));
+    });
+    const footprint = together(ofZips);
 
     const isEmpty = footprint.count === 0;
     const about = {
@@ -83,11 +108,9 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
   }
 
   async function storms(area, asker) {
-    const { footprint, about } = await survey(area, asker, (code, { add }) =>
-      places.eachRangeOfZip(code, add),
-    );
-    const { reports, coverage } = archive.hailIn(footprint.region());
-    const radar = mesh.historyOver(footprint.cells());
+    const { footprint, about } = await survey(area, asker);
+    const { reports, coverage } = archive.hailIn(footprint.region);
+    const radar = mesh.historyOver(footprint.cells);
     const days = stormDaysOf(reports, radar);
     const lesserDays = lesserDaysOf(days, radar);
     return { ...about, days, lesserDays, coverage, radar, zone: zoneOf(area) };
@@ -95,14 +118,12 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
 
   async function streets(area, stormDay, asker) {
     const inchesAt = mesh.inchesOn(stormDay);
+    const isHit = ({ middles: [lat, lon] }) => inchesAt(lat, lon) >= RADAR_DAY_IN;
     const byZip = [];
-    const { footprint, about } = await survey(area, asker, (code, { add }) => {
+    const { footprint, about } = await survey(area, asker, (code, { cells }) => {
+      if (![...cells.values()].some(isHit)) return;
       const eachRange = (visit) => places.eachNamedRangeOfZip(code, visit);
-      const noteAndEstimate = (lat, lon) => {
-        add(lat, lon);
-        return inchesAt(lat, lon);
-      };
-      byZip.push(streetsHit(code, eachRange, noteAndEstimate).sort(hardestHitFirst));
+      byZip.push(streetsHit(code, eachRange, inchesAt).sort(hardestHitFirst));
     });
     const all = byZip.flat().sort(hardestHitFirst);
     const isCut = area.zips.length > 1 && all.length > limits.mostStreets;
@@ -112,8 +133,8 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
       streets: isCut ? all.slice(0, limits.mostStreets) : all,
       streetCount: all.length,
       truncated: isCut,
-      ...archive.hailIn(footprint.region(), stormDay),
-      radar: mesh.historyOver(footprint.cells(), { from: stormDay, to: stormDay }),
+      ...archive.hailIn(footprint.region, stormDay),
+      radar: mesh.historyOver(footprint.cells, { from: stormDay, to: stormDay }),
     };
   }
 

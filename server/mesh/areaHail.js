@@ -10,7 +10,7 @@ function blocksOf(cells) {
     const block = blockOf(row, column);
     if (!blocks.has(block)) blocks.set(block, { rows: 0, weights: new Uint32Array(PLACES) });
     blocks.get(block).rows |= 1 << (row % SIDE);
-    blocks.get(block).weights[placeInBlock(row, column)] = weight;
+    blocks.get(block).weights[placeInBlock(row, column)] += weight;
   }
   return blocks;
 }

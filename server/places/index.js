@@ -74,6 +74,8 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
       return queue.marksOf(counties);
     },
 
+    streetsVersion: withFileInErrors(database, store.version),
+
     eachRangeOfZip: withFileInErrors(database, store.eachRangeOfZip),
 
     eachNamedRangeOfZip: withFileInErrors(database, store.eachNamedRangeOfZip),

@@ -1,6 +1,6 @@
 // The held streets as lines with names, for the browser's map.
 import { RADIANS, distanceMi } from '../../../core/geo.js';
-import { boundsOf, centerOf } from '../../../core/mercator.js';
+import { boundsOf, centerOf, overlaps } from '../../../core/mercator.js';
 import { addTo } from '../gazetteer/grid.js';
 import { SETBACK_DEGREES, sidesOf } from '../streets/ranges.js';
 import { createBoxIndex } from './boxIndex.js';
@@ -10,9 +10,6 @@ import { centerLines, joinBlocks } from './centerLines.js';
 const OUTLINE_MI = 1;
 
 const rounded = (degrees) => Math.round(degrees * 1e5) / 1e5;
-
-const overlap = (a, b) =>
-  a.south <= b.north && a.north >= b.south && a.west <= b.east && a.east >= b.west;
 
 /** To and from the plane of centerLines. */
 function planeAt(center) {
@@ -33,7 +30,7 @@ function draw(rows, box) {
   const plane = planeAt(centerOf(box));
   const sides = rows.flatMap(({ name, ranges }) =>
     sidesOf(ranges)
-      .filter((side) => overlap(boundsOf(side), box))
+      .filter((side) => overlaps(boundsOf(side), box))
       .map((side) => ({ name, points: side.map(plane.onto) })),
   );
   const byName = new Map();

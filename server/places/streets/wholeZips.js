@@ -12,8 +12,14 @@ export function wholeZipReaders(db) {
        ${ALL_RANGES} FROM streets WHERE zip = ?`,
     )
     .raw();
+  const version = db
+    .prepare("SELECT data_version || ' ' || total_changes() FROM pragma_data_version")
+    .pluck();
 
   return {
+    /** Changes whenever this connection or another has written. */
+    version: () => version.get(),
+
     /** `visit(lat, lon)` for each range's middle. */
     eachRangeOfZip(code, visit) {
       const bytes = bare.get(Number(code));
