@@ -22,7 +22,8 @@ test("/streets draws the demo's streets, and refuses a box that is too large", a
   const get = (box) => app.inject({ url: '/streets', query: box });
   const box = { south: 35.2, north: 35.3, west: -97.5, east: -97.4 };
 
-  const reply = await get(box);
+  const downtown = { south: 35.22, north: 35.236, west: -97.443, east: -97.424 };
+  const reply = await get(downtown);
   const { streets } = reply.json();
   assert.equal(streets.length, 10);
   assert.ok(streets.every(({ lines }) => lines.length === 1 && lines[0].length === 10));
