@@ -4,6 +4,7 @@ import { button, expect, expectAccessible, test } from './support/fixtures.js';
 import { IN_NORMAN, central, serveFeeds, stormyFeeds } from './support/weather.js';
 
 const RADAR_ON = { records: { layers: { mapStyle: 'standard', outlook: null, radar: true } } };
+const TILES = /\/radar\?/;
 
 const scrubber = (page) => page.getByRole('slider', { name: 'Radar time' });
 const expectFrame = (page, text) => expect(scrubber(page)).toHaveAttribute('aria-valuetext', text);
@@ -88,7 +89,7 @@ test('live radar scrubs over two hours, marks a missing frame, plays and pauses'
   await expect(scrubber(page)).toHaveAttribute('aria-valuenow', pausedAt);
 });
 
-test('offline, radar and the outlook say so and offer Retry', async ({
+test('offline, or with tiles that hang or fail, the layers say so and offer Retry', async ({
   page,
   serve,
   fakeAgency,
@@ -111,6 +112,16 @@ test('offline, radar and the outlook say so and offer Retry', async ({
     await button(fault.locator('..'), 'Retry').click();
   await expect(tilesOf(page, '14:55').first()).toBeVisible();
   await expect(page.getByText('Severe outlook, May 21')).toBeVisible();
+
+  await page.route(TILES, () => {});
+  await scrubber(page).press('ArrowRight');
+  await expect(page.locator('img.leaflet-tile').first()).toHaveAttribute('src', /T20:00/);
+  await expectFrame(page, '3:00 PM, Loading…');
+  await page.clock.fastForward(16_000);
+  await expect(radarFault).toBeVisible();
+  await page.unrouteAll();
+  await button(radarFault.locator('..'), 'Retry').click();
+  await expectFrame(page, '3:00 PM, Radar');
 });
 
 test("a replay opens at the report's time, in its zone, an hour from each end", async ({
@@ -134,4 +145,7 @@ test("a replay opens at the report's time, in its zone, an hour from each end", 
   expect((await page.getByText('12:10 PM CDT').boundingBox()).height).toBeLessThan(25);
   await scrubber(page).press('ArrowRight');
   await expectFrame(page, '12:15 PM CDT, No radar frame');
+  await page.route(TILES, (route) => route.fulfill({ status: 500 }));
+  await scrubber(page).press('ArrowRight');
+  await expect(page.getByText("Couldn't load the radar.")).toBeVisible();
 });

@@ -37,19 +37,34 @@ export const stormDaysQuery = (limit) => polled('/storm-days', { limit }, 5);
 export const radarFramesQuery = (around) =>
   polled('/radar/frames', { around }, 1, { timeout: SLOW_MS });
 
-// A phone's map draws nothing for a failed tile and tells no one, so these say if tiles can be drawn.
-const tileCheck = (path, params, minutes, options) => ({
-  ...polled(path, params, minutes, { headers: UNCACHED, ...options }),
-  meta: { followsSignal: true },
-});
+/**
+ * A picture that the map draws as tiles.
+ * @typedef {object} TileSource
+ * @property {object} check the query that says whether the server has the picture
+ * @property {string} urlTemplate
+ * @property {(tile: { z, x, y }, signal) => Promise} fetchTile
+ */
+function tileSource(path, params, { checkPath, minutes, timeout }) {
+  const [[name, value]] = Object.entries(params);
+  return {
+    check: {
+      ...polled(checkPath, params, minutes, { headers: UNCACHED, timeout }),
+      meta: { followsSignal: true },
+    },
+    urlTemplate: `${API_URL}${path}?${name}=${value}&z={z}&x={x}&y={y}`,
+    fetchTile: (tile, signal) =>
+      request(path, {
+        params: { ...params, ...tile },
+        headers: UNCACHED,
+        responseType: 'arraybuffer',
+        timeout: SLOW_MS,
+        signal,
+      }),
+  };
+}
 
-export const radarFrameQuery = (time) =>
-  tileCheck('/radar/frame', { t: time }, 1, { timeout: SLOW_MS });
+export const radarTiles = (time) =>
+  tileSource('/radar', { t: time }, { checkPath: '/radar/frame', minutes: 1, timeout: SLOW_MS });
 
-export const swathDayQuery = (day) => tileCheck('/radar/hail/day', { day }, 5);
-
-const TILE = 'z={z}&x={x}&y={y}';
-
-export const radarTileTemplate = (time) => `${API_URL}/radar?t=${time}&${TILE}`;
-
-export const swathTileTemplate = (day) => `${API_URL}/radar/hail?day=${day}&${TILE}`;
+export const swathTiles = (day) =>
+  tileSource('/radar/hail', { day }, { checkPath: '/radar/hail/day', minutes: 5 });

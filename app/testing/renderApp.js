@@ -14,12 +14,19 @@ export const COVERAGE = {
   sample: false,
 };
 
+const TILE = new ArrayBuffer(0);
+const USUAL_ROUTES = {
+  '/health': { ok: true, coverage: COVERAGE },
+  '/radar': TILE,
+  '/radar/hail': TILE,
+};
+
 /**
  * Stands in for the backend. `routes` maps a path to a body or to `(params, request) => body`,
  * which may throw `{ status, data }`. A path that is not in it is unreachable.
  */
 export function answerWith(routes) {
-  const all = { '/health': { ok: true, coverage: COVERAGE }, ...routes };
+  const all = { ...USUAL_ROUTES, ...routes };
   client.defaults.adapter = async (request) => {
     const route = all[request.url];
     if (!route) throw new Error('Network Error');

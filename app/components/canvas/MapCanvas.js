@@ -10,7 +10,9 @@ const NO_PADDING = { top: 0, bottom: 0 };
  *
  * `initialView` and `ref.flyTo` take `{ lat, lon, zoom }` or `{ bounds }`. That goal stays
  * in the middle of the part that `padding` (`{ top, bottom }`) leaves clear, until the user moves
- * the map. `onViewChange` gets that middle as `{ lat, lon, zoom }`, with the `bounds` of the whole
+ * the map. `flyTo` returns a function that takes a better goal, unless the map has moved on.
+ *
+ * `onViewChange` gets that middle as `{ lat, lon, zoom }`, with the `bounds` of the whole
  * map, once it rests; `ref.getCenter()` has it during a glide too. `onPress` and `onLongPress` get
  * `{ lat, lon }`. `showsStreets` adds our own to the browser's map, which has none.
  */
@@ -30,12 +32,14 @@ export function MapCanvas({
   const { top = 0, bottom = 0 } = padding;
 
   useImperativeHandle(ref, () => ({
-    flyTo(next) {
+    flyTo(asked) {
+      const next = { ...asked };
       // What asked for the move, such as a place's card, is drawn first.
       startTransition(() => {
-        setGoal({ ...next });
+        setGoal(next);
         setHeld(true);
       });
+      return (better) => setGoal((current) => (current === next ? better : current));
     },
     getCenter() {
       const { lat, lon } = isHeld && goal.zoom ? goal : center.current;

@@ -10,6 +10,7 @@ import { isExpoGo } from './isExpoGo';
 import { NoMap } from './NoMap';
 import { toPoint, toRegion, toView } from './regions';
 import { useFollow } from './useFollow';
+import { RestingViewContext } from './useTileProbe';
 
 const FLIGHT_MS = 450;
 
@@ -36,12 +37,19 @@ function PhoneMap(props) {
   const [initialRegion] = useState(() => toRegion(view, frame));
   // Android's map loses a move while another screen covers it, and gets ready anew on return.
   const [timesReady, setTimesReady] = useState(0);
+  const [restingView, setRestingView] = useState(view);
 
   useFollow(props, timesReady, () => {
     map.current.animateToRegion(toRegion(view, frame), isStill ? 0 : FLIGHT_MS);
     // A map that is already there reports no change.
     onViewChange(view);
   });
+
+  function rest(region) {
+    const rested = toView(region, frame);
+    setRestingView(rested);
+    onViewChange(rested);
+  }
 
   function press({ nativeEvent }) {
     if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate));
@@ -68,11 +76,11 @@ function PhoneMap(props) {
         showsPointsOfInterests={false}
         onMapReady={() => setTimesReady((times) => times + 1)}
         onRegionChange={(region) => onMove(toView(region, frame))}
-        onRegionChangeComplete={(region) => onViewChange(toView(region, frame))}
+        onRegionChangeComplete={rest}
         onPress={press}
         onLongPress={({ nativeEvent }) => onLongPress?.(toPoint(nativeEvent.coordinate))}
       >
-        {children}
+        <RestingViewContext value={restingView}>{children}</RestingViewContext>
       </MapView>
     </View>
   );

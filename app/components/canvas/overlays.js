@@ -4,6 +4,7 @@ import { Circle, Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
 import { KM_PER_MILE } from '../../../core/geo.js';
 import { isExpoGo } from './isExpoGo';
 import { toCoordinate } from './regions';
+import { useTileProbe } from './useTileProbe';
 
 const CLEAR = '#00000000';
 /** Android holds areas at 0, and iOS may hold tiles there. Apple's map goes by what came last. */
@@ -104,16 +105,15 @@ export function MapPolygon({ polygons, fill = CLEAR, stroke, strokeWidth = 1.5 }
   ));
 }
 
-/** A layer that is not `visible` loads ahead where it can. Only a browser calls `onError`. */
-export function MapTiles({ urlTemplate, visible = true }) {
+/**
+ * Draws one TileSource for as long as it is mounted. While not `visible` it loads ahead where it
+ * can. `onLoading` is told whether tiles are on their way, and `onError` that one has failed.
+ */
+export function MapTiles({ source, visible, ...events }) {
+  useTileProbe(source, events);
   // Google's map on iOS ignores `opacity`, and any change of address.
   if (!visible && Platform.OS === 'ios') return null;
   return (
-    <UrlTile
-      key={urlTemplate}
-      urlTemplate={urlTemplate}
-      opacity={visible ? 1 : 0}
-      zIndex={Z_INDEX.tiles}
-    />
+    <UrlTile urlTemplate={source.urlTemplate} opacity={visible ? 1 : 0} zIndex={Z_INDEX.tiles} />
   );
 }

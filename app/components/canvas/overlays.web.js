@@ -6,6 +6,11 @@ import { useLayer } from './browser/useLayer';
 
 // Leaflet stacks markers by their height on screen, in pixels, plus an offset.
 const STACKING_STEP = 10_000;
+/** Leaflet would ask for tiles beyond it, which the server refuses. */
+const WORLD = [
+  [-85, -180],
+  [85, 180],
+];
 
 function useLayerEvent(layer, type, handler) {
   const handle = useEffectEvent((event) => handler?.(event));
@@ -89,12 +94,16 @@ export function MapPolygon({ polygons, ...paint }) {
   return null;
 }
 
-export function MapTiles({ urlTemplate, visible = true, onError }) {
+export function MapTiles({ source, visible, onLoading, onError }) {
   const tiles = useLayer((leaflet) =>
-    leaflet.tileLayer(urlTemplate, { maxZoom: MAX_ZOOM, noWrap: true, opacity: 0 }),
+    leaflet.tileLayer(source.urlTemplate, { maxZoom: MAX_ZOOM, bounds: WORLD, opacity: 0 }),
   );
-  useEffect(() => void tiles.setUrl(urlTemplate), [tiles, urlTemplate]);
   useEffect(() => void tiles.setOpacity(visible ? 1 : 0), [tiles, visible]);
-  useLayerEvent(tiles, 'tileerror', () => onError?.());
+  useLayerEvent(tiles, 'tileloadstart', () => onLoading(true));
+  // Leaflet's own "load" never comes if the last tile that it waits for is moved out of view.
+  useLayerEvent(tiles, 'tileload tileunload tileabort', () =>
+    onLoading(tiles.getContainer().querySelector('img:not(.leaflet-tile-loaded)') !== null),
+  );
+  useLayerEvent(tiles, 'tileerror', onError);
   return null;
 }

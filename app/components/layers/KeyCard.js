@@ -4,9 +4,10 @@ import { LayerCard } from './LayerCard';
 
 /**
  * A layer's name, its `entries` (`{ label, fill, stroke }`) and any `note` or `caution`. They wrap
- * or, with `isOneLine`, scroll sideways.
+ * or, with `isOneLine`, scroll sideways. The words of a `cover` take their place and leave the card
+ * its size, since a map that made way for it would need other tiles.
  */
-export function KeyCard({ title, entries = [], note, caution, isOneLine }) {
+export function KeyCard({ title, entries = [], note, caution, cover, isOneLine }) {
   const parts = (
     <>
       <Text kind="tiny" bold>
@@ -26,24 +27,36 @@ export function KeyCard({ title, entries = [], note, caution, isOneLine }) {
       {note && <Text kind="tiny">{note}</Text>}
     </>
   );
-  if (!isOneLine) return <LayerCard style={[styles.card, styles.wrapping]}>{parts}</LayerCard>;
   return (
     <LayerCard style={styles.card}>
-      <ScrollView
-        horizontal
-        tabIndex={0}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.line}
-      >
-        {parts}
-      </ScrollView>
+      <View aria-hidden={Boolean(cover)} style={cover && styles.covered}>
+        {isOneLine ? (
+          <ScrollView
+            horizontal
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.line}
+          >
+            {parts}
+          </ScrollView>
+        ) : (
+          <View style={styles.wrapping}>{parts}</View>
+        )}
+      </View>
+      {cover && (
+        <Text kind="tiny" bold style={styles.cover}>
+          {cover}
+        </Text>
+      )}
     </LayerCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 10, paddingVertical: 3 },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingVertical: 5 },
+  card: { justifyContent: 'center', paddingHorizontal: 10, paddingVertical: 3 },
+  covered: { opacity: 0 },
+  cover: { position: 'absolute', left: 10, right: 10 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingVertical: 2 },
   line: { columnGap: 6 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   swatch: { width: 10, height: 10, borderRadius: 3, borderWidth: 1 },

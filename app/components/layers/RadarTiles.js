@@ -1,17 +1,7 @@
-import { radarTileTemplate } from '../../api/weather';
-import { MapTiles } from '../canvas/overlays';
+import { TileLayer } from './TileLayer';
 
 /** A loop's frame. The next one is mounted out of sight, so that playing does not flicker. */
-export function RadarTiles({ loop }) {
-  const shownTime = loop.status === 'shown' ? loop.time : undefined;
-  return [...new Set([shownTime, loop.upcomingTime])]
+export const RadarTiles = ({ loop: { layer, nextLayer } }) =>
+  [layer, nextLayer]
     .filter(Boolean)
-    .map((time) => (
-      <MapTiles
-        key={time}
-        urlTemplate={radarTileTemplate(time)}
-        visible={time === shownTime}
-        onError={loop.reportTileFault}
-      />
-    ));
-}
+    .map((each) => <TileLayer key={each.source.urlTemplate} {...each} visible={each === layer} />);

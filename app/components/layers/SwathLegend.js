@@ -36,7 +36,13 @@ export function SwathLegend({ stormDay }) {
       </Notice>
     );
   }
-  if (status === 'loading') return <KeyCard title={TITLE} note="Loading…" />;
-  if (status !== 'shown') return <KeyCard title={TITLE} caution={ABSENCES[status]} />;
-  return <KeyCard title={TITLE} entries={entriesIn(units)} caution={cautionOf(query.data)} />;
+  if (ABSENCES[status]) return <KeyCard title={TITLE} caution={ABSENCES[status]} />;
+  return (
+    <KeyCard
+      title={TITLE}
+      entries={entriesIn(units)}
+      caution={query.data && cautionOf(query.data)}
+      cover={status === 'loading' && "Loading radar's swath…"}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { FIRST_FILTER } from '../../../core/map/filter.js';
 import { answerWith, press, renderApp, restartApp } from '../../testing/renderApp';
 
 jest.mock('expo-constants', () => ({
@@ -116,12 +117,58 @@ test('playing goes round from the newest frame to the oldest, and stops when the
   await expectDrawn(tilesAt(TIMES[2]));
 });
 
-test('a frame that the server cannot ready is not drawn, until Retry succeeds', async () => {
-  const refuse = () => Promise.reject({ status: 503, data: { message: 'A host answered 500.' } });
-  await renderApp({ routes: { ...RADAR, '/radar/frame': refuse }, records: RADAR_ON });
-  await screen.findByText("Couldn't load the radar.");
-  expect(drawnFrames()).toEqual([]);
-  answerWith(RADAR);
+const refuse = () => Promise.reject({ status: 503, data: { message: 'A host answered 500.' } });
+const retryAll = () =>
   screen.getAllByRole('button', { name: 'Retry' }).forEach((retry) => fireEvent.press(retry));
-  await expectDrawn(tilesAt(TIMES[2]));
+
+test.each(['/radar/frame', '/radar'])(
+  'when %s fails, the map and the preview say so until Retry succeeds',
+  async (path) => {
+    await renderApp({ routes: { ...RADAR, [path]: refuse }, records: RADAR_ON });
+    await screen.findByText("Couldn't load the radar.");
+    expect(drawnFrames()).toEqual([]);
+    await press('Dashboard', 'tab');
+    await screen.findByText("Couldn't load the radar.");
+    answerWith(RADAR);
+    retryAll();
+    await screen.findByLabelText(/^Open radar on the map, \d/);
+    await press('Map', 'tab');
+    await expectDrawn(tilesAt(TIMES[2]));
+  },
+);
+
+test("a range of one date has its swath, whose key follows the tile in the map's middle", async () => {
+  const day = '2024-05-21';
+  const tile = jest.fn(() => new Promise(() => {}));
+  const period = { preset: 'custom', from: day, to: day };
+  await renderApp({
+    pro: true,
+    routes: { '/radar/hail/day': { preliminary: false, lacking: [] }, '/radar/hail': tile },
+    records: { filter: { ...FIRST_FILTER, states: ['OK'], period } },
+  });
+  // One degree across Jest's window of 750 is zoom 10.
+  const panTo = (longitude) =>
+    fireEvent(screen.getByTestId('map-view'), 'regionChangeComplete', {
+      latitude: 35.22,
+      longitude,
+      latitudeDelta: 1,
+      longitudeDelta: 1,
+    });
+  await waitFor(() => expect(tile).toHaveBeenCalled());
+  expect(screen.getByText("Loading radar's swath…")).toBeOnTheScreen();
+  expect(screen.queryByText('2+ in')).toBeNull();
+
+  tile.mockResolvedValue(new ArrayBuffer(0));
+  panTo(-97.44);
+  await screen.findByText('2+ in');
+  expect(tile).toHaveBeenLastCalledWith({ day, z: 10, x: 234, y: 404 }, expect.anything());
+
+  tile.mockImplementation(refuse);
+  panTo(-96);
+  await screen.findByText("Radar's swath didn't load.");
+  await press('Layers');
+  await press(/^Hail swath/, 'switch');
+  await waitFor(() =>
+    expect(screen.queryByText(/swath didn't load/, { includeHiddenElements: true })).toBeNull(),
+  );
 });

@@ -1,27 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { radarFrameQuery, radarFramesQuery } from '../../api/weather';
+import { radarFramesQuery, radarTiles } from '../../api/weather';
+import { useTiles } from './useTiles';
 
 const FRAME_MS = 600;
 const NO_FRAMES = [];
 
 function useFrame(frame) {
-  const query = useQuery({ ...radarFrameQuery(frame?.time), enabled: Boolean(frame?.available) });
-  if (frame?.available === false || query.error?.status === 404)
-    return { status: 'missing', query };
-  if (query.error) return { status: 'failed', query };
-  return { status: query.data ? 'shown' : 'loading', query };
+  const tiles = useTiles(radarTiles(frame?.time), Boolean(frame?.available));
+  return frame?.available === false ? { query: tiles.query, status: 'missing' } : tiles;
 }
 
 /**
  * Plays the live radar, or the frames `around` a time. It rests on the newest frame, or on the one
- * at that time, until the user picks another. Tiles are drawn only while `status` is "shown": at
- * "loading", "missing" and "failed" a bare map must be explained, or it would read as clear sky.
+ * at that time, until the user picks another. `status` and `layer` are that frame's, from `useTiles`.
  */
 export function useRadarLoop({ around, enabled = true } = {}) {
   const [chosenTime, setChosenTime] = useState(null);
   const [wantsPlay, setWantsPlay] = useState(false);
-  const [hasTileFault, setTileFault] = useState(false);
 
   const list = useQuery({ ...radarFramesQuery(around), enabled });
   const frames = (enabled && list.data?.frames) || NO_FRAMES;
@@ -31,7 +27,7 @@ export function useRadarLoop({ around, enabled = true } = {}) {
   const nextFrame = frames[(index + 1) % frames.length];
 
   const current = useFrame(frames[index]);
-  const hasFailed = Boolean(list.error) || hasTileFault || current.status === 'failed';
+  const hasFailed = Boolean(list.error) || current.status === 'failed';
   const isPlaying = enabled && wantsPlay && !hasFailed;
   const next = useFrame(isPlaying ? nextFrame : undefined);
 
@@ -55,8 +51,8 @@ export function useRadarLoop({ around, enabled = true } = {}) {
     isPlaying,
     /** It is playing, and held up by a frame that has not come. */
     isBuffering: isPlaying && !canStep,
-    /** The frame after this one, once its tiles can be fetched ahead. */
-    upcomingTime: isPlaying && next.status === 'shown' ? nextTime : undefined,
+    layer: list.error ? undefined : current.layer,
+    nextLayer: frames.length > 1 ? next.layer : undefined,
     play: () => setWantsPlay(true),
     pause: () => setWantsPlay(false),
     seek(at) {
@@ -67,11 +63,8 @@ export function useRadarLoop({ around, enabled = true } = {}) {
     reset() {
       setWantsPlay(false);
       setChosenTime(null);
-      setTileFault(false);
     },
-    reportTileFault: () => setTileFault(true),
     refetch() {
-      setTileFault(false);
       list.refetch();
       if (frames[index]?.available) current.query.refetch();
     },

@@ -8,9 +8,10 @@ import { useClock, useToday } from '../../context/useClock';
 import { useIsSample } from '../../context/useIsSample';
 import { useUnits } from '../../context/useSettings';
 import { loadSavedReports, saveReports } from '../../services/map/savedReports';
-import { useIsOverdue } from './useIsOverdue';
+import { useIsOverdue } from '../shared/useIsOverdue';
 
 const NONE = [];
+const PATIENCE_MS = 6000;
 /** The request goes on, since a long reply on a weak signal may yet arrive. */
 const OVERDUE = { isUnreachable: true, message: "The server isn't answering." };
 
@@ -42,14 +43,16 @@ export function useMapReports(filter) {
     placeholderData: keepPreviousData,
   });
   const { data, dataUpdatedAt, isPlaceholderData, isFetching, refetch } = query;
-  const isOverdue = useIsOverdue(isFetching ? key : null);
+  const isOverdue = useIsOverdue(isFetching && key, PATIENCE_MS);
   const error = query.error ?? (isOverdue ? OVERDUE : null);
   const fetched = isPlaceholderData ? undefined : data;
   const saved = useSavedCopy(Boolean(filter) && (error ? !fetched && !isTooMany(error) : !data));
 
+  // There is one saved copy, and a look at a day must not cost the user that of their period.
+  const worthSaving = params?.day ? undefined : fetched;
   useEffect(() => {
-    if (fetched) saveReports(key, fetched, dataUpdatedAt);
-  }, [key, fetched, dataUpdatedAt]);
+    if (worthSaving) saveReports(key, worthSaving, dataUpdatedAt);
+  }, [key, worthSaving, dataUpdatedAt]);
 
   const source = (saved ?? data)?.reports;
   const reports = useMemo(

@@ -1,17 +1,15 @@
 import { useEffect, useState } from 'react';
 
-const PATIENCE_MS = 6000;
-
-/** Whether the request named by `key`, which is null while none is out, has been out too long. */
-export function useIsOverdue(key) {
+/** Whether the wait named by `key`, which is falsy while there is none, has lasted too long. */
+export function useIsOverdue(key, patienceMs) {
   const [overdueKey, setOverdueKey] = useState(null);
   useEffect(() => {
     if (!key) return undefined;
-    const timer = setTimeout(setOverdueKey, PATIENCE_MS, key);
+    const timer = setTimeout(setOverdueKey, patienceMs, key);
     return () => {
       clearTimeout(timer);
       setOverdueKey(null);
     };
-  }, [key]);
+  }, [key, patienceMs]);
   return Boolean(key) && overdueKey === key;
 }
