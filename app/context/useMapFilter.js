@@ -32,15 +32,15 @@ export function useShownFilter() {
 }
 
 /**
- * Returns `(point)`, which brings the state there onto the map. Outside the shown states, a pin
- * would stand on an empty map that looks like calm weather.
+ * Returns `(point, { adds }?)`, which brings the state there onto the map. Outside the shown states,
+ * a pin would stand on an empty map that looks like calm weather.
  */
 export function useIncludeState() {
   const send = useSend();
   const shown = useShownFilter()?.states ?? [];
   const isStormShown = useBrowsing((state) => state.stormView !== null);
-  return (point) => {
-    const states = statesIncluding(shown, point.state ?? nearestState(point));
+  return (point, options) => {
+    const states = statesIncluding(shown, point.state ?? nearestState(point), options);
     if (states === shown) return;
     if (isStormShown) send('stormStatesChanged', { states });
     else changeFilter({ states });

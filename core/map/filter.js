@@ -16,6 +16,7 @@ import { formatSize } from '../units.js';
  * @property {string[]} types
  * @property {number} minSizeIn applies to hail only
  * @property {string | null} singleDay a storm day, shown in place of the period
+ * @property {StormView} [stormView] what it was made from, if it is not the user's own
  */
 
 export const RECENT_DAYS = [7, FREE_DAYS];
@@ -80,10 +81,13 @@ export const withinFreePlan = (filter, today) => ({
   singleDay: filter.singleDay && isDayFree(filter.singleDay, today) ? filter.singleDay : null,
 });
 
-/** The states to show once the user has gone to `state`. Several that were chosen are kept. */
-export function statesIncluding(states, state) {
+/**
+ * The states to show once the user has gone to `state`. Several that were chosen are kept, and a
+ * single one only if it `adds`.
+ */
+export function statesIncluding(states, state, { adds = false } = {}) {
   if (states.includes(state)) return states;
-  return states.length > 1 ? [...states, state] : [state];
+  return adds || states.length > 1 ? [...states, state] : [state];
 }
 
 /** The states in which to show a storm day. `hit` come most reports first, and the user's own lead. */
@@ -101,10 +105,11 @@ export function statesForStorm(own, hit, isPro) {
  */
 
 /** All of a StormView's day, in its states. */
-export const filterForStorm = ({ stormDay, states }) => ({
+export const filterForStorm = (stormView) => ({
   ...FIRST_FILTER,
-  states,
-  singleDay: stormDay,
+  states: stormView.states,
+  singleDay: stormView.stormDay,
+  stormView,
 });
 
 /** The list with `item` put in or taken out. The last one stays, since none would show nothing. */
@@ -115,11 +120,11 @@ export function toggled(list, item) {
 
 /**
  * The `params` for `/reports`, and a `key` that stays the same as a preset rolls on. A single day
- * inside the period needs no request of its own.
+ * inside the user's own period needs no request of its own.
  */
-export function requestFor({ states, period, types, minSizeIn, singleDay }, today) {
+export function requestFor({ states, period, types, minSizeIn, singleDay, stormView }, today) {
   const range = rangeOf(period, today);
-  const isApart = singleDay && (singleDay < range.from || singleDay > range.to);
+  const isApart = singleDay && (stormView || singleDay < range.from || singleDay > range.to);
   const what = {
     states: [...states].sort().join(),
     types: [...types].sort().join(),

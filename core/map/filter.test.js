@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   FIRST_FILTER,
+  filterForStorm,
   statesForStorm,
   narrowingLabel,
   onlyDayOf,
@@ -40,10 +41,12 @@ test('every other filter has a key of its own', () => {
   assert.equal(new Set(keys).size, changes.length);
 });
 
-test('a single day is asked for only when it is outside the period', () => {
+test('a single day is asked for only when it is outside the period, or a look at a storm', () => {
   const asked = (singleDay) => requestFor(filter({ singleDay }), TODAY);
   assert.deepEqual(asked('2027-01-02'), asked(null));
   assert.equal(asked('2024-05-03').params.day, '2024-05-03');
+  const storm = filterForStorm({ stormDay: '2027-01-02', states: ['OK'] });
+  assert.equal(requestFor(storm, TODAY).params.day, '2027-01-02');
 });
 
 test('a range of one date shows one day, as a chosen day does', () => {
@@ -71,6 +74,7 @@ test('the free plan has one state and 30 days', () => {
 
 test('going to another state replaces one state, and adds to several', () => {
   assert.deepEqual(statesIncluding(['OK'], 'TX'), ['TX']);
+  assert.deepEqual(statesIncluding(['OK'], 'TX', { adds: true }), ['OK', 'TX']);
   assert.deepEqual(statesIncluding(['OK', 'KS'], 'TX'), ['OK', 'KS', 'TX']);
   assert.deepEqual(statesIncluding(['OK', 'KS'], 'KS'), ['OK', 'KS']);
 });

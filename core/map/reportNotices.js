@@ -66,6 +66,15 @@ function quietWords(filter) {
   return `No ${isNarrowed(filter) ? 'matching' : 'storm'} reports in ${where} for ${when}.`;
 }
 
+/** A latest storm's card counts the reports of every state, and the map may show fewer. */
+function otherStatesNotice({ states, stormView }) {
+  const others = stormView?.hitStates?.filter((state) => !states.includes(state)) ?? [];
+  if (others.length === 0) return null;
+  const brief = `${statesLabel(states)} only`;
+  const text = `Showing ${brief}. This day also has reports in ${statesLabel(others)}.`;
+  return { kind: 'otherStates', brief, text };
+}
+
 function shareAnswered({ answer, filter, today }) {
   if (!answer) return 'none';
   return answer.savedFor ? shareSaved(answer, filter, today) : 'all';
@@ -76,7 +85,7 @@ function shareAnswered({ answer, filter, today }) {
  * gap in it.
  * @param {{ answer?: object, error?: object, shownCount: number, filter: Filter, units: string,
  *   today: string, stormDay: string }} state `stormDay` is the current one
- * @returns {{ kind: 'tooMany' | 'fault' | 'gap' | 'quiet', brief: string, text: string }[]}
+ * @returns {{ kind: 'tooMany' | 'fault' | 'gap' | 'quiet' | 'otherStates', brief: string, text: string }[]}
  *   `brief` stands in for `text` where the map has no room
  */
 export function reportNotices(state) {
@@ -88,5 +97,6 @@ export function reportNotices(state) {
     error && faultNotice(state, share),
     gap && { kind: 'gap', brief: 'Data is missing', text: gap },
     isQuiet && { kind: 'quiet', brief: 'No reports', text: quietWords(filter) },
+    filter && otherStatesNotice(filter),
   ].filter(Boolean);
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FIRST_FILTER } from './filter.js';
+import { FIRST_FILTER, filterForStorm } from './filter.js';
 import { reportNotices } from './reportNotices.js';
 
 const COVERAGE = { finalThrough: '2024-01-30', preliminaryThrough: '2024-05-31', gaps: [] };
@@ -32,6 +32,17 @@ test('a covered period with no reports is called quiet', () => {
     quiet,
   );
   assert.equal(said({ answer: answerWith(), shownCount: 3 }), '');
+});
+
+test('a storm day that is shown in fewer states than it hit says which', () => {
+  const storm = (states, hitStates) =>
+    said({ filter: filterForStorm({ stormDay: '2024-05-20', states, hitStates }) });
+  assert.equal(
+    storm(['OK'], ['TX', 'OK', 'KS']),
+    'otherStates: Showing Oklahoma only. This day also has reports in TX, KS.',
+  );
+  assert.equal(storm(['OK', 'TX'], ['TX', 'OK']), '');
+  assert.equal(storm(['OK']), '');
 });
 
 test('nothing is called quiet while it is loading, missing or out of date', () => {
