@@ -1,12 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Dimensions, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { HOUSE } from '../testing/histories.js';
 import { searched } from '../testing/storedRecords.js';
-import { storageFaults } from './services/records';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from './testing/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync() {}, hide: jest.fn() }));
@@ -66,12 +65,11 @@ test("a page's last row can be scrolled above the keyboard", async () => {
   expect(room).toBeLessThan(600);
 });
 
-test('a sheet fits in what a toast leaves of the window', async () => {
-  await renderApp();
+test('a sheet fits in what the mark of sample data leaves of the window', async () => {
+  await renderApp({ routes: { '/health': { coverage: { ...COVERAGE, sample: true } } } });
   await press(/^Layers/);
-  act(() => storageFaults.emit('A long message.'));
   const layout = { height: Dimensions.get('window').height / 4 };
-  fireEvent(screen.getByTestId('top-strips'), 'layout', { nativeEvent: { layout } });
+  fireEvent(await screen.findByTestId('top-strips'), 'layout', { nativeEvent: { layout } });
   expect(screen.UNSAFE_getByType(BottomSheet.type).props.maxDynamicContentSize).toBeLessThan(
     layout.height * 3,
   );

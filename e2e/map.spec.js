@@ -36,7 +36,7 @@ test('acceptance 5: a long press shows only that day, and the X brings all back'
   await expectPins(page, MONTH);
 
   // On empty map it drops a pin. Its card comes up under the finger, which presses nothing there.
-  const hasCard = () => expect(placeCard(page)).toContainText(/^Pin near .*TX.*Placed by hand/);
+  const hasCard = () => expect(placeCard(page)).toContainText(/^Pin near .*Texas.*Placed by hand/);
   await longPress(page, mapOf(page), hasCard, { x: 195, y: 610 });
   await hasCard();
   await expect(button(page, /^Pin at Pin near/)).toBeInViewport();
@@ -84,7 +84,12 @@ test('a tall stack opens as a list, which a card comes back to', async ({
 
   for (const close of [
     () => button(page, 'Close Hail report').click(),
-    () => page.keyboard.press('Escape'),
+    async () => {
+      await button(page, 'Replay radar').click();
+      await page.getByRole('button', { name: 'Close', exact: true }).click();
+      await expect(sheet(page)).toHaveAccessibleName('Hail report');
+      await page.keyboard.press('Escape');
+    },
   ]) {
     await rows.last().click();
     await expect(sheet(page)).toHaveAccessibleName('Hail report');
@@ -194,18 +199,25 @@ test('Locate says why it cannot, when location is denied', async ({ page, serve,
   await expect(page.getByRole('alert')).toContainText('Location is blocked');
 });
 
-test('a state that is dragged into view is said to be left out', async ({
-  page,
-  serve,
-  openApp,
-}) => {
-  await openApp(await serveStorms({ page, serve }), inOklahoma);
-  await expectPins(page, MONTH);
-  await page.mouse.move(300, 620);
-  await page.mouse.down();
-  await page.mouse.move(200, 490, { steps: 5 });
-  await page.mouse.up();
-  await expect(page.getByText('Reports in Texas are not shown.')).toBeVisible();
-  await page.getByRole('button', { name: 'Show', exact: true }).click();
-  await expectPins(page, [PINS.dallas]);
-});
+for (const [plan, states] of [
+  ['free', 'Texas'],
+  ['Pro', 'OK, TX'],
+]) {
+  test(`a state that is dragged into view is said to be left out, and on ${plan} Show gives ${states}`, async ({
+    page,
+    serve,
+    openApp,
+  }) => {
+    await openApp(await serveStorms({ page, serve }), { ...inOklahoma, pro: plan === 'Pro' });
+    await expectPins(page, MONTH);
+    await page.mouse.move(300, 620);
+    await page.mouse.down();
+    await page.mouse.move(200, 490, { steps: 5 });
+    await page.mouse.up();
+    await expect(page.getByText('Reports in Texas are not shown.')).toBeVisible();
+    await page.getByRole('button', { name: 'Show', exact: true }).click();
+    await expect(button(page, `Filter: ${states},`)).toBeVisible();
+    await expect(pin(page, PINS.dallas)).toBeVisible();
+    await expect(pin(page, PINS.norman)).toHaveCount(plan === 'Pro' ? 1 : 0);
+  });
+}

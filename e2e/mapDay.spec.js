@@ -85,8 +85,18 @@ test("a history's day shows each report's size, steps to others, and has radar's
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toHaveText("Radar's swath didn't load.");
   await expect(mapOf(page).locator('img.leaflet-tile')).toHaveCount(0);
+  await page.route(/\/radar\/hail\?/, () => {});
   await context.setOffline(false);
+  await expect(page.getByText("Loading radar's swath…")).toBeVisible();
+  await page.clock.fastForward(16_000);
+  await expect(page.getByRole('alert')).toHaveText("Radar's swath didn't load.");
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
   await expect(swathTile(page, '2024-05-15')).toBeVisible();
+
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await button(page, 'Earlier storm day, May 10, 2024').click();
+  await expectPins(page, Object.values(DAY_PINS));
 });
 
 test('a latest storm has its swath until that is turned off, and gives the filter back', async ({
@@ -118,4 +128,30 @@ test('a latest storm has its swath until that is turned off, and gives the filte
   await button(page, 'Layers').click();
   await expect(page.getByRole('switch', { name: 'Live radar' })).toBeVisible();
   await expect(swathSwitch).toHaveCount(0);
+});
+
+test("a latest storm is framed, says which state it shows, and leaves the filter's saved copy", async ({
+  page,
+  serve,
+  openApp,
+}) => {
+  const inTexas = { state: 'TX', time: '2024-05-15T23:00Z' };
+  const more = [
+    { ...inTexas, lat: 33.2, lon: -97.1, sizeIn: 1 },
+    { ...inTexas, state: 'KS', lat: 38, lon: -98 },
+  ];
+  await openApp(await serveStorms({ page, serve }, { more }), { records: { filter: filterOf() } });
+  await page.waitForFunction(() => localStorage.getItem('hail:map-comments'));
+  await openTab(page, 'Dashboard');
+  await button(page, /May 15, 2024, 3 reports/).click();
+  await expect(
+    page.getByText('Showing Texas only. This day also has reports in Kansas.'),
+  ).toBeVisible();
+  // With all of Texas in view these two are one cluster.
+  await expectPins(page, [PINS.dallas, 'Hail 1.00 inches, May 15, 2024']);
+
+  await page.route('**/reports?*', (route) => route.abort());
+  await page.reload();
+  await expect(button(page, '5 reports in view')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText(/^Offline – .*[AP]M\.$/);
 });

@@ -71,6 +71,8 @@ test('Pro has several states, seasons and typed dates', async ({ page, serve, op
   await expect(sheet(page).getByRole('alert')).toHaveText('The last day is before the first.');
   await expectAccessible(page);
   await page.getByLabel('Last day').fill('4/30/24');
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await expect(page.getByRole('heading', { name: 'Search' })).toBeVisible();
   await page.getByLabel('Last day').press('Enter');
   await expectPins(page, [PINS.april]);
 });

@@ -1,10 +1,12 @@
-import { writeNceiFolder } from '../testing/stormFiles.js';
-import { button, expect, expectAccessible, test } from './support/fixtures.js';
-import { filterOf, mapOf, serveStorms, sheet } from './support/map.js';
+import { NORMAN, milesNorthOf, writeNceiFolder } from '../testing/stormFiles.js';
+import { button, expect, expectAccessible, openTab, test } from './support/fixtures.js';
+import { historyButton, searched } from './support/history.js';
+import { PINS, filterOf, mapOf, pin, serveStorms, sheet } from './support/map.js';
 import { placeCard, searchField, searchFor } from './support/search.js';
 import { serveFeeds, stormyFeeds } from './support/weather.js';
 
 const LOGO = { width: 80, height: 30 };
+const ALL_LAYERS = { mapStyle: 'standard', outlook: { kind: 'hail', day: 1 }, radar: true };
 
 const overlap = (a, b) =>
   Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > 0.5 &&
@@ -33,6 +35,38 @@ async function clashes(page, parts) {
   ]);
 }
 
+const isAnyTextCut = (element) =>
+  [...element.querySelectorAll('[dir]')].some(
+    (text) => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 1,
+  );
+
+/** The part of each control that is not scrolled away. Reports can lie anywhere, and are left out. */
+function controlsInSight(within) {
+  const controls = within.querySelectorAll(
+    'button, input, [role=tab], [role=radio], [role=switch], [aria-label^="Pin at"]',
+  );
+  return new Promise((resolve) => {
+    const observer = new IntersectionObserver((entries) => {
+      observer.disconnect();
+      resolve(
+        entries.map(({ target, intersectionRect }) => ({
+          name: target.ariaLabel ?? target.textContent,
+          ...intersectionRect.toJSON(),
+        })),
+      );
+    });
+    for (const control of controls) {
+      if (!control.closest('[aria-hidden=true], [data-testid=toast]')) observer.observe(control);
+    }
+  });
+}
+
+/** Stops the timer that ends a toast, so that one can be followed from screen to screen. */
+function keepToasts() {
+  const { setTimeout: start } = window;
+  window.setTimeout = (run, ms, ...given) => (ms === 7000 ? 0 : start(run, ms, ...given));
+}
+
 for (const colorScheme of ['light', 'dark']) {
   const viewport =
     colorScheme === 'light' ? { width: 320, height: 568 } : { width: 390, height: 844 };
@@ -51,7 +85,7 @@ for (const colorScheme of ['light', 'dark']) {
         '--import',
         storms,
       ]);
-      const layers = { mapStyle: 'standard', outlook: { kind: 'hail', day: 1 }, radar: true };
+      const layers = ALL_LAYERS;
       await openApp(server, { records: { layers, filter: filterOf({ singleDay: '2024-05-10' }) } });
       const parts = {
         chip: button(page, 'Show all days').locator('..'),
@@ -97,7 +131,7 @@ test.describe('320 by 568', () => {
       '--import',
       storms,
     ]);
-    const layers = { mapStyle: 'standard', outlook: { kind: 'hail', day: 1 }, radar: true };
+    const layers = { ...ALL_LAYERS, swath: false };
     await openApp(server, { records: { layers, filter: filterOf({ singleDay: '2024-05-10' }) } });
     await expect(page.getByText('Hail probability, May 21')).toBeVisible();
     await expect(page.getByText('Heavy')).toBeVisible();
@@ -123,6 +157,81 @@ test.describe('320 by 568', () => {
     await expect(sheet(page)).toContainText('Reports in Texas are not shown.');
     await expectAccessible(page);
   });
+
+  test('with large text the period is whole, and no card pushes the search bar away', async ({
+    page,
+    serve,
+    openApp,
+  }) => {
+    const layers = ALL_LAYERS;
+    const filter = filterOf({ period: { preset: 'custom', from: '2024-05-10', to: '2024-05-10' } });
+    await openApp(await serveStorms({ page, serve }), { pro: true, records: { layers, filter } });
+    await searchFor(page, 'norman ok');
+    await page.context().setOffline(true);
+    await expect(page.getByText("Radar's swath didn't load.")).toBeVisible();
+    for (const size of ['100%', '200%']) {
+      await page.evaluate((wanted) => (document.documentElement.style.fontSize = wanted), size);
+      await expect(searchField(page)).toBeInViewport({ ratio: 1 });
+      const [field, tabs] = [searchField(page), page.getByRole('tablist')];
+      expect(overlap(await field.boundingBox(), await tabs.boundingBox())).toBe(false);
+      await historyButton(page).click({ trial: true });
+      expect(await button(page, /^Filter/).evaluate(isAnyTextCut)).toBe(false);
+    }
+  });
+
+  test('a toast moves no control and covers none, whatever is on screen', async ({
+    page,
+    serve,
+    openApp,
+  }) => {
+    const places = Array.from({ length: 20 }, (_, at) => ({
+      ...milesNorthOf(NORMAN, at),
+      label: `Town ${at}, OK`,
+      precision: 'city',
+    }));
+    await openApp(await serveStorms({ page, serve }), {
+      records: { ...searched(...places), filter: filterOf() },
+    });
+    const toast = page.getByTestId('toast');
+    async function expectNoneCovered(within = page.locator('body')) {
+      const covered = async () => {
+        const box = await toast.boundingBox();
+        return (await within.evaluate(controlsInSight)).filter((each) => overlap(each, box));
+      };
+      await expect.poll(covered).toEqual([]);
+    }
+    await searchFor(page, 'norman ok');
+    await expect(button(page, /^Pin at/)).toBeVisible();
+    await page.evaluate(keepToasts);
+    const fixed = [button(page, 'Locate'), placeCard(page), searchField(page)];
+    const boxes = () => Promise.all(fixed.map((each) => each.boundingBox()));
+    const before = await boxes();
+    await button(page, 'Locate').click();
+    await expectNoneCovered();
+    expect(await boxes()).toEqual(before);
+
+    await button(page, 'Layers').click();
+    await button(page, 'Close Layers').click({ trial: true });
+    await expectNoneCovered(sheet(page));
+    await button(page, 'Close Layers').click();
+    await searchField(page).click();
+    await expect(button(page, /^Town 19/)).toBeVisible();
+    await expectNoneCovered();
+    await button(page, 'Remove Town 19').click();
+    await expect(toast).toContainText('Undo');
+    await expectNoneCovered();
+    await button(page, 'Close search').click();
+    await openTab(page, 'Profile');
+    await button(page, /^About/).scrollIntoViewIfNeeded();
+    await expectNoneCovered();
+    await openTab(page, 'Map');
+    await historyButton(page).click();
+    await expect(button(page, /Share/)).toBeVisible();
+    await expectNoneCovered();
+    await page.setViewportSize({ width: 1000, height: 700 });
+    await expect(button(page, 'Locate')).toBeVisible();
+    await expectNoneCovered();
+  });
 });
 
 /** Once `heldFrames` is set, animation frames wait in it. */
@@ -140,9 +249,11 @@ test('a map that goes away with a redraw waiting throws nothing', async ({
 }) => {
   const server = await serveStorms({ page, serve });
   await page.addInitScript(holdFrames);
-  await openApp(server, { records: { filter: filterOf() } });
-  await expect(button(page, '5 reports in view')).toBeVisible();
-  const narrowMap = await mapOf(page).elementHandle();
+  await openApp(server, { pro: true, records: { filter: filterOf() } });
+  await pin(page, PINS.wind).tap();
+  await button(page, 'Replay radar').click();
+  await expect(page.getByRole('img', { name: 'Where the report was made' })).toBeVisible();
+  const replayMap = await mapOf(page).elementHandle();
   await page.evaluate(() => (window.heldFrames = []));
   // A new theme asks for a redraw, and a new size then draws at once.
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -151,7 +262,7 @@ test('a map that goes away with a redraw waiting throws nothing', async ({
   const width = await canvas.getAttribute('width');
   await page.setViewportSize({ width: 500, height: 700 });
   await expect(canvas).not.toHaveAttribute('width', width);
-  await page.setViewportSize({ width: 1000, height: 700 });
-  await expect.poll(() => narrowMap.evaluate(({ isConnected }) => isConnected)).toBe(false);
+  await button(page, 'Back').dispatchEvent('click');
+  await expect.poll(() => replayMap.evaluate(({ isConnected }) => isConnected)).toBe(false);
   await page.evaluate(() => window.heldFrames.forEach((draw) => draw?.(0)));
 });

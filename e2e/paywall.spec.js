@@ -87,5 +87,5 @@ test('Restore says when there is nothing to restore, and that covers no control'
     button(page, 'Dismiss message').boundingBox(),
     button(page, 'Close').boundingBox(),
   ]);
-  expect(close.y).toBeGreaterThanOrEqual(toast.y + toast.height);
+  expect(close.x).toBeGreaterThanOrEqual(toast.x + toast.width);
 });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { deviceClockOf } from '../../../core/dates.js';
 import { useLiveRadar } from '../../context/LiveRadarContext';
 import { useLayout } from '../../context/useLayout';
@@ -11,6 +12,7 @@ import { SwathLegend } from './SwathLegend';
 
 /** In a window lower than this, radar's controls leave the outlook's key one line. */
 const SHORT_WINDOW = 640;
+const SHADOW_ROOM = 8;
 
 function LiveRadarControls() {
   const loop = useLiveRadar();
@@ -26,11 +28,22 @@ export function LayersBar() {
   const { outlook, radar } = useLayers();
   const { stormDay } = useSwathDay();
   const isShort = useLayout().height < SHORT_WINDOW;
+  if (!stormDay && !outlook && !radar) return null;
   return (
-    <>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.cards}
+    >
       {stormDay && <SwathLegend stormDay={stormDay} />}
       {outlook && <OutlookLegend choice={outlook} isOneLine={isShort && radar} />}
       {radar && <LiveRadarControls />}
-    </>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, margin: -SHADOW_ROOM },
+  cards: { gap: 8, padding: SHADOW_ROOM },
+});

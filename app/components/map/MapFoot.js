@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { useIsDoing, usePlace } from '../../context/BrowsingContext';
 import { useLayout } from '../../context/useLayout';
 import { useHistoryDay } from '../../hooks/history/useHistoryDay';
 import { LayersBar } from '../layers/LayersBar';
@@ -8,11 +10,20 @@ import { HistoryDayCard } from './cards/HistoryDayCard';
 export function MapFoot() {
   const { isWide } = useLayout();
   const historyDay = useHistoryDay();
+  const [place, isSearching] = [usePlace(), useIsDoing('searching')];
+  const panel = historyDay ? <HistoryDayCard {...historyDay} /> : !isWide && <SearchDock />;
   return (
     <>
       <LayersBar />
-      {historyDay && !isWide && <HistoryDayCard {...historyDay} />}
-      {!historyDay && !isWide && <SearchDock />}
+      {panel && (
+        <View style={[styles.panel, (place || isSearching) && styles.yielding]}>{panel}</View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // Short of room a card scrolls first, for as long as it stays usable, and then the layers' keys do.
+  yielding: { flexShrink: 1000, minHeight: 130 },
+});

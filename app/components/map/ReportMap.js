@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { COVERAGE_BOX, COVERAGE_CENTRE } from '../../../core/geo.js';
 import { useIsDoing, usePlace, useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useLayout } from '../../context/useLayout';
@@ -19,14 +20,16 @@ import { MapContents } from './MapContents';
 import { MapFoot } from './MapFoot';
 import { MapSheets } from './MapSheets';
 
-/** The Map tab's map. Its `view` is held above it, to outlast a change of the window's layout. */
-export function ReportMap({ view, onViewChange }) {
+const WHOLE_COUNTRY = { ...COVERAGE_CENTRE, zoom: 3, bounds: COVERAGE_BOX };
+
+export function ReportMap() {
   const { isWide, height } = useLayout();
   const { mapStyle } = useLayers();
   const send = useSend();
   const place = usePlace();
   const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
   const { canvasRef, flyTo } = useMapCamera();
+  const [view, setView] = useState(WHOLE_COUNTRY);
   const [padding, setPadding] = useState({ top: 0, bottom: 0 });
   const [sheet, setSheet] = useState(null);
   const [hasOpenedReport, setOpenedReport] = useState(false);
@@ -86,7 +89,7 @@ export function ReportMap({ view, onViewChange }) {
         mapStyle={isMoving ? 'hybrid' : mapStyle}
         showsStreets={isMoving}
         padding={isUnderFilter ? { ...padding, bottom: height / 2 } : padding}
-        onViewChange={onViewChange}
+        onViewChange={setView}
         onPress={pressMap}
         onLongPress={isMoving ? undefined : pins.hold}
       >

@@ -13,7 +13,7 @@ import { TopBar } from './TopBar';
 const TITLE_HEIGHT = 40;
 
 /** A scrolling screen whose large title shrinks into the top bar. `onRefresh` returns a promise. */
-export function Page({ title, onBack, action, onRefresh, aside, children }) {
+export function Page({ title, onBack, action, onRefresh, children }) {
   const { colors } = useTheme();
   const { insets, tabBarTop } = useLayout();
   const isUnderTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -27,7 +27,7 @@ export function Page({ title, onBack, action, onRefresh, aside, children }) {
   }
 
   return (
-    <Panes aside={aside}>
+    <Panes>
       <TopBar onBack={onBack} action={action}>
         {isPastTitle && (
           <Appear aria-hidden>

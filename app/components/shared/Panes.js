@@ -6,14 +6,17 @@ import { useLayout } from '../../context/useLayout';
 import { Mark } from './Mark';
 import { Text } from './Text';
 
-/** The children fill a phone. In a wide window they take the side pane, with `aside` beside them. */
+/**
+ * In a wide window the children take the side pane, with `aside` beside them. A phone shows the
+ * `aside` alone if there is one, and else the children. What shows in both stays mounted.
+ */
 export function Panes({ aside, children }) {
   const { colors } = useTheme();
   const { isWide, paneWidth } = useLayout();
   return (
     <View style={[styles.panes, { backgroundColor: colors.page }]}>
-      <View style={{ width: paneWidth }}>{children}</View>
-      {isWide && <View style={styles.aside}>{aside ?? <Backdrop />}</View>}
+      {(isWide || !aside) && <View style={{ width: paneWidth }}>{children}</View>}
+      {(isWide || aside) && <View style={styles.aside}>{aside ?? <Backdrop />}</View>}
     </View>
   );
 }

@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsDoing } from '../../../context/BrowsingContext';
+import { useToastRoom } from '../../../context/ToastContext';
 import { useLayout } from '../../../context/useLayout';
 import { TOUCH_TARGET } from '../../../styles/metrics';
+import { useTopRoom } from '../../shared/Toast';
 
 const EDGE = 12;
 const GAP = 8;
@@ -37,6 +40,15 @@ function usePadding(onPadding, onClearing) {
     };
 }
 
+/** The toast stands between the pin and the foot, or hangs above the open list of a search. */
+function useMapToastRoom(clearing, isListOpen) {
+  const { height } = useLayout();
+  const { top, ...sides } = useTopRoom();
+  const underPin = Math.max(0, (clearing.height - REMARKS_CLEARING) / 2);
+  const bottom = height - clearing.y - clearing.height + Math.min(LOGO_HEIGHT, underPin);
+  useToastRoom(useIsFocused(), { ...sides, ...(isListOpen ? { top } : { bottom }) });
+}
+
 /**
  * What floats over the map, as one column in which no part can cover another. `onPadding` gets the
  * `{ top, bottom }` that it takes up. `remarks(room)` gets the `{ width, height }` that it can have
@@ -45,13 +57,14 @@ function usePadding(onPadding, onClearing) {
 export function MapChrome({ controls, remarks, mustShow, foot, onPadding }) {
   const { width, height, isWide, insets, tabBarTop } = useLayout();
   const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
-  const [clearing, setClearing] = useState({ width, height });
+  const [clearing, setClearing] = useState({ y: 0, width, height });
   const measure = usePadding(onPadding, setClearing);
   const hasRemarks = !isMoving && (mustShow || clearing.height >= REMARKS_CLEARING);
   const least = { minHeight: hasRemarks && mustShow ? REMARKS_CLEARING : LEAST_CLEARING };
   const isListOpen = isSearching && !isWide;
+  useMapToastRoom(clearing, isListOpen);
   const edges = {
-    paddingTop: insets.top + EDGE,
+    paddingTop: insets.top + (isListOpen ? TOUCH_TARGET + GAP : EDGE),
     paddingBottom: isWide ? insets.bottom + EDGE : tabBarTop + GAP,
   };
 
@@ -96,6 +109,6 @@ const styles = StyleSheet.create({
     maxWidth: WIDEST,
   },
   remarks: { ...passThrough, flexShrink: 1, gap: GAP },
-  foot: { ...passThrough, flexShrink: 1, gap: GAP },
+  foot: { ...passThrough, flexShrink: 1, justifyContent: 'flex-end', gap: GAP },
   narrow: { maxWidth: WIDEST },
 });

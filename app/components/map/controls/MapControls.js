@@ -11,6 +11,7 @@ import { changeFilter, useIncludeState, useShownFilter } from '../../../context/
 import { useUnits } from '../../../context/useSettings';
 import { useDeviceLocation } from '../../../hooks/shared/useDeviceLocation';
 import { LocateFixedIcon, SlidersHorizontalIcon, XIcon } from '../../../styles/icons';
+import { textWidth } from '../../../styles/type';
 import { LayersButton } from '../../layers/LayersButton';
 import { IconButton } from '../../shared/IconButton';
 import { Pill, PillWords } from './Pill';
@@ -22,7 +23,7 @@ export function MapControls({ onFilter }) {
   const filter = useShownFilter();
   const isOneDay = useIsDoing('day') || Boolean(filter?.singleDay);
   return (
-    <View style={[styles.row, isOneDay && styles.wrapping]}>
+    <View style={styles.row}>
       {isOneDay ? <DayChip /> : filter && <FilterPill filter={filter} onPress={onFilter} />}
       <View style={styles.buttons}>
         {isOneDay && (
@@ -40,10 +41,12 @@ function FilterPill({ filter, onPress }) {
   const title = statesLabel(filter.states);
   const detail = joined(periodLabel(filter.period), narrowingLabel(filter, useUnits()));
   return (
-    <Pill aria-label={`Filter: ${title}, ${detail}`} onPress={onPress} style={styles.filter}>
-      <SlidersHorizontalIcon size={20} color={colors.accent} style={styles.icon} />
-      <PillWords title={title} detail={detail} />
-    </Pill>
+    <View style={styles.filterRoom}>
+      <Pill aria-label={`Filter: ${title}, ${detail}`} onPress={onPress} style={styles.filter}>
+        <SlidersHorizontalIcon size={20} color={colors.accent} style={styles.icon} />
+        <PillWords title={title} detail={detail} />
+      </Pill>
+    </View>
   );
 }
 
@@ -106,10 +109,22 @@ function LocateButton() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, pointerEvents: 'box-none' },
-  // With large text the buttons take a line of their own, so that the date is never cut.
-  wrapping: { flexWrap: 'wrap' },
+  // With large text the buttons take a line of their own, so that no word is cut.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
   buttons: { flexDirection: 'row', gap: 6, marginLeft: 'auto' },
+  filterRoom: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(170),
+    pointerEvents: 'box-none',
+  },
   filter: { paddingRight: 18 },
   icon: { flexShrink: 0 },
   day: { gap: 0, maxWidth: '100%', paddingRight: 0 },

@@ -13,10 +13,10 @@ export function Pill({ style, ...props }) {
 
 export const PillWords = ({ title, detail }) => (
   <View style={styles.words}>
-    <Text kind="label" bold numberOfLines={2}>
+    <Text kind="label" bold>
       {title}
     </Text>
-    <Text kind="tiny" tone="muted" numberOfLines={1}>
+    <Text kind="tiny" tone="muted">
       {detail}
     </Text>
   </View>

@@ -15,7 +15,6 @@ import { StateChoice } from './StateChoice';
 export function FilterSheet({ filter, onClose }) {
   const units = useUnits();
   const isLive = useBrowsing(({ activity, stormView }) => activity !== 'day' && !stormView);
-  // Kept out here, since the sheet's content goes while the Paywall is on top.
   const [picking, setPicking] = useState(null);
   const scroller = useRef(null);
 
