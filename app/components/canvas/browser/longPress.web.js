@@ -25,7 +25,8 @@ export function watchLongPress(element, signal, onLongPress) {
   });
   for (const type of ['pointerup', 'pointercancel']) on(type, cancel);
   on('contextmenu', (event) => event.preventDefault());
-  // Lifting the finger is no tap.
+  // Lifting the finger is no tap, on the map or on a card that has come up under it.
+  on('touchend', (event) => hasFired && event.cancelable && event.preventDefault());
   on('click', (event) => hasFired && event.stopPropagation());
   signal.addEventListener('abort', cancel);
 }
