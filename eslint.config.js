@@ -33,6 +33,16 @@ const SERVER_RANKS = inFolder('server', [
   ['archive', 'places', 'weather'],
   ['tiles', 'upstream.js', 'database.js', 'worker.js', 'queue.js', 'errors.js', 'clock.js'],
 ]);
+const PLACES_RANKS = inFolder('server/places', [
+  ['index.js'],
+  ['search.js'],
+  ['answer.js', 'addressSearch.js', 'townSearch.js'],
+  ['standIns.js', 'namedAreas.js'],
+  ['results.js', 'largestTowns.js', 'downloads', 'streetMap'],
+  ['query', 'streets'],
+  ['gazetteer'],
+  ['names', 'zones.js'],
+]);
 
 const oneWay = (ranks) =>
   ranks.slice(1).map((rank, above) => ({ target: rank, from: ranks.slice(0, above + 1).flat() }));
@@ -44,6 +54,8 @@ const apart = (folders) =>
 const zones = [
   ...oneWay(APP_RANKS),
   ...oneWay(SERVER_RANKS),
+  ...oneWay(PLACES_RANKS),
+  ...PLACES_RANKS.flatMap(apart),
   ...['app/components', 'app/hooks']
     .map(subjectsOf)
     .flatMap((ranks) => [...oneWay(ranks), ...ranks.flatMap(apart)]),
@@ -130,6 +142,7 @@ export default [
     ignores: ['server/upstream.js', ...TESTS],
     rules: { 'no-restricted-globals': ['error', { name: 'fetch', message: 'Use upstream.js.' }] },
   },
+  { files: ['server/places/**'], rules: { 'import/no-cycle': 'error' } },
   {
     files: ['app/**/*.js'],
     plugins: { react, 'react-hooks': reactHooks },

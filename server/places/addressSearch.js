@@ -1,130 +1,90 @@
-import { EXACT } from './gazetteer/nameIndex.js';
-import { townFits } from './gazetteer/townNames.js';
-import { splitsOf } from './names/streetName.js';
-import { oneEditApart } from './names/words.js';
-import { readingsOf, whereabouts } from './query/index.js';
-import { MAX_RESULTS, addressResult, clearIf, streetResult, tellTwinsApart } from './results.js';
-import { areaResults, differs, standIns } from './standIns.js';
-import { placeOnBorder } from './streets/borders.js';
+// What the street tables make of the readings of one house, or of a text that has none.
+import { leastBy } from './gazetteer/grid.js';
+import { isClearTown } from './gazetteer/townMatch.js';
+import { CLEAR_MARGIN, NOT_FOUND, STREET_ONLY } from './query/costs.js';
+import { PLAIN } from './query/streetLines.js';
+import { MAX_RESULTS, addressResult, distinct, streetResult } from './results.js';
+import { areaResults, cornerStandIns, standIns, whereOf } from './standIns.js';
 import { findCandidates, rankStreets } from './streets/candidates.js';
-import { placeHouse, standsAlone } from './streets/placeHouse.js';
-import { isClearTown } from './townSearch.js';
+import { differs, findHouse } from './streets/findHouse.js';
 
-/** "Milton" alone may be a Milton whose streets we don't hold. */
-function isClear(ranked) {
-  const { town, reading } = ranked[0];
-  const located =
-    reading.zip ||
-    reading.states ||
-    (town === reading.towns[0]?.place && isClearTown(reading.towns));
-  return Boolean(located) && standsAlone(ranked);
+/** Whether nothing was guessed, and no rival is near. "Milton" alone may be one that we don't hold. */
+function standsAlone([first, second]) {
+  const { zip, states, towns } = first.reading.locality;
+  const isLocated = zip || states || (first.town === towns[0]?.place && isClearTown(towns));
+  return first.sure && Boolean(isLocated) && !(second?.cost - first.cost < CLEAR_MARGIN);
 }
 
-/**
- * Results for a Span with no house: a street, a corner, or a town with its ZIP.
- * @param {{ asTyped?: boolean, isStreet?: boolean }} options
- */
-export function searchStreets(tables, span, near, { asTyped, isStreet }) {
-  const { readings, typedZip } = readingsOf(tables.gazetteer, span, near);
-  const bare = typedZip ? readings.filter(({ street }) => street.length === 0) : [];
-  if (bare.length > 0 && !asTyped) {
-    const results = areaResults(whereabouts(bare, typedZip, { hasStreet: false }));
-    return clearIf(results.length === 1 && !bare[0].doubtful, results);
-  }
-  const candidates = findCandidates(tables, readings, { near, asTyped });
-  const fitting = candidates.filter(({ conflicts }) => !conflicts);
-  const ranked = rankStreets(fitting, undefined, MAX_RESULTS);
-  if (ranked.length > 0)
-    return clearIf(isClear(ranked) && !differs(ranked[0]), ranked.map(streetResult));
-  if (asTyped) return [];
-  // Words that we don't know, before a town that we do: a landmark, or a street with no table.
-  const inState = readings.filter(
-    ({ states, towns, county }) => county || (states?.length === 1 && towns[0]?.quality === EXACT),
-  );
-  const trusted = typedZip || isStreet ? readings : inState;
-  return standIns(candidates, whereabouts(trusted, typedZip, { hasStreet: true }));
-}
+/** Whether the house was found near the map or in a lesser namesake, though a town was named. */
+const isPassedOver = (named, { reading, town }) =>
+  named?.locality.isFirm
+    ? reading.locality.parts.length === 0
+    : named?.start === 0 &&
+      named.isBeside &&
+      !named.isGuess &&
+      named.locality.towns.length > 0 &&
+      town !== named.locality.towns[0].place;
 
-/**
- * A ZIP may be mistyped, when it lacks the street and the typed town has the very house. One of
- * the town's own ZIPs is doubted only once its streets are held.
- */
-function placeDespiteZip(tables, readings, typedZip, house) {
-  const inTown = readings.filter(({ towns, leftOut }) => towns[0]?.quality === EXACT && !leftOut);
-  const candidates = findCandidates(
-    tables,
-    inTown.map((reading) => ({ ...reading, zip: undefined, zipDisagrees: false, doubtful: true })),
-    { numbers: house.numbers, asTyped: true },
-  );
-  return placeHouse(candidates, house, MAX_RESULTS).filter(
-    ({ gap, zip, town }) =>
-      gap === 0 &&
-      (!townFits(town, typedZip) ||
-        oneEditApart(zip.code, typedZip.code) ||
-        tables.store.county(typedZip.county)),
-  );
-}
-
-/** "Rd" for "Dr" may be a slip, when no other street of that name in the town has the house. */
-function placeDespiteSlip(candidates, house) {
-  if (!candidates.every(differs)) return [];
-  const namesakes = candidates
-    .filter(({ conflicts, reading, town }) => conflicts && (town || reading.zip))
-    .map((each) => ({ ...each, conflicts: false, corrected: true, sure: false }));
-  const held = placeHouse(namesakes, house, MAX_RESULTS).filter(({ gap }) => gap === 0);
-  return held.length === 1 && !held[0].isUnrelated ? held : [];
-}
-
-function placingsOf(tables, { readings, typedZip }, candidates, house) {
-  const inside = placeHouse(candidates, house, MAX_RESULTS);
-  if (inside.length > 0) return inside;
-  const nearby =
-    typedZip && candidates.every(differs)
-      ? placeDespiteZip(tables, readings, typedZip, house)
-      : placeOnBorder(tables, candidates, house);
-  return nearby.length > 0 ? nearby : placeDespiteSlip(candidates, house);
-}
-
-/** The number may belong to the street's name, as in "8 Mile Rd". */
-function searchNumberedStreets(tables, span, house, near) {
-  const number = house.text.toLowerCase().split(' ');
-  const words = [...number, ...span.words];
-  const starts = splitsOf(words.slice(0, number.length + 1));
-  if (!starts.some(({ core }) => tables.store.hasCoreStarting(core))) return [];
-  const breaks = span.breaks.map((at) => at + number.length);
-  return searchStreets(tables, { ...span, words, breaks }, near, { asTyped: true });
-}
-
-/**
- * What a house or a PO box finds in a Span.
- * @returns {{ results: object[], isInTables?: boolean, isCorrected?: boolean, where?: object }}
- *   `isInTables` when its street was found; `where` when streets not held may have a better match
- */
-export function searchAddress(tables, span, house, near) {
-  const read = readingsOf(tables.gazetteer, span, near);
-  const hasStreet = house.numbers.length > 0;
-  const where = whereabouts(read.readings, read.typedZip, { hasStreet });
-  if (!hasStreet) return { results: standIns([], where, house) };
-
-  const candidates = findCandidates(tables, read.readings, {
-    numbers: house.numbers,
-    near,
-  });
-  const placings = placingsOf(tables, read, candidates, house);
+/** @returns {import('./answer.js').Finding} */
+export function findAddress(tables, readings, near) {
+  const [{ house }] = readings;
+  const candidates = findCandidates(tables, readings, { numbers: house.numbers, near });
+  const placings = findHouse(tables, readings, candidates, MAX_RESULTS);
+  const named = readings.find(({ isSurePlace }) => isSurePlace);
+  const where = house.numbers.length > 0 ? whereOf(named) : undefined;
   const [best] = placings;
   if (best) {
-    const found = tellTwinsApart(placings.map((placing) => addressResult(house, placing)));
+    const others = isPassedOver(named, best) ? standIns([], named, readings) : [];
     return {
-      results: clearIf(isClear(placings), found),
-      isInTables: true,
-      isCorrected: best.corrected,
+      results: distinct([...placings.map((placing) => addressResult(house, placing)), ...others]),
+      isSure: standsAlone(placings),
+      reading: best.reading,
+      cost: best.cost,
       // A better match may lie over the county line.
       where: best.sure && best.gap === 0 ? undefined : where,
     };
   }
+  const streets = candidates.filter(
+    ({ reading }) => reading.isSureStreet || reading.isBeside || reading.open,
+  );
+  const street = leastBy(
+    streets.filter((each) => !differs(each)),
+    ({ cost }) => cost,
+  );
+  const reading = street?.reading ?? named ?? readings[0];
+  const cost = street ? STREET_ONLY + street.cost : NOT_FOUND + reading.cost;
+  return { results: standIns(streets, named, readings), reading, cost, where };
+}
 
-  const streets = candidates.length === 0 ? searchNumberedStreets(tables, span, house, near) : [];
-  if (streets.length > 0) return { results: streets };
-  const isInTables = candidates.some((each) => !differs(each));
-  return { results: standIns(candidates, where, house), isInTables, where };
+/**
+ * @param {{ near?: object, asTyped?: boolean }} options
+ * @returns {import('./answer.js').Finding} for a street with no house
+ */
+export function findStreet(tables, readings, options) {
+  const whole = readings.filter(
+    ({ isBeside, isCut, ending }) => isBeside || !isCut || ending >= PLAIN,
+  );
+  const candidates = findCandidates(tables, whole, options).filter(({ conflicts }) => !conflicts);
+  const ranked = rankStreets(candidates, undefined, MAX_RESULTS);
+  return {
+    results: ranked.map(streetResult),
+    isSure: ranked.length > 0 && standsAlone(ranked) && !differs(ranked[0]),
+    reading: ranked[0]?.reading,
+  };
+}
+
+/** @returns {import('./answer.js').Finding} for a town or ZIP, alone or after a landmark or corner */
+export function findArea({ words, gap }, readings) {
+  const isNamed = ({ isSurePlace, locality, ending }) =>
+    isSurePlace && (locality.isFirm || locality.zip || ending >= PLAIN || words.includes('and'));
+  const reading = leastBy(readings.filter(isNamed), ({ placeCost }) => placeCost);
+  if (!reading) return { results: [] };
+  const { start, end } = reading.locality;
+  const results = areaResults(whereOf(reading));
+  const isAll = gap(0, start).words + gap(end, words.length).words === 0;
+  return {
+    results: cornerStandIns(words.slice(0, start), results),
+    isSure: isAll && results.length === 1 && !reading.isGuess,
+    isAll,
+  };
 }

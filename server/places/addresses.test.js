@@ -175,8 +175,8 @@ for (const [label, ...typings] of CLEAR) {
       [label, 'address', true],
     );
     for (const text of typings) {
-      const [first] = places.search(text);
-      assert.deepEqual({ ...first, label: first?.label.replace(/^3804/, '38-04') }, expected, text);
+      const { unit, ...first } = places.search(text)[0] ?? {};
+      assert.deepEqual({ ...first, label: first.label?.replace(/^3804/, '38-04') }, expected, text);
     }
   });
 }

@@ -54,10 +54,13 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   watchQueue('streets ahead', () => queue.depth().ahead);
 
   return {
-    /** @param {{ client?: string, retry?: boolean }} [asker] */
+    /** @param {{ client?: string, retry?: boolean, isRow?: boolean }} [asker] */
     search: withFileInErrors(database, (text, near, asker = {}) => {
       const markStreets = createMarker({ queue, countyLists }, asker);
-      const places = search({ gazetteer, store, areas, markStreets }, text, near);
+      const places = search({ gazetteer, store, areas, markStreets }, text, {
+        near,
+        isRow: asker.isRow,
+      });
       if (!offline) prefetch.forTyping(text, near, asker);
       return sample ? places.map(markSample) : places;
     }),

@@ -81,7 +81,7 @@ test('a house whose street is unsure is a stand-in all the same, with no address
   for (const text of [
     '412 Nowhere Pat Smith 405-555-0142 Norman OK 73069',
     'Jane 412 Sam Houston, Norman OK',
-    'new lead 412 Oak Lane Norman OK',
+    '68069\tKaren Lane\tNorman\tOK',
   ]) {
     const [{ standIn, address, clear }] = places.search(text);
     assert.deepEqual([standIn, address, clear], [true, undefined, undefined], text);

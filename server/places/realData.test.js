@@ -18,6 +18,8 @@ const GOALS = {
   pasted: 0.98,
   'state-last': 0.98,
   reworded: 0.9,
+  home: 0.995,
+  message: 0.97,
 };
 const MOST_FALSELY_EXACT = 0.03;
 
@@ -29,7 +31,7 @@ test('real addresses, towns and ZIPs are found', { skip: withoutSharedData }, as
   for (const name of readdirSync(sharedData('streets')))
     await places.importFile(sharedData(`streets/${name}`));
 
-  const lines = ['cases', 'messy'].flatMap((name) =>
+  const lines = ['cases', 'messy', 'homes'].flatMap((name) =>
     readFileSync(sharedData(`search/${name}.jsonl`), 'utf8')
       .trim()
       .split('\n'),

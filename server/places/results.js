@@ -29,21 +29,16 @@ export function streetResult({ street, zip, town }) {
   return place(`${street.name}, ${townAndZip(zip, point, town)}`, point, 'street', zip.state);
 }
 
+/** The tables put a few numbers on two blocks. The label of the second says where it lies. */
 export function addressResult(house, placing) {
-  const { street, zip, town } = placing;
+  const { street, zip, town, twin } = placing;
   const label = `${house.text} ${street.name}, ${townAndZip(zip, placing, town)}`;
-  return place(label, placing, 'address', zip.state);
+  const away =
+    twin && `${distanceMi(twin, placing).toFixed(1)} mi ${compassPoint(bearingDeg(twin, placing))}`;
+  return place(twin ? `${label} (another block, ${away})` : label, placing, 'address', zip.state);
 }
 
 export const pointResult = (point, { state }) => place(formatPoint(point), point, 'point', state);
-
-/** Marks the first result as the one that the Search key may choose. */
-export function clearIf(isClear, results) {
-  if (isClear && results.length > 0) results[0].clear = true;
-  return results;
-}
-
-export const unconfirmed = (results) => results.map(({ clear, ...result }) => result);
 
 const nameOf = ({ address, label }) => `${address} ${label}`;
 
@@ -51,13 +46,3 @@ export const distinct = (results) =>
   results
     .filter((result, at) => results.findIndex((other) => nameOf(other) === nameOf(result)) === at)
     .slice(0, MAX_RESULTS);
-
-/** The tables put a few numbers on two blocks. The label of the second says where it lies. */
-export function tellTwinsApart(results) {
-  return results.map((result) => {
-    const first = results.find(({ label }) => label === result.label);
-    if (first === result) return result;
-    const away = `${distanceMi(first, result).toFixed(1)} mi ${compassPoint(bearingDeg(first, result))}`;
-    return { ...result, label: `${result.label} (another block, ${away})` };
-  });
-}

@@ -1,13 +1,16 @@
 import { isInCoverageBox } from '../../core/geo.js';
-import { searchStreets } from './addressSearch.js';
-import { leastBy } from './gazetteer/grid.js';
-import { searchHouses } from './houseSearch.js';
+import { findAddress, findArea, findStreet } from './addressSearch.js';
+import { addressesAmong, answerWith } from './answer.js';
 import { isPlainSuffix } from './names/streetName.js';
 import { splitWords } from './names/words.js';
-import { readEndings } from './query/ending.js';
-import { findPoint, readText, spanOf, withLinksRead } from './query/index.js';
-import { MAX_RESULTS, clearIf, pointResult, unconfirmed } from './results.js';
-import { searchTowns, searchZips } from './townSearch.js';
+import { claimOf } from './query/claim.js';
+import { readText } from './query/index.js';
+import { withLinksRead } from './query/links.js';
+import { findPoint } from './query/point.js';
+import { houseReadings, readingsWithoutHouse } from './query/readings.js';
+import { MAX_RESULTS, pointResult } from './results.js';
+import { findTowns, findZips } from './townSearch.js';
+import { zoneAt } from './zones.js';
 
 /**
  * What a search draws on.
@@ -20,77 +23,90 @@ import { searchTowns, searchZips } from './townSearch.js';
 
 const ONLY_ZIP = /^\W*(?:(\d{1,5})|(\d{5})[ -]?\d{1,4})\W*$/;
 const NUMBERED = /\d|\bone\b/i;
-
-function townsNamed({ gazetteer }, { words }, near) {
-  const endings = readEndings(words);
-  return endings[0].zip ? [] : searchTowns(gazetteer, words, endings, near);
-}
-
-const looksLikeStreet = ({ words }) => words.some((word, at) => at > 0 && isPlainSuffix(word));
-
-const isOnlyTown = (query, towns) =>
-  towns.length > 0 && (towns[0].clear || !looksLikeStreet(query));
+const COUNTRY = /(?<=\w)\W{1,4}(u\.?s\.?a?|united states( of america)?)\W{0,4}$/i;
 
 /** A street, a corner or a landmark, or a town among other words. */
-function searchWithoutHouse(tables, { query, localities, near }) {
-  // The last, since "Monroe Ct" is a town too.
-  const firm = localities.filter((each) => each?.isFirm);
-  const locality = leastBy(firm, ({ end }) => -end) ?? localities.findLast((each) => each?.hasZip);
-  const span = locality ? spanOf(query, 0, locality.start, locality) : query;
-  const towns = townsNamed(tables, span, near);
-  const isStreet = looksLikeStreet(span) && towns.length === 0;
-  const streets = isOnlyTown(span, towns) ? [] : searchStreets(tables, span, near, { isStreet });
-  const results = [...streets, ...towns].slice(0, MAX_RESULTS);
-  return span.isGuess ? unconfirmed(results) : results;
+function findWithoutHouse(tables, text, towns) {
+  const readings = readingsWithoutHouse(text);
+  const area = findArea(text, readings);
+  if (area.isAll && area.results.length > 0 && towns.length === 0) return area;
+  const street = findStreet(tables, readings, { near: text.near });
+  const results = [...street.results, ...towns].slice(0, MAX_RESULTS);
+  return results.length > 0 ? { ...street, results } : area;
 }
 
-function searchWords(tables, text) {
-  const { query } = text;
-  if (query.words.length === 0) return [];
-  const houses = searchHouses(tables, text);
-  // What looked like a house may be a part of a name, as in "One Loudoun" or "A1A".
-  const isHouse = /^\d+$/.test(query.words[0]) && !text.localities.some((each) => each?.isFirm);
-  return houses.length > 0 || isHouse ? houses : searchWithoutHouse(tables, text);
+/** @returns {import('./answer.js').Finding[]} one for each address, or else for what there is */
+function findInText(tables, text, towns) {
+  const { words, near } = text;
+  const findings = houseReadings(text).map((readings) => findAddress(tables, readings, near));
+  const addresses = addressesAmong(text, findings);
+  const results = addresses.flatMap((each) => each.results);
+  if (results.length === 0) {
+    if (addresses.length > 0) return [];
+    // What looked like a house may be a part of a name, as in "One Loudoun".
+    return [
+      findWithoutHouse(tables, text, (towns ?? findTowns(tables.gazetteer, words, near)).results),
+    ];
+  }
+  // The number may belong to the street's name, as in "8 Mile Rd" and "Forest Rd 211".
+  const [{ reading }] = addresses;
+  if ((reading.start > 0 && reading.isSureStreet) || results.some(({ standIn }) => !standIn))
+    return addresses;
+  const whole = readingsWithoutHouse(text).filter(
+    ({ end }) => end >= (reading.start > 0 ? reading.house : reading).end,
+  );
+  const street = findStreet(tables, whole, { near, asTyped: true });
+  return street.results.length > 0 ? [street] : addresses;
 }
 
-function searchText(tables, text, near) {
-  const isNumbered = NUMBERED.test(text);
-  const zip = isNumbered && ONLY_ZIP.exec(text);
-  if (zip) return searchZips(tables.gazetteer, zip[1] ?? zip[2], near);
-  // Most keystrokes are of a town, and need nothing more.
-  const typed = isNumbered ? undefined : splitWords(text);
-  const towns = typed?.words.length > 0 ? townsNamed(tables, typed, near) : [];
-  return isOnlyTown(typed, towns)
-    ? towns
-    : searchWords(tables, readText(tables.gazetteer, text, near));
-}
-
-/** Beside an address, coordinates may be only the middle of a map, so a house that is found wins. */
-function searchPoint(tables, { point, rest }) {
-  const locality = tables.gazetteer.localityAt(point);
-  const others = /\d/.test(rest) ? searchText(tables, rest, locality ? point : undefined) : [];
-  const houses = others.filter(({ precision, standIn }) => precision === 'address' || standIn);
-  const points = locality ? [pointResult(point, locality)] : [];
-  const results = houses[0]?.standIn ? [...points, ...houses] : [...houses, ...points];
-  return clearIf(houses.length === 0, results.slice(0, MAX_RESULTS));
+/** Beside an address, coordinates may be only where a phone was, so a house that is found wins. */
+function withPoint({ gazetteer }, { point, isGuess }, findings) {
+  const locality = gazetteer.localityAt(point);
+  const houses = findings.filter(({ reading }) => reading?.house);
+  const found = { results: locality ? [pointResult(point, locality)] : [], isSure: !isGuess };
+  return houses[0]?.results[0]?.standIn ? [found, ...houses] : [...houses, found];
 }
 
 /** A result's own label finds that result, even among equals. */
 function withLabelFirst(results, text) {
   const at = results.findIndex(({ label }) => label === text);
   if (at <= 0) return results;
-  return unconfirmed([results[at], ...results.toSpliced(at, 1)]);
+  return [results[at], ...results.toSpliced(at, 1)].map(({ clear, ...result }) => result);
+}
+
+function searchText(tables, typed, center, isRow) {
+  const { gazetteer } = tables;
+  const spot = findPoint(typed);
+  const zip = !spot && ONLY_ZIP.exec(typed);
+  if (zip) return answerWith(tables, [findZips(gazetteer, zip[1] ?? zip[2], center)]);
+
+  const words = NUMBERED.test(typed) ? undefined : splitWords(typed).words;
+  const towns = words && findTowns(gazetteer, words, center);
+  if (towns?.isSure || (towns?.results.length > 0 && !words.slice(1).some(isPlainSuffix)))
+    return answerWith(tables, [towns]);
+
+  const near = spot && isInCoverageBox(spot.point) ? spot.point : center;
+  const text = readText(gazetteer, spot?.rest ?? typed, near);
+  const findings = findInText(tables, text, towns);
+  const results = answerWith(tables, spot ? withPoint(tables, spot, findings) : findings, text);
+  if (results.length === 0 || text.facts.length === 0) return results;
+  const locality = gazetteer.localityAt(results[0]);
+  const claim = claimOf(text, {
+    isRow,
+    zone: locality ? zoneAt(results[0], locality) : undefined,
+    houses: findings.map(({ reading }) => reading?.isSureStreet && reading.house?.text),
+  });
+  return results.map((result) => ({ ...result, ...claim }));
 }
 
 /**
  * @param {Tables} tables
- * @param {{ lat: number, lon: number }} [near]
+ * @param {{ near?: { lat: number, lon: number }, isRow?: boolean }} setting `isRow` for a row of a
+ *   list, whose only date is its date of loss
  * @returns {import('../../core/place.js').Place[]} the best first
  */
-export function search(tables, typed, near) {
-  const text = withLinksRead(typed);
-  const found = findPoint(text);
-  if (found) return searchPoint(tables, found);
+export function search(tables, typed, { near, isRow }) {
   const center = near && isInCoverageBox(near) ? near : undefined;
-  return withLabelFirst(searchText(tables, text, center), typed.trim());
+  const text = withLinksRead(typed).replace(COUNTRY, '');
+  return withLabelFirst(searchText(tables, text, center, isRow), typed.trim());
 }

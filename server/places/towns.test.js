@@ -48,6 +48,7 @@ const CASES = [
   ['35.2226, -97.4395', '35.2226, -97.4395', true],
   ['Lat: 35.2226, Long: -97.4395', '35.2226, -97.4395', true],
   ['geo:35.2226,-97.4395;u=35', '35.2226, -97.4395', true],
+  ['35.2226, 97.4395', '35.2226, -97.4395', false],
   ['35.22N 97.44W', '35.2200, -97.4400', true],
   ['35 13 21 N 97 26 22 W', '35.2225, -97.4394', true],
   ['N 35 13.356 W 97 26.370', '35.2226, -97.4395', true],
@@ -86,7 +87,7 @@ test('places outside the lower 48 and DC give no results', () => {
     '100 Main St, Anchorage, AK 99501',
     '1 Yonge St Toronto ON',
   ];
-  const points = ['61.2, -149.9', '43.65, -79.38', '26, -90', '35.2, 97.4'];
+  const points = ['61.2, -149.9', '43.65, -79.38', '26, -90', '35.2 N, 97.4 E', '35.7, 139.7'];
   for (const text of [...outside, ...houses, ...points, '', ' , '])
     assert.deepEqual(labels(text), [], text);
 });
@@ -118,7 +119,8 @@ test("searching for a town's or a ZIP's label finds it first, wherever the map i
       );
     }
   };
-  fc.assert(fc.property(text, oneOf(zips), findsItself), { seed: 1, numRuns: 1500 });
+  const center = oneOf(zips.map(({ lat, lon }) => ({ lat, lon })));
+  fc.assert(fc.property(text, center, findsItself), { seed: 1, numRuns: 1500 });
 });
 
 test('a locality names the town, state and county', () => {

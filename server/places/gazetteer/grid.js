@@ -11,10 +11,16 @@ export function addTo(map, key, item) {
   else map.set(key, [item]);
 }
 
+/** Node 20 has no Map.groupBy. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) addTo(groups, keyOf(item), item);
+  return groups;
+}
+
 /** @returns {(point: object, miles: number) => object[]} the places within reach, nearest first */
 export function indexByLocation(places) {
-  const cells = new Map();
-  for (const place of places) addTo(cells, cellAt(step(place.lat), step(place.lon)), place);
+  const cells = groupBy(places, ({ lat, lon }) => cellAt(step(lat), step(lon)));
 
   return (point, miles) => {
     const height = miles / MILES_PER_DEGREE;

@@ -1,40 +1,65 @@
-// How a text is read, before any street is looked up. For "Claim 77, 412 Maple St NormanOK thx":
+// How a text is read, before any street is looked up. For "Job 77, 412 Maple St #3 NormanOK thx":
 //
-//   tidy       drops what can be no address, such as phones, and parts glued words
-//   localities the runs of words that say where                  norman ok
-//   lines      the numbers that may be a house                   77, 412
-//   spans      one line's address, cut from the text             maple st norman ok
-//   readings   the ways to divide a span, read from the right    maple st | norman | ok
-//
-// The street tables then price each reading. Where they have no such street, `whereabouts` picks
-// the town or ZIP that stands in, and `sureStreet` says how much of the street may be repeated.
-import { splitWords } from '../names/words.js';
-import { houseLinesIn } from './paste/houseLines.js';
-import { withLocalities } from './paste/locality.js';
-import { withSpacePut } from './paste/missingSpace.js';
-import { withSurroundings } from './paste/surroundings.js';
-import { tidy } from './paste/tidy.js';
-
-export { withLinksRead } from './paste/links.js';
-export { findPoint } from './point.js';
-export { spanOf, spansOf } from './paste/spans.js';
-export { readingsOf } from './readings.js';
-export { whereabouts } from './whereabouts.js';
-export { sureStreet } from './sureStreet.js';
+//   cells         words, less phones and the like         job 77 | 412 maple st # 3 norman ok thx
+//   labels        fields, units and house numbers         77, 412, unit 3
+//   place spans   towns, counties, states and ZIPs        norman, ok
+//   localities    the spans that agree                    norman ok
+//   street lines  where a number's street may end         412 maple, 412 maple st
+//   readings      a line in a locality, priced by costs   412 maple st + norman ok
+import { stateCodeOf } from '../names/states.js';
+import { isStreetWord } from '../names/words.js';
+import { splitCells } from './cells.js';
+import { priceOf } from './costs.js';
+import { labelWords } from './labels.js';
+import { localitiesIn } from './localities.js';
+import { placeSpansIn } from './placeSpans.js';
 
 /**
- * A whole query, with all that can be seen in it without the street tables.
- * @typedef {object} Text
- * @property {object} gazetteer
- * @property {{ words: string[], breaks: number[] }} query
- * @property {{ lat: number, lon: number }} [near]
- * @property {import('./paste/locality.js').Locality[]} localities by the place of their first word
- * @property {import('./paste/surroundings.js').Line[]} lines in the order of the text
+ * @typedef {import('./cells.js').Cells & import('./labels.js').Labels & {
+ *   gazetteer: object, near?: object, localities: import('./localities.js').Locality[] }} Text
  */
+
+const LAST_WORDS = 4;
+
+function labelled(cells) {
+  const text = { ...cells, ...labelWords(cells) };
+  return { ...text, localities: localitiesIn(text, placeSpansIn(text)) };
+}
+
+const isFirmTown = ({ isFirm, towns, faults }) =>
+  isFirm && towns.length > 0 && !priceOf(faults).isGuess;
+
+/** Where a space may be missing: after a suffix or a direction, or before a state's code. */
+function partings(word) {
+  const cuts = Array.from(word.slice(3), (_, at) => [word.slice(0, at + 2), word.slice(at + 2)]);
+  return cuts.filter(([left, right]) =>
+    right.length === 2 ? left.length > 2 && stateCodeOf(right) : isStreetWord(left),
+  );
+}
+
+/** The text with a space put back, where that brings out a town and its state: "stnorman ok". */
+function withSpacePut(text) {
+  const { gazetteer, words } = text;
+  for (let at = Math.max(0, words.length - LAST_WORDS); at < words.length; at += 1) {
+    if (gazetteer.townIndex.first(words[at]) || /^\d+$/.test(words[at - 1])) continue;
+    const moved = (places) => new Set([...places].map((each) => (each > at ? each + 1 : each)));
+    for (const parts of partings(words[at])) {
+      const [breaks, colons, stops] = [text.breaks, text.colons, text.stops].map(moved);
+      const parted = labelled({
+        ...text,
+        words: words.toSpliced(at, 1, ...parts),
+        breaks,
+        colons,
+        stops,
+      });
+      if (parted.localities.some(isFirmTown)) return parted;
+    }
+  }
+  return text;
+}
 
 /** @returns {Text} */
 export function readText(gazetteer, typed, near) {
-  const query = splitWords(tidy(typed));
-  const text = withSpacePut(withLocalities({ gazetteer, query, near }));
-  return { ...text, lines: withSurroundings(text, houseLinesIn(text)) };
+  const text = labelled({ ...splitCells(typed), gazetteer, near });
+  return text.localities.some(isFirmTown) ? text : withSpacePut(text);
 }

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
  * @property {string | null} zips a JSON list, the likeliest first; null for all in the span
  * @property {number} first
  * @property {number} last
- * @property {import('../query/house.js').HouseNumber[]} [numbers] the house that is wanted there
+ * @property {import('../names/house.js').HouseNumber[]} [numbers] the house that is wanted there
  */
 
 const NEAR_MI = 30;

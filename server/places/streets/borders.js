@@ -9,9 +9,9 @@ const MOST_TRIED = 2;
 
 /** Whether a street of the typed ZIP or town comes right up to the placing. */
 function touches({ store, areas }, placing, { reading, town }) {
-  if (!reading.zip && !isWithinTown(town, placing.zip, placing)) return false;
-  const zips = reading.zip
-    ? [reading.zip]
+  if (!reading.locality.zip && !isWithinTown(town, placing.zip, placing)) return false;
+  const zips = reading.locality.zip
+    ? [reading.locality.zip]
     : areas
         .zipsOfTown(town)
         .filter(({ hasArea }) => hasArea)
@@ -30,7 +30,8 @@ function touches({ store, areas }, placing, { reading, town }) {
  */
 export function placeOnBorder(tables, candidates, house) {
   const located = candidates.filter(
-    ({ conflicts, reading, town }) => !conflicts && !reading.doubtful && (reading.zip || town),
+    ({ conflicts, reading, town }) =>
+      !conflicts && reading.isSurePlace && (reading.locality.zip || town),
   );
   const typed = leastBy(located, ({ cost }) => cost);
   if (!typed) return [];

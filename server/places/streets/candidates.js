@@ -22,35 +22,46 @@ import { locateNumber, middleOf } from './ranges.js';
  */
 
 const MOST_SEARCHES = 12;
+const LIKELY_TOWNS = 6;
 const MOST_CORRECTIONS = 3;
 const ELSEWHERE = 6;
 const MILES_PER_COST = 8;
 
+export const namesArea = ({ zip, towns, county }) => Boolean(zip ?? towns[0] ?? county);
+
 /** Where each reading says to look: its ZIP, else its towns or county, else by the map. */
-function searchesFor({ areas }, readings, near) {
+function searchesFor({ areas, store }, readings, near) {
+  const isHeld = ({ place }) => store.county(place.zips[0]?.county);
   return readings
-    .filter(({ street, zipDisagrees }) => street.length > 0 && !zipDisagrees)
+    .filter(({ street, locality }) => street.length > 0 && !locality.zipDisagrees)
     .flatMap((reading) => {
-      const { zip, towns, county } = reading;
+      const { zip, towns, county } = reading.locality;
       if (zip) return { reading, area: areas.ofZip(zip), match: towns[0] };
       if (towns.length > 0)
-        return towns.map((match) => ({ reading, area: areas.ofTown(match.place), match }));
+        return towns
+          .filter((match, nth) =>
+            reading.isSurePlace
+              ? nth < LIKELY_TOWNS || isHeld(match)
+              : (nth === 0 || reading.isBeside) && isHeld(match),
+          )
+          .map((match) => ({ reading, area: areas.ofTown(match.place), match }));
       if (county) return { reading, area: areas.ofCounty(county) };
       return near ? { reading, area: areas.around(near) } : [];
     })
-    .slice(0, MOST_SEARCHES);
+    .filter(({ reading }, nth) => nth < MOST_SEARCHES || !namesArea(reading.locality));
 }
 
 /** With no town, the whole state, or every county held unless words were dropped that may name one. */
 const searchesAfar = ({ areas }, readings) =>
   readings
-    .filter(({ street, zip, zipDisagrees }) => street.length > 0 && !zip && !zipDisagrees)
+    .filter(({ street, locality }) => street.length > 0 && !namesArea(locality))
     .filter(
-      ({ towns, county, states, isCut }) => towns.length === 0 && !county && (states || !isCut),
+      ({ locality, isCut }) =>
+        locality.states || !(isCut || readings.some(({ isSurePlace }) => isSurePlace)),
     )
     .map((reading) => ({
       reading,
-      area: reading.states ? areas.ofState(reading.states[0]) : areas.everywhere,
+      area: reading.locality.states ? areas.ofState(reading.locality.states[0]) : areas.everywhere,
     }));
 
 /**
@@ -65,13 +76,14 @@ function withoutStolenDirections(found) {
 function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) {
   const zip = gazetteer.zipWithCode(street.zip);
   if (!zip) return [];
+  const { locality } = reading;
   const town = match?.place;
-  if (reading.states && !town && !reading.states.includes(zip.state)) return [];
-  const located = reading.zip
-    ? reading.zip === zip
-    : match?.quality === EXACT || Boolean(reading.county);
+  if (locality.states && !town && !locality.states.includes(zip.state)) return [];
+  const located = locality.zip
+    ? locality.zip === zip
+    : match?.quality === EXACT || Boolean(locality.county);
   const away =
-    !reading.zip && !town && !reading.county && near
+    !locality.zip && !town && !locality.county && near
       ? distanceMi(near, middleOf(street.ranges))
       : 0;
   return {
@@ -81,7 +93,7 @@ function toCandidate({ gazetteer }, { reading, match }, { street, cost }, near) 
     reading,
     conflicts: cost >= CONFLICT,
     isUnrelated: cost >= UNRELATED,
-    sure: located && !reading.doubtful && cost < UNCONFIRMED,
+    sure: located && !reading.isGuess && cost < UNCONFIRMED,
     cost: reading.cost + cost + Math.min(ELSEWHERE, away / MILES_PER_COST),
   };
 }
@@ -98,6 +110,10 @@ const isInHamlet = ({ street, zip }, all) =>
   !street.after &&
   [zip.postalTown, ...zip.towns].every((town) => remoteness(town, middleOf(street.ranges)) > 1);
 
+/** Nearly any word is one slip from some street, so stray words count only as they are spelled. */
+const mayHaveSlip = ({ reading }) =>
+  reading.start === 0 || reading.isSureStreet || (reading.isBeside && reading.isSurePlace);
+
 /**
  * The streets that the readings may mean. A name is corrected, or looked for far from the map,
  * only when no street has it as typed.
@@ -111,7 +127,9 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped }
   const run = (list, find) =>
     list.flatMap((search) => {
       const found = find({ ...search.area, numbers }, search.reading);
-      const kept = search.reading.overlaps ? withoutStolenDirections(found) : found;
+      const kept = search.reading.locality.faults.splitsTown
+        ? withoutStolenDirections(found)
+        : found;
       return kept.flatMap((each) => toCandidate(tables, search, each, near));
     });
   const named = (area, { street }) => findNamed(store, area, street);
@@ -126,15 +144,19 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped }
     found.push(...run(searches, startedWithAnyNumber));
   if (found.some(({ conflicts }) => !conflicts)) return found;
 
-  const corrections = run(searches.slice(0, MOST_CORRECTIONS), corrected).map((each) => ({
-    ...each,
-    corrected: true,
-  }));
+  const corrections = run(searches.filter(mayHaveSlip).slice(0, MOST_CORRECTIONS), corrected).map(
+    (each) => ({
+      ...each,
+      corrected: true,
+    }),
+  );
   const holdsHouse = ({ street, conflicts }) =>
     !conflicts &&
     (number === undefined || locateNumber(street.ranges, number).some(({ gap }) => gap === 0));
   const afar = run(searchesAfar(tables, readings), named).filter(holdsHouse);
-  const believed = afar.filter((each) => !each.reading.leftOut || isInHamlet(each, afar));
+  const believed = afar.filter(
+    (each) => !each.reading.locality.states || each.reading.isBeside || isInHamlet(each, afar),
+  );
   return [...found, ...corrections, ...believed];
 }
 

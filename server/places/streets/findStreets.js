@@ -7,6 +7,18 @@ import { DIRECTIONS, keyOf, withPossessive } from '../names/words.js';
 import { CONFLICT, addsDirection, continuesName, nameCost } from './nameMatch.js';
 
 const STARTED = 2.5;
+const REWORDED = 1;
+
+// Where people and the tables may word one name differently.
+const REWORDINGS = [
+  [/^[a-d] (?=\S+ )/, ''],
+  [/\b(mt|mount)\b/, 'mountain'],
+  [/\b(mtn|mountain)\b/, 'mount'],
+  [/\bp ?o\b/, 'post office'],
+  [/\bpost office\b/, 'po'],
+  [/\b(business|bus|alt|alternate|old) (?=\d)/, '$1 hwy '],
+  [/^.+ (?=((county|co|cty|parish) (road|rd|highway|hwy)|cr) \w)/, ''],
+];
 
 /** The street's cost by the split that suits it best. A split may bring a `cost` of its own. */
 function costed(street, splits, extra) {
@@ -27,13 +39,20 @@ export function withSplits(store, area, splits, extra) {
   );
 }
 
-/** The name as typed. Failing that, "B Maple St" without its B, and "Krista S Way" as Krista's. */
+/** The name as typed. Failing that, another wording of it, or "Krista S Way" as Krista's. */
 export function findNamed(store, area, words) {
   const found = withSplits(store, area, splitsOf(words), 0);
   if (found.length > 0) return found;
-  const lettered = words.length > 2 && /^[a-d]$/.test(words[0]);
-  const other = lettered ? words.slice(1) : withPossessive(words);
-  return other ? withSplits(store, area, splitsOf(other), 1) : [];
+  const name = words.join(' ');
+  const others = REWORDINGS.filter(([pattern]) => pattern.test(name)).map(([pattern, put]) =>
+    name.replace(pattern, put).split(' '),
+  );
+  return withSplits(
+    store,
+    area,
+    [...others, withPossessive(words) ?? []].flatMap(splitsOf),
+    REWORDED,
+  );
 }
 
 /** What the cores may start with, if the last word is a half-typed part of one. */

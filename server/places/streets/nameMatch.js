@@ -25,6 +25,8 @@ function directionCost(typed, street) {
   if (has.length === 0) return UNCONFIRMED;
   if (asked.length === 1 && has.length === 1)
     return asked[0] === has[0] ? MOVED : otherDirection(asked[0], has[0]);
+  // "West Moore Lake Dr NE" for Moore Lake Dr W.
+  if (has.length === 1 && asked.includes(has[0]) && !/^\d/.test(street.core)) return UNCONFIRMED;
   // N 200 E and E 200 N are different streets, so with two directions each keeps its place.
   if (typed.before !== street.before && typed.after !== street.after) return UNRELATED;
   if (asked.length === has.length) return UNRELATED;

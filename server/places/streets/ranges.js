@@ -71,8 +71,9 @@ function pointAlong(bytes, { at, count }, share) {
 
 /**
  * Where a house number falls on each range that is within REACH of it.
- * @returns {{ lat: number, lon: number, gap: number, across: boolean }[]} `gap` is how far the
- *   number lies outside the range; `across` says that the range is for the other side's numbers
+ * @returns {{ lat: number, lon: number, gap: number, across: boolean, width: number }[]} `gap` is
+ *   how far the number lies outside the range, and `width` how far the range's numbers run; `across`
+ *   says that the range is for the other side's numbers
  */
 export function locateNumber(bytes, number) {
   return rangesIn(bytes).flatMap((range) => {
@@ -82,7 +83,8 @@ export function locateNumber(bytes, number) {
     if (gap > REACH) return [];
     // The first and last houses stand half a lot in from the corners.
     const share = (Math.abs(nearest - from) + 1) / (Math.abs(to - from) + 2);
-    return { ...pointAlong(bytes, range, share), gap, across: (number - from) % step !== 0 };
+    const across = (number - from) % step !== 0;
+    return { ...pointAlong(bytes, range, share), gap, across, width: Math.abs(to - from) };
   });
 }
 

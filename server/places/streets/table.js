@@ -1,8 +1,8 @@
 import { distanceMi, isInCoverageBox } from '../../../core/geo.js';
 import { leastBy } from '../gazetteer/grid.js';
+import { splitHouseNumber } from '../names/house.js';
 import { splitsOf } from '../names/streetName.js';
 import { splitWords } from '../names/words.js';
-import { splitHouseNumber } from '../query/house.js';
 import { packRange, toBytes } from './ranges.js';
 
 /**

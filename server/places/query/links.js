@@ -10,9 +10,10 @@ const ADDRESS = /^\d+[a-z]?[ -]\w+[ ,-]+[a-z]{2}/i;
 function contentsOf(link) {
   const text = unescape(link).replaceAll('+', ' ');
   const parts = text.split(/[/?&=#]/);
-  const [, lat, lon] = PIN.exec(text) ?? PAIR.exec(text) ?? [];
+  const addresses = parts.filter((part) => ADDRESS.test(part));
+  const [, lat, lon] = PIN.exec(text) ?? ((addresses.length === 0 && PAIR.exec(text)) || []);
   return [
-    ...parts.filter((part) => ADDRESS.test(part)).map((part) => part.replace(/-(?!\d{4}$)/g, ' ')),
+    ...addresses.map((part) => part.replace(/-(?!\d{4}$)/g, ' ')),
     ...parts.filter((part) => part.includes('°')),
     ...(lat ? [`${lat}, ${lon}`] : []),
   ];

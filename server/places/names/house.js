@@ -7,8 +7,8 @@
  * @property {string} text as a label shows it
  * @property {HouseNumber[]} numbers what it may mean; none for a PO box
  * @property {boolean} [isGuess] it stands for a block, or is the first of two
- * @property {import('./sureStreet.js').Setting} [setting]
- * @property {number} next the place of the word after it
+ * @property {number} start
+ * @property {number} end the place of the word after it
  */
 
 const NUMBER = /^(\d{1,4}-|[nsew]\d{1,4}[nsew]|\d{1,3}[nsew]|[a-z]{1,2})?(\d{1,7})[a-z]?$/;
@@ -17,14 +17,6 @@ const BOX =
   /^(?:(?:po|p o|post office|(?:rr|hc|rural route) \d+) ?)?(?:box|pob) (?:# )?\d+[a-z]?\b/;
 const STARTS_BOX = /^(p|pob?|pobox|post|box|rr|hc|rural)$/;
 const WIDEST_SPAN = 50;
-const REFERENCES = new Set(
-  `claim clm policy pol ref file case job lead ticket order wo invoice inv permit account acct license
-  lic code number built since`.split(/\s+/),
-);
-
-/** Whether the word before a number says that it is something else: "Claim 88123", "Policy # 5521". */
-export const isReference = (words, at) =>
-  REFERENCES.has(/^(#|no|num|is)$/.test(words[at - 1]) ? words[at - 2] : words[at - 1]);
 
 /** @returns {HouseNumber} for any text that ends in digits, as the Census ranges do */
 export function splitHouseNumber(text) {
@@ -62,20 +54,20 @@ function wideningLength(number, [first, second]) {
 /** @returns {House | null} the house or PO box that may start at this word */
 export function houseAt({ words, breaks }, at) {
   const box = STARTS_BOX.test(words[at]) && BOX.exec(words.slice(at, at + 6).join(' '));
-  if (box) return { text: boxText(box[0]), numbers: [], next: at + box[0].split(' ').length };
+  if (box)
+    return { text: boxText(box[0]), numbers: [], start: at, end: at + box[0].split(' ').length };
   const taken = GRID_HALF.test(words[at]) && GRID_HALF.test(words[at + 1]) ? 2 : 1;
   const typed = taken === 2 ? words[at] + words[at + 1] : words[at];
   const found = NUMBER.exec(typed === 'one' ? '1' : typed);
   if (!found) return null;
   const half = words[at + taken] === '1/2';
   const end = at + taken + Number(half);
-  const widening = breaks.includes(end)
-    ? 0
-    : wideningLength(Number(typed), words.slice(end, end + 2));
+  const widening = breaks.has(end) ? 0 : wideningLength(Number(typed), words.slice(end, end + 2));
   return {
     text: found[0].toUpperCase() + (half ? ' 1/2' : ''),
     numbers: meanings(found[1] ?? '', found[2]),
     isGuess: widening > 0,
-    next: end + widening,
+    start: at,
+    end: end + widening,
   };
 }

@@ -1,0 +1,51 @@
+// What the letters and signs of a text say, before it becomes words and they are lost.
+
+export const SHORT_SUFFIX =
+  '(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|pl|ct|blvd|way|ter|cir|hwy|pkwy)';
+
+const REWRITES = [
+  // What is left of a web page or of JSON.
+  [/&nbsp;|%20|\bn\/a\b/gi, ' '],
+  [/<\/?[a-z]\w*( \w+="[^"<>]*")* ?\/?>|&\w+;|&(?=\w+=)|\\[nrt]/gi, ';'],
+  // Too long for a word, or for any number of an address.
+  [/\w{40,}|\d{10,}/g, ';'],
+  // No directions.
+  [/\be-(?=mail)/gi, 'e'],
+  [/\bw\//gi, 'with '],
+  // A form that asks for the number by itself.
+  [
+    /(?:house|street)[ _]?(?:number|num|no|#)\W{1,4}(\w+)\W{1,4}street(?:[ _]?name)?\W+/gi,
+    'address: $1 ',
+  ],
+  // Numbers that are no house: an e-mail address, a phone, a time, a sum, a size.
+  [/(?<![\w.+-])[\w.+-]+@[a-z][\w.-]*/gi, ';'],
+  [/(?<!\w)((\+?1[ .-]?)?(\(\d{3}\) ?|\d{3}[ .-])\d{3}[ .-]|\d{3}-)\d{4}(?![\w-])/g, ';'],
+  [/\b\d\d?:\d\d(?!\d)|\$ ?\d+(,\d{3}\b)*(\.\d+)?|\b\d+\.(?!5\D)\d+/g, ';'],
+  // A file's number: "77-10452", "HO-55106".
+  [/\b(\d{1,4}|(?!cr|zip)[a-z]{1,4})-\d{5,}/gi, ';'],
+  // "11,500 Zea St".
+  [/(?<![\w,#-])(\d{1,2}),(\d{3}) (?=[^,]+(, |$))/g, '$1$2 '],
+  // "66.5 Ave", "73rd & 1/2 Ave", "two and a half St".
+  [/(?<=\d)(st|nd|rd|th)?(\.5|[ -](& |and )?(1\/2|(a |one[ -])half))(th)?\b/gi, ' 1/2'],
+  [/(?<=\d) ?(&|and) ?½| and (a|one)[ -]half\b/gi, ' 1/2'],
+  // A missing space: "5thAve", "412Maple", "Hwy90", "OK73069".
+  [new RegExp(String.raw`(?<=\d(?:st|nd|rd|th))(?=${SHORT_SUFFIX}\b)`, 'gi'), ' '],
+  [/(?<=\d)(?![dhnrst]{3}\b)(?=[a-z]{3})|(?<=[a-z]{3})(?=\d)|(?<=[a-z]{2})(?=\d{5}(?!\d))/gi, ' '],
+  // The same, where capitals show it: "MapleSt", "NWBlaine", "200E Main", but not "McKinley".
+  [
+    /(?<=[A-Za-z][a-z])(?<!\b(?:Ma?c|D[aeiu]|L[ae]))(?=[A-Z])|(?<=\b[NS]?([NSEW]))(?!\1)(?=[A-Z][a-z]{2})/g,
+    ' ',
+  ],
+  [/(?<=(?<!\d )\b\d{3,7})(?=[nsew] [a-z])/gi, ' '],
+  // Two houses: "412/414 Maple St".
+  [/(?<=\b\d{3,5})\/(?=\d{3,5} )/g, ' and '],
+  // A corner.
+  [/\b(corner|intersection) of\b/gi, ''],
+  [/(?<=\w) @ (?=[a-z])/gi, ' and '],
+  // These part one thing from the next, as a comma does. So does a stop that ends no short form.
+  [/[|()[\]{}<>?!*•·…~—]| [-–/]+ | -+(?=[a-z])|\.\.+|(?<=\d)\.(?=\s)/gi, ';'],
+  [new RegExp(String.raw`(?<=[a-z]{4})\. (?!(${SHORT_SUFFIX}|city|[nsew]{1,2})\b)`, 'gi'), ';'],
+];
+
+export const tidy = (text) =>
+  REWRITES.reduce((done, [pattern, put]) => done.replace(pattern, put), text);

@@ -1,0 +1,46 @@
+// The words of a message or a form, as against those of a name.
+const setOf = (list) => new Set(list.split(/\s+/));
+
+/** In hardly any street's name. */
+export const GRAMMAR = setOf(`is was are were has have had be been it its this that they them we you
+  my your our his her their she he im at on in to for from with about after before but not if when
+  who and or by off near behind the please pls thanks thank thx am pm got could would`);
+
+/** Seldom the whole of a name, though a street may be called after one. */
+const COMMON = setOf(`i a an of can will do so no also just call text see ask let need needs want
+  wants look today tomorrow tonight yesterday asap now last next soon sometime anytime sent ok lol
+  monday tuesday wednesday thursday friday saturday sunday inch inches miles feet years yrs yr days
+  weeks hours minutes squares sq sqft story tab hail storm wind roof roofs roofing gutters siding
+  shingles leak damage house home property gate llc inc insurance insured owner customer adjuster
+  claim policy loss dol date phone cell email name contact notes regards`);
+
+export const isProse = (word) => GRAMMAR.has(word) || COMMON.has(word);
+
+/** May lie between the parts of an address without parting them. */
+export const FILLER = setOf(`in city town village borough of state zip zipcode postal code is usa
+  united states na none null here over out up near by outside`);
+
+/** A number after one of these is seldom a house. */
+export const REFERENCES = setOf(`claim clm policy pol ref file case job lead ticket order wo invoice
+  inv permit account acct license lic code number built since id ext`);
+
+/** A name after one of these is a person's. */
+export const GREETINGS =
+  setOf(`thanks thx you regards sincerely best cheers hi hey hello dear its im
+  mr mrs ms miss name insured owner homeowner customer client contact adjuster agent rep attn call
+  with for`);
+
+/** A number after one of these is likely a house. */
+export const LEADS_IN = setOf(`at is its to for from on by of re not address inspect check`);
+
+export const LEADS_TO_TOWN = setOf(`in near outside`);
+
+/** People's names that are also those of states, or of towns of some size. */
+export const NAMES = setOf(`adrian alice allen anderson anna anthony aurora austin bryan carson
+  chandler charlotte chester clayton cody dallas dalton davis douglas elizabeth eugene florence
+  franklin gary georgia gilbert hamilton harrison harvey helena henderson hudson jackson jordan kent kyle
+  lawrence lincoln logan madison marion marshall martinez mason mitchell monroe moore morris murphy
+  murray norman olivia palmer parker preston ramsey rogers roy sandy savannah sharon shelby sherman
+  spencer taylor troy tyler vernon victoria virginia walker warren washington wayne wilson`);
+
+export const isNameOrWord = (word) => NAMES.has(word) || isProse(word);
