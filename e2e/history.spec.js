@@ -69,7 +69,7 @@ test('acceptance 1: the fourth address opens the Paywall, and a purchase goes on
   await start();
   for (const [index, left] of ['2 lookups', '1 lookup', '0 lookups'].entries()) {
     await openHistoryOf(page, OTHERS[index]);
-    await expect(answer(page)).toContainText(/No report within 5 miles.*Nearest report/);
+    await expect(answer(page)).toContainText(/Since 2015.*None known.*Nearest hail/);
     await expect(shown(page, `${left} left today`)).toBeVisible();
     if (index === 0) await expectAccessible(page);
     await goBack(page);
@@ -125,16 +125,16 @@ test('acceptance 3: 2.00 at 0.8 mile and 2.50 at 4 read 2.00, 2.00, 2.50', async
   await historyButton(page).click();
   await expect(historyRows(page, 'May 3, 2024')).toContainText(/2\.00\s*2\.00\s*2\.50/);
   await expect(answer(page)).toContainText(
-    /1 inch or more within 3 miles.*2\.00 in.*May 3, 2024 · 28 days ago · 0\.8 mi N/,
+    /May 3, 2024.*28 days ago.*2\.00 in0\.8 mi N.*2\.50 in, 4\.0 mi N/,
   );
-  await expect(historyRows(page, 'April 28, 2021')).toContainText(/—\s*no size\s*1\.25\s*1\.25/);
+  await expect(historyRows(page, 'April 28, 2021')).toContainText(/\?\s*no size\s*1\.25\s*1\.25/);
   await expect(historyRows(page, 'April 28, 2021')).toContainText('Some early on Apr 29');
   await expectAccessible(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expectAccessible(page);
 });
 
-test('the first screen holds the answer and two rows, and one heading sticks', async ({
+test('the first screen holds the answer and the closest storms, and one heading sticks', async ({
   page,
   start,
 }) => {
@@ -148,35 +148,34 @@ test('the first screen holds the answer and two rows, and one heading sticks', a
   await page.clock.setSystemTime(json.coverage.updatedAt);
   await start();
   await openHistoryOf(page, HOUSE);
-  await expect(answer(page)).toContainText(/1\.75 in.*Radar: about 1\.4 in at the house/);
+  await expect(answer(page)).toContainText(/1\.75 in.*about 1\.4 inat the house/);
+  const closest = page.getByRole('group', { name: 'Closest storms' });
   const inView = (locator) => expect(locator).toBeInViewport({ ratio: 1 });
-  for (const part of [answer(page), historyRows(page).first(), historyRows(page).nth(1)])
+  for (const part of [answer(page), closest, page.getByRole('radio', { name: 'Hail days' })])
     await inView(part);
 
   await button(page, /^2023: /).click();
   await expect(questionField(page)).toHaveValue('2023');
   await expect(historyRows(page)).toHaveCount(20);
-  for (const part of [answer(page), historyRows(page).nth(1)]) await inView(part);
+  await expect(button(closest, /, 2023/)).toHaveCount(3);
   await historyRows(page).last().scrollIntoViewIfNeeded();
-  await inView(shown(page, '3 mi'));
+  await inView(shown(page, 'Inches'));
 
   await page.setViewportSize({ width: 320, height: 568 });
   await questionField(page).click();
   await page.getByRole('radio', { name: 'Last 12 months' }).click();
-  await expect(answer(page)).toContainText('on 14 storm days');
+  await expect(answer(page)).toContainText('of 14 hail days');
   await inView(answer(page));
 });
 
 async function findJune13(page) {
   await ask(page, '6/11/2018');
-  await expect(answer(page)).toContainText('No report within 5 miles on June 11, 2018');
+  await expect(answer(page)).toContainText(/June 11, 2018.*No report/);
   await expect(answer(page)).not.toContainText('3.00');
   await button(page, /^Later, Jun 13, 2018/).click();
-  await expect(answer(page)).toContainText(
-    /Hail reported within 5 miles on June 13, 2018.*3\.00 in/,
-  );
+  await expect(answer(page)).toContainText(/June 13, 2018.*3\.00 in/);
   await expect(historyRows(page, 'June 12, 2018')).toContainText(
-    /3\.00\s*3\.00\s*3\.00.*Early on Jun 13/s,
+    /3\.00\s*3\.00\s*3\.00.*Jun 13 only/s,
   );
 }
 
@@ -197,19 +196,19 @@ test("June 13, 2018 leads to that row in NCEI's own file", async ({ page, serve,
   const file = sharedData('storms/StormEvents_details-ftp_v1.0_d2018_c20260323.csv.gz');
   await openApp(await serve(['--import', file]), { records: searched(SPRINGS) });
   await openHistoryOf(page, SPRINGS);
-  await expect(button(page, '2016: no data')).toBeVisible();
+  await expect(button(page, '2016: incomplete data')).toBeVisible();
   await findJune13(page);
   await expectAccessible(page);
   await ask(page, '7/10/2018');
   await expect(button(page, /^Earlier, Jun 30, 2018/)).toBeVisible();
   await expect(button(page, /^Later, Aug 6, 2018/)).toBeVisible();
   await ask(page, '6/13/2016');
-  await expect(answer(page)).toContainText('June 13, 2016 is not covered');
+  await expect(answer(page)).toContainText(/June 13, 2016HailUnknown/);
   await ask(page, 'Wed. June 13');
   await expect(page.getByText(/^The year is missing/)).toBeVisible();
 });
 
-test('the question stays from one address to the next, and each recent answers it', async ({
+test('the next address offers the question in one tap, and each recent answers its own', async ({
   page,
   start,
 }) => {
@@ -219,16 +218,15 @@ test('the question stays from one address to the next, and each recent answers i
   await expect(answer(page)).toContainText('1.25 in');
   await goBack(page);
   await openHistoryOf(page, SPRINGS);
-  await expect(answer(page)).toContainText('No report within 5 miles on April 29, 2021');
+  await expect(answer(page)).toContainText('July 1, 2019');
+  await button(page, 'Ask about Apr 29, 2021').click();
+  await expect(answer(page)).toContainText(/April 29, 2021.*No report/);
   await goBack(page);
 
   await searchField(page).click();
   await expect(recentRow(page, HOUSE)).toContainText(/1\.25 in\s*2\.0 mi N/);
   await expect(recentRow(page, SPRINGS)).toContainText('No report');
-  await expect(recentRow(page, OTHERS[0])).toContainText('No saved history');
   await expectAccessible(page);
-  await button(page, 'Clear the date').click();
-  await expect(recentRow(page, HOUSE)).toContainText(/2\.00 in\s*May 3, 2024/);
 });
 
 test('an old day needs Pro, the way back keeps the date, and Back then leaves', async ({
@@ -365,7 +363,7 @@ test('a saved history follows its recent, and opens offline with its PDF', async
   await page.reload();
   await searchField(page).click();
   await context.setOffline(true);
-  await expect(recentRow(page, HOUSE)).toContainText(/2\.00 in\s*May 3, 2024 · 0\.8 mi N/);
+  await expect(recentRow(page, HOUSE)).toContainText(/2\.00 in\s*0\.8 mi N · May 3, 2024/);
   await button(page, /^Remove 412 Maple/).dblclick();
   await expect(button(page, /^Remove /)).toHaveCount(4);
   await expect.poll(savedKeys).toHaveLength(0);

@@ -62,7 +62,7 @@ test('acceptance 8: the PDF has the date, source, method, disclaimer and all row
     '12:00 UTC to 11:59 UTC',
     DISCLAIMER,
     /May 3, 2024 \S+ 2\.00 2\.00 2\.50 .*?NCEI 501 .*?NCEI 502/,
-    /Apr 28, 2021 n\/a no size 1\.25 1\.25 .*?NCEI 301 .*?Apr 29, 1:30 AM CDT NCEI 302/,
+    /Apr 28, 2021 \? no size 1\.25 1\.25 .*?NCEI 301 .*?Apr 29, 1:30 AM CDT NCEI 302/,
   ]) {
     expect(text).toMatch(part);
   }
@@ -111,7 +111,7 @@ function measureOverflow() {
   const all = (selector) => [...document.querySelectorAll(selector)];
   return {
     tallestPage: Math.max(...all('section').map((page) => page.offsetHeight)),
-    tooWide: all('section, td, th, .figure, .rings div')
+    tooWide: all('section, td, th, .figures div, .rings div')
       .filter((part) => part.scrollWidth > part.clientWidth)
       .map((part) => part.textContent),
   };

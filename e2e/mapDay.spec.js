@@ -1,6 +1,7 @@
 import { writeMeshFolder } from '../testing/meshFiles.js';
 import { NORMAN, milesNorthOf } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, openTab, test } from './support/fixtures.js';
+import { historyRows } from './support/history.js';
 import {
   PINS,
   expectPins,
@@ -51,7 +52,7 @@ test("a history's day shows each report's size, steps to others, and has radar's
   await openApp(await serveStorms({ page, serve }, storms), { records: { filter: filterOf() } });
   await searchFor(page, `${NORMAN.lat}, ${NORMAN.lon}`);
   await button(page, /^Pin at/).tap();
-  await button(page, /^May 10/).click();
+  await historyRows(page, 'May 10, 2024').click();
 
   await expectPins(page, Object.values(DAY_PINS));
   for (const [tag, label] of Object.entries(DAY_PINS)) {
@@ -76,7 +77,9 @@ test("a history's day shows each report's size, steps to others, and has radar's
   await expect(page.getByRole('heading', { name: 'Go Pro' })).toBeVisible();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await button(page, 'Later storm day, May 15, 2024').click();
-  await expect(dayCard(page)).toContainText('No hail report within 5 milesRadar: about 1.9 in');
+  await expect(dayCard(page)).toContainText(
+    "No hail report within 5 milesRadar's estimate: about 1.9 in",
+  );
   await expect(swathTile(page, '2024-05-15')).toBeVisible();
   await expect(page.getByText('2+ in')).toBeVisible();
   await expect(button(page, 'Later storm day')).toBeDisabled();

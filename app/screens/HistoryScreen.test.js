@@ -7,6 +7,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { deviceDateOf } from '../../core/dates.js';
 import {
   HOUSE,
@@ -23,7 +24,7 @@ import { savedIndexRecord } from '../services/search/savedHistories';
 import { COVERAGE, answerWith, press, renderApp, restartApp } from '../testing/renderApp';
 
 const ROW = historyRow('2024-05-03', [
-  { sizeIn: 2, distanceMi: 0.8 },
+  { sizeIn: 2, distanceMi: 0.8, reporter: 'Trained Spotter' },
   { sizeIn: 2.5, distanceMi: 4 },
 ]);
 const WHOLE = replyWith({
@@ -33,8 +34,15 @@ const WHOLE = replyWith({
 });
 const OFFLINE = { '/health': null };
 
+// A closest storm is named for its date too, but has no rings.
 const findRow = (date = 'May 3, 2024') =>
-  screen.findByRole('button', { name: new RegExp(`^${date}`) });
+  waitFor(() => {
+    const named = screen.getAllByRole('button', { name: new RegExp(`^${date}`) });
+    within(named.at(-1)).getByLabelText(/within 3 miles$/);
+    return named.at(-1);
+  });
+const answerCard = () => within(screen.getByLabelText('Answer'));
+const ask = (text) => fireEventAsync.changeText(screen.getByLabelText('Date or period'), text);
 const usedLookups = async () => (await quotaRecord.load()).used;
 
 const start = (options) =>
@@ -74,11 +82,42 @@ test('reports, radar and wind each have their place, for one lookup', async () =
   expect(within(await findRow('May 5, 2022')).getByText('~1.9')).toBeTruthy();
   await screen.findByText('2 lookups left today');
 
-  await press('Wind and tornado 1', 'radio');
+  await press('Wind and tornado', 'radio');
   await screen.findByText('EF2 tornado, track 0.4 mi NE');
-  fireEvent.changeText(screen.getByLabelText('Date or period'), '5/5/22');
-  await screen.findByText('No report within 5 miles on May 5, 2022');
-  await screen.findByText('Radar estimate at the house');
+  await ask('2022-05-06T01:30:00Z');
+  await screen.findByText('Read as May 5, 2022');
+  for (const words of ['May 5, 2022', 'within 5 miles', 'about 1.9 in', 'at the house']) {
+    expect(answerCard().getByText(words)).toBeTruthy();
+  }
+});
+
+test("a date's answer does not wait for its summary, which then stays with the saved history", async () => {
+  const summaries = ['A supercell crossed the county.'];
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const details = () => held.then(() => ({ summaries, nearestHail: null }));
+  await saveOne({ pro: true, routes: { '/history': WHOLE, '/history/day': details } });
+  await ask('5/3/24');
+  await screen.findByText('Trained Spotter');
+  await act(async () => release());
+  await screen.findByText(summaries[0]);
+
+  await reopenWith(OFFLINE);
+  await findRow();
+  await ask('5/3/24');
+  await screen.findByText(summaries[0]);
+  await screen.findByText("Radar's swath is missing: no signal.");
+});
+
+test('a closest storm is a tap away, and its answer is free to share as text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await start();
+  await openHistory();
+  await fireEventAsync.press(
+    within(await screen.findByLabelText('Closest storms')).getByRole('button'),
+  );
+  await press('Share as text');
+  expect(share.mock.calls[0][0].message).toMatch(/^412 Maple St.*May 5, 2022.*about 1\.9 in/s);
 });
 
 test('with no lookups left, a saved history says that it opens offline, and needs Pro online', async () => {
@@ -124,7 +163,7 @@ test('a server that is loading shows progress and fills in by itself, across a l
   await start({ routes: { '/history': () => Promise.reject(refusal) } });
   await openHistory();
   await screen.findByText(/0 of 12 years/);
-  expect(screen.getByText('No data yet')).toBeTruthy();
+  expect(answerCard().getAllByText('Unknown')[1]).toBeTruthy();
   answerWith({ '/history': replyWith({ coverage: { loading, gaps } }) });
   await screen.findByText(/3 of 12 years/);
   answerWith(OFFLINE);

@@ -1,7 +1,8 @@
 // One report or one storm day in a few words, for the screen, the day's map and the PDF.
 import { deviceDateOf, monthAndDay, shortDate } from '../dates.js';
+import { RADAR_DAY_IN } from '../radarHail.js';
 import { formatSize, formatSpeed } from '../units.js';
-import { RADAR_DAY_IN, clockAtPin, leadingWindOf } from './atPin.js';
+import { clockAtPin } from './asked.js';
 import { estimateWords } from './radarWords.js';
 import { formatOffset } from './rows.js';
 
@@ -9,16 +10,14 @@ export const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 
 export const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
-/**
- * "8:30 PM CDT", with its date unless that is `knownDate`. Where the clock at the pin and the
- * state's main one are on different dates, it gives both.
- */
+/** "8:30 PM CDT" at the pin, with its date unless that is `knownDate`; then the state's clock, if another. */
 export function timeWords(report, zone, knownDate = report.stormDay) {
+  const onDate = (date, label, known) =>
+    date === known ? label : `${monthAndDay(date)}, ${label}`;
+  const { date, label } = clockAtPin(report, zone);
+  const here = onDate(date, label, knownDate);
   const { localDate, localTimeLabel } = report;
-  const stated = `${monthAndDay(localDate)}, ${localTimeLabel}`;
-  const here = clockAtPin(report, zone);
-  if (here.date !== localDate) return `${monthAndDay(here.date)}, ${here.label} here (${stated})`;
-  return localDate === knownDate ? localTimeLabel : stated;
+  return label === localTimeLabel ? here : `${here} (${onDate(localDate, localTimeLabel, date)})`;
 }
 
 /** "1.75 in, 1.2 mi NE": a size is never given without its distance. */
@@ -41,40 +40,28 @@ export function windOffsetWords(report) {
 export const windReportWords = (report, units) =>
   `${windKindWords(report, units)}, ${windOffsetWords(report)}`;
 
-/** The closest tornado and the strongest gust of a Day's `wind`, a line each. */
-export const windLines = (wind, units) =>
-  leadingWindOf(wind).map((report) => windReportWords(report, units));
-
 export const savedWords = (savedAt) => `Saved ${shortDate(deviceDateOf(savedAt))}`;
 
-/** When reports fell, if that is not simply on the storm day's own date. */
-function nightWords(reports, zone) {
-  const twoDated = reports.find((report) => clockAtPin(report, zone).date !== report.localDate);
+/** When a row's reports fell, if that is not simply on the storm day's own date. */
+function whenWords({ only, stormDay }, reports, zone) {
+  if (only) return `${monthAndDay(only)} only`;
+  const twoDated = reports.find(({ date, localDate }) => date !== localDate);
   if (twoDated) return timeWords(twoDated, zone);
-  const late = reports.filter(({ localDate, stormDay }) => localDate !== stormDay);
+  const late = reports.filter(({ date }) => date !== stormDay);
   if (late.length === 0) return null;
-  return `${late.length < reports.length ? 'Some early' : 'Early'} on ${monthAndDay(late[0].localDate)}`;
+  return `${late.length < reports.length ? 'Some early' : 'Early'} on ${monthAndDay(late[0].date)}`;
 }
 
-function radarOnlyWords({ atPin, max1 }, units) {
-  return atPin >= RADAR_DAY_IN
-    ? 'Radar only'
-    : `Radar: ${estimateWords(max1, units)} within a mile`;
-}
-
-/** The one short line under a row of the hail table, or '' when its figures say it all. */
-export function hailRowLine({ hail, radar, savedAt }, zone, units) {
+/** The one short line under a DayEvidence's row in the "hail" or "wind" `list`; '' if it needs none. */
+export function rowLine(day, list, { zone, units }) {
+  const { reports } = day[list];
+  const estimate = list === 'hail' ? day.radar.estimate : null;
+  // Its figures would not show why it is a row.
+  const isNearMiss = reports.length === 0 && estimate?.atPin < RADAR_DAY_IN;
   return joined(
-    hail ? nightWords(hail.reports, zone) : radarOnlyWords(radar, units),
-    (hail?.preliminary || radar?.preliminary) && 'Preliminary',
-    savedAt && savedWords(savedAt),
+    whenWords(day, reports, zone),
+    isNearMiss && `Radar: ${estimateWords(estimate.max1, units)} within a mile`,
+    (reports[0]?.preliminary || estimate?.preliminary) && 'Preliminary',
+    day.savedAt && savedWords(day.savedAt),
   );
 }
-
-/** The same for a row of the wind list. */
-export const windRowLine = ({ wind, savedAt }, zone) =>
-  joined(
-    nightWords(wind.reports, zone),
-    wind.reports[0].preliminary && 'Preliminary',
-    savedAt && savedWords(savedAt),
-  );

@@ -24,6 +24,7 @@ import { FIRST_STORM_DAY, stormDayOf } from '../stormDay.js';
  * @property {{ town, county, state } | null} locality
  * @property {object | null} nearestHail the nearest hail report, when no day has one
  * @property {number} fetchedAt
+ * @property {Details} [details] of the dates that have been asked about
  */
 
 const KINDS = ['hail', 'radar', 'wind'];
@@ -176,5 +177,6 @@ export function mergeHistories(saved, fresh) {
     locality: fresh.locality ?? saved.locality,
     nearestHail: days.some((day) => day.hail) ? null : nearestOf(saved, fresh),
     fetchedAt: fresh.fetchedAt,
+    ...(saved.details && { details: saved.details }),
   };
 }

@@ -134,9 +134,10 @@ export function evidenceOf(history, question, now) {
   };
 }
 
-/** @returns {DayEvidence} also for a storm day on which the history has nothing */
+/** @returns {DayEvidence} also if nothing fell. One that the question does not touch is whole. */
 export function dayEvidenceOf(history, question, stormDay, now) {
   const days = history.days.filter((day) => day.stormDay === stormDay);
-  const asked = askedOf({ ...history, days }, question);
+  const isTouched = question && isWithin([stormDaysOf(question)], stormDay);
+  const asked = askedOf({ ...history, days }, isTouched ? question : null);
   return dayOf({ ...asked, stormDay }, asked, coveredAt(asked, now));
 }

@@ -1,7 +1,7 @@
 // The words for each Finding, wherever it is shown. They give no verdict on a claim.
 import { everydayName } from '../hailSizes.js';
 import { formatSize, sizeParts } from '../units.js';
-import { hailReportWords, windKindWords, windReportWords } from './dayWords.js';
+import { hailReportWords, joined, windKindWords, windReportWords } from './dayWords.js';
 import {
   estimateFigure,
   estimateParts,
@@ -15,7 +15,7 @@ import { NEARBY, withinWords } from './words.js';
 /**
  * @typedef {object} Phrase
  * @property {string} long stands alone: "Hail reported: 1.75 in, 0.6 mi NE"
- * @property {string} short goes under or beside its `label`: "1.75 in" and "Reported 0.6 mi NE"
+ * @property {string} short goes between its `label` and any `where`: "Hail reported", "1.75 in", "0.6 mi NE"
  * @property {string} cell fits a column: "1.75"
  * @property {number | null} inches for its color
  * @property {{ word, value, unit }} [parts] of a figure that is set large, with a `note` under it
@@ -66,13 +66,11 @@ export function ringPhrase(ring, { units, where = withinWords(ring.ringMi) }) {
 export function hailPhrase(hail, { units }) {
   const { state, inches, report } = hail;
   const offset = report && formatOffset(report);
-  const label = report ? `Reported ${offset}` : `Hail ${NEARBY}`;
-  if (state !== 'found')
-    return { ...figureless(hailPhrases(offset ?? NEARBY), hail), label, offset };
+  const names = { label: report ? 'Hail reported' : 'Hail', where: offset ?? NEARBY, offset };
+  if (state !== 'found') return { ...figureless(hailPhrases(names.where), hail), ...names };
   const { value, unit } = sizeParts(inches, units);
   return {
-    label,
-    offset,
+    ...names,
     short: formatSize(inches, units),
     cell: value,
     long: `Hail reported: ${hailReportWords(report, units)}`,
@@ -86,21 +84,24 @@ export function hailPhrase(hail, { units }) {
 export function radarPhrase(radar, { place, units, where = pinWords(place) }) {
   const { state, inches, estimate, isPartial } = radar;
   const phrases = radarPhrases(where, units);
-  if (state !== 'found') return { ...figureless(phrases, radar), label: `Radar ${where}` };
+  const label = "Radar's estimate";
+  if (state !== 'found') return { ...figureless(phrases, radar), label, where };
   const isAtPin = Boolean(estimate.atPin);
   const at = isAtPin ? where : 'within a mile';
-  const short = estimateWords(inches, units);
-  const note = nearbyEstimateWords(estimate, units);
+  const short = `${estimateWords(inches, units)}${isPartial ? ' or more' : ''}`;
+  const signed = `${estimateFigure(inches, units)}${isPartial ? '+' : ''}`;
+  const nearby = nearbyEstimateWords(estimate, units);
   return {
-    label: `Radar ${at}`,
+    label,
+    where: at,
     short,
-    cell: isAtPin ? estimateFigure(inches, units) : phrases[isPartial ? 'unknown' : 'none'].cell,
-    long: `Radar's estimate: ${short} ${at}${note ? `, ${note}` : ''}`,
+    cell: isAtPin ? signed : phrases[isPartial ? 'unknown' : 'none'].cell,
+    long: `${label}: ${short} ${at}${nearby ? `, ${nearby}` : ''}`,
     inches,
     isAtPin,
-    signed: estimateFigure(inches, units),
+    signed,
     parts: estimateParts(inches, units),
-    note,
+    note: joined(isPartial && 'or more: data is missing', nearby),
   };
 }
 

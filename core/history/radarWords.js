@@ -31,39 +31,16 @@ export function estimateFigure(inches, units) {
   return SIGNS[word] + value;
 }
 
-/**
- * A row's estimate at the pin.
- * @param {boolean} isAvailable whether radar can speak for the day
- */
-export function radarCell({ radar }, isAvailable, units) {
-  if (!radar?.atPin && !isAvailable)
-    return { text: 'n/a', spoken: 'radar not available', inches: null };
-  const inches = radar?.atPin ?? null;
-  const spoken = `radar estimate ${estimateWords(inches, units)}`;
-  return { text: estimateFigure(inches, units), spoken, inches };
-}
-
 /** The center of a ZIP code or a town is nobody's house. */
 export function pinWords(place) {
   if (!isSpot(place)) return 'at this pin';
   return place.precision === 'address' ? 'at the house' : 'at this spot';
 }
 
-/** The estimate to lead with, and where it is. */
-export const leadingEstimate = ({ atPin, max1 }, place) =>
-  atPin ? { inches: atPin, where: pinWords(place) } : { inches: max1, where: 'within a mile' };
-
 /** "about 1.9 in within a mile" when that is well above the pin's own estimate, or else null. */
 export function nearbyEstimateWords({ atPin, max1 }, units) {
   const isMore = atPin && atPin <= HIGHEST_IN && max1 - atPin >= NOTABLY_MORE_IN;
   return isMore ? `${estimateWords(max1, units)} within a mile` : null;
-}
-
-/** "about 1.4 in at the house". */
-export function radarWords(radar, { place, units }) {
-  const { inches, where } = leadingEstimate(radar, place);
-  const lead = `${estimateWords(inches, units)} ${where}`;
-  return [lead, nearbyEstimateWords(radar, units)].filter(Boolean).join(', ');
 }
 
 /** "between 7 AM May 17 and 7 AM May 18": all that radar's figure says about the time. */

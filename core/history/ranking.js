@@ -1,7 +1,5 @@
 // The one order of storm days, and of addresses by their storm days.
-
-/** From this estimate within a mile, radar makes a storm day of its own. */
-export const RADAR_DAY_IN = 0.75;
+import { RADAR_DAY_IN } from '../radarHail.js';
 
 /** The hail that a roofer knocks on a door for. */
 const DAMAGING_IN = 1;

@@ -13,11 +13,3 @@ export function formatDistance(miles) {
 /** "0.8 mi NE": where a report lies from the pin. So close that it has no direction, none is given. */
 export const formatOffset = ({ distanceMi, bearingDeg }) =>
   `${formatDistance(distanceMi)} ${distanceMi < 0.05 ? 'away' : compassPoint(bearingDeg)}`;
-
-/** For each ring of a Day's `hail`: its largest size, and whether it holds any report, with a size or not. */
-export const ringsOf = (hail) =>
-  RINGS_MI.map((ringMi) => ({
-    ringMi,
-    inches: hail?.[`max${ringMi}`] ?? null,
-    hasReport: hail?.reports[0].distanceMi <= ringMi,
-  }));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  FETCHED_AT,
   HOUSE,
   TORNADO,
   historyRow,
@@ -8,6 +9,8 @@ import {
   radarRow,
   windRow,
 } from '../../testing/histories.js';
+import { dayEvidenceOf, evidenceOf } from '../history/evidence.js';
+import { rangeQuestion } from '../history/question.js';
 import { dayLines, daysBeside } from './dayCard.js';
 
 const history = historyWith({
@@ -18,17 +21,22 @@ const history = historyWith({
   coverage: { gaps: [{ from: '2022-01-01', to: '2022-12-31' }] },
 });
 const NO_REPORT = 'No hail report within 5 miles';
-const CALM_RADAR = 'Radar: under 0.5 in at the house';
+const CALM_RADAR = "Radar's estimate: under 0.5 in at the house";
+const NO_RADAR = "Radar's estimate is unknown";
 
 for (const [stormDay, lines] of Object.entries({
-  '2024-05-03': ['2 hail reports, largest 2.00 in, 4.0 mi NE', CALM_RADAR],
-  '2019-05-01': ['1 hail report: 1.00 in, 2.0 mi NE'],
-  '2021-05-01': [NO_REPORT, 'Radar: not available', '60 mph measured gust, 2.0 mi NE'],
-  '2023-06-02': [NO_REPORT, 'Radar: about 1.9 in at the house'],
+  '2024-05-03': [
+    'Hail reported: 1.00 in, 2.0 mi NE',
+    'Largest of 2 reports: 2.00 in, 4.0 mi NE',
+    CALM_RADAR,
+  ],
+  '2019-05-01': ['Hail reported: 1.00 in, 2.0 mi NE', NO_RADAR],
+  '2021-05-01': [NO_REPORT, NO_RADAR, '60 mph measured gust, 2.0 mi NE'],
+  '2023-06-02': [NO_REPORT, "Radar's estimate: about 1.9 in at the house"],
   '2022-06-01': [
-    'Hail reports are missing for this day',
-    'Radar: about 1.0 in at the house',
-    'Wind: not available',
+    'No data on hail reports within 5 miles',
+    "Radar's estimate: about 1.0 in at the house",
+    'No data on wind or tornado reports within 5 miles',
   ],
   '2024-04-01': [
     NO_REPORT,
@@ -38,14 +46,17 @@ for (const [stormDay, lines] of Object.entries({
   ],
 })) {
   test(`a day's card reads: ${lines.join('; ')}`, () => {
-    const day = history.days.find((each) => each.stormDay === stormDay);
-    assert.deepEqual(dayLines({ place: HOUSE, history, day }, 'us'), lines);
+    const day = dayEvidenceOf(history, null, stormDay, FETCHED_AT);
+    assert.deepEqual(dayLines(day, { place: HOUSE, units: 'us' }), lines);
   });
 }
 
-test('steps keep to the rows of the list that the user came from', () => {
-  const beside = (stormDay, list) => Object.values(daysBeside(history, stormDay, list));
+test('steps keep to the rows of the list that the user came from, and to its period', () => {
+  const beside = (stormDay, list, question = null) =>
+    Object.values(daysBeside(evidenceOf(history, question, FETCHED_AT), stormDay, list));
   assert.deepEqual(beside('2023-06-02', 'hail'), ['2022-06-01', '2024-05-03']);
   assert.deepEqual(beside('2024-05-03', 'hail'), ['2023-06-02', undefined]);
   assert.deepEqual(beside('2021-05-01', 'wind'), [undefined, '2024-04-01']);
+  const period = rangeQuestion('2023-01-01', '2024-12-31');
+  assert.deepEqual(beside('2023-06-02', 'hail', period), [undefined, '2024-05-03']);
 });

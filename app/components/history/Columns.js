@@ -25,8 +25,8 @@ export function Columns({ lead, radar, rings }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 4 },
-  lead: { flexGrow: 1, flexBasis: textWidth(104) },
-  cells: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(184), flexDirection: 'row', gap: 3 },
+  lead: { flexGrow: 1, flexBasis: textWidth(100) },
+  cells: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(188), flexDirection: 'row', gap: 3 },
   cell: { flex: 1, justifyContent: 'center' },
-  radar: { marginRight: 2, borderRightWidth: 1 },
+  radar: { marginRight: 2, paddingRight: 5, borderRightWidth: 1 },
 });

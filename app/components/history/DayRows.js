@@ -18,7 +18,7 @@ function useGrowingCount(first, total) {
  * need one. `onStartLayout` is for the row of `startDay`, which is among the first. `opener`
  * is from useOpenDay.
  */
-export function DayRows({ Row, days, history, startDay, onStartLayout, opener, children }) {
+export function DayRows({ Row, days, place, zone, startDay, onStartLayout, opener, children }) {
   const start = days.findIndex(({ stormDay }) => stormDay === startDay);
   const count = useGrowingCount(start < 0 ? ROWS_A_STEP : start + ROWS_A_SCREEN, days.length);
   return (
@@ -27,7 +27,8 @@ export function DayRows({ Row, days, history, startDay, onStartLayout, opener, c
         <Row
           key={day.stormDay}
           day={day}
-          history={history}
+          place={place}
+          zone={zone}
           isLocked={opener.isLocked(day.stormDay)}
           onOpen={opener.open}
           onLayout={day.stormDay === startDay ? onStartLayout : undefined}

@@ -1,19 +1,14 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { RINGS_MI } from '../../../core/geo.js';
-import { hasRadarOn } from '../../../core/history/answer.js';
-import { hailRowLine } from '../../../core/history/dayWords.js';
-import { radarCell } from '../../../core/history/radarWords.js';
-import { ringsOf } from '../../../core/history/rows.js';
-import { withinWords } from '../../../core/history/words.js';
-import { spokenSize } from '../../../core/units.js';
+import { rowLine } from '../../../core/history/dayWords.js';
+import { radarPhrase, ringPhrase } from '../../../core/history/phrases.js';
 import { useUnits } from '../../context/useSettings';
 import { SizeBadge } from '../shared/SizeBadge';
 import { Text } from '../shared/Text';
 import { Columns } from './Columns';
 import { DayDate, DayRow } from './DayRow';
-
-const NO_REPORTS = RINGS_MI.map((ringMi) => ({ ringMi, inches: null, hasReport: false }));
+import { EstimateBadge } from './EstimateBadge';
 
 const Caption = (props) => <Text kind="caption" tone="muted" centered {...props} />;
 
@@ -31,31 +26,40 @@ export function HailHeadings() {
   );
 }
 
-/** A screen reader gets the unit and the ring, which the eye takes from the heading. */
-function ringCell({ ringMi, inches, hasReport }, units) {
-  const none = hasReport ? 'a report with no size' : 'no report';
-  const spoken = `${inches === null ? none : spokenSize(inches, units)} ${withinWords(ringMi)}`;
-  return (
-    <View key={ringMi} role="img" aria-label={spoken}>
-      {inches === null ? <Caption>—</Caption> : <SizeBadge inches={inches} bare />}
-      {inches === null && hasReport && <Caption kind="tiny">no size</Caption>}
-    </View>
-  );
-}
+// A screen reader gets the unit and the ring, which the eye takes from the heading.
 
-export const HailRow = memo(function HailRow({ day, history, isLocked, ...props }) {
-  const units = useUnits();
-  const radar = radarCell(day, hasRadarOn(history, day.stormDay), units);
+const ringCell = ({ cell, long, inches }) => (
+  <View role="img" aria-label={long}>
+    {inches === null ? (
+      <Caption>{cell}</Caption>
+    ) : (
+      <SizeBadge inches={inches} bare>
+        {cell}
+      </SizeBadge>
+    )}
+  </View>
+);
+
+const radarCell = ({ cell, long, inches, isAtPin }) => (
+  <View role="img" aria-label={long}>
+    {isAtPin ? (
+      <EstimateBadge inches={inches} bare>
+        {cell}
+      </EstimateBadge>
+    ) : (
+      <Caption>{cell}</Caption>
+    )}
+  </View>
+);
+
+export const HailRow = memo(function HailRow({ day, place, zone, isLocked, ...props }) {
+  const options = { place, zone, units: useUnits() };
   return (
-    <DayRow stormDay={day.stormDay} line={hailRowLine(day, history.zone, units)} {...props}>
+    <DayRow stormDay={day.stormDay} line={rowLine(day, 'hail', options)} {...props}>
       <Columns
         lead={<DayDate stormDay={day.stormDay} isLocked={isLocked} />}
-        radar={
-          <Caption role="img" aria-label={radar.spoken} tone={radar.inches ? 'text' : 'muted'}>
-            {radar.text}
-          </Caption>
-        }
-        rings={(day.hail ? ringsOf(day.hail) : NO_REPORTS).map((ring) => ringCell(ring, units))}
+        radar={radarCell(radarPhrase(day.radar, options))}
+        rings={day.rings.map((ring) => ringCell(ringPhrase(ring, options)))}
       />
     </DayRow>
   );

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { answerOf } from '../../../core/history/answer.js';
+import { evidenceOf } from '../../../core/history/evidence.js';
 import { useQuestion, useSend } from '../../context/BrowsingContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useThisHour } from '../../context/useClock';
@@ -13,6 +13,7 @@ import { DayRows } from './DayRows';
 import { HailHeadings, HailRow } from './HailRow';
 import { HistoryNotices, SavedMark } from './HistoryNotices';
 import { HistoryOverview } from './HistoryOverview';
+import { LastQuestionOffer } from './LastQuestionOffer';
 import { ListChoice } from './ListChoice';
 import { NoHistory } from './NoHistory';
 import { PinLine } from './PinLine';
@@ -21,8 +22,8 @@ import { WindHeadings, WindRow } from './WindRow';
 import { YearChart } from './YearChart';
 
 const LISTS = {
-  hail: { Headings: HailHeadings, Row: HailRow, daysOf: (answer) => answer.hailDays },
-  wind: { Headings: WindHeadings, Row: WindRow, daysOf: (answer) => answer.windDays },
+  hail: { Headings: HailHeadings, Row: HailRow, daysOf: (evidence) => evidence.hailDays },
+  wind: { Headings: WindHeadings, Row: WindRow, daysOf: (evidence) => evidence.windDays },
 };
 const ROOM_ABOVE_START = 260;
 // A phone scrolls only as far as the content that it has already mounted.
@@ -42,7 +43,7 @@ function useStartRow(scroller) {
 }
 
 /** A history as one scrolling page, which opens on the day that the user is back from. */
-export function HistoryList({ place, visit, history, status, refresh, bottomInset }) {
+export function HistoryList({ place, visit, history, status, refresh, tabs, bottomInset }) {
   const { colors } = useTheme();
   const send = useSend();
   const question = useQuestion();
@@ -54,12 +55,12 @@ export function HistoryList({ place, visit, history, status, refresh, bottomInse
   const [isPulled, setPulled] = useState(false);
 
   const ask = (asked) => send('questionAsked', { question: asked });
-  const answer = useMemo(
-    () => history && answerOf(history, question, now),
+  const evidence = useMemo(
+    () => history && evidenceOf(history, question, now),
     [history, question, now],
   );
   // The answer is drawn alone, and the years and rows under it a moment later.
-  const listed = useDeferredValue(answer, startDay ? answer : null);
+  const listed = useDeferredValue(evidence, startDay ? evidence : null);
   const isListed = Boolean(history && listed);
   const { Headings, Row, daysOf } = LISTS[visit.list];
 
@@ -80,27 +81,32 @@ export function HistoryList({ place, visit, history, status, refresh, bottomInse
       }
     >
       <View style={styles.top}>
+        {tabs}
         <View>
           <PinLine place={place} locality={history?.locality} />
-          <QuestionField>
+          <QuestionField question={question} zone={history?.zone} onAsk={ask}>
             {history && status.isAwaited && <SavedMark history={history} />}
           </QuestionField>
+          <LastQuestionOffer />
         </View>
         <HistoryNotices history={history} status={status} retry={refresh} />
-        {answer ? (
+        {evidence ? (
           <HistoryOverview
             place={place}
-            answer={answer}
+            history={history}
+            evidence={evidence}
+            now={now}
+            opener={opener}
             refresh={!status.hasFailed && !status.loading && refresh}
             onAsk={ask}
           />
         ) : (
           <NoHistory status={status} retry={refresh} />
         )}
-        {isListed && listed.kind !== 'date' && (
+        {isListed && <ListChoice evidence={listed} list={visit.list} />}
+        {isListed && listed.kind !== 'date' && visit.list === 'hail' && (
           <YearChart history={history} question={listed.question} onAsk={ask} />
         )}
-        {isListed && <ListChoice answer={listed} list={visit.list} />}
       </View>
       <View>
         {isListed && daysOf(listed).length > 0 && (
@@ -114,7 +120,8 @@ export function HistoryList({ place, visit, history, status, refresh, bottomInse
           key={`${visit.list} ${listed.question?.label}`}
           Row={Row}
           days={daysOf(listed)}
-          history={history}
+          place={place}
+          zone={listed.zone}
           startDay={startDay}
           onStartLayout={onStartLayout}
           opener={opener}

@@ -1,34 +1,74 @@
 import { StyleSheet, View } from 'react-native';
-import { answerWords } from '../../../core/history/answerWords.js';
-import { NO_REPORT_LINE } from '../../../core/history/words.js';
+import { answerOf } from '../../../core/history/answer.js';
+import { withDetails } from '../../../core/history/dayDetails.js';
+import { linksOf } from '../../../core/history/links.js';
+import { sharedText } from '../../../core/history/sharedText.js';
+import { nameOf } from '../../../core/search/address.js';
+import { useBrowsing } from '../../context/BrowsingContext';
 import { useUnits } from '../../context/useSettings';
+import { useDayDetails } from '../../hooks/history/useDayDetails';
+import { useShareText } from '../../hooks/shared/useShareText';
+import { DetailCard } from '../shared/DetailCard';
 import { Notice } from '../shared/Notice';
-import { Text } from '../shared/Text';
-import { AnswerHero } from './AnswerHero';
-import { NearbyDates } from './NearbyDates';
-import { RingSummary } from './RingSummary';
+import { Heading } from '../shared/Text';
+import { AnswerCard } from './AnswerCard';
+import { DateLinks } from './DateLinks';
+import { Facts } from './Facts';
+import { StormPicture } from './StormPicture';
+import { StormSummary } from './StormSummary';
 
-/** An Answer, with whatever changes it and the ways to ask another. `refresh` is offered for a gap. */
-export function HistoryOverview({ place, answer, refresh, onAsk }) {
-  const words = answerWords(answer, { place, units: useUnits() });
-  const { cautions, nearby } = words;
-  const { kind, hail, cover } = answer;
-  const hasGap = cover.hail.gaps.length > 0;
+const PeriodTotals = ({ rings, wind }) => (
+  <View role="group" aria-label="Largest in this period" style={styles.overview}>
+    <Heading kind="label" tone="muted">
+      Largest in this period
+    </Heading>
+    <DetailCard
+      compact
+      details={rings.map(({ label, short, note }) => ({ label, value: short, note }))}
+    />
+    <Facts facts={wind} />
+  </View>
+);
+
+/** The answer, with whatever changes it and the ways to ask another. `refresh` is offered for a gap. */
+export function HistoryOverview({ place, history, evidence: bare, now, opener, refresh, onAsk }) {
+  const options = { place, units: useUnits() };
+  const name = useBrowsing(({ address }) => address && nameOf(address).label);
+  const share = useShareText();
+  const evidence = withDetails(bare, useDayDetails(place, history, bare, now));
+  const answer = answerOf(evidence, options);
+  const { nights, closest, around } = linksOf(history, bare, now, options);
+  const { cautions, facts, wind } = answer;
+  const hasTotals = evidence.kind === 'period' && evidence.rank !== null;
+  const canRefresh = refresh && cautions.some((caution) => caution.canRefresh);
   return (
     <View style={styles.overview}>
-      <AnswerHero {...words} />
-      {!hail.largest && cover.hail.extent !== 'none' && (
-        <Text kind="caption" tone="muted" centered>
-          {NO_REPORT_LINE}
-        </Text>
-      )}
+      <AnswerCard
+        answer={answer}
+        isCalm={evidence.hail.state === 'none' && !evidence.rank && nights.length === 0}
+        onShare={() => share(sharedText(evidence, nights, { ...options, name }))}
+      >
+        <DateLinks links={nights} onAsk={onAsk} />
+        {!evidence.isFuture && (
+          <StormPicture
+            place={place}
+            evidence={bare}
+            opener={opener}
+            facts={hasTotals ? facts : [...facts, ...wind]}
+          />
+        )}
+      </AnswerCard>
       {cautions.length > 0 && (
-        <Notice caution action={hasGap && refresh && { ...refresh, title: 'Refresh' }}>
-          {cautions.join(' ')}
+        <Notice caution action={canRefresh && { ...refresh, title: 'Refresh' }}>
+          {cautions.map(({ long }) => long).join(' ')}
         </Notice>
       )}
-      {kind !== 'latest' && hail.largest && <RingSummary answer={answer} />}
-      {nearby.length > 0 && <NearbyDates dates={nearby} onAsk={onAsk} />}
+      {evidence.summaries.length > 0 && (
+        <StormSummary key={evidence.date} summaries={evidence.summaries} />
+      )}
+      <DateLinks title="Closest storms" links={closest} onAsk={onAsk} />
+      <DateLinks title="Nearest other dates" links={around} onAsk={onAsk} />
+      {hasTotals && <PeriodTotals {...answer} />}
     </View>
   );
 }

@@ -1,46 +1,73 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radarGapWords, windGapWords } from '../../../core/history/answerCautions.js';
+import { radarGapWords, windGapWords } from '../../../core/history/cautions.js';
+import { hailPhrase, windPhrase } from '../../../core/history/phrases.js';
+import { NO_REPORT_LINE, TABLE_KEY } from '../../../core/history/words.js';
 import { useSend } from '../../context/BrowsingContext';
+import { InfoIcon } from '../../styles/icons';
 import { Chip, Chips } from '../shared/Chip';
+import { IconButton } from '../shared/IconButton';
 import { Text } from '../shared/Text';
 
-const HAIL_KEY = 'A dash means no report. Radar is an estimate at the pin.';
+const TITLES = { hail: 'Hail days', wind: 'Wind and tornado' };
+const PHRASES = { hail: hailPhrase, wind: windPhrase };
 
-// With a question, what radar lacks is a line of the answer.
-const hailKeyOf = (answer) =>
-  [answer.hailDays.length > 0 && HAIL_KEY, answer.kind === 'latest' && radarGapWords(answer)]
-    .filter(Boolean)
-    .join(' ') || null;
+const DRAWING_KEY =
+  "In the drawing, dots are hail reports, squares wind and triangles tornadoes. Pink is radar's estimate, darker for larger hail.";
 
-/** Chooses between an Answer's hail days and its wind days, and says how to read the chosen ones. */
-export function ListChoice({ answer, list }) {
+/** Chooses between an Evidence's hail days and its wind days, with their key behind an (i). */
+export function ListChoice({ evidence, list }) {
   const send = useSend();
-  const countOf = (days, { extent }) =>
-    days.length === 0 && extent === 'none' ? 'n/a' : days.length;
-  const titles = {
-    hail: `Hail ${countOf(answer.hailDays, answer.cover.hail)}`,
-    wind: `Wind and tornado ${countOf(answer.windDays, answer.cover.wind)}`,
-  };
-  const key = list === 'wind' ? windGapWords(answer) : hailKeyOf(answer);
+  const [isKeyOpen, setKeyOpen] = useState(false);
+  const caution = list === 'wind' && windGapWords(evidence);
   return (
     <View style={styles.choice}>
-      <Chips label="Storm days">
-        {Object.entries(titles).map(([name, title]) => (
-          <Chip
-            key={name}
-            title={title}
-            selected={name === list}
-            onPress={() => send('listChosen', { list: name })}
-          />
-        ))}
-      </Chips>
-      {key && (
-        <Text kind="caption" tone={list === 'wind' ? 'caution' : 'muted'}>
-          {key}
+      <View style={styles.line}>
+        <View style={styles.chips}>
+          <Chips label="Storm days">
+            {Object.entries(TITLES).map(([name, title]) => (
+              <Chip
+                key={name}
+                title={title}
+                selected={name === list}
+                onPress={() => send('listChosen', { list: name })}
+              />
+            ))}
+          </Chips>
+        </View>
+        <IconButton
+          icon={InfoIcon}
+          label="How to read this"
+          tone="muted"
+          aria-expanded={isKeyOpen}
+          onPress={() => setKeyOpen(!isKeyOpen)}
+          style={styles.key}
+        />
+      </View>
+      {isKeyOpen && (
+        <Text kind="caption" tone="muted">
+          {[TABLE_KEY, radarGapWords(evidence), DRAWING_KEY, NO_REPORT_LINE]
+            .filter(Boolean)
+            .join(' ')}
+        </Text>
+      )}
+      {evidence[`${list}Days`].length === 0 && (
+        <Text kind="caption" tone="muted">
+          {PHRASES[list](evidence[list], {}).long}.
+        </Text>
+      )}
+      {caution && (
+        <Text kind="caption" tone="caution">
+          {caution}
         </Text>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ choice: { gap: 8 } });
+const styles = StyleSheet.create({
+  choice: { gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  chips: { flex: 1 },
+  key: { marginRight: -11 },
+});

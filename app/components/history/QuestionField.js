@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { deviceDateOf } from '../../../core/dates.js';
+import { dateAtPin } from '../../../core/history/evidence.js';
 import { readQuestion, usualQuestions } from '../../../core/history/question.js';
-import { useQuestion, useSend } from '../../context/BrowsingContext';
+import { questionWords } from '../../../core/history/words.js';
 import { useTheme } from '../../context/ThemeContext';
-import { useToday } from '../../context/useClock';
+import { useClock } from '../../context/useClock';
 import { CalendarSearchIcon, XIcon } from '../../styles/icons';
 import { RADIUS, TOUCH_TARGET } from '../../styles/metrics';
 import { TYPE } from '../../styles/type';
@@ -11,31 +13,32 @@ import { Chip } from '../shared/Chip';
 import { IconButton } from '../shared/IconButton';
 import { Text } from '../shared/Text';
 
-/** Takes the question, typed or tapped, and shows it as a chip. The children stand beside it. */
-export function QuestionField({ children }) {
+/**
+ * Takes a question, typed or tapped, and shows what was read. "Today" goes by the clock of `zone`
+ * or, with none, the device's. The children stand beside it.
+ */
+export function QuestionField({ question, zone = null, onAsk, children }) {
   const { colors } = useTheme();
-  const send = useSend();
-  const question = useQuestion();
-  const today = useToday();
+  const today = useClock((now) => (zone ? dateAtPin(now, zone) : deviceDateOf(now)));
   const input = useRef(null);
   const [isFocused, setFocused] = useState(false);
   // The offers outlast the focus, since a browser takes that away before a tap on one lands.
   const [offeredFor, setOfferedFor] = useState(undefined);
   const [typed, setTyped] = useState(null);
-  const draft = typed?.question === question ? typed : null;
+  const draft = typed && typed.question?.label === question?.label ? typed : null;
   const text = draft?.text ?? question?.label ?? '';
 
   function type(words) {
-    const read = { question: null, ...readQuestion(words, today) };
+    const read = { question: null, ...readQuestion(words, today, zone) };
     setTyped({ ...read, text: words });
-    send('questionAsked', read);
+    onAsk(read.question);
   }
 
   function ask(chosen) {
     setTyped(null);
     setOfferedFor(undefined);
     input.current.blur();
-    send('questionAsked', { question: chosen });
+    onAsk(chosen);
   }
 
   function focus() {
@@ -48,6 +51,7 @@ export function QuestionField({ children }) {
     if (!draft?.fault) setTyped(null);
   }
 
+  const isResting = Boolean(question) && !isFocused;
   const ink = question ? colors.accentText : colors.text;
   const ground = {
     backgroundColor: question ? colors.tint : colors.card,
@@ -60,23 +64,31 @@ export function QuestionField({ children }) {
           <View style={styles.icon}>
             <CalendarSearchIcon size={20} color={colors.accent} />
           </View>
-          <TextInput
-            ref={input}
-            aria-label="Date or period"
-            placeholder={isFocused ? '6/13/2018, June 2018, 2018–2020' : 'Any date'}
-            placeholderTextColor={colors.muted}
-            value={text}
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="done"
-            selectTextOnFocus
-            maxFontSizeMultiplier={2}
-            onChangeText={type}
-            onFocus={focus}
-            onBlur={blur}
-            onSubmitEditing={() => setOfferedFor(undefined)}
-            style={[styles.input, { color: ink }]}
-          />
+          <View style={styles.entry}>
+            <TextInput
+              ref={input}
+              aria-label="Date or period"
+              placeholder={isFocused ? '6/13/2018, June 2018, 2018–2020' : 'Date of loss or period'}
+              placeholderTextColor={colors.muted}
+              value={text}
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="done"
+              selectTextOnFocus
+              maxFontSizeMultiplier={2}
+              onChangeText={type}
+              onFocus={focus}
+              onBlur={blur}
+              onSubmitEditing={() => setOfferedFor(undefined)}
+              style={[styles.input, { color: ink }, isResting && StyleSheet.absoluteFill]}
+            />
+            {/* A one-line input would cut a long period short, so a label that can wrap covers it. */}
+            {isResting && (
+              <View aria-hidden style={[styles.cover, { backgroundColor: colors.tint }]}>
+                <Text tone="accentText">{question.label}</Text>
+              </View>
+            )}
+          </View>
           {text !== '' && (
             <IconButton
               icon={XIcon}
@@ -88,6 +100,11 @@ export function QuestionField({ children }) {
         </View>
         {children}
       </View>
+      {draft?.question && (
+        <Text kind="caption" tone="muted" aria-live="polite">
+          Read as {questionWords(draft.question)}
+        </Text>
+      )}
       {draft?.fault && (
         // Half a date is no mistake, so it turns red only once the typing ends.
         <Text
@@ -129,13 +146,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 2,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
   },
   offers: { gap: 6 },
   icon: { position: 'absolute', width: TOUCH_TARGET, alignItems: 'center', pointerEvents: 'none' },
+  entry: { flex: 1 },
+  cover: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    marginLeft: TOUCH_TARGET,
+    pointerEvents: 'none',
+  },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingLeft: TOUCH_TARGET,
     paddingVertical: 0,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { windLines, windRowLine } from '../../../core/history/dayWords.js';
+import { rowLine } from '../../../core/history/dayWords.js';
+import { windPhrase } from '../../../core/history/phrases.js';
 import { NEARBY } from '../../../core/history/words.js';
 import { useUnits } from '../../context/useSettings';
 import { textWidth } from '../../styles/type';
@@ -13,16 +14,16 @@ export const WindHeadings = () => (
   </Text>
 );
 
-export const WindRow = memo(function WindRow({ day, history, isLocked, ...props }) {
-  const units = useUnits();
+export const WindRow = memo(function WindRow({ day, place, zone, isLocked, ...props }) {
+  const options = { place, zone, units: useUnits() };
   return (
-    <DayRow stormDay={day.stormDay} line={windRowLine(day, history.zone)} {...props}>
+    <DayRow stormDay={day.stormDay} line={rowLine(day, 'wind', options)} {...props}>
       <View style={styles.line}>
         <View style={styles.date}>
           <DayDate stormDay={day.stormDay} isLocked={isLocked} />
         </View>
         <Text kind="label" style={styles.words}>
-          {windLines(day.wind, units).join('\n')}
+          {windPhrase(day.wind, options).lines.join('\n')}
         </Text>
       </View>
     </DayRow>

@@ -1,21 +1,19 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { yearsOf } from '../../../core/history/answer.js';
+import { evidenceOf } from '../../../core/history/evidence.js';
 import { yearQuestion } from '../../../core/history/question.js';
+import { yearsOf } from '../../../core/history/years.js';
 import { countOf } from '../../../core/units.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useThisHour } from '../../context/useClock';
 import { Press } from '../shared/Press';
 import { Text } from '../shared/Text';
 
-const TALLEST_BAR = 30;
+const TALLEST_BAR = 24;
 
-const countIn = ({ reportDays, radarOnlyDays }) => reportDays + radarOnlyDays;
-
-function spoken(facts) {
-  const { year, hasGap, isMissing } = facts;
-  if (isMissing && countIn(facts) === 0) return `${year}: no data`;
-  return `${year}: ${countOf(countIn(facts), 'storm day')}${hasGap ? ', some days with no data' : ''}`;
+function spoken({ year, count, isPartial }) {
+  if (isPartial && count === 0) return `${year}: incomplete data`;
+  return `${year}: ${isPartial ? 'at least ' : ''}${countOf(count, 'hail day')}`;
 }
 
 // The figures repeat the spoken label, and thirteen columns leave them no room to grow.
@@ -25,10 +23,9 @@ const Figure = (props) => (
 
 function Column({ facts, most, isAsked, onAsk }) {
   const { colors } = useTheme();
-  const { year, hasGap } = facts;
-  const count = countIn(facts);
+  const { year, count, isPartial } = facts;
   const height = count > 0 ? Math.max(5, (count / most) * TALLEST_BAR) : 2;
-  const look = hasGap
+  const look = isPartial
     ? [styles.incomplete, { borderColor: colors.caution, height: Math.max(height, 8) }]
     : { backgroundColor: count > 0 ? colors.accent : colors.divider, height };
   return (
@@ -38,8 +35,8 @@ function Column({ facts, most, isAsked, onAsk }) {
       style={[styles.column, isAsked && { backgroundColor: colors.tint }]}
     >
       <View role="img" aria-label={spoken(facts)} style={styles.year}>
-        <Figure tone={hasGap ? 'caution' : 'text'}>
-          {hasGap ? `${count > 0 ? `${count}+` : '?'}` : count}
+        <Figure tone={isPartial ? 'caution' : 'text'}>
+          {isPartial ? `${count > 0 ? `${count}+` : '?'}` : count}
         </Figure>
         <View style={[styles.bar, look]} />
         <Figure tone={isAsked ? 'accentText' : 'muted'}>’{String(year).slice(2)}</Figure>
@@ -48,14 +45,14 @@ function Column({ facts, most, isAsked, onAsk }) {
   );
 }
 
-/** Storm days in each year. A year with a gap is hollow, so that it never looks calm. */
+/** Hail days in each year. A year with a gap is hollow, so that it never looks calm. */
 export function YearChart({ history, question, onAsk }) {
   const now = useThisHour();
-  const years = useMemo(() => yearsOf(history, now), [history, now]);
-  if (!years.some((facts) => countIn(facts) > 0 || facts.hasGap)) return null;
-  const most = Math.max(4, ...years.map(countIn));
+  const years = useMemo(() => yearsOf(evidenceOf(history, null, now)), [history, now]);
+  if (!years.some(({ count, isPartial }) => count > 0 || isPartial)) return null;
+  const most = Math.max(4, ...years.map(({ count }) => count));
   return (
-    <View role="group" aria-label="Storm days in each year" style={styles.chart}>
+    <View role="group" aria-label="Hail days in each year" style={styles.chart}>
       {years.map((facts) => (
         <Column
           key={facts.year}

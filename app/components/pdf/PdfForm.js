@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CLAIM_FIELDS, LONGEST_CLAIM_FIELD } from '../../../core/history/pdf/frontPage.js';
+import { nameOf } from '../../../core/search/address.js';
 import { useAddress } from '../../context/BrowsingContext';
-import { useSharePdf } from '../../hooks/pdf/useSharePdf';
 import { preparerRecord } from '../../services/pdf/preparer';
 import { setClaim } from '../../services/search/addresses';
 import { ShareIcon } from '../../styles/icons';
@@ -14,10 +14,9 @@ import { SheetInput } from '../shared/Sheet';
 import { Text } from '../shared/Text';
 
 /** @param {{ place, history, question }} props.content */
-export function PdfForm({ content, preparer, onShared }) {
+export function PdfForm({ content, preparer, sharing, onShared }) {
   const { question } = content;
   const address = useAddress();
-  const sharing = useSharePdf();
   const [isShort, setShort] = useState(false);
   const claim = { ...address.claim, preparer };
 
@@ -28,7 +27,10 @@ export function PdfForm({ content, preparer, onShared }) {
 
   function share() {
     Keyboard.dismiss();
-    sharing.mutate({ ...content, isShort, claim }, { onSuccess: onShared });
+    sharing.mutate(
+      { ...content, isShort, claim, name: nameOf(address).label },
+      { onSuccess: onShared },
+    );
   }
 
   const answer = question ? `The answer for ${question.label}` : 'The latest hail';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { usePlan } from '../../context/PlanContext';
 import { useRecord } from '../../context/useRecord';
+import { useSharePdf } from '../../hooks/pdf/useSharePdf';
 import { preparerRecord } from '../../services/pdf/preparer';
-import { ShareIcon } from '../../styles/icons';
-import { IconButton } from '../shared/IconButton';
+import { Button } from '../shared/Button';
 import { Sheet } from '../shared/Sheet';
 import { PdfForm } from './PdfForm';
 
@@ -14,15 +14,20 @@ export function SharePdfButton({ place, history, question }) {
   const [isOpen, setOpen] = useState(false);
   const open = () =>
     requirePro('A dated, sourced PDF of this history needs Pro.', () => setOpen(true));
-  const close = () => setOpen(false);
+  const sharing = useSharePdf();
+  function close() {
+    sharing.cancel();
+    setOpen(false);
+  }
   return (
     <>
-      <IconButton icon={ShareIcon} label="Share PDF" onPress={open} />
+      <Button title="PDF" aria-label="Share PDF" look="plain" small onPress={open} />
       {isOpen && preparer.isLoaded && (
-        <Sheet title="Share PDF" onClose={close}>
+        <Sheet title="Share PDF" onLeaving={sharing.cancel} onClose={close}>
           <PdfForm
             content={{ place, history, question }}
             preparer={preparer.value}
+            sharing={sharing}
             onShared={close}
           />
         </Sheet>

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform } from 'react-native';
 import { HOUSE, historyRow, historyWith } from '../../../testing/histories.js';
 import { storedRecords } from '../../../testing/storedRecords.js';
+import { queryClient } from '../../api/queryClient';
 import { App } from '../../App';
 import { useGoToPlace } from '../../hooks/search/useGoToPlace';
 import { forgetRecords } from '../../services/records';
@@ -64,14 +65,26 @@ test('a PDF has its margins once and a readable name, and can be made again afte
   expect([html.match(/margin: (\d+)pt/)[1], margins?.top, textZoom]).toEqual(
     Platform.OS === 'ios' ? ['0', 36, undefined] : ['36', undefined, 100],
   );
-  expect(html).toContain('swath is missing: the server could not be reached');
+  expect(html).toContain('swath is missing: no signal');
 
   answerWith({ '/radar/hail/cells': () => Promise.reject({ status: 404, data: {} }) });
   printer.hasNoData = true;
   await press('Share PDF');
   await press('Create PDF');
   await screen.findByText(/^Couldn't make or share the PDF/);
-  expect((await share()).html).toContain('swath is missing: there is no grid');
+  expect((await share()).html).toContain('swath is missing: no data');
+});
+
+test('closing the sheet cancels a PDF that is being made', async () => {
+  let answer;
+  answerWith({ '/radar/hail/cells': () => new Promise((resolve) => (answer = resolve)) });
+  await openAt(HOUSE);
+  const before = [shareSheet.shared.length, fileSystem.Paths.cache.list().length];
+  await press('Create PDF');
+  await press('Close Share PDF');
+  await act(async () => answer({ cells: [], cellDeg: 0.01 }));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect([shareSheet.shared.length, fileSystem.Paths.cache.list().length]).toEqual(before);
 });
 
 test('a claim stays with its address, and the preparer with the device', async () => {

@@ -10,7 +10,15 @@ import { PAGE_PADDING, RADIUS } from '../../styles/metrics';
 import { IconButton } from './IconButton';
 import { Heading } from './Text';
 
-export function ShownSheet({ title, half, isCovered = false, scrollRef, onClose, children }) {
+export function ShownSheet({
+  title,
+  half,
+  isCovered = false,
+  scrollRef,
+  onLeaving,
+  onClose,
+  children,
+}) {
   const { height, width, paneWidth, insets } = useLayout();
   const sheet = useRef(null);
   const hasOpened = useRef(false);
@@ -35,6 +43,7 @@ export function ShownSheet({ title, half, isCovered = false, scrollRef, onClose,
       backgroundComponent={Ground}
       handleComponent={Handle}
       onChange={() => (hasOpened.current = true)}
+      onAnimate={(from, to) => to === -1 && onLeaving?.()}
       onClose={onClose}
     >
       <BottomSheetScrollView

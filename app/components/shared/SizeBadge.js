@@ -6,13 +6,13 @@ import { SIZE_COLORS } from '../../styles/colors';
 import { Text } from './Text';
 
 /** A hail size on its color. `bare` leaves out the unit, for a table whose heading gives it. */
-export function SizeBadge({ inches, bare }) {
+export function SizeBadge({ inches, bare, children }) {
   const units = useUnits();
   const { ground, ink } = SIZE_COLORS[sizeStep(inches)];
   return (
     <View style={[styles.badge, bare && styles.bare, { backgroundColor: ground }]}>
       <Text kind="label" bold centered style={{ color: ink }}>
-        {bare ? sizeParts(inches, units).value : formatSize(inches, units)}
+        {children ?? (bare ? sizeParts(inches, units).value : formatSize(inches, units))}
       </Text>
     </View>
   );

@@ -1,17 +1,18 @@
 import { useMemo } from 'react';
-import { useBrowsing, usePlace } from '../../context/BrowsingContext';
+import { dayEvidenceOf } from '../../../core/history/evidence.js';
+import { useBrowsing, usePlace, useQuestion } from '../../context/BrowsingContext';
+import { useThisHour } from '../../context/useClock';
 import { useVisitHistory } from './useVisitHistory';
 
-/** `{ place, history, day }` while the map shows one Day of a history, and else null. */
+/** `{ place, history, day }` while the map shows one DayEvidence of a history, and else null. */
 export function useHistoryDay() {
   const place = usePlace();
+  const question = useQuestion();
+  const now = useThisHour();
   const visit = useBrowsing((state) => (state.activity === 'day' ? state.visit : null));
   const { history } = useVisitHistory(visit && place, visit);
   return useMemo(() => {
     if (!visit || !history) return null;
-    const { stormDay } = visit;
-    // A refresh can take away a day of the saved copy while it is on the map.
-    const day = history.days.find((each) => each.stormDay === stormDay) ?? { stormDay };
-    return { place, history, day };
-  }, [place, history, visit]);
+    return { place, history, day: dayEvidenceOf(history, question, visit.stormDay, now) };
+  }, [place, history, question, visit, now]);
 }

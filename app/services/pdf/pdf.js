@@ -9,7 +9,7 @@ const { width, height, margin } = PAGE_POINTS;
 /** iOS takes margins only as an option, and Android only from the page's own style. */
 export const PAGE_MARGIN_POINTS = Platform.OS === 'ios' ? 0 : margin;
 
-export async function sharePdf({ name, html }) {
+export async function sharePdf({ name, html }, signal) {
   const { uri } = await Print.printToFileAsync({
     html,
     width,
@@ -18,9 +18,10 @@ export async function sharePdf({ name, html }) {
     // Android would apply the user's text size, and the pages would overflow.
     textZoom: 100,
   });
+  if (signal.aborted) return new File(uri).delete();
   const named = new File(Paths.cache, `${name}.pdf`);
   await new File(uri).move(named, { overwrite: true });
-  await Sharing.shareAsync(named.uri, {
+  return Sharing.shareAsync(named.uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
     dialogTitle: name,
@@ -29,5 +30,5 @@ export async function sharePdf({ name, html }) {
 
 /** Sharing cannot erase its own file, since the app that takes it may read it later. */
 export function eraseSharedPdfs() {
-  for (const file of Paths.cache.list()) if (file.uri.endsWith('.pdf')) file.delete();
+  for (const file of Paths.cache.list()) if (/\.(pdf|csv)$/.test(file.uri)) file.delete();
 }

@@ -7,7 +7,7 @@ const FRAME_ID = 'printed-document';
 export const eraseSharedPdfs = () => document.getElementById(FRAME_ID)?.remove();
 
 /** Opens the print dialog, from a frame: a new window would be blocked after a purchase. */
-export async function sharePdf({ name, html }) {
+export async function sharePdf({ name, html }, signal) {
   eraseSharedPdfs();
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, srcdoc: html });
   frame.sandbox = 'allow-same-origin allow-modals';
@@ -16,6 +16,10 @@ export async function sharePdf({ name, html }) {
     frame.onload = resolve;
     document.body.append(frame);
   });
+  if (signal.aborted) {
+    frame.remove();
+    return;
+  }
   // The dialog suggests a file name from the outer page's title.
   const { title } = document;
   document.title = name;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { mergeDetails } from '../../../core/history/dayDetails.js';
 import { historyOf } from '../../../core/history/days.js';
 import { MOST_VALUE_BYTES, bytesOf } from '../../../core/storedSize.js';
 import {
@@ -41,6 +42,7 @@ export function unpackHistory({ fields, ...packed }) {
 
 const reports = v.pipe(v.array(v.array(v.unknown())), v.nonEmpty());
 const OFFSET = { distanceMi: v.number(), bearingDeg: v.number() };
+const SIGHTING = v.object({ occurredAtUtc: v.string(), stormDay: DAY, sizeIn: FIGURE, ...OFFSET });
 
 const PACKED_HISTORY = v.pipe(
   v.object({
@@ -52,6 +54,12 @@ const PACKED_HISTORY = v.pipe(
     filled: v.nullish(v.object({ ranges: RANGES, savedAt: v.number() })),
     zone: v.nullable(v.string()),
     fields: v.array(v.string()),
+    details: v.optional(
+      v.record(
+        DAY,
+        v.object({ summaries: v.array(v.string()), nearestHail: v.nullable(SIGHTING) }),
+      ),
+    ),
     days: v.array(
       v.object({
         stormDay: DAY,
@@ -111,7 +119,8 @@ export async function eraseHistories(isGone) {
 }
 
 export async function storeHistory(key, history) {
-  const packed = pack(history);
+  const stored = await historyRecord({ key, sample: history.coverage.sample }).load();
+  const packed = pack({ ...history, details: mergeDetails(stored?.details, history.details) });
   if (bytesOf(packed) > MOST_VALUE_BYTES) return;
   const entry = { key, sample: history.coverage.sample, characters: JSON.stringify(packed).length };
 

@@ -1,169 +1,128 @@
 // The question, its answer, the drawing, and the reports behind them.
-import { formatDate, shortDate } from '../../dates.js';
-import { countOf } from '../../units.js';
-import { dateOf } from '../answerLines.js';
-import { answerWords, questionWords } from '../answerWords.js';
-import { hailWithin, leadingWindOf, windWithin } from '../atPin.js';
-import { capitalized } from '../dayWords.js';
-import { RADAR_MEANING, radarWords } from '../radarWords.js';
-import { withinWords } from '../words.js';
-import { DRAWING_WIDTH, drawing } from './drawing.js';
-import { PAGE_PIXELS, TYPE, fact, heading, sideBySide, text } from './layout.js';
+import { commentText } from '../../map/reportPins.js';
+import { answerOf } from '../answer.js';
+import { capitalized, joined } from '../dayWords.js';
+import { linkWords } from '../links.js';
+import { questionWords } from '../words.js';
+import { DRAWING_WIDTH, drawingBlocks } from './drawing.js';
+import { PAGE_PIXELS, fact, sideBySide, text, titled } from './layout.js';
 import { markup } from './markup.js';
-import { detailRows, hailRows, windRows } from './reportTables.js';
-import { FIGURE_HEIGHT, RINGS_HEIGHT } from './styles.js';
-import { drawnDaysOf, swathCaption } from './swaths.js';
+import { detailRows, hailRows, recordWords, windRows } from './reportTables.js';
+import { FIGURES_HEIGHT, RINGS_HEIGHT } from './styles.js';
 
 const GUTTER = 22;
 const WORDS = { width: PAGE_PIXELS.width - DRAWING_WIDTH - GUTTER };
-const NEARBY_NAME_WIDTH = 125;
+const FACT = { ...WORDS, kind: 'body', nameWidth: 135 };
+// A summary can run to pages, and a block cannot.
+const SUMMARY_PART = /\S.{0,1199}(?=\s|$)|\S{1200}/g;
 
 const SUBJECTS = { date: 'Date asked about', period: 'Period asked about' };
+const RING_TITLES = {
+  latest: 'Largest reports since 2015',
+  date: 'Largest reports that day',
+  period: 'Largest reports in this period',
+};
 
-const figureBlock = ({ word, value, unit, name, isEstimate }) => ({
-  height: FIGURE_HEIGHT,
-  content: markup`<div class="figure ${isEstimate && 'estimate'}">${word && markup`<small>${word} </small>`}<b>${value}</b><small> ${unit}</small><span class="muted"> ${name}</span></div>`,
-});
-
-function ringsBlock({ kind, hail, cover }) {
-  const cell = ({ ringMi, inches, dayCount }) => {
-    const none = cover.hail.extent === 'full' ? 'no report' : 'incomplete data';
-    const found =
-      kind === 'date' ? 'largest report' : `any size: ${countOf(dayCount, 'storm day')}`;
-    const size = inches ? `${inches.toFixed(2)} in` : dayCount > 0 ? 'no size' : '—';
-    const name = `${kind === 'date' ? '' : 'largest '}${withinWords(ringMi)}`;
-    return markup`<div><span class="muted">${capitalized(name)}</span><b>${size}</b><span class="muted">${dayCount > 0 ? found : none}</span></div>`;
-  };
-  return {
-    height: RINGS_HEIGHT,
-    content: markup`<div class="rings">${hail.rings.map(cell)}</div>`,
-  };
+function figure({ label, short, parts, where, note }, tone) {
+  const shown = parts
+    ? markup`${parts.word} <b>${parts.value}</b> ${parts.unit}`
+    : capitalized(short);
+  return markup`<div><span class="muted">${label}</span><p class="${parts && tone}">${shown}</p><span class="muted">${joined(where, note)}</span></div>`;
 }
 
-function wordsBlocks(answer, { headline, isUncertain, figure, detail, lines, cautions }) {
-  const { kind, question, hail, cover } = answer;
-  const asked = question ? `${SUBJECTS[kind]}: ${questionWords(question)}` : 'Any date since 2015';
-  const lineBlocks = lines.map((line) => text('body', line.text, WORDS));
-  const rings = (hail.largest || cover.hail.extent !== 'none') && [ringsBlock(answer)];
-  const allDates = text('kicker', 'All dates since 2015', { ...WORDS, tone: 'muted' });
-  return [
-    text('kicker', asked, { ...WORDS, tone: 'accent' }),
-    text('headline', headline, { ...WORDS, tone: isUncertain && 'caution' }),
-    figure && figureBlock(figure),
-    detail && text('strong', detail, WORDS),
-    question ? [rings, lineBlocks] : [lineBlocks, rings && [allDates, rings]],
-    cautions.map((caution) => text('strong', caution, { ...WORDS, tone: 'caution' })),
-  ]
-    .flat(3)
-    .filter(Boolean);
-}
-
-const reportsOf = ({ hail, wind }) => [...(hail?.reports ?? []), ...(wind?.reports ?? [])];
-
-function besideDrawing(blocks, { stormDay, reports, paleReports = [], subject }, context) {
-  const swath = context.swaths[stormDay];
-  const caption = [
-    `${subject} The cross is the pin.`,
-    paleReports.length > 0 && 'Pale dots are from other days.',
-    stormDay && swathCaption(stormDay, swath, context.history.zone),
-  ];
-  const picture = [
-    { height: TYPE.kicker.above + TYPE.kicker.below, content: markup`<p class="kicker"></p>` },
-    drawing({ reports, paleReports, swath: swath?.cells && swath }, context),
-    text('small', caption.filter(Boolean).join(' '), { width: DRAWING_WIDTH, tone: 'muted' }),
-  ];
-  const columns = [
-    { ...WORDS, blocks },
-    { width: DRAWING_WIDTH, blocks: picture },
-  ];
-  return sideBySide(columns, 'pictured');
-}
-
-const dayDrawn = (day) => ({
-  stormDay: day.stormDay,
-  reports: reportsOf(day),
-  subject: `Storm day ${shortDate(day.stormDay)}.`,
-});
-
-function leadingDrawn(answer, { days }) {
-  const { leading } = drawnDaysOf(answer);
-  if (answer.kind === 'date' || !leading) {
-    const subject = answer.question
-      ? `Reports of ${answer.question.label}.`
-      : 'Reports of all dates.';
-    return { stormDay: leading, reports: answer.kind === 'date' ? reportsOf(answer) : [], subject };
-  }
-  const paleReports = answer.hail.reports.filter(({ stormDay }) => stormDay !== leading);
-  return { ...dayDrawn(days.find(({ stormDay }) => stormDay === leading)), paleReports };
-}
-
-function nearbyBlocks({ nearby }) {
-  const style = { ...WORDS, kind: 'body', nameWidth: NEARBY_NAME_WIDTH };
-  const facts = nearby.map((each) =>
-    fact(each.title, each.text, { ...style, tone: each.isEmpty && 'muted' }),
-  );
-  return facts.length > 0 ? [heading('Nearest other dates'), ...facts] : [];
-}
+const ring = ({ label, short, note }) =>
+  markup`<div><span class="muted">${capitalized(label)}</span><b>${short}</b><span class="muted">${note}</span></div>`;
 
 /** What must be on page one. */
-export function answerBlock(answer, context) {
-  const words = answerWords(answer, { place: context.place, units: 'us' });
-  const blocks = [...wordsBlocks(answer, words), ...nearbyBlocks(words)];
-  return besideDrawing(blocks, leadingDrawn(answer, context.history), context);
+export function answerBlock(evidence, { nights }, context) {
+  const { kind, question, hail } = evidence;
+  const answer = answerOf(evidence, context);
+  const factOf = ({ label, text: words }) => fact(label, words, FACT);
+  const caution = (words) => text('strong', words, { ...WORDS, tone: 'caution' });
+  const asked = question ? `${SUBJECTS[kind]}: ${questionWords(question)}` : 'Any date since 2015';
+  const blocks = [
+    text('kicker', asked, { ...WORDS, tone: 'accent' }),
+    text('headline', joined(answer.title, answer.aside), WORDS),
+    {
+      height: FIGURES_HEIGHT,
+      content: markup`<div class="figures">${figure(answer.hail)}${figure(answer.radar, 'estimate')}</div>`,
+    },
+    ...nights.map((night) => caution(`${night.title}. ${linkWords(night)}`)),
+    ...answer.cautions.map(({ long }) => caution(long)),
+    ...(hail.report ? [fact('Source and record', recordWords(hail.report), FACT)] : []),
+    ...answer.facts.map(factOf),
+    text('kicker', RING_TITLES[kind], { ...WORDS, tone: 'muted' }),
+    { height: RINGS_HEIGHT, content: markup`<div class="rings">${answer.rings.map(ring)}</div>` },
+    ...answer.wind.map(factOf),
+  ];
+  const picture = { width: DRAWING_WIDTH, blocks: drawingBlocks(evidence, context) };
+  return sideBySide([{ ...WORDS, blocks }, picture], 'pictured');
 }
 
 /** Those that the answer names come first, since page one may not hold them all. */
-function reportsOn(title, date, context) {
-  const range = { from: date, to: date };
-  const [hail, wind] = [hailWithin, windWithin].map((find) => find(context.history, range));
-  const named = [hail.largest, hail.closest, ...leadingWindOf(wind)].filter(Boolean);
-  const reports = [...new Set([...named, ...reportsOf({ hail, wind })])];
-  return detailRows(`${title} ${formatDate(date)}`, reports, date, context);
+function reportsOf(title, { date, hail, wind }, context) {
+  const named = [hail.report, hail.larger, wind.tornado, wind.gust].filter(Boolean);
+  return detailRows(
+    title,
+    [...new Set([...named, ...hail.reports, ...wind.reports])],
+    date,
+    context,
+  );
 }
 
-function reportBlocks(answer, context) {
-  const { kind, question, latest, neighbours, hailDays, windDays } = answer;
+const linkBlocks = (title, links) =>
+  titled(
+    title,
+    links.map((link) => fact(link.title, linkWords(link), { ...FACT, width: undefined })),
+  );
+
+/** What the answer rests on. It starts on page one, and may run on. */
+export function evidenceBlocks(evidence, { nights, closest, around }, context) {
+  const { kind, rank, hailDays, windDays, summaries } = evidence;
+  const links = [
+    ...linkBlocks('Closest storms', closest),
+    ...linkBlocks('Nearest other dates', around),
+  ];
   if (kind === 'period') {
+    const brief = { ...context, isBrief: true };
     return [
-      ...hailRows('Hail in this period, with the largest report of each storm day', hailDays, {
-        ...context,
-        isBrief: true,
-      }),
+      ...hailRows(
+        'Hail in this period, with the leading and the largest report of each storm day',
+        hailDays,
+        brief,
+      ),
       ...windRows(
         'Wind in this period, with the strongest gust and closest tornado of each storm day',
         windDays,
-        { ...context, isBrief: true },
+        brief,
       ),
+      ...links,
     ];
   }
   if (kind === 'latest') {
-    return latest?.report ? reportsOn('Reports on', dateOf(latest.report, answer), context) : [];
+    const leading = hailDays.filter((day) => day.rank === rank);
+    return [
+      ...links,
+      ...leading.flatMap((day) => reportsOf('Reports of the storm of', day, context)),
+    ];
   }
+  const parts = summaries.flatMap((summary) => commentText(summary).match(SUMMARY_PART) ?? []);
+  const nextDates = [...nights, ...around]
+    .filter(({ isNext }) => isNext)
+    .map((link) => link.evidence);
   return [
-    ...reportsOn('Reports on', question.from, context),
-    ...neighbours.flatMap(({ date }) =>
-      reportsOn(`Reports of the day ${date < question.from ? 'before' : 'after'},`, date, context),
+    ...reportsOf('Reports on', evidence, context),
+    ...links,
+    ...titled(
+      "The weather service's summary",
+      parts.map((part) => text('body', part)),
+    ),
+    ...nextDates.flatMap((next) =>
+      reportsOf(
+        `Reports of the day ${next.date < evidence.date ? 'before' : 'after'},`,
+        next,
+        context,
+      ),
     ),
   ];
 }
-
-function otherRadarBlocks(answer, context) {
-  const { otherDay } = drawnDaysOf(answer);
-  if (!otherDay) return [];
-  const estimate = radarWords(otherDay.radar, { place: context.place, units: 'us' });
-  const blocks = [
-    text('kicker', `Radar's estimate, storm day ${shortDate(otherDay.stormDay)}`, {
-      ...WORDS,
-      tone: 'accent',
-    }),
-    text('headline', capitalized(estimate), WORDS),
-    text('body', RADAR_MEANING, WORDS),
-  ];
-  return [besideDrawing(blocks, dayDrawn(otherDay), context)];
-}
-
-/** What the answer rests on. It starts on page one, and may run on. */
-export const evidenceBlocks = (answer, context) => [
-  ...reportBlocks(answer, context),
-  ...otherRadarBlocks(answer, context),
-];

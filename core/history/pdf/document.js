@@ -3,11 +3,12 @@ import { utcDateOf } from '../../dates.js';
 import { markSvg } from '../../mark.js';
 import { DISCLAIMER, PRODUCT_NAME, SAMPLE_LABEL } from '../../notices.js';
 import { countOf } from '../../units.js';
-import { answerOf } from '../answer.js';
-import { windGapWords } from '../answerCautions.js';
-import { NEARBY } from '../words.js';
+import { withDetails } from '../dayDetails.js';
+import { evidenceOf } from '../evidence.js';
+import { linksOf } from '../links.js';
+import { hailPhrase, windPhrase } from '../phrases.js';
 import { answerBlock, evidenceBlocks } from './answerSection.js';
-import { LONGEST_LABEL, searchedBlocks, titleBlocks, utcStamp } from './frontPage.js';
+import { pinLabelOf, searchedBlocks, titleBlocks, utcStamp } from './frontPage.js';
 import {
   PAGE_PIXELS,
   TYPE,
@@ -19,7 +20,7 @@ import {
   paginate,
   text,
 } from './layout.js';
-import { clipped, markup } from './markup.js';
+import { markup } from './markup.js';
 import { METHOD } from './method.js';
 import { hailRows, windRows } from './reportTables.js';
 import { INK, SAMPLE_STRIP_HEIGHT, styleSheet } from './styles.js';
@@ -31,39 +32,19 @@ const HEADER_LABEL_WIDTH = PAGE_PIXELS.width - 200;
 const SLACK = 20;
 const GAPS_A_BLOCK = 30;
 
-/** A table's rows or, when it has none, its heading and a line that says so as carefully as it must. */
-function rowsOr(rows, title, { extent }, lacking) {
-  if (rows.length > 0) return rows;
-  const none = {
-    full: `No report ${NEARBY} since 2015.`,
-    part: `No report ${NEARBY} on the days that the data covers.`,
-    none: 'Not available.',
-  };
-  return [heading(title), text('body', `${none[extent]} ${lacking ?? ''}`)];
-}
-
-function wholeHistoryBlocks(whole, context) {
-  const { hailDays, windDays, cover } = whole;
-  const titled = (subject, days) => `${subject} since 2015: ${countOf(days.length, 'storm day')}`;
-  const hail = hailRows(titled('Hail', hailDays), hailDays, context);
-  const wind = windRows(titled('Wind and tornadoes', windDays), windDays, context);
+function wholeHistoryBlocks({ hailDays, windDays, hail, wind }, context) {
+  const table = (subject, days, rowsOf, { long }) =>
+    days.length > 0
+      ? rowsOf(`${subject} since 2015: ${countOf(days.length, 'storm day')}`, days, context)
+      : [heading(`${subject} since 2015`), text('body', `${long}.`)];
   return [
-    ...rowsOr(hail, 'Hail', cover.hail),
-    ...rowsOr(
-      wind,
-      'Wind and tornadoes',
-      cover.wind,
-      cover.wind.extent === 'none' ? null : windGapWords(whole),
-    ),
+    ...table('Hail', hailDays, hailRows, hailPhrase(hail, context)),
+    ...table('Wind and tornadoes', windDays, windRows, windPhrase(wind, context)),
   ];
 }
 
 /** Page one only counts the gaps when there are many. */
-function gapBlocks({
-  cover: {
-    hail: { gaps },
-  },
-}) {
+function gapBlocks({ gaps }) {
   if (gaps.length <= MOST_GAPS_NAMED) return [];
   const lists = Array.from({ length: Math.ceil(gaps.length / GAPS_A_BLOCK) }, (_, part) =>
     gaps
@@ -114,32 +95,35 @@ function fileNameOf({ label, sample, now }) {
 /**
  * A history as a page of HTML to print on US Letter.
  * @param {object} content a `place`, its `history`, the `question` and `now`, and:
+ * @param {string} [content.name] of the address, with its unit
  * @param {boolean} [content.isShort] leaves out the days that the question does not ask about
  * @param {object} [content.claim] any of CLAIM_FIELDS
- * @param {Object<string, Swath>} [content.swaths] for the storm days of `swathDaysOf`
+ * @param {Swath} [content.swath] of the `swathDay` of `subjectOf`
+ * @param {Details} [content.details]
  * @param {string[]} content.sizeColors one for each of SIZE_STEPS
  * @param {number} content.marginPoints 0 where the printer adds the margins itself
  * @returns {{ name: string, html: string }}
  */
 export function historyDocument(content) {
-  const context = { claim: {}, swaths: {}, ...content };
-  const { place, history, question, now, isShort, marginPoints } = context;
-  const answer = answerOf(history, question, now);
-  const whole = answerOf(history, null, now);
+  const context = { claim: {}, units: 'us', zone: content.history.zone, ...content };
+  const { history, question, now, isShort, marginPoints } = context;
+  const evidence = withDetails(evidenceOf(history, question, now), context.details);
+  const links = linksOf(history, evidence, now, context);
+  const whole = evidenceOf(history, null, now);
   const header = {
-    label: clipped(place.label, LONGEST_LABEL),
+    label: pinLabelOf(context),
     sample: history.coverage.sample,
     now,
   };
   const headerLines = 1 + linesFor(header.label, TYPE.body, HEADER_LABEL_WIDTH);
   const taken = headerLines * TYPE.body.line + (header.sample ? SAMPLE_STRIP_HEIGHT : 0) + SLACK;
   const parts = {
-    top: [...titleBlocks(context), answerBlock(answer, context)],
-    evidence: evidenceBlocks(answer, context),
-    searched: searchedBlocks(answer, whole, context),
+    top: [...titleBlocks(context), answerBlock(evidence, links, context)],
+    evidence: evidenceBlocks(evidence, links, context),
+    searched: searchedBlocks(evidence, whole, context),
     rest: [
       ...(isShort ? [] : wholeHistoryBlocks(whole, context)),
-      ...gapBlocks(whole),
+      ...gapBlocks(whole.cover.hail),
       ...closingBlocks(),
     ],
   };

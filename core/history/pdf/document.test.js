@@ -11,13 +11,11 @@ import {
   radarRow,
   windRow,
 } from '../../../testing/histories.js';
+import { PLAIN_PAGE, pageTexts } from '../../../testing/pdfText.js';
 import { DISCLAIMER } from '../../notices.js';
-import { answerOf } from '../answer.js';
-import { answerWords } from '../answerWords.js';
 import { mergeHistories } from '../days.js';
 import { dateQuestion, yearQuestion } from '../question.js';
 import { historyDocument } from './document.js';
-import { swathDaysOf } from './swaths.js';
 
 const MAY_3 = '2024-05-03';
 const HISTORY = historyWith({
@@ -32,16 +30,10 @@ const documentOf = (content) =>
     history: HISTORY,
     question: null,
     now: FETCHED_AT + 3_600_000,
-    sizeColors: ['#111', '#222', '#333', '#444', '#555'],
-    marginPoints: 36,
+    ...PLAIN_PAGE,
     ...content,
   });
-const plain = (html) =>
-  html
-    .replace(/<[^>]*>/g, ' ')
-    .replaceAll('&#39;', "'")
-    .replace(/\s+/g, ' ');
-const pagesOf = (content) => documentOf(content).html.split('<section>').slice(1).map(plain);
+const pagesOf = (content) => pageTexts(documentOf(content).html);
 const textOf = (content) => pagesOf(content).join(' ');
 
 test('outside text stays text', () => {
@@ -54,9 +46,11 @@ test('outside text stays text', () => {
       standIn: true,
       address: odd,
     },
+    question: dateQuestion(MAY_3),
+    details: { [MAY_3]: { summaries: [odd], nearestHail: null } },
     claim: { claimNumber: odd, insured: odd, preparer: odd },
     history: historyWith({
-      hail: [historyRow(MAY_3, [{ recordNumber: odd, source: odd, comment: odd }])],
+      hail: [historyRow(MAY_3, [{ recordNumber: odd, source: odd, comment: odd, reporter: odd }])],
       locality: { town: odd, county: odd, state: odd },
     }),
   });
@@ -71,28 +65,34 @@ test('the file name is readable and safe', () => {
   assert.ok(nameFor('W'.repeat(999)).length < 120);
 });
 
-test("page one has the screen's whole answer, and what was searched", () => {
+test('page one says what was searched', () => {
   const history = {
     ...HISTORY,
     coverage: { ...HISTORY.coverage, gaps: [{ from: '2024-07-01', to: '2024-07-31' }] },
   };
-  for (const question of [
-    null,
-    yearQuestion(2024),
-    ...[MAY_3, '2024-05-04', '2024-08-01'].map(dateQuestion),
-  ]) {
+  for (const question of [null, yearQuestion(2024), dateQuestion(MAY_3)]) {
     const [page] = pagesOf({ history, question });
-    const words = answerWords(answerOf(history, question, FETCHED_AT), {
-      place: HOUSE,
-      units: 'us',
-    });
-    const lines = [...words.lines, ...words.nearby].map(({ text }) => text);
-    for (const part of [words.headline, words.detail ?? '', ...words.cautions, ...lines]) {
-      assert.ok(page.includes(part), part);
-    }
     assert.match(page, /Storm days Jan 1, 2015 to Jun 1, 2025.*No data for Jul 1, 2024 to Jul 31/);
     assert.match(page, /Data fetched 2025-06-01 18:00 UTC. Generated 2025-06-01 19:00 UTC/);
   }
+});
+
+test('a date has who reported it, and all of a summary that runs to pages', () => {
+  const history = historyWith({ hail: [historyRow(MAY_3, [{ reporter: 'Trained Spotter' }])] });
+  const summary = Array.from({ length: 3000 }, (_, index) => `stone${index}`).join(' ');
+  const details = { [MAY_3]: { summaries: [summary], nearestHail: null } };
+  const text = textOf({ history, details, question: dateQuestion(MAY_3), isShort: true });
+  assert.match(text, /Reported by Trained Spotter/);
+  assert.equal(text.match(/stone\d+/g).join(' '), summary);
+});
+
+test("the short form of a period gives its leading report's record", () => {
+  const reports = [{ sizeIn: 1.25, distanceMi: 0.02 }, { sizeIn: 2 }];
+  const history = historyWith({ hail: [historyRow(MAY_3, reports)] });
+  assert.match(
+    pagesOf({ history, question: yearQuestion(2024), isShort: true })[0],
+    /1\.25 in .*Source and record NCEI 240503000 /,
+  );
 });
 
 test("a date's own reports are on page one, the largest first, and a neighbour's are named as such", () => {
@@ -103,7 +103,10 @@ test("a date's own reports are on page one, the largest first, and a neighbour's
     /Reports on May 3, 2024 .*? Hail, 3.00 in 4.0 mi NE 5:00 PM CDT NCEI 240503040 Windshields.*Continued.*What was searched/,
   );
   const [next] = pagesOf({ question: dateQuestion('2024-05-04') });
-  assert.match(next, /No report within 5 miles on May 4.*Reports of the day before, May 3.*Dented/);
+  assert.match(
+    next,
+    /May 4, 2024 Hail No report within 5 miles.*Reports of the day before, May 3.*Dented/,
+  );
 });
 
 test('the whole history is the default, and the short form keeps the method and disclaimer', () => {
@@ -128,8 +131,8 @@ test('the whole history is the default, and the short form keeps the method and 
 test('missing data never reads as calm weather', () => {
   const gaps = [1, 2, 3].map((month) => ({ from: `2016-0${month}-01`, to: `2016-0${month}-02` }));
   const text = textOf({ history: hailOnlyHistory([], { gaps }) });
-  assert.match(text, /in incomplete data.*— incomplete data.*6 days in 3 gaps/);
-  assert.match(text, /on the days that the data covers.*Wind and tornadoes Not available/);
+  assert.match(text, /None known.*6 days in 3 gaps/);
+  assert.match(text, /in incomplete data.*No data on wind or tornado reports/);
   assert.match(text, /Jan 1, 2016 to Jan 2, 2016; Feb 1, 2016 to Feb 2, 2016; Mar 1/);
 
   const fresh = historyWith({ coverage: { gaps: [{ from: MAY_3, to: MAY_3 }] } });
@@ -138,19 +141,15 @@ test('missing data never reads as calm weather', () => {
   assert.match(table, /May 3, 2024 .*? Saved Jun \d, 2025/);
 });
 
-test("a swath is drawn for the answer's day and for a later one of radar's, or said to be missing", () => {
-  assert.deepEqual(swathDaysOf(answerOf(HISTORY, null, FETCHED_AT)), [MAY_3, '2025-05-17']);
-  assert.deepEqual(swathDaysOf(answerOf(HISTORY, yearQuestion(2019), FETCHED_AT)), []);
+test("the answer's swath is drawn with its hours, or said to be missing", () => {
   const cells = [{ lat: HOUSE.lat + 0.005, lon: HOUSE.lon + 0.005, inches: 0.6 }];
-  const { html } = documentOf({
-    swaths: { [MAY_3]: { cells, cellDeg: 0.01 }, '2025-05-17': { missing: 'grid' } },
-  });
-  // From the pin, 0.56 mile east and 0.69 mile north.
-  assert.deepEqual(
-    html.match(/(?<=class="swath" d=")[^"]*/g).map((d) => d.replaceAll('-0.0', '0.0')),
-    ['M0.0 0.0H13.3V-16.3H0.0z'],
-  );
-  assert.match(plain(html), /between 7 AM May 3 and 7 AM May 4.*there is no grid for this day/);
+  assert.match(textOf({ swath: { cells, cellDeg: 0.01 } }), /between 7 AM May 17 and 7 AM May 18/);
+  assert.match(textOf({ swath: { missing: 'grid' } }), /swath is missing: no data for this day/);
+});
+
+test('an address is named with its unit', () => {
+  const name = '412 Maple St Unit 3E, Norman, OK';
+  assert.ok(pagesOf({ name }).every((page) => page.includes(name)));
 });
 
 test('a point names its town and county, and a stand-in the house that it is not', () => {

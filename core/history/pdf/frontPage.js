@@ -3,15 +3,14 @@ import { formatRange, gapWarning, sourceLines } from '../../coverage.js';
 import { SAMPLE_LABEL } from '../../notices.js';
 import { exactnessOf, formatPoint, isSpot } from '../../place.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../../stormDay.js';
-import { radarGapWords, windGapWords } from '../answerCautions.js';
+import { radarGapWords, windGapWords } from '../cautions.js';
 import { joined } from '../dayWords.js';
 import { RADAR_MEANING } from '../radarWords.js';
 import { NEARBY, NO_REPORT_LINE } from '../words.js';
 import { PAGE_PIXELS, fact, heading, sideBySide, text } from './layout.js';
 import { clipped } from './markup.js';
-import { swathDaysOf } from './swaths.js';
 
-export const LONGEST_LABEL = 300;
+const LONGEST_LABEL = 300;
 const LONG_LABEL = 80;
 
 /** What the user may add to a PDF. Each is printed as typed. */
@@ -43,13 +42,17 @@ function claimBlocks(claim) {
   return [sideBySide(columns, 'claim')];
 }
 
-export function titleBlocks({ place, history: { locality }, claim }) {
-  const label = clipped(place.label, LONGEST_LABEL);
+/** A house number is never shown on a center. */
+export const pinLabelOf = ({ place, name = place.label }) =>
+  clipped(place.standIn ? place.label : name, LONGEST_LABEL);
+
+export function titleBlocks({ place, name, history: { locality }, claim }) {
+  const label = pinLabelOf({ place, name });
   const { title, detail } = exactnessOf(place, 'us');
   const pin = `${title}. ${detail}`;
   const near = place.precision === 'point' && locality && localityWords(locality);
   const caution = (words) => text('strong', words, { tone: 'caution' });
-  const address = place.standIn && place.address && clipped(place.address, LONGEST_LABEL);
+  const address = place.standIn && place.address && clipped(name ?? place.address, LONGEST_LABEL);
   return [
     text('kicker', 'Hail history report', { tone: 'accent' }),
     text(label.length > LONG_LABEL ? 'longTitle' : 'title', label),
@@ -69,8 +72,8 @@ const SOURCES =
   'NOAA NCEI Storm Events Database (final), NWS Local Storm Reports (preliminary), and NOAA MRMS ' +
   "MESH (radar's estimate).";
 
-/** @param {Answer} whole the answer for any date */
-export function searchedBlocks(answer, whole, { history: { coverage, fetchedAt }, now }) {
+/** @param {Evidence} whole of all dates */
+export function searchedBlocks({ radar }, whole, { history: { coverage, fetchedAt }, now }) {
   const { gaps } = whole.cover.hail;
   const period = formatRange({ from: FIRST_STORM_DAY, to: stormDayOf(now) });
   const through = sourceLines(coverage).join(' ');
@@ -88,6 +91,6 @@ export function searchedBlocks(answer, whole, { history: { coverage, fetchedAt }
     ),
     fact('Dates', `Data fetched ${utcStamp(fetchedAt)}. Generated ${utcStamp(now)}.`),
     fact('Limits', NO_REPORT_LINE),
-    swathDaysOf(answer).length > 0 && fact('', RADAR_MEANING),
+    radar.state !== 'unknown' && fact('', RADAR_MEANING),
   ].filter(Boolean);
 }

@@ -77,6 +77,9 @@ export const heading = (title) => ({
   keepsNext: true,
 });
 
+/** Blocks under a heading, which is left out with them. */
+export const titled = (title, blocks) => (blocks.length > 0 ? [heading(title), ...blocks] : []);
+
 /** @param {{ width: number, blocks: Block[] }[]} columns */
 export function sideBySide(columns, className) {
   const cells = columns.map(

@@ -1,10 +1,16 @@
 import { formatDate } from '../../dates.js';
-import { FIRST_RADAR_DAY } from '../../radarHail.js';
-import { RADAR_DAY_IN } from '../atPin.js';
+import { FIRST_RADAR_DAY, RADAR_DAY_IN } from '../../radarHail.js';
 import { RADAR_MEANING } from '../radarWords.js';
 
 /** The method as the PDF states it: a name and a paragraph each. */
 export const METHOD = [
+  [
+    'What leads',
+    "A day's leading report is the largest within 1 mile or, with none there, the nearest that has a " +
+      'size. Days with an inch or more reported within 1 mile or estimated at the pin rank first, then ' +
+      'those with it reported within 3 miles or estimated within 1, each by size. With no date asked ' +
+      'about, the newest such day leads.',
+  ],
   [
     'Rings',
     'Each row gives the largest hail diameter reported within 1, 3 and 5 miles of the pin, in inches. ' +
@@ -23,9 +29,9 @@ export const METHOD = [
   ],
   [
     'Dates and times',
-    'A date asked about runs from midnight to midnight by the clock at the pin. Times are in the ' +
-      "main time zone of the report's state, named by its letters. Where the pin's clock was on " +
-      'another date, both times are given.',
+    'A date asked about runs from midnight to midnight by the clock at the pin, and times are by that ' +
+      "clock. Where the state's main time zone differs, its time follows. Radar gives no time of day: " +
+      "its estimate goes with that storm day's hail reports, or else with the date on which it starts.",
   ],
   [
     'Radar',

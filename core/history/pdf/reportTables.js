@@ -1,19 +1,10 @@
-import { shortDate } from '../../dates.js';
+import { formatDate, shortDate } from '../../dates.js';
 import { sizeStep } from '../../hailSizes.js';
+import { commentText } from '../../map/reportPins.js';
 import { formatSize } from '../../units.js';
-import { hasRadarOn } from '../answer.js';
-import { largestOf, leadingWindOf } from '../atPin.js';
-import {
-  hailRowLine,
-  joined,
-  savedWords,
-  timeWords,
-  windKindWords,
-  windOffsetWords,
-} from '../dayWords.js';
-import { radarCell } from '../radarWords.js';
-import { formatOffset, ringsOf } from '../rows.js';
-import { dashWords } from '../words.js';
+import { joined, rowLine, timeWords, windKindWords, windOffsetWords } from '../dayWords.js';
+import { radarPhrase, ringPhrase, windPhrase } from '../phrases.js';
+import { TABLE_KEY } from '../words.js';
 import { clipped } from './markup.js';
 import { defineTable, tableRow } from './table.js';
 
@@ -21,33 +12,38 @@ import { defineTable, tableRow } from './table.js';
 const MOST_REPORTS_A_ROW = 12;
 const LONGEST_COMMENT = 700;
 
-const recordCell = ({ source, recordNumber, preliminary }) =>
-  preliminary
-    ? { words: `${source}, preliminary`, tone: 'caution' }
-    : `${source} ${recordNumber ?? ''}`;
+export const recordWords = ({ source, recordNumber, preliminary }) =>
+  preliminary ? `${source}, preliminary` : `${source} ${recordNumber ?? ''}`;
+
+/** The columns that end each of the tables. */
+const sightingCells = (report, zone, knownDate) => [
+  windOffsetWords(report),
+  timeWords(report, zone, knownDate),
+  { words: recordWords(report), tone: report.preliminary && 'caution' },
+];
 
 const sizeOf = ({ sizeIn }) => (sizeIn === null ? 'no size' : formatSize(sizeIn, 'us'));
 const dotOf = (inches, sizeColors) => inches && sizeColors[sizeStep(inches)];
 
 const DETAIL_COLUMNS = [
-  [29, 'Report'],
-  [20, 'From the pin'],
-  [33, 'Local time'],
-  [18, 'Source and record'],
+  [21, 'Report'],
+  [22, 'Reported by'],
+  [18, 'From the pin'],
+  [24, 'Local time'],
+  [15, 'Source and record'],
 ];
 
-/** Reports of one `date`, hail first, each with the weather service's comment. */
-export function detailRows(title, reports, date, { history, sizeColors }) {
-  const table = defineTable(title, DETAIL_COLUMNS);
+/** Reports of one `date`, each with the weather service's comment. */
+export function detailRows(title, reports, date, { zone, sizeColors }) {
+  const table = defineTable(`${title} ${formatDate(date)}`, DETAIL_COLUMNS);
   return reports.map((report) => {
     const words = report.type === 'hail' ? `Hail, ${sizeOf(report)}` : windKindWords(report, 'us');
     const cells = [
       { words, bold: true, dot: dotOf(report.sizeIn, sizeColors) },
-      windOffsetWords(report),
-      timeWords(report, history.zone, date),
-      recordCell(report),
+      report.reporter ?? '',
+      ...sightingCells(report, zone, date),
     ];
-    return tableRow(table, [cells], clipped(report.comment, LONGEST_COMMENT));
+    return tableRow(table, [cells], clipped(commentText(report.comment), LONGEST_COMMENT));
   });
 }
 
@@ -75,37 +71,31 @@ const HAIL_COLUMNS = [
   [15, 'Source and record'],
 ];
 
-function ringCell({ inches, hasReport }, sizeColors) {
-  if (inches === null) return { words: hasReport ? 'no size' : '—', tone: 'muted' };
-  return { words: inches.toFixed(2), bold: true, dot: dotOf(inches, sizeColors) };
-}
-
-/** The spec's table: each storm day's largest size in each ring, beside radar's estimate.
- * With `isBrief`, only a day's largest report is listed. */
-export function hailRows(title, days, { history, sizeColors, isBrief }) {
-  const table = defineTable(
-    title,
-    HAIL_COLUMNS,
-    `Largest reported size within each distance, in inches. ${dashWords(days.map(({ hail }) => hail))} ` +
-      'Radar is an estimate at the pin; n/a is not available.',
-  );
+/**
+ * The spec's table: each storm day's largest size in each ring, beside radar's estimate. With
+ * `isBrief`, only a day's leading and largest reports are listed.
+ */
+export function hailRows(title, days, context) {
+  const { zone, sizeColors, isBrief } = context;
+  const key = `Largest reported size within each distance, in inches. ${TABLE_KEY}`;
+  const table = defineTable(title, HAIL_COLUMNS, key);
+  const ringCell = ({ cell, inches }) =>
+    inches
+      ? { words: cell, bold: true, dot: dotOf(inches, sizeColors) }
+      : { words: cell, tone: 'muted' };
   return days.flatMap((day) => {
-    const { hail, savedAt } = day;
-    const radar = radarCell(day, hasRadarOn(history, day.stormDay), 'us');
-    const reports = hail && (isBrief ? [largestOf(hail.reports)] : hail.reports);
-    const reportLines = reports?.map((report) => [
-      sizeOf(report),
-      formatOffset(report),
-      timeWords(report, history.zone),
-      recordCell(report),
-    ]);
+    const { report, larger, reports } = day.hail;
+    const radar = radarPhrase(day.radar, context);
+    const listed = isBrief ? [report, larger].filter(Boolean) : reports;
     return dayRows(table, day, {
       figures: [
-        { words: radar.text, tone: radar.inches ? 'estimate' : 'muted' },
-        ...ringsOf(hail).map((ring) => ringCell(ring, sizeColors)),
+        { words: radar.cell, tone: radar.isAtPin ? 'estimate' : 'muted' },
+        ...day.rings.map((ring) => ringCell(ringPhrase(ring, context))),
       ],
-      reportLines: reportLines ?? [['', '', '', '']],
-      note: hail ? savedAt && savedWords(savedAt) : hailRowLine(day, history.zone, 'us'),
+      reportLines: report
+        ? listed.map((each) => [sizeOf(each), ...sightingCells(each, zone)])
+        : [['', 'Radar only', '', '']],
+      note: rowLine(day, 'hail', context),
     });
   });
 }
@@ -118,18 +108,18 @@ const WIND_COLUMNS = [
   [15, 'Source and record'],
 ];
 
-export function windRows(title, days, { history, isBrief }) {
+export function windRows(title, days, context) {
   const table = defineTable(title, WIND_COLUMNS);
   return days.flatMap((day) =>
     dayRows(table, day, {
       figures: [],
-      reportLines: (isBrief ? leadingWindOf(day.wind) : day.wind.reports).map((report) => [
-        { words: windKindWords(report, 'us'), bold: report.type === 'tornado' },
-        windOffsetWords(report),
-        timeWords(report, history.zone),
-        recordCell(report),
-      ]),
-      note: day.savedAt && savedWords(day.savedAt),
+      reportLines: (context.isBrief ? windPhrase(day.wind, context) : day.wind).reports.map(
+        (report) => [
+          { words: windKindWords(report, 'us'), bold: report.type === 'tornado' },
+          ...sightingCells(report, context.zone),
+        ],
+      ),
+      note: rowLine(day, 'wind', context),
     }),
   );
 }

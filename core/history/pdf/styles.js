@@ -12,7 +12,7 @@ export const INK = {
   card: '#F3F5F7',
 };
 
-export const FIGURE_HEIGHT = 54;
+export const FIGURES_HEIGHT = 96;
 export const RINGS_HEIGHT = 72;
 export const SAMPLE_STRIP_HEIGHT = 30;
 
@@ -45,13 +45,13 @@ td.estimate { font-style: italic; }
 .columns > div { flex: none; }
 .fact > div + div, .pictured > div:first-child { flex: 1; }
 .pictured > div:first-child { margin-right: 22px; }
-.figure { height: ${FIGURE_HEIGHT}px; line-height: 50px; white-space: nowrap; overflow: hidden; }
-.figure b { font-size: 46px; letter-spacing: -1.5px; }
-.figure small { font-size: 17px; font-weight: bold; }
-.figure span { padding-left: 6px; font-size: 12px; }
+.figures { display: flex; height: ${FIGURES_HEIGHT}px; padding-top: 6px; }
+.figures div { flex: 1; }
+.figures p { height: 46px; font-size: 17px; line-height: 46px; font-weight: bold; white-space: nowrap; }
+.figures b { font-size: 42px; letter-spacing: -1.5px; }
 .rings { display: flex; gap: 6px; height: ${RINGS_HEIGHT}px; padding: 4px 0 9px; font-size: 9px; line-height: 12px; }
 .rings div { flex: 1; padding: 6px 8px 0; border-radius: 8px; background: ${INK.card}; white-space: nowrap; }
-.rings b { display: block; font-size: 17px; line-height: 23px; }
+.rings b { display: block; font-size: 15px; line-height: 23px; }
 svg { display: block; font-size: 9px; }
 text { fill: ${INK.text}; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }

@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { evidenceOf } from '../../../../core/history/evidence.js';
 import { dayLines, daysBeside } from '../../../../core/map/dayCard.js';
-import { useBrowsing, useSend } from '../../../context/BrowsingContext';
+import { useBrowsing, useQuestion, useSend } from '../../../context/BrowsingContext';
 import { useTheme } from '../../../context/ThemeContext';
+import { useThisHour } from '../../../context/useClock';
+import { useLayout } from '../../../context/useLayout';
 import { useUnits } from '../../../context/useSettings';
 import { useBackKey } from '../../../hooks/shared/useBackKey';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../../styles/icons';
@@ -12,13 +15,14 @@ import { Heading, Text } from '../../shared/Text';
 import { DayStep } from './DayStep';
 
 /** Takes the search bar's place while the map shows one day of a history. */
-export function HistoryDayCard(historyDay) {
-  const { place, history, day } = historyDay;
+export function HistoryDayCard({ place, history, day }) {
+  const { isWide } = useLayout();
   const { colors } = useTheme();
   const units = useUnits();
   const send = useSend();
   const list = useBrowsing((state) => state.visit?.list);
-  const { earlier, later } = daysBeside(history, day.stormDay, list);
+  const evidence = evidenceOf(history, useQuestion(), useThisHour());
+  const { earlier, later } = daysBeside(evidence, day.stormDay, list);
   const goBack = () => send('historyResumed');
   // In a browser that key is Escape, which would fire for an open sheet as well.
   useBackKey(useIsFocused() && Platform.OS === 'android' ? goBack : null);
@@ -32,7 +36,7 @@ export function HistoryDayCard(historyDay) {
         <Heading kind="label" bold numberOfLines={1}>
           {place.label}
         </Heading>
-        {dayLines(historyDay, units).map((line) => (
+        {dayLines(day, { place, units }).map((line) => (
           <Text key={line} kind="caption" tone="muted">
             {line}
           </Text>
@@ -40,7 +44,9 @@ export function HistoryDayCard(historyDay) {
       </ScrollView>
       <View style={styles.actions}>
         <DayStep title="Earlier" icon={ChevronLeftIcon} place={place} stormDay={earlier} />
-        <Button title="Back to hail history" small onPress={goBack} style={styles.back} />
+        {!isWide && (
+          <Button title="Back to hail history" small onPress={goBack} style={styles.back} />
+        )}
         <DayStep title="Later" icon={ChevronRightIcon} place={place} stormDay={later} />
       </View>
     </View>
@@ -50,6 +56,6 @@ export function HistoryDayCard(historyDay) {
 const styles = StyleSheet.create({
   card: { ...FLOATING_SHADOW, flexShrink: 1, gap: 8, padding: 12, borderRadius: RADIUS.card },
   facts: { flexGrow: 0, paddingHorizontal: 6 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
   back: { flex: 1 },
 });
