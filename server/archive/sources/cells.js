@@ -1,7 +1,7 @@
 import { STATES } from '../../../core/states.js';
 
 export const columnName = (cell) =>
-  cell.normalize('NFKC').replaceAll('"', '').trim().toUpperCase().replaceAll(' ', '_');
+  cell.normalize('NFKC').replace(/[".]/g, '').trim().toUpperCase().replaceAll(' ', '_');
 
 /** For a reading of a cell that has few values, and would else be worked out for every row. */
 export function remembering(read) {

@@ -39,6 +39,13 @@ const EVENTS = [
   { type: 'tornado', rating: 'EF1', endLat: 35.3, endLon: -97.3, state: 'LA', county: 'Caddo' },
 ];
 
+test('a period after a word loses no row, and a separator in a month is no ancient year', async () => {
+  const cells = { STATE: 'Oklahoma.', EVENT_TYPE: 'Hail.' };
+  assert.equal((await read(nceiCsv([{ cells }]))).reports.length, 1);
+  const grouped = nceiCsv([{ cells: { BEGIN_YEARMONTH: '202,405' } }]);
+  await assert.rejects(read(grouped), /line 2: "202,405 .* is not a time like/);
+});
+
 test("the search page's CSV gives the same reports as a yearly file", async () => {
   const old = { time: '1999-05-04T18:00Z', cells: { CZ_TIMEZONE: 'CST' } };
   const csv = searchPageCsv([...EVENTS, old, old, old]);

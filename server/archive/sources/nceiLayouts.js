@@ -13,7 +13,8 @@ const YEARLY_FILE = {
   countyColumn: 'CZ_NAME',
   example: '202405 3 1930 CST-6',
   dateIn(cell) {
-    const yearMonth = numberIn(cell('BEGIN_YEARMONTH'));
+    const number = numberIn(cell('BEGIN_YEARMONTH'));
+    const yearMonth = Number.isInteger(number) ? number : NaN;
     return [Math.floor(yearMonth / 100), yearMonth % 100, numberIn(cell('BEGIN_DAY'))];
   },
 };
