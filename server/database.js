@@ -53,9 +53,10 @@ export function openReplaceable(file, open, log) {
 }
 
 /** SQLite's errors don't say which file they are about. Those of the returned function do. */
-export function withFileInErrors(file, work) {
+export function withFileInErrors(file, work, onError) {
   const rethrow = (error) => {
     error.file ??= file;
+    onError?.(error);
     throw error;
   };
   return (...input) => {
@@ -68,13 +69,16 @@ export function withFileInErrors(file, work) {
   };
 }
 
+export function refuseIfNewer(file, format, newestKnown) {
+  if (format <= newestKnown) return;
+  throw new Error(
+    `${file} is in format ${format}, and this release reads up to ${newestKnown}. Upgrade hail-server.`,
+  );
+}
+
 function migrate(db, migrations) {
   const version = () => db.pragma('user_version', { simple: true });
-  if (version() > migrations.length) {
-    throw new Error(
-      `${db.name} is in format ${version()}, and this release reads up to ${migrations.length}. Upgrade hail-server.`,
-    );
-  }
+  refuseIfNewer(db.name, version(), migrations.length);
   if (version() === migrations.length) return;
   db.transaction(() => {
     for (const script of migrations.slice(version())) db.exec(script);

@@ -2,10 +2,12 @@ import { DAY_MS } from '../../core/dates.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { isRecent } from '../clock.js';
 import { unavailable } from '../errors.js';
+import { createDamageWatch } from '../integrity/damageWatch.js';
 import { runInTurn, runInWorker } from '../worker.js';
 import { mendFeedDays } from './store/feedDays.js';
 import { openReader } from './store/reader.js';
 import { createReportSearch } from './store/reportSearch.js';
+import { archiveFile } from './store/schema.js';
 import { createSync } from './sync.js';
 import { createTurns } from './turns.js';
 
@@ -19,8 +21,10 @@ const OTHER_WAYS =
 export function openArchive(surroundings) {
   const { dataDir, clock, upstream } = surroundings;
   const loading = () => sources.loading();
-  const reader = openReader({ dataDir, clock, loading });
-  const search = createReportSearch({ ...surroundings, loading });
+  const damageWatch = createDamageWatch(archiveFile(dataDir), surroundings);
+  const { noteFailure } = damageWatch;
+  const reader = openReader({ dataDir, clock, loading, noteFailure });
+  const search = createReportSearch({ ...surroundings, loading, noteFailure });
   let nceiFailed = false;
   let nceiCheckedAt = -Infinity;
 
@@ -80,6 +84,7 @@ export function openArchive(surroundings) {
   return {
     isSample,
     coverage: reader.coverage,
+    refuseIfDamaged: damageWatch.refuseIfDamaged,
 
     /** What to tell the operator of a server that is offline, if it has nothing to serve. */
     offlineNotice: () =>
@@ -161,6 +166,9 @@ export function openArchive(surroundings) {
     /** Generates sample storms up to now, adding to those that the folder has. */
     loadSample: () => runInTurn(LOAD_SAMPLE, 'loadSample', withSetting()),
 
-    close: reader.close,
+    close() {
+      damageWatch.close();
+      reader.close();
+    },
   };
 }

@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
-import { closeSync, openSync, statSync, writeFileSync, writeSync } from 'node:fs';
+import { statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS } from '../../core/dates.js';
 import { archiveTest, fileOf, nationwideReports } from '../../testing/archiveTest.js';
 import { runHailServer, spawnHailServer } from '../../testing/hailServer.js';
-import { NORMAN, nceiCsv, nceiFileName } from '../../testing/stormFiles.js';
+import { scrambleTable } from '../../testing/scrambleTable.js';
+import { NORMAN, nceiCsv, nceiFileName, writeNceiFolder } from '../../testing/stormFiles.js';
 import { tempDir } from '../../testing/tempDir.js';
 import { explain } from '../errors.js';
-import { openArchiveDatabase } from './store/schema.js';
+import { archiveFile } from './store/schema.js';
 import { changeArchive } from './store/writer.js';
 
 const GOOD = [nceiFileName(2023, '20240101'), nceiCsv([{ time: '2023-05-03T22:00Z', sizeIn: 2 }])];
@@ -72,24 +74,45 @@ test('a file that is no database stops the server with its name and the remedy',
   assert.match(output, /archive\.db is damaged.*Move it away/);
 });
 
-test('a damaged page gives a 503, never an empty history', async (t) => {
-  const data = tempDir();
-  await runHailServer(['import', fileOf(...GOOD), '--data', data]);
-  const db = openArchiveDatabase(data);
-  const page = db
-    .prepare("SELECT rootpage FROM sqlite_schema WHERE name = 'reports'")
-    .pluck()
-    .get();
-  const pageSize = db.pragma('page_size', { simple: true });
-  db.close();
-  const file = openSync(db.name, 'r+');
-  writeSync(file, Buffer.alloc(pageSize, 0xff), 0, pageSize, (page - 1) * pageSize);
-  closeSync(file);
+const READY_AT = '2015-09-01T18:00Z';
+const HISTORY = `/history?lat=${NORMAN.lat}&lon=${NORMAN.lon}`;
 
-  const { app, services } = await archiveTest(t, { data });
-  const reply = await app.inject(`/history?lat=${NORMAN.lat}&lon=${NORMAN.lon}`);
-  assert.equal(reply.statusCode, 503);
-  assert.match(services.lines.at(-1), /archive\.db is damaged/);
-  const reports = await app.inject('/reports');
-  assert.equal(reports.statusCode, 503);
+/** A folder with no gap, and a way to scramble the page that its reports are on. */
+async function readyFolder() {
+  const data = tempDir();
+  const storms = writeNceiFolder([{ time: '2015-08-03T22:00Z', sizeIn: 2 }]);
+  await runHailServer(['import', storms, '--data', data]);
+  return { data, damage: () => scrambleTable(archiveFile(data), 'reports') };
+}
+
+test('a damaged page gives a 503, never an empty history, and is not ready from the start', async (t) => {
+  const { data, damage } = await readyFolder();
+  damage();
+  const { app, services } = await archiveTest(t, { data, now: READY_AT });
+  for (const url of ['/ready', HISTORY, '/reports']) {
+    assert.equal((await app.inject(url)).statusCode, 503);
+    assert.match(services.lines.pop(), /archive\.db is damaged/);
+  }
 });
+
+for (const [sign, meet] of Object.entries({
+  'a history meets it': (app) => app.inject(HISTORY),
+  'a search of reports meets it': (app) => app.inject('/reports'),
+  'an hour has passed': async (app, t) => {
+    const anHourOn = Date.now() + HOUR_MS;
+    t.mock.method(Date, 'now', () => anHourOn);
+    while ((await app.inject('/ready')).statusCode === 200)
+      await sleep(20, null, { signal: t.signal });
+  },
+})) {
+  test(`later damage ends readiness once ${sign}`, { timeout: 60_000 }, async (t) => {
+    const { data, damage } = await readyFolder();
+    const { app } = await archiveTest(t, { data, now: READY_AT });
+    const status = async () => (await app.inject('/ready')).statusCode;
+    assert.equal(await status(), 200);
+    damage();
+    assert.equal(await status(), 200, 'the file is not read at each request');
+    await meet(app, t);
+    assert.equal(await status(), 503);
+  });
+}

@@ -13,7 +13,7 @@ import { historyReaders } from './historyReaders.js';
 import { openArchiveDatabase, readLedger } from './schema.js';
 
 /** The request thread's view of the archive. Once open it never writes, so it waits for no import. */
-export function openReader({ dataDir, clock, loading }) {
+export function openReader({ dataDir, clock, loading, noteFailure }) {
   const db = openArchiveDatabase(dataDir);
   withFileInErrors(db.name, storeMissingDayPoints)(db);
   const dataVersion = db.prepare('PRAGMA data_version').pluck();
@@ -65,12 +65,14 @@ export function openReader({ dataDir, clock, loading }) {
     };
   }
 
+  const watched = (read) => withFileInErrors(db.name, read, noteFailure);
+
   /** The index, the reports and the coverage in one reply are all of the same commit. */
-  const inOneView = (read) => withFileInErrors(db.name, db.transaction(read));
+  const inOneView = (read) => watched(db.transaction(read));
 
   return {
-    ledger: withFileInErrors(db.name, ledger),
-    coverage: withFileInErrors(db.name, coverage),
+    ledger: watched(ledger),
+    coverage: watched(coverage),
 
     history: inOneView(history),
 

@@ -89,15 +89,16 @@ async function replyStream(db, filter, now, loading) {
  * @returns {(filter: { from?: string, to?: string, states?: string[], types?: string[],
  *   minSize?: number }) => Promise<Readable>}
  */
-export function createReportSearch({ dataDir, clock, log, loading }) {
+export function createReportSearch({ dataDir, clock, log, loading, noteFailure }) {
   return async (filter) => {
     const db = openArchiveDatabase(dataDir);
     try {
       const reply = await replyStream(db, filter, clock(), loading());
       reply.on('error', (error) => isStorageFault(error) && log.warn(explain(error)));
-      return reply.once('close', () => db.close());
+      return reply.on('error', noteFailure).once('close', () => db.close());
     } catch (error) {
       db.close();
+      noteFailure(error);
       throw Object.assign(error, { file: db.name });
     }
   };

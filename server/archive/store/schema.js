@@ -104,8 +104,11 @@ const MIGRATIONS = [
   `,
 ];
 
-export const openArchiveDatabase = (dataDir) =>
-  openDatabase(join(dataDir, 'archive.db'), MIGRATIONS);
+export const ARCHIVE_VERSION = MIGRATIONS.length;
+
+export const archiveFile = (dataDir) => join(dataDir, 'archive.db');
+
+export const openArchiveDatabase = (dataDir) => openDatabase(archiveFile(dataDir), MIGRATIONS);
 
 /** All that the archive holds apart from reports: which source has answered for what, and when. */
 export function readLedger(db) {

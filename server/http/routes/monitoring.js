@@ -8,11 +8,13 @@ export async function monitoringRoutes(app, { services: { archive, clock }, metr
     '/ready',
     {
       schema: {
-        summary: 'Answers if the archive covers every storm day before yesterday; else 503',
+        summary:
+          'Answers if the archive is sound, and covers every storm day before yesterday; else 503',
         response: { 200: object({ ready: boolean }) },
       },
     },
-    () => {
+    async () => {
+      await archive.refuseIfDamaged();
       // A short outage of the feed hits every machine at once, and must not take them all out.
       const yesterday = addDays(stormDayOf(clock()), -1);
       const gaps = archive.coverage().gaps.filter(({ from }) => from < yesterday);
