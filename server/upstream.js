@@ -6,7 +6,13 @@ import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const MEGABYTE = 1024 * 1024;
-const DEFAULTS = { timeoutMs: 30_000, maxBytes: 32 * MEGABYTE, retries: 1, retryDelayMs: 500 };
+const DEFAULTS = {
+  timeoutMs: 30_000,
+  maxBytes: 32 * MEGABYTE,
+  firstBytes: Infinity,
+  retries: 1,
+  retryDelayMs: 500,
+};
 
 /**
  * `status` is set when the source answered, and `silent` when it gave no whole answer. Only the host
@@ -28,14 +34,17 @@ export function silenceBehind(error) {
 }
 
 /** The time by the source's own clock, if its reply gives that. */
-export const sentAtOf = (reply) => Date.parse(reply.headers.get('date')) || undefined;
+const sentAtOf = (reply) => Date.parse(reply.headers.get('date')) || undefined;
 
-async function* capped(url, body, maxBytes) {
+export const isWebPage = (bytes) => /^\s*</.test(Buffer.from(bytes.subarray(0, 200)).toString());
+
+async function* capped(url, body, { maxBytes, firstBytes }) {
   let size = 0;
   for await (const chunk of body ?? []) {
     size += chunk.length;
     if (size > maxBytes) throw new UpstreamError(url, `sent more than ${maxBytes} bytes`);
     yield chunk;
+    if (size >= firstBytes) return;
   }
 }
 
@@ -63,12 +72,23 @@ export function createUpstream({ offline = false, mirror, contact, limits, send 
     mirror ? url.replace(/^https:\/\//, () => `${mirror.replace(/\/$/, '')}/`) : url;
 
   let answers = 0;
+  const aheadByHost = new Map();
 
-  async function attempt(url, { timeoutMs, maxBytes }, consume) {
+  function noteAnswer(url, reply) {
+    answers += 1;
+    const secondsCached = Number(reply.headers.get('age'));
+    const aheadMs = sentAtOf(reply) + secondsCached * 1000 - Date.now();
+    if (!Number.isNaN(aheadMs)) aheadByHost.set(new URL(url).host, aheadMs);
+  }
+
+  /** The time now, by the clock of each source that has given one. */
+  const timesAtSources = () => [...aheadByHost.values()].map((aheadMs) => Date.now() + aheadMs);
+
+  async function attempt(url, { timeoutMs, ...sizes }, consume) {
     try {
       const reply = await send(address(url), { headers, signal: AbortSignal.timeout(timeoutMs) });
-      answers += 1;
-      if (reply.ok) return await consume(capped(url, reply.body, maxBytes), reply);
+      noteAnswer(url, reply);
+      if (reply.ok) return await consume(capped(url, reply.body, sizes), reply);
       await reply.body?.cancel();
       const { status } = reply;
       throw new UpstreamError(url, `answered ${status}`, { status });
@@ -121,5 +141,5 @@ export function createUpstream({ offline = false, mirror, contact, limits, send 
     }
   }
 
-  return { offline, answers: () => answers, bytes, text, json, download };
+  return { offline, answers: () => answers, timesAtSources, bytes, text, json, download };
 }

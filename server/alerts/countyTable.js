@@ -13,6 +13,8 @@ const MIGRATIONS = [
    INSERT INTO edition VALUES ('');`,
 ];
 
+export const OFFICES_VERSION = MIGRATIONS.length;
+
 // Counties hardly ever change, so a file with fewer than this share of them is cut short.
 const LEAST_SHARE = 0.95;
 const READER = new URL('./countyFile.js', import.meta.url);

@@ -7,10 +7,9 @@ import { FIRST_STORM_DAY, stormDayOf } from '../../core/stormDay.js';
 import { explain, isStorageFault } from '../errors.js';
 import { UpstreamError } from '../upstream.js';
 import { stormDayEnd } from './coverage.js';
-import { newestEditions } from './sources/nceiFiles.js';
+import { NCEI_FOLDER, listEditions } from './sources/nceiFiles.js';
 import { eachDay } from './store/preliminaryDays.js';
 
-const NCEI_FOLDER = 'https://www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles/';
 const LSR_SERVICE = 'https://mesonet.agron.iastate.edu/cgi-bin/request/gis/lsr.py';
 const YEAR_LIMITS = { maxBytes: 256 * 1024 ** 2 };
 const WINDOW_LIMITS = { maxBytes: 64 * 1024 ** 2, timeoutMs: 120_000 };
@@ -90,11 +89,10 @@ export function createSync({ dataDir, clock, upstream, log }, ledger, load) {
     await clearOldDownloads();
     let listed;
     try {
-      listed = newestEditions(await upstream.text(NCEI_FOLDER));
+      listed = await listEditions(upstream);
     } catch (error) {
       return [failureOf("NCEI's index", error)];
     }
-    if (!listed.length) return [new Error("NCEI's index lists no storm files since 2015")];
     const thisYear = new Date(clock()).getUTCFullYear();
     const files = listed.filter(({ year }) => year <= thisYear);
     const years = files.map(({ year }) => year);

@@ -114,7 +114,7 @@ test('of a year listed twice the newer file wins; an empty index is a loud failu
   replies[NCEI_PATH + REISSUE] = gzipSync(nceiCsv([hail('08-30T22:00', 4)]));
   await archive.sync();
   replies[NCEI_PATH] = nceiIndex([]);
-  await assert.rejects(archive.sync(), /index lists no storm files/);
+  await assert.rejects(archive.sync(), /index: the page lists no storm files/);
   assert.equal((await brief()).at(-1), '2024-08-30 NCEI 4');
 });
 

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { backUp, restore } from '../alerts/backup.js';
 import { explain } from '../errors.js';
+import { check } from './check/index.js';
 import { importFiles } from './importFiles.js';
 import { createLog } from './log.js';
 import {
@@ -43,6 +44,13 @@ addCommand(
   serveOptions(),
   // Loading the HTTP app would double the time that every other command takes to start.
   async (services, options) => (await import('./serve.js')).serve(services, options),
+);
+
+addCommand(
+  'check',
+  'try each agency, the clock, the disk and every database, and change nothing',
+  [],
+  check,
 );
 
 addCommand(

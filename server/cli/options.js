@@ -51,11 +51,13 @@ export const commonOptions = () => [
   option('--now <time>', 'start the clock here, to work with recorded data').argParser(time),
 ];
 
-export const forceOption = () =>
-  option('--force', 'accept a much smaller file than the one it replaces');
+export const forceOption = () => option('--force', 'let a file replace one that holds more');
 
 export const radarSinceOption = () =>
-  option('--radar-since <date>', 'the first day of radar hail estimates to fetch, or "off"')
+  option(
+    '--radar-since <date>',
+    'the first day of radar hail estimates to fetch (1 to 2 GB in all), or "off"',
+  )
     .argParser(dateOrOff)
     .default(FIRST_RADAR_DAY);
 

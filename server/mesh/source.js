@@ -2,7 +2,7 @@
 import { DAY_MS } from '../../core/dates.js';
 import { stormDayStart } from '../../core/stormDay.js';
 import { isStorageFault } from '../errors.js';
-import { UpstreamError } from '../upstream.js';
+import { UpstreamError, isWebPage } from '../upstream.js';
 import { MAX_FILE_BYTES, STAMP_SLACK_MS, openGridFile, utcMinute } from './gridFile.js';
 import { createRefusalWatch } from './refusals.js';
 
@@ -28,12 +28,20 @@ async function ask(upstream, file) {
   const url = gridUrl(file);
   try {
     const bytes = await upstream.bytes(url, LIMITS);
-    const isPage = /^\s*</.test(bytes.toString('latin1', 0, 100));
-    return { bytes, refusal: isPage && new UpstreamError(url, 'sent a web page') };
+    return { bytes, refusal: isWebPage(bytes) && new UpstreamError(url, 'sent a web page') };
   } catch (error) {
     if (error.status !== 403 && error.status !== 404) throw error;
     return { bytes: null, refusal: error.status === 403 && error };
   }
+}
+
+/** Like openGridFile, and refuses any other grid than the `file` that was asked for. */
+export async function openAsked(file, bytes, now) {
+  const grid = await openGridFile(bytes, now);
+  if (Math.abs(grid.endsAt - file.endsAt) > STAMP_SLACK_MS || grid.minutes !== file.minutes) {
+    throw new Error(`it holds the ${grid.minutes} minutes up to ${utcMinute(grid.endsAt)}`);
+  }
+  return grid;
 }
 
 /**
@@ -57,11 +65,7 @@ export function createSource({ upstream, clock, log }, load, witnesses) {
   /** Whether the bytes were the file that was asked for, and are now stored. */
   async function keep(file, bytes) {
     try {
-      const grid = await openGridFile(bytes, clock());
-      if (Math.abs(grid.endsAt - file.endsAt) > STAMP_SLACK_MS || grid.minutes !== file.minutes) {
-        throw new Error(`it holds the ${grid.minutes} minutes up to ${utcMinute(grid.endsAt)}`);
-      }
-      await load(grid);
+      await load(await openAsked(file, bytes, clock()));
       return true;
     } catch (error) {
       if (isStorageFault(error)) throw error;

@@ -22,6 +22,8 @@ const MIGRATIONS = [
    CREATE TABLE overviews (day INTEGER PRIMARY KEY, overview BLOB NOT NULL);`,
 ];
 
+export const MESH_VERSION = MIGRATIONS.length;
+
 export const dayNumberOf = (stormDay) => daysBetween(FIRST_RADAR_DAY, stormDay);
 
 const stormDays = [];

@@ -2,6 +2,7 @@ import { addDays, dateFromParts } from '../../../core/dates.js';
 import { earlier } from '../../../core/ranges.js';
 import { FIRST_STORM_DAY } from '../../../core/stormDay.js';
 
+export const NCEI_FOLDER = 'https://www.ncei.noaa.gov/pub/data/swdi/stormevents/csvfiles/';
 export const FIRST_YEAR = Number(FIRST_STORM_DAY.slice(0, 4));
 
 const FILE_NAME = /StormEvents_details-ftp_v[\d.]+_d(\d{4})_c(\d{8})\.csv\.gz/gi;
@@ -21,6 +22,12 @@ export function newestEditions(indexHtml) {
     .sort((a, b) => a.edition - b.edition);
   const byYear = new Map(oldestFirst.map((file) => [file.year, file]));
   return [...byYear.values()].sort((a, b) => b.year - a.year);
+}
+
+export async function listEditions(upstream) {
+  const listed = newestEditions(await upstream.text(NCEI_FOLDER));
+  if (!listed.length) throw new Error('the page lists no storm files since 2015');
+  return listed;
 }
 
 /** The edition of a year that an imported file is, if it is named as NCEI's download of that year. */

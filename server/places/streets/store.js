@@ -19,6 +19,8 @@ const MIGRATIONS = [
    CREATE INDEX byCounty ON streets (county);`,
 ];
 
+export const STREETS_VERSION = MIGRATIONS.length;
+
 const MOST_NAMED = 60;
 const MOST_STARTED = 40;
 const MOST_SPELLINGS = 400;

@@ -7,7 +7,7 @@ import { runInTurn } from '../../worker.js';
 import { openGuidanceStore } from './guidanceStore.js';
 
 const STORE = new URL('./guidanceStore.js', import.meta.url);
-const SOURCES = [
+export const SOURCES = [
   'https://nomads.ncep.noaa.gov/pub/data/nccf/com/blend/prod',
   'https://noaa-nbm-grib2-pds.s3.amazonaws.com',
 ];
@@ -18,7 +18,13 @@ const CYCLE_MS = 12 * HOUR_MS;
 const PUBLISHING_MS = 2 * HOUR_MS;
 const MAX_AGE_MS = 36 * HOUR_MS;
 
-function bulletinUrl(source, cycle, bulletin) {
+/** The newest 00Z or 12Z cycle that should be out, and the one before it. */
+export function cyclesDue(now) {
+  const newest = Math.floor((now - PUBLISHING_MS) / CYCLE_MS) * CYCLE_MS;
+  return [newest, newest - CYCLE_MS];
+}
+
+export function bulletinUrl(source, cycle, bulletin) {
   const hour = new Date(cycle).toISOString().slice(11, 13);
   const date = utcDateOf(cycle).replaceAll('-', '');
   return `${source}/blend.${date}/${hour}/text/blend_${bulletin}tx.t${hour}z`;
@@ -43,11 +49,10 @@ export function openGuidance({ dataDir, upstream, clock, log }) {
     }
   }
 
-  /** Takes the newest 00Z or 12Z cycle, else the one before it, unless that is held already. */
+  /** Takes the newest cycle that it can, unless that is held already. */
   async function refresh() {
-    const newest = Math.floor((clock() - PUBLISHING_MS) / CYCLE_MS) * CYCLE_MS;
     let failure;
-    for (const cycle of [newest, newest - CYCLE_MS]) {
+    for (const cycle of cyclesDue(clock())) {
       if (store.cycle() >= cycle) return;
       for (const source of SOURCES) {
         try {

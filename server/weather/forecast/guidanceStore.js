@@ -14,6 +14,8 @@ const MIGRATIONS = [
   )`,
 ];
 
+export const GUIDANCE_VERSION = MIGRATIONS.length;
+
 const toRow = (period) => [
   period.date,
   period.isDaytime,
