@@ -8,7 +8,7 @@ async function askForRoofPitch(page) {
 
 const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
 
-test('the trial goes on to what was blocked, and its end returns to free', async ({
+test('a trial, tapped twice, goes on to what was blocked, and its end returns to free', async ({
   page,
   serve,
   openApp,
@@ -18,7 +18,7 @@ test('the trial goes on to what was blocked, and its end returns to free', async
   await askForRoofPitch(page);
   await expect(page.getByText('Nothing is charged')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Start 7-day free trial').click();
+  await button(page, 'Start 7-day free trial').dblclick();
   await expect(heading(page, 'Roof Pitch')).toBeVisible();
 
   await button(page, 'Back').click();

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlan } from '../../context/PlanContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -18,6 +18,14 @@ export function Offers() {
   const purchase = useMutation({ mutationFn: usePlan().purchase });
   const restore = useRestore();
   const [chosenPlan, setChosenPlan] = useState(null);
+  // A second tap can come before the button is drawn busy, and after the trial has been granted.
+  const isTaken = useRef(false);
+
+  function buy(plan) {
+    if (isTaken.current) return;
+    isTaken.current = true;
+    purchase.mutate(plan, { onError: () => (isTaken.current = false) });
+  }
 
   if (offers.isError) {
     return (
@@ -50,7 +58,7 @@ export function Offers() {
         }
         busy={purchase.isPending}
         disabled={restore.isPending}
-        onPress={() => purchase.mutate(chosen.plan)}
+        onPress={() => buy(chosen.plan)}
       />
       <Text kind="caption" tone="muted" centered>
         Nothing is charged in this release, and nothing renews: when the time is up you are back on
