@@ -1,5 +1,6 @@
 const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 const { version } = require('../package.json');
+const { withMendedBackgroundTask } = require('./plugins/backgroundTask');
 
 const { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, HAIL_API_URL, HAIL_BILLING } = process.env;
 const APP_ID = process.env.HAIL_APP_ID ?? 'com.hailreportmap.app';
@@ -63,6 +64,8 @@ const config = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png' }],
     'expo-background-task',
+    // Without scenes, an app that is built with the iOS 27 SDK stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -83,4 +86,4 @@ const config = {
   },
 };
 
-module.exports = withoutRemotePush(withRoomierStorage(config));
+module.exports = withMendedBackgroundTask(withoutRemotePush(withRoomierStorage(config)));

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
+import { mendedScheduler } from '../app/plugins/backgroundTask.js';
 import { APP, EXPO_ENV, ROOT } from '../scripts/run.js';
 
 const jsonFrom = (command, args, cwd, env) =>
@@ -27,6 +28,7 @@ test('the phone projects get the keys and the address, and only permissions that
   expect(ios.infoPlist).toMatchObject({
     CFBundleDisplayName: 'Hail Report Map',
     GMSApiKey: 'ios-key',
+    UIApplicationSceneManifest: { UIApplicationSupportsMultipleScenes: false },
   });
   expect(
     Object.keys(ios.infoPlist)
@@ -42,6 +44,13 @@ test('the phone projects get the keys and the address, and only permissions that
     'INTERNET',
     'VIBRATE',
   ]);
+});
+
+test("Android's background task is built from source, mended to find its live run", () => {
+  const args = ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'];
+  const { configuration } = jsonFrom('npx', args, APP);
+  expect(configuration.buildFromSource).toEqual(['expo-background-task']);
+  expect(mendedScheduler()).not.toContain('firstOrNull');
 });
 
 test('the packed file holds the server and the browser app, and no tests', () => {
