@@ -17,6 +17,14 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const tile = (page) => button(page, /^Alerts\./);
 const withCounties = () => ['--import', writeCountyFile()];
 
+async function serveWarnings({ serve, fakeAgency }, warnings) {
+  const server = await serve(liveArgs(await fakeAgency(alertFeeds(warnings))));
+  await expect
+    .poll(async () => (await fetch(`${server.url}/alerts/check?areas=OUN`)).ok)
+    .toBe(true);
+  return server;
+}
+
 test('acceptance 6: with the network off the tile says so, with the last success', async ({
   page,
   context,
@@ -24,13 +32,8 @@ test('acceptance 6: with the network off the tile says so, with the last success
   fakeAgency,
   openApp,
 }) => {
-  const agency = await fakeAgency(
-    alertFeeds([alertMessage('NEW.KOUN.TO.W.0001', { at: Date.parse(NOW) })]),
-  );
-  const server = await serve(liveArgs(agency));
-  await expect
-    .poll(async () => (await fetch(`${server.url}/alerts/check?areas=OUN`)).ok)
-    .toBe(true);
+  const tornado = alertMessage('NEW.KOUN.TO.W.0001', { at: Date.parse(NOW) });
+  const server = await serveWarnings({ serve, fakeAgency }, [tornado]);
   await page.clock.install({ time: NOW });
   await openApp(server, { records: { areas: [HOME] } });
   await openTab(page, 'Dashboard');
@@ -55,8 +58,31 @@ test('acceptance 6: with the network off the tile says so, with the last success
   await page.clock.fastForward('05:00');
   await expect(tile(page)).toContainText(/1 active warning.*Checked 5:0\d PM/);
   await tile(page).click();
+  await button(page, /^Tornado Warning\..*For Cleveland, OK.* until 5:\d\d PM CDT/).click();
   await expect(heading(page, 'Tornado Warning')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a warning that ends between checks drops out, and is checked for again', async ({
+  page,
+  serve,
+  fakeAgency,
+  openApp,
+}) => {
+  const warnings = [2, 60].map((minutes, index) =>
+    alertMessage(`NEW.KOUN.SV.W.000${index}`, { at: Date.parse(NOW), minutes }),
+  );
+  const server = await serveWarnings({ serve, fakeAgency }, warnings);
+  await page.clock.install({ time: NOW });
+  await openApp(server, { records: { areas: [HOME] } });
+  await openTab(page, 'Dashboard');
+  await expect(tile(page)).toContainText('2 active warnings');
+
+  const unanswered = [];
+  await page.route('**/alerts/check*', (route) => unanswered.push(route));
+  await page.clock.fastForward('02:10');
+  await expect(tile(page)).toContainText('1 active warning');
+  await expect.poll(() => unanswered.length).toBe(1);
 });
 
 test('a dead warnings feed is not calm weather, on the tile or in the Inbox', async ({

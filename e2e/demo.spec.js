@@ -98,7 +98,7 @@ test('in the demo every screen and route shows data, with no error, over plain H
     button(page, /^Open radar on the map, \d/),
   );
   await button(page, /^Alerts\..*1 active warning/).click();
-  await shows('warnings', page.getByText(/This warning is made up/));
+  await shows('warnings', button(page, /For Sample County, OK until/));
   await button(page, 'Alert Areas').click();
   await button(page, 'Add area').click();
   await pickArea(page, 'tulsa ok', /^Tulsa, OK/);

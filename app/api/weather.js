@@ -24,9 +24,13 @@ export const hailRiskQuery = (point) => polled('/hail-risk', roundedPoint(point)
 export const forecastQuery = (point) =>
   polled('/forecast', roundedPoint(point), 30, { timeout: SLOW_MS });
 
+/** Its data is null outside the coverage. */
 export const townQuery = (point) => ({
   queryKey: ['town', point && roundedPoint(point)],
-  queryFn: () => fetchTown(roundedPoint(point)),
+  queryFn: () =>
+    fetchTown(roundedPoint(point)).catch((error) =>
+      error.status === 404 ? null : Promise.reject(error),
+    ),
   enabled: point !== null,
   staleTime: Infinity,
 });

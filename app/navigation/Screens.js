@@ -10,6 +10,7 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReplayScreen } from '../screens/ReplayScreen';
 import { RoofPitchScreen } from '../screens/RoofPitchScreen';
 import { TipsScreen } from '../screens/TipsScreen';
+import { WarningScreen } from '../screens/WarningScreen';
 import { WarningsScreen } from '../screens/WarningsScreen';
 import { Tabs } from './Tabs';
 
@@ -34,6 +35,7 @@ export function Screens() {
           <Stack.Screen name="AddArea" component={AddAreaScreen} />
           <Stack.Screen name="Message" component={MessageScreen} />
           <Stack.Screen name="Warnings" component={WarningsScreen} />
+          <Stack.Screen name="Warning" component={WarningScreen} />
           <Stack.Screen name="Tips" component={TipsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen

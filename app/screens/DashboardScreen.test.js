@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { momentLabel } from '../../core/alerts/inbox.js';
 import { HOUR_MS, MINUTE_MS, addDays, deviceDateOf, formatDate } from '../../core/dates.js';
 import { stormDayOf } from '../../core/stormDay.js';
 import { queryClient } from '../api/queryClient';
-import { addArea } from '../services/alerts/areas';
+import { addArea, areasRecord } from '../services/alerts/areas';
 import { device } from '../testing/mocks/location';
+import { requestPermissionsAsync } from '../testing/mocks/notifications';
 import { COVERAGE, answerWith, press, renderApp } from '../testing/renderApp';
 
 const today = deviceDateOf(Date.now());
@@ -29,6 +30,16 @@ const HOME = {
   stormReports: false,
   eveningSummary: false,
   createdAt: inHours(-9),
+};
+
+const TORNADO = {
+  id: 'w',
+  areaId: 'OUN',
+  title: 'Tornado Warning',
+  body: 'For Cleveland, OK until 5:45 PM CDT on May 21.\n\nTake cover.',
+  maxHailIn: null,
+  sentAt: inHours(-1),
+  endsAt: null,
 };
 
 const stormDays = (daysAgo, coverage) => ({
@@ -70,25 +81,27 @@ test('the last search becomes the area in one tap, and the server gets only a ro
   expect(asked.mock.calls.map(([params]) => params)).toEqual(
     Array(2).fill({ lat: 35.22, lon: -97.44 }),
   );
+
+  await screen.findByText('Alerts are off for this area.');
+  await press('Turn on warnings');
+  await screen.findByText(/^Warnings are on/);
+  expect(await areasRecord.load()).toMatchObject([{ warnings: true, morningOutlook: false }]);
+  expect(requestPermissionsAsync).toHaveBeenCalled();
+  expect(screen.queryByText(/^Alerts are off/)).toBeNull();
 });
 
 test("the tile gives the feed's time, opens its warnings, and keeps both through a failure", async () => {
   const checkedAt = new Date(Date.now() - 4 * MINUTE_MS).toISOString();
   const time = momentLabel(checkedAt, today);
-  const warning = {
-    id: 'w',
-    areaId: 'OUN',
-    title: 'Tornado Warning',
-    body: 'Take cover.',
-    maxHailIn: null,
-    sentAt: checkedAt,
-  };
   await openDashboard(
-    { '/alerts/check': { activeCount: 1, checkedAt, warnings: [warning] } },
+    { '/alerts/check': { activeCount: 1, checkedAt, warnings: [TORNADO] } },
     { pro: true, records: { areas: [HOME] } },
   );
   await press(`Alerts. 1 active warning. Home. Checked ${time}`);
-  await screen.findByText('Take cover.');
+  await press(/^Tornado Warning\. For Cleveland, OK until 5:45 PM CDT on May 21\. Home/);
+  await screen.findByText(/Take cover/);
+  await press('Back');
+  expect(screen.queryByText(/Take cover/)).toBeNull();
   await press('Back');
 
   answerWith({});
@@ -97,6 +110,32 @@ test("the tile gives the feed's time, opens its warnings, and keeps both through
     `Alerts. Couldn't check. 2 areas. Last checked ${time}, before your areas changed: 1 active warning`,
   );
   await screen.findByText("Couldn't check for warnings.");
+  await press('Back');
+
+  await waitFor(() => expect(queryClient.isFetching({ queryKey: ['alerts'] })).toBe(0));
+  answerWith({ '/alerts/check': { activeCount: 0, checkedAt, warnings: [] } });
+  await press('Retry the check for warnings');
+  await screen.findByText('0 active warnings');
+});
+
+test('a device whose clock is ahead hides no warning', async () => {
+  const warnings = [{ ...TORNADO, endsAt: inHours(-1) }];
+  await openDashboard({ '/alerts/check': { activeCount: 1, checkedAt: inHours(-2), warnings } });
+  expect(await screen.findByText('1 active warning')).toBeOnTheScreen();
+});
+
+test('across the border the gauge says so, or is for the home area, in the chosen units', async () => {
+  device.position = { latitude: 43.65, longitude: -79.38 };
+  const asked = jest.fn(() => risk(30));
+  const outside = () => Promise.reject({ status: 404, data: {} });
+  await openDashboard(
+    { '/hail-risk': asked, '/locality': outside },
+    { settings: { units: 'metric' } },
+  );
+  await screen.findByText(/^We have no data for where you are/);
+  await act(() => addArea({ officeCode: 'OUN', name: 'Home' }));
+  await findPicture(/^Hail risk 30%, Home.*Chance of 25 mm or larger hail within 40 km/);
+  expect(asked).toHaveBeenCalledTimes(1);
 });
 
 test('the device comes before the home area, and no contour reads as under 5%', async () => {

@@ -21,7 +21,9 @@ export function InboxScreen() {
           Couldn&apos;t check for new messages. {sync.error.message}
         </Notice>
       ) : (
-        <WarningsDownNotice />
+        <WarningsDownNotice>
+          Couldn&apos;t check for warnings, so some may be missing.
+        </WarningsDownNotice>
       )}
       {!isEmpty && <MessageList items={items} />}
       {isEmpty && sync.isPending && <Skeleton heights={[64, 64, 64]} label="Loading messages" />}

@@ -73,6 +73,8 @@ export function areaNameOf({ label, precision }) {
 export const tidyAreaName = (text) =>
   [...text.trim().replace(/\s+/g, ' ')].slice(0, MAX_AREA_NAME_LENGTH).join('');
 
+export const isSilent = (area) => AREA_TOGGLES.every(({ field }) => !area[field]);
+
 export const mayAddArea = (areas, isPro) => isPro || areas.length < FREE_AREAS;
 
 /** When Pro lapses the other areas are kept, and paused. */

@@ -91,9 +91,22 @@ export const pruned = (items, now) =>
     .sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt))
     .slice(0, MAX_INBOX_ITEMS);
 
+/** An item follows its area's renaming. A later area of the same office has the id, but is another. */
+function withPresentName(item, areas) {
+  const area = areas.find(
+    ({ id, createdAt }) => id === item.areaId && createdAt <= item.receivedAt,
+  );
+  return area ? { ...item, areaName: area.name } : item;
+}
+
 /** Sample items and real ones are never listed together. */
-export const shownItems = (items, { now, isSample }) =>
-  items.filter((item) => !item.deleted && item.sample === isSample && isKept(item, now));
+export const shownItems = (items, { areas, now, isSample }) =>
+  items
+    .filter((item) => !item.deleted && item.sample === isSample && isKept(item, now))
+    .map((item) => withPresentName(item, areas));
+
+/** The first paragraph, less its full stop. A warning's gives its counties and its end. */
+export const openingOf = ({ body }) => body.split('\n')[0].replace(/\.$/, '');
 
 /** "3 reports, largest hail 1.75 in"; empty for a message with no figures. */
 export function figuresLine({ kind, reportCount, maxHailIn }, units) {

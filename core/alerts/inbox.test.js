@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../dates.js';
+import { withArea } from './areas.js';
 import { MAX_INBOX_ITEMS, figuresLine, filed, momentLabel, pruned, shownItems } from './inbox.js';
 
 const NOW = Date.parse('2024-05-21T18:00Z');
@@ -85,10 +86,22 @@ test("after a server's restore, an area's digests count each report once", () =>
 test('items last 14 days, and sample ones are listed only in the demo', () => {
   const { items } = file([], message('real'), message('made up', { sample: true }));
   const lastMoment = NOW + 14 * DAY_MS - 1;
-  assert.deepEqual(idsOf(shownItems(items, { now: lastMoment, isSample: false })), ['real']);
-  assert.deepEqual(idsOf(shownItems(items, { now: NOW, isSample: true })), ['made up']);
-  assert.deepEqual(shownItems(items, { now: lastMoment + 1, isSample: false }), []);
+  assert.deepEqual(idsOf(shownItems(items, { areas: [], now: lastMoment, isSample: false })), [
+    'real',
+  ]);
+  assert.deepEqual(idsOf(shownItems(items, { areas: [], now: NOW, isSample: true })), ['made up']);
+  assert.deepEqual(shownItems(items, { areas: [], now: lastMoment + 1, isSample: false }), []);
   assert.deepEqual(pruned(items, lastMoment + 1), []);
+});
+
+test("an item takes its own area's new name, and not that of a later area of its office", () => {
+  const { items } = file([], message('a'));
+  const nameWithAreaOf = (createdAt) => {
+    const areas = withArea([], { officeCode: 'OUN', name: 'Farm' }, createdAt);
+    const rewritten = filed(items, [message('a')], areas, NOW + 2).items;
+    return shownItems(rewritten, { areas, now: NOW + 2, isSample: false })[0].areaName;
+  };
+  assert.deepEqual([NOW - 1, NOW + 1].map(nameWithAreaOf), ['Farm', 'Home']);
 });
 
 test('a full inbox keeps the newest, newest first', () => {

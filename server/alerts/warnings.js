@@ -65,6 +65,7 @@ export function createWarnings({ clock, upstream, sample }, mailbox) {
         ...warningText(warning),
         maxHailIn: warning.maxHailIn,
         sentAt: new Date(warning.sentAt).toISOString(),
+        endsAt: warning.endsAt && new Date(warning.endsAt).toISOString(),
       })),
     };
   }

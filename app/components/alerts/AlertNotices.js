@@ -1,14 +1,20 @@
+import { isSilent } from '../../../core/alerts/areas.js';
 import { useAlerts } from '../../context/AlertsContext';
+import { useToast } from '../../context/ToastContext';
 import { useWantsMessages } from '../../hooks/alerts/useAreas';
+import { useHomeArea } from '../../hooks/alerts/useHomeArea';
 import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
+import { useTurnAlertOn } from '../../hooks/alerts/useTurnAlertOn';
 import { DELIVERY_NOTE } from '../../services/alerts/notifications';
 import { openSystemSettings } from '../../services/systemSettings';
 import { BellOffIcon, ClockIcon } from '../../styles/icons';
 import { Notice, retryAction } from '../shared/Notice';
 
+const LATE_ALERTS = 'Alerts can be late or missed, and are no substitute for emergency alerts.';
+
 export const LateAlertsNotice = () => (
   <Notice icon={ClockIcon}>
-    Alerts can be late or missed, and are no substitute for emergency alerts. {DELIVERY_NOTE}
+    {LATE_ALERTS} {DELIVERY_NOTE}
   </Notice>
 );
 
@@ -28,6 +34,25 @@ export function NotificationsOffNotice() {
   );
 }
 
+/** For a home area that was added away from Alert Areas and its switches. */
+export function NewHomeNotice() {
+  const home = useHomeArea();
+  const turnAlertOn = useTurnAlertOn();
+  const showToast = useToast();
+  if (!home || !isSilent(home)) return null;
+
+  function turnOn() {
+    turnAlertOn(home, 'warnings');
+    showToast({ message: `Warnings are on. ${LATE_ALERTS}` });
+  }
+
+  return (
+    <Notice caution icon={BellOffIcon} action={{ title: 'Turn on warnings', onPress: turnOn }}>
+      Alerts are off for this area.
+    </Notice>
+  );
+}
+
 export function UnsentChangesNotice() {
   const { sync } = useAlerts();
   if (!sync.isError) return null;
@@ -39,12 +64,12 @@ export function UnsentChangesNotice() {
   );
 }
 
-export function WarningsDownNotice() {
+export function WarningsDownNotice({ children }) {
   const { query } = useAlerts().check;
   if (!query.isError) return null;
   return (
     <Notice caution action={retryAction(query)}>
-      Couldn&apos;t check for warnings, so some may be missing.
+      {children}
     </Notice>
   );
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AREA_TOGGLES } from '../../../core/alerts/areas.js';
+import { AREA_TOGGLES, isSilent } from '../../../core/alerts/areas.js';
 import { OFFICE_BY_CODE } from '../../../core/alerts/offices.js';
 import { usePlan } from '../../context/PlanContext';
-import { useNotificationPermission } from '../../hooks/alerts/useNotificationPermission';
+import { useTurnAlertOn } from '../../hooks/alerts/useTurnAlertOn';
 import { changeArea } from '../../services/alerts/areas';
 import { PencilIcon, TrashIcon } from '../../styles/icons';
 import { Group } from '../shared/Group';
@@ -15,14 +15,10 @@ import { KINDS } from './kinds';
 
 function AreaSwitch({ area, toggle: { field, kind, pro } }) {
   const { isPro, requirePro } = usePlan();
-  const { ask } = useNotificationPermission();
+  const turnAlertOn = useTurnAlertOn();
   const { title } = KINDS[kind];
   const locked = pro && !isPro;
-
-  function turnOn() {
-    changeArea(area.id, { [field]: true });
-    ask();
-  }
+  const turnOn = () => turnAlertOn(area, field);
 
   function change(isOn) {
     if (!isOn) changeArea(area.id, { [field]: false });
@@ -44,8 +40,7 @@ function AreaSwitch({ area, toggle: { field, kind, pro } }) {
 
 function troubleWith(area, isPaused) {
   if (isPaused) return 'Paused: without Pro, only your oldest area sends alerts.';
-  const isSilent = AREA_TOGGLES.every(({ field }) => !area[field]);
-  return isSilent ? 'No alerts are on yet. Choose some below.' : null;
+  return isSilent(area) ? 'No alerts are on yet. Choose some below.' : null;
 }
 
 export function AreaCard({ area, isPaused }) {

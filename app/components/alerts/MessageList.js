@@ -4,7 +4,7 @@ import { useToday } from '../../context/useClock';
 import { Appear } from '../shared/Appear';
 import { Button } from '../shared/Button';
 import { Tip } from '../shared/Tip';
-import { MessageRow } from './MessageRow';
+import { InboxRow } from './InboxRow';
 
 const AT_A_TIME = 40;
 
@@ -17,7 +17,7 @@ export function MessageList({ items }) {
       <View>
         {items.slice(0, shown).map((item, index) => (
           <Appear key={item.id} order={index}>
-            <MessageRow item={item} today={today} />
+            <InboxRow item={item} today={today} />
           </Appear>
         ))}
       </View>

@@ -1,9 +1,14 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deviceClockOf, formatDate, weekdayOf } from '../../../core/dates.js';
+import { KM_PER_MILE } from '../../../core/geo.js';
 import { HAIL_RISK_RADIUS_MI, LOWEST_HAIL_CONTOUR } from '../../../core/outlook.js';
+import { formatSize } from '../../../core/units.js';
+import { useUnits } from '../../context/useSettings';
 import { useHailRisk } from '../../hooks/layers/useOutlook';
 import { CircleQuestionIcon, CloudHailIcon } from '../../styles/icons';
 import { RADIUS } from '../../styles/metrics';
+import { NewHomeNotice } from '../alerts/AlertNotices';
 import { Button } from '../shared/Button';
 import { Hero } from '../shared/Hero';
 import { Notice, retryAction } from '../shared/Notice';
@@ -13,12 +18,16 @@ import { AreaPrompt } from './AreaPrompt';
 import { GaugeArc } from './GaugeArc';
 import { NoFigure } from './NoFigure';
 
-const MEANING = `Chance of 1-inch or larger hail within ${HAIL_RISK_RADIUS_MI} miles`;
+const MEANINGS = {
+  us: `Chance of 1-inch or larger hail within ${HAIL_RISK_RADIUS_MI} miles`,
+  metric: `Chance of ${formatSize(1, 'metric')} or larger hail within ${Math.round(HAIL_RISK_RADIUS_MI * KM_PER_MILE)} km`,
+};
 
 const Waiting = () => <Skeleton heights={[300]} radius={RADIUS.card} label="Loading hail risk" />;
 
 function Reading({ spot }) {
   const { query, current } = useHailRisk(spot);
+  const meaning = MEANINGS[useUnits()];
   if (query.isPending) return <Waiting />;
   if (!current) {
     const reason = query.error?.message ?? 'The last outlook has expired.';
@@ -36,7 +45,7 @@ function Reading({ spot }) {
       <View
         accessible
         role="img"
-        aria-label={`Hail risk ${spoken}, ${spot.name}, ${day}. ${MEANING}.`}
+        aria-label={`Hail risk ${spoken}, ${spot.name}, ${day}. ${meaning}.`}
       >
         <GaugeArc percent={probability} icon={CloudHailIcon} />
         <View style={styles.hero}>
@@ -45,7 +54,7 @@ function Reading({ spot }) {
             place={spot.name}
             figure={probability || `<${LOWEST_HAIL_CONTOUR}`}
             unit="%"
-            caption={MEANING}
+            caption={meaning}
           />
         </View>
       </View>
@@ -63,8 +72,15 @@ function Reading({ spot }) {
 
 /** Today's hail risk at `spot`, which is null when there is none and undefined until that is known. */
 export function RiskGauge({ spot }) {
+  const [isHomeNew, setHomeNew] = useState(false);
   if (spot === undefined) return <Waiting />;
-  return spot ? <Reading spot={spot} /> : <AreaPrompt />;
+  if (!spot) return <AreaPrompt onAdded={() => setHomeNew(true)} />;
+  return (
+    <>
+      <Reading spot={spot} />
+      {isHomeNew && <NewHomeNotice />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

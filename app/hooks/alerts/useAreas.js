@@ -1,4 +1,4 @@
-import { AREA_TOGGLES } from '../../../core/alerts/areas.js';
+import { isSilent } from '../../../core/alerts/areas.js';
 import { useRecord } from '../../context/useRecord';
 import { areasRecord, newsOptInRecord } from '../../services/alerts/areas';
 
@@ -11,5 +11,5 @@ export const useNewsOptIn = () => useRecord(newsOptInRecord).value;
 export function useWantsMessages() {
   const areas = useAreas();
   const newsOptIn = useNewsOptIn();
-  return newsOptIn || areas.some((area) => AREA_TOGGLES.some(({ field }) => area[field]));
+  return newsOptIn || !areas.every(isSilent);
 }

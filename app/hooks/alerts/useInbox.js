@@ -6,15 +6,12 @@ import { useRecord } from '../../context/useRecord';
 import { changeItem, inboxRecord } from '../../services/alerts/inbox';
 import { useAreas } from './useAreas';
 
-/** The Inbox, newest first, with each area under its present name. */
+/** The Inbox, newest first. */
 export function useInbox() {
   const { value, isLoaded } = useRecord(inboxRecord);
   const areas = useAreas();
   const now = useNow();
-  const items = shownItems(value, { now, isSample: useIsSample() }).map((item) => ({
-    ...item,
-    areaName: areas.find(({ id }) => id === item.areaId)?.name ?? item.areaName,
-  }));
+  const items = shownItems(value, { areas, now, isSample: useIsSample() });
   return { items, isLoaded };
 }
 

@@ -8,6 +8,8 @@ import { openSystemSettings } from '../../services/systemSettings';
 
 const queryKey = ['device-location'];
 
+export const NO_DATA_HERE = `We have no data for where you are. ${COVERAGE_NOTE}`;
+
 const DENIED = openSystemSettings
   ? {
       message: 'Location is off for this app, so it cannot find you. Allow it in Settings.',
@@ -18,8 +20,7 @@ const DENIED = openSystemSettings
 function troubleWith({ status, position }) {
   if (status === 'denied') return DENIED;
   if (!position) return { message: "Couldn't find your location. Try again in the open." };
-  if (!isInCoverageBox(position))
-    return { message: `We have no data for where you are. ${COVERAGE_NOTE}` };
+  if (!isInCoverageBox(position)) return { message: NO_DATA_HERE };
   return null;
 }
 

@@ -22,6 +22,7 @@ const warning = object({
   body: text,
   maxHailIn: nullable(number),
   sentAt: text,
+  endsAt: nullable(text),
 });
 
 function readOffices(list) {
