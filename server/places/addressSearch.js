@@ -45,7 +45,8 @@ export function findAddress(tables, readings, near) {
     };
   }
   const streets = candidates.filter(
-    ({ reading }) => reading.isSureStreet || reading.isBeside || reading.open,
+    ({ reading }) =>
+      reading.isSureStreet || (!reading.faults.houseApart && (reading.isBeside || reading.open)),
   );
   const street = leastBy(
     streets.filter((each) => !differs(each)),
@@ -77,7 +78,7 @@ export function findStreet(tables, readings, options) {
 export function findArea({ words, gap }, readings) {
   const isNamed = ({ isSurePlace, locality, ending }) =>
     isSurePlace && (locality.isFirm || locality.zip || ending >= PLAIN || words.includes('and'));
-  const reading = leastBy(readings.filter(isNamed), ({ placeCost }) => placeCost);
+  const reading = leastBy(readings.filter(isNamed), ({ placePrice }) => placePrice.cost);
   if (!reading) return { results: [] };
   const { start, end } = reading.locality;
   const results = areaResults(whereOf(reading));

@@ -1,10 +1,11 @@
 // From all that was found in a text to the reply: which places it names, and whether one is clear.
 import { distanceMi } from '../../core/geo.js';
-import { isLikelyTown } from './gazetteer/townMatch.js';
-import { isWellFormed, overlap, unitOf } from './query/readings.js';
+import { overlap } from './query/cells.js';
+import { namesAnotherPlace } from './query/leftovers.js';
+import { isWellFormed } from './query/readings.js';
 import { rolesOf } from './query/roles.js';
-import { BARE, closesStreet, isLedIn } from './query/streetLines.js';
-import { LEADS_TO_TOWN } from './query/vocabulary.js';
+import { BARE, isLedIn } from './query/streetLines.js';
+import { unitOf } from './query/units.js';
 import { distinct } from './results.js';
 
 /**
@@ -73,28 +74,6 @@ export function addressesAmong(text, findings) {
   return taken.toSorted((a, b) => rankOf(a) - rankOf(b));
 }
 
-/** Whether a street or a town stands in the text, outside the addresses that were read from it. */
-function namesAnotherPlace(text, findings) {
-  const readings = findings.flatMap(({ reading }) => reading ?? []);
-  const used = readings.flatMap((reading) => [reading, reading.locality]);
-  const isOutside = (span) => !used.some((other) => overlap(span, other));
-  const [{ street, locality }] = readings;
-  const [{ label }] = findings[0].results;
-  const isSame = ({ place }) => label.includes(place.name) || place === locality.towns[0]?.place;
-  const isOtherTown = ({ isFirm, start, towns, faults }) =>
-    towns.length > 0 &&
-    !towns.some(isSame) &&
-    !faults.townTypo &&
-    !faults.townStarted &&
-    !faults.splitsTown &&
-    (isFirm || (LEADS_TO_TOWN.has(text.words[start - 1]) && isLikelyTown(towns[0])));
-  const isOtherStreet = (word, at) =>
-    closesStreet(text, at) &&
-    isOutside({ start: at, end: at + 1 }) &&
-    !street.includes(text.words[at - 1]);
-  return text.localities.filter(isOutside).some(isOtherTown) || text.words.some(isOtherStreet);
-}
-
 /** The Search key takes a clear result without asking, so any second place rules that out. */
 function isClear(text, findings) {
   const [first] = findings;
@@ -104,7 +83,8 @@ function isClear(text, findings) {
       : nameOf(other) === nameOf(first);
   if (!first?.results.length || !findings.every(isSamePlace)) return false;
   const isSure = findings.some((each) => each.isSure && nameOf(each) === nameOf(first));
-  return isSure && !(first.reading && namesAnotherPlace(text, findings));
+  const readings = findings.flatMap(({ reading }) => reading ?? []);
+  return isSure && !(first.reading && namesAnotherPlace(text, readings, first.results[0].label));
 }
 
 /**

@@ -38,10 +38,8 @@ test('real addresses, towns and ZIPs are found', { skip: withoutSharedData }, as
   );
   const cases = lines.map(JSON.parse).map((each) => {
     const [lat, lon] = each.near?.split(',').map(Number) ?? [];
-    return {
-      ...each,
-      results: places.search(each.q, each.near && { lat, lon }).slice(0, each.rank ?? 1),
-    };
+    const near = each.near && { lat, lon };
+    return { ...each, near, results: places.search(each.q, near).slice(0, each.rank ?? 1) };
   });
   const passes = (each) =>
     each.results.some(
@@ -57,4 +55,20 @@ test('real addresses, towns and ZIPs are found', { skip: withoutSharedData }, as
   }
   const exact = cases.filter(({ rank, results }) => !rank && results[0]?.precision === 'address');
   assert.ok(shareOf(exact, (each) => distanceMi(each.results[0], each) > 1) <= MOST_FALSELY_EXACT);
+
+  const withoutStreets = testPlaces();
+  t.after(() => withoutStreets.close());
+  const endsElsewhere = ({ q, near, results: [house] }) => {
+    const [standIn] = withoutStreets.search(q, near);
+    return (
+      standIn && !(distanceMi(places.search(standIn.address ?? standIn.label)[0], house) < 0.02)
+    );
+  };
+  assert.deepEqual(
+    exact
+      .filter(passes)
+      .filter(endsElsewhere)
+      .map(({ q }) => q),
+    [],
+  );
 });

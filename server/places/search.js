@@ -94,7 +94,10 @@ function searchText(tables, typed, center, isRow) {
   const claim = claimOf(text, {
     isRow,
     zone: locality ? zoneAt(results[0], locality) : undefined,
-    houses: findings.map(({ reading }) => reading?.isSureStreet && reading.house?.text),
+    houses: findings.map(
+      ({ reading, results: [first] }) =>
+        (reading?.isSureStreet || first?.precision === 'address') && reading.house?.text,
+    ),
   });
   return results.map((result) => ({ ...result, ...claim }));
 }

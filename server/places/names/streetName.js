@@ -17,12 +17,6 @@ const KING = /^(doctor|rev)*(martinl(uther)?king|mlking|mlk)/;
 
 export const isPlainSuffix = (word) => PLAIN_SUFFIXES.has(SUFFIXES.get(word));
 
-/** Whether a street's name could well end with these words. */
-export function looksComplete(words) {
-  const last = words.length > 2 && DIRECTIONS.has(words.at(-1)) ? words.at(-2) : words.at(-1);
-  return words.length > 1 && (SUFFIXES.has(last) || /^\d/.test(last));
-}
-
 function coreOf(words) {
   const last = words.at(-1);
   // "E St" is not "East St", and the St of "Main St Ext" is no saint.

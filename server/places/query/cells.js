@@ -29,9 +29,11 @@ const FACT = new RegExp(
   String.raw`\b(?:(?<date>${DATE})|${CLAIM_LABEL}(?<claim>${CLAIM}))\b`,
   'gi',
 );
-const HINT = /\([^()\d]{1,60}\)(?= ?:)/g;
+const HINT = /\((if|optional|required|no|include)\b[^()\d]{0,60}\)(?= ?:)/gi;
 const STOP = /(?=[:=;\n\r\t]|,\S)/;
 const MAY_BE_HOUSE = /^\d{1,6}$/;
+
+export const overlap = (one, other) => one.start < other.end && other.start < one.end;
 
 /** @returns {Cells} dates and claim numbers are lifted out whole, since their signs matter */
 export function splitCells(typed) {

@@ -1,6 +1,6 @@
 import { unescape } from 'node:querystring';
 
-const LINK = /\b(?:https?:\/\/|www\.|geo:|maps\.[a-z]+\.)[^\s<>]+/gi;
+const LINK = /\b(?:https?:\/\/|www\.|geo:|maps\.[a-z]+\.)(?:[^\s<>"]|"(?=[NW]))+/gi;
 // Google gives the pin after "!3d", and before it the middle of the view.
 const PIN = /!3d(\d+\.\d+)!4d(-\d+\.\d+)/;
 const PAIR = /(?<![\d.])([1-9]\d?\.\d+)(?:[,/~ ]+|&m?lo?ng?=)(-\d+\.\d+)/;

@@ -40,9 +40,16 @@ function resolve(text, parts) {
   const named = town?.towns.filter(({ place }) => inState(place) && inCounty(place)) ?? [];
   if ((town && named.length === 0) || counties?.length === 0) return undefined;
 
+  // The end of "White Bear Ave N, S" is not North, SC.
+  if (town?.needsOthers && named[0].quality === EXACT && state?.isWhole === false) return undefined;
   const fitting = zip ? named.filter(({ place }) => townFits(place, zip)) : named;
   const zipDisagrees = Boolean(zip) && !inState(zip);
-  const isInCounty = !zip || !county || counties.some((each) => each.state === zip.state);
+  const isInCounty =
+    !zip ||
+    !county ||
+    counties.some((each) =>
+      county.faults.bareCounty ? each.fips === zip.county || town : each.state === zip.state,
+    );
   const oddZip =
     Boolean(code) && (!zip || zipDisagrees || !isInCounty || (town && fitting.length === 0));
   if (oddZip) {
@@ -90,7 +97,9 @@ function isOtherThing(text, span, spans) {
   // A town gives way to a state that it is a word of, or that follows it and does not have it.
   const isOverruledBy = (state) =>
     state.start === end
-      ? breaks.has(state.end) && !colons.has(state.end) && !NAMES.has(words[end])
+      ? breaks.has(state.end) &&
+        !colons.has(state.end) &&
+        !(NAMES.has(words[end]) && text.stops.has(end))
       : state.end === end &&
         words[end - 1].length > 2 &&
         (state.start < start ||
@@ -137,11 +146,12 @@ function spansAfter({ words, breaks, gap }, spans, end) {
 /** @returns {Locality[]} every way to join the spans, in the order of the text */
 export function localitiesIn(text, allSpans) {
   const byStart = groupBy(allSpans, ({ start }) => start);
-  const around = (at) =>
-    Array.from(
-      { length: 2 * MOST_WORDS_BETWEEN + 1 },
-      (_, step) => byStart.get(at + step - MOST_WORDS_BETWEEN) ?? [],
-    ).flat();
+  function around(at) {
+    const spans = [];
+    for (let start = at - MOST_WORDS_BETWEEN; start <= at + MOST_WORDS_BETWEEN; start += 1)
+      if (byStart.has(start)) spans.push(...byStart.get(start));
+    return spans;
+  }
   const localities = [];
 
   function grow(parts) {

@@ -4,8 +4,8 @@ import { matchTowns } from '../gazetteer/townMatch.js';
 import { statesBefore } from '../names/states.js';
 import { isPlainSuffix } from '../names/streetName.js';
 import { DIRECTIONS, inFull } from '../names/words.js';
-import { isBoundary, isReference } from './labels.js';
-import { isProse } from './vocabulary.js';
+import { isBoundary, isNoName, isReference } from './labels.js';
+import { NAMES, isProse } from './vocabulary.js';
 
 /**
  * @typedef {object} PlaceSpan
@@ -40,13 +40,16 @@ function zipsIn(text) {
   });
 }
 
-function statesIn({ words, breaks }) {
+function statesIn(text) {
+  const { words, breaks, stops } = text;
   return words.flatMap((word, at) => {
     const end = at + 1;
     const isLast = end === words.length;
     const beforeZip = ZIP.test(words[end]);
     const stateMayBeWord = EVERYDAY.test(word) && !beforeZip && !breaks.has(end);
-    if (stateMayBeWord && ARTICLE.test(words[end])) return [];
+    const isFirstName = NAMES.has(word) && stops.has(at) && !isBoundary(text, end);
+    const startsTown = words[end] === 'city' && word.length > 2 && !isBoundary(text, end);
+    if (isFirstName || startsTown || (stateMayBeWord && ARTICLE.test(words[end]))) return [];
     const named = statesBefore(words, end, isLast || (beforeZip && word.length > 2));
     return named
       .filter(({ start }) => start === at || !breaks.has(at))
@@ -103,7 +106,7 @@ function looselyNamedBefore(text, { start: end, states, zip }, endsInState) {
   for (let start = end - 1; start >= Math.max(0, end - MOST_NAME_WORDS); start -= 1) {
     const name = words.slice(start, end);
     const letters = name.join('').length;
-    if (isBoundary(text, start) && !(open && name.length === 1 && letters < 4)) break;
+    if (isNoName(text, start) && !(open && name.length === 1 && letters < 4)) break;
     // Even before a state, a long beginning will do: "Hillsboro NH" for Hillsborough.
     const started = open || letters >= SHORTEST_SHORTENED;
     const lookup = { words: name, states: zip ? [zip.state] : states, open, started, endsInState };
@@ -114,7 +117,7 @@ function looselyNamedBefore(text, { start: end, states, zip }, endsInState) {
         quality !== EXACT &&
         (quality === matches[0].quality || (open && weight > matches[0].weight)),
     );
-    if (towns.length > 0)
+    if (towns.length > 0 && (open || letters > 2))
       spans.push({
         kind: 'town',
         start,

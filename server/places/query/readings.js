@@ -1,14 +1,11 @@
 // Pairs each way to read a street with each place that it may lie in.
-import { distanceMi } from '../../../core/geo.js';
 import { groupBy } from '../gazetteer/grid.js';
-import { isLikelyTown } from '../gazetteer/townMatch.js';
-import { isPlainSuffix } from '../names/streetName.js';
-import { SUFFIXES } from '../names/words.js';
+import { ANY_HIGHWAY, routeKind } from '../names/routes.js';
+import { overlap } from './cells.js';
 import { TABLES_SAY, priceOf } from './costs.js';
 import { isBoundary } from './labels.js';
-import { IN_VIEW_MI } from './localities.js';
 import { BARE, CLOSED, PLAIN, isSetOff, linesFrom, linesOf } from './streetLines.js';
-import { LEADS_IN, LEADS_TO_TOWN, NAMES, isNameOrWord } from './vocabulary.js';
+import { gapBetween, tieFaults } from './ties.js';
 
 /**
  * A StreetLine in a Locality, with its price from costs.js.
@@ -16,7 +13,7 @@ import { LEADS_IN, LEADS_TO_TOWN, NAMES, isNameOrWord } from './vocabulary.js';
  *
  * @typedef {object} Placed
  * @property {import('./localities.js').Locality} locality with no parts if none was typed
- * @property {number} placeCost the locality's share of the cost
+ * @property {ReturnType<typeof priceOf>} placePrice the locality's share
  * @property {boolean} isBeside nothing lies between the street and its locality
  * @property {boolean} open the street's last word may be half typed
  * @property {boolean} isCut words follow that may name a town
@@ -25,93 +22,28 @@ import { LEADS_IN, LEADS_TO_TOWN, NAMES, isNameOrWord } from './vocabulary.js';
 const MOST_NUMBERS = 40;
 const MOST_HOUSES = 5;
 const MOST_LOCALITIES = 24;
-const MOST_BETWEEN = 20;
-const MOST_PROSE = 4;
+/** In words, for a town with no state or ZIP. */
+const LONE_REACH = 30;
 const NOWHERE = { parts: [], towns: [], faults: { nowhere: true } };
-
-export const overlap = (one, other) => one.start < other.end && other.start < one.end;
 
 /** Whether a line looks like an address by its shape alone. */
 export const isWellFormed = (line) =>
   line.ending >= PLAIN && !line.faults.box && priceOf(line.faults).isSureStreet;
 
-const gapBetween = ({ gap }, line, { start, end }) =>
-  start < line.start ? gap(end, line.start) : gap(line.end, start);
-
-/** What speaks against a town, state or ZIP that has no second part to bear it out. */
-function loneFaults(text, line, { start, end, towns: [town], zip, states, faults }, gap) {
-  const { words, breaks, stops, near } = text;
-  const follows = gap.words === 0 && start >= line.start;
-  const ledByIn = LEADS_TO_TOWN.has(words[start - 1]);
-  const smallTown = Boolean(town) && !states && !isLikelyTown(town);
-  const isInView = town && near && distanceMi(town.place, near) < IN_VIEW_MI;
-  const isAfterComma = town && follows && breaks.has(start) && !stops.has(start) && breaks.has(end);
-  const isName = isNameOrWord(words[states ? end - 1 : start]) && !isInView && !isAfterComma;
-  const isWeak = !ledByIn && (smallTown || isName || priceOf(faults).isGuess);
-  const starts = follows
-    ? !(isName && stops.has(start)) && (breaks.has(start) || !isWeak || line.ending !== BARE)
-    : ledByIn || (!isWeak && breaks.has(start) && (end >= line.start || isInView));
-  const ends = breaks.has(end) || (!isWeak && isBoundary(text, end) && !/^\d/.test(words[end]));
-  // "412 Maple St, Nowheresville, MI".
-  const followsHamlet = !follows && start > line.start && !town && !zip && !isWeak && !gap.prose;
-  return {
-    smallTown,
-    ledByIn,
-    alone: follows,
-    apart: followsHamlet,
-    adrift: !follows && !followsHamlet,
-    mayBeName: isWeak && follows,
-    amongWords: faults.stateMayBeWord ? !follows : faults.bareCounty || !(zip || (starts && ends)),
-  };
-}
-
-/** What speaks against a locality being this line's. */
-function tieFaults(text, line, locality, others) {
-  const { words, breaks, isLabel } = text;
-  const { start, zip, parts } = locality;
-  const gap = gapBetween(text, line, locality);
-  const placeFirst = start < line.start;
-  const follows = gap.words === 0 && !placeFirst;
-  // "Marshall, Virginia" before a street is rather who lives there.
-  const isPerson =
-    placeFirst && !zip && parts.some((part) => part.states && NAMES.has(words[part.start]));
-  const isFirm = (locality.isFirm && !isPerson) || (zip && follows);
-  const isSuffix = isFirm ? isPlainSuffix(words[start]) : SUFFIXES.has(words[start]);
-  return {
-    ...(isFirm ? { apart: gap.words > 0 } : loneFaults(text, line, locality, gap)),
-    placeFirst,
-    takesSuffix: line.isCutShort && line.ending === BARE && isSuffix && parts[0].end === start + 1,
-    inSignature:
-      isFirm &&
-      !placeFirst &&
-      gap.words > 1 &&
-      LEADS_IN.has(words[line.start - 1]) &&
-      !isLabel[line.start - 1] &&
-      breaks.has(start) &&
-      !isLabel[start - 1],
-    wordsBetween: Math.min(gap.words, MOST_BETWEEN),
-    proseBetween: Math.min(gap.prose, MOST_PROSE),
-    anothers: others.some((other) =>
-      other.end <= start
-        ? !follows && text.gap(other.end, start).words === 0
-        : !locality.isFirm &&
-          other.ending === CLOSED &&
-          line.ending < CLOSED &&
-          overlap(other, locality),
-    ),
-  };
-}
-
 /** The localities that a line leaves whole, nearest first, less those that a fuller one takes in. */
-function localitiesFor(text, line) {
+function localitiesFor(text, line, others) {
+  // Beside a plain address, a doubtful one counts only with a place of its own.
+  const isDoubtful = others.length > 0 && !priceOf(line.faults).isSureStreet;
   const away = (locality) => gapBetween(text, line, locality).words;
+  const isUsable = (each) => {
+    if (line.isCutShort) return each.start === line.end;
+    if (overlap(each, line)) return false;
+    if (each.faults.townStarted || each.faults.townTypo)
+      return each.start >= line.end && away(each) === 0;
+    return isDoubtful ? away(each) === 0 : each.isFirm || away(each) <= LONE_REACH;
+  };
   const usable = text.localities
-    .filter((each) => (line.isCutShort ? each.start === line.end : !overlap(each, line)))
-    .filter(
-      (each) =>
-        !(each.faults.townStarted || each.faults.townTypo) ||
-        (each.start >= line.end && away(each) === 0),
-    )
+    .filter(isUsable)
     .sort((a, b) => b.isFirm - a.isFirm || away(a) - away(b))
     .slice(0, MOST_LOCALITIES);
   const takesIn = (fuller, { parts }) =>
@@ -119,7 +51,7 @@ function localitiesFor(text, line) {
     fuller.parts.length > parts.length &&
     parts.every((part) => fuller.start <= part.start && part.end <= fuller.end);
   const fullest = usable.filter((each) => !usable.some((other) => takesIn(other, each)));
-  return line.isCutShort ? fullest : [...fullest, NOWHERE];
+  return line.isCutShort || isDoubtful ? fullest : [...fullest, NOWHERE];
 }
 
 function readingOf(text, line, locality, others) {
@@ -135,29 +67,56 @@ function readingOf(text, line, locality, others) {
     ...line,
     ...priceOf({ ...line.faults, ...placeFaults, unmoored }),
     locality,
-    placeCost: priceOf(placeFaults).cost,
+    placePrice: priceOf(placeFaults),
     isBeside,
     open: line.end === text.words.length && !line.faults.numberLast,
-    isCut: !isLast && (Boolean(text.near) || !isBoundary(text, line.end)),
+    isCut: !isLast && (!line.house || Boolean(text.near) || !isBoundary(text, line.end)),
   };
 }
 
-/** The likeliest first. A house near the map, or in a signature's town, never beats the place named. */
+const isFollowedByPlace = ({ isBeside, locality, start }) => isBeside && locality.start > start;
+
+/** A house near the map, or in a signature's town, never beats the place that was `named`. */
+function passesOver({ breaks }, reading, named) {
+  if (!named || named.locality === reading.locality) return false;
+  if (isFollowedByPlace(reading) && !isFollowedByPlace(named)) return false;
+  const { isFirm, faults, start, end } = reading.locality;
+  // A lone state may be the Co of Coon Rapids, and a lone ZIP a file's number.
+  const isRival =
+    faults.townStarted ||
+    (isFirm ? reading.isSurePlace : named.locality.zip && breaks.has(start) && breaks.has(end));
+  if (isRival && !named.locality.isFirm) return false;
+  return reading.placePrice.cost > named.placePrice.cost + TABLES_SAY;
+}
+
+/** The likeliest first. */
 function readingsOf(text, lines, others) {
-  const readings = lines.flatMap((line) =>
-    localitiesFor(text, line).map((locality) => readingOf(text, line, locality, others)),
-  );
-  const named = readings.filter(({ isSurePlace }) => isSurePlace).sort((a, b) => a.cost - b.cost);
-  const follows = ({ isBeside, locality, start }) => isBeside && locality.start > start;
-  const passesOver = (reading) => {
-    const best = named.find(
-      ({ locality }) => locality.end > reading.end || locality.end <= reading.start,
+  const readings = lines
+    .flatMap((line) =>
+      localitiesFor(text, line, others).map((locality) => readingOf(text, line, locality, others)),
+    )
+    .sort((a, b) => a.cost - b.cost);
+  const namedFor = ({ start, end }) =>
+    readings.find(
+      ({ locality, placePrice }) =>
+        placePrice.isSurePlace && (locality.end > end || locality.end <= start),
     );
-    if (!best || best.locality === reading.locality || follows(reading) > follows(best))
-      return false;
-    return reading.placeCost > best.placeCost + TABLES_SAY;
-  };
-  return readings.filter((reading) => !passesOver(reading)).sort((a, b) => a.cost - b.cost);
+  return readings.filter((reading) => !passesOver(text, reading, namedFor(reading)));
+}
+
+/** Whether the number is a part of a plainer address: the 9 of "412 Hwy 9", or a ZIP. */
+function isNumberInUse({ words, breaks, localities }, line, closed) {
+  const { house } = line;
+  const uses = (user) => overlap(user, house) && (user.start < house.start || user.end >= line.end);
+  if (closed.some((other) => other.house !== house && uses(other))) return true;
+  if (closed.includes(line) || line.faults.box) return false;
+  return (
+    (routeKind([words[house.start - 1] ?? '']) === ANY_HIGHWAY &&
+      !breaks.has(house.start) &&
+      !line.faults.numberLast) ||
+    (house.text.length === 5 && closed.some(({ end }) => end === house.start)) ||
+    localities.some((each) => each.isFirm && !each.faults.oddZip && uses(each))
+  );
 }
 
 /** The lines of every number, less those that are only a count of something: "2 story". */
@@ -167,22 +126,11 @@ function houseLines(text) {
     .slice(0, MOST_NUMBERS)
     .flatMap((house) => linesOf(text, house))
     .filter(({ start, ending, faults }) => start === 0 || ending !== BARE || !faults.mayBeWords);
-  const users = [
-    ...lines.filter((line) => line.ending === CLOSED && isWellFormed(line)),
-    ...text.localities.filter(({ isFirm, faults }) => isFirm && !faults.oddZip),
-  ];
-  for (const line of lines) {
-    const { house, faults } = line;
-    const uses = (user) =>
-      overlap(user, house) && (user.start < house.start || user.end >= line.end);
-    const isItsZip = (user) =>
-      user.house && user.end === house.start && house.text.length === 5 && line.ending < CLOSED;
-    faults.numberInUse = users.some(
-      (user) => user.house !== house && (uses(user) || isItsZip(user)),
-    );
-  }
+  const closed = lines.filter((line) => line.ending === CLOSED && isWellFormed(line));
+  for (const line of lines) line.faults.numberInUse = isNumberInUse(text, line, closed);
   // The 3 of "412 Maple St 3" is no house, even where the tables lack 412.
-  const isNumbered = (line) => users.some(({ house }) => house?.end === line.start);
+  const isNumbered = (line) =>
+    closed.some((other) => other.start < line.start && overlap(other, line));
   return lines.filter((line) => !(line.faults.numberLast && isNumbered(line)));
 }
 
@@ -211,23 +159,4 @@ export function houseReadings(text) {
 export function readingsWithoutHouse(text) {
   const placeAlone = { street: [], start: 0, end: 0, ending: BARE, faults: {} };
   return readingsOf(text, [placeAlone], []).concat(readingsOf(text, linesFrom(text, 0), []));
-}
-
-/** A reading's unit: one beside its street or town, or for a text's only house an Apt anywhere. */
-export function unitOf({ words, breaks, colons, gap, units }, reading, isOnlyHouse) {
-  const { locality } = reading;
-  const isOwn = (unit) => {
-    const word = words[unit.start];
-    if ([reading, ...locality.parts].some((span) => overlap(unit, span))) return false;
-    if (!unit.isWorded)
-      return unit.start === reading.end && (breaks.has(unit.end) || unit.end === locality.start);
-    if (isOnlyHouse && (/^ap/.test(word) || (word === 'unit' && colons.has(unit.end - 1))))
-      return true;
-    if (unit.start < reading.start)
-      return !/^(#|no|number)$/.test(word) && gap(unit.end, reading.start).words === 0;
-    return [reading, locality].some(
-      ({ end }) => end <= unit.start && gap(end, unit.start).words === 0,
-    );
-  };
-  return [...new Set(units.filter(isOwn).map(({ name }) => name))].join('-');
 }

@@ -6,7 +6,7 @@ const CUES = new Map([
   ...weighing(
     -3,
     `loss property job jobsite site risk service subject situs physical premises
-    project inspection inspect damaged damage hail storm roof rental dwelling correct install work`,
+    project inspection inspect damaged damage hail storm roof rental dwelling correct install performed`,
   ),
   ...weighing(
     -1,
@@ -18,14 +18,15 @@ const CUES = new Map([
     3,
     `not llc inc roofing exteriors construction builders restoration contractor company
     agency agent adjuster adjusting realtor realty broker manager attorney law carrier
-    mortgagee lender bank staying moved old previous prior former wrong shop`,
+    mortgagee lender bank staying moved old previous prior former wrong shop dont shipping ship`,
   ),
   ...weighing(
     6,
-    `mailing mail billing bill invoice shipping ship remit correspondence office offices
+    `mailing mail billing invoice remit correspondence office offices
     headquarters hq management`,
   ),
 ]);
+const HEADING = /^(site|jobsite|property|premises|information|info|details)$/;
 const MOST_WORDS = 14;
 
 const weightOf = (words) =>
@@ -35,20 +36,19 @@ function cellsBetween({ words, breaks, colons, isLabel }, from, to) {
   const ends = [...breaks].filter((at) => from < at && at < to).concat(to);
   return ends.map((end, nth) => ({
     words: words.slice(ends[nth - 1] ?? from, end),
-    isHeading: colons.has(end) || isLabel[end - 1],
+    isHeading: colons.has(end) || isLabel[end - 1] || HEADING.test(words[end - 1]),
   }));
 }
 
 /**
- * What the words before an address say of it: its own sentence, or else the heading above it. Other
- * cells can only speak against it, since talk of the roof comes before a signature too.
+ * What the nearest words before an address say of it. Another sentence can only speak against it,
+ * since talk of the roof comes before a signature too.
  */
 function weightBefore(cells) {
-  const own = weightOf(cells.at(-1)?.words);
-  if (own !== 0) return own;
-  const heading = cells.findLastIndex(({ isHeading }) => isHeading);
-  const others = cells.slice(heading + 1).map(({ words }) => weightOf(words));
-  return weightOf(cells[heading]?.words) || Math.max(0, ...others);
+  const weights = cells.map(({ words, isHeading }, nth) =>
+    isHeading || nth === cells.length - 1 ? weightOf(words) : Math.max(0, weightOf(words)),
+  );
+  return weights.findLast((weight) => weight !== 0) ?? 0;
 }
 
 /**

@@ -116,12 +116,15 @@ function streetFaults(text, from, street, endings, house) {
   const firstEnd = endings.findIndex(
     (each, at) => each >= PLAIN && (street[at] !== 'st' || each === CLOSED),
   );
-  const rest = firstEnd < 0 ? [] : street.slice(firstEnd + 1);
+  const rest = firstEnd < 0 || routeEnding(street) === CLOSED ? [] : street.slice(firstEnd + 1);
   const isStrayComma = (at) => DIRECTIONS.has(street[at]) && breaks.has(from + at + 1);
   return {
     rareSuffix: ending === RARE,
     noSuffix: ending === BARE,
-    noName: ending === BARE && street.every((word) => DIRECTIONS.has(word)),
+    noName:
+      ending === BARE &&
+      ((Boolean(house) && breaks.has(from)) ||
+        street.every((word) => DIRECTIONS.has(word) || /^(st|street|ave|avenue|box)$/.test(word))),
     mayBeWords:
       named.some((word) => GRAMMAR.has(word)) ||
       (own.some(isProse) && (ending === BARE || (ending < CLOSED && (counts || own.length > 2)))),
@@ -158,8 +161,12 @@ export function linesFrom(text, from, house) {
       !faults.spansCells &&
       !trails(street.at(-1)),
   );
+  // "At 2200 Lincoln tmrw".
+  const isSpokenOf = Boolean(house) && isLedIn(text, house.start);
   const goesOn = ({ end, ending, faults }) =>
-    !isBoundary(text, end) && !faults.unitFollows && CARRIES_ON[ending](words[end]);
+    !isBoundary(text, end) &&
+    !faults.unitFollows &&
+    CARRIES_ON[isSpokenOf ? Math.max(ending, RARE) : ending](words[end]);
   return lines
     .filter(({ ending, faults }) => ending >= PLAIN || !faults.spansCells)
     .map((line) => ({
@@ -211,17 +218,4 @@ export function linesOf(text, house) {
     ({ ending, faults }) => ending === CLOSED && !faults.houseApart && !faults.spansCells,
   );
   return isUsual ? after : [...after, ...linesBefore(text, house)];
-}
-
-/** Whether a street is spoken of here, with or without a house: the Ave of "on Nokomis Ave". */
-export function closesStreet(text, at) {
-  const { words, breaks, isLabel } = text;
-  if (!CLOSING.test(words[at]) || isLabel[at] || breaks.has(at) || isProse(words[at - 1]))
-    return false;
-  const isTitle =
-    /^(st|dr)$/.test(words[at]) && !isBoundary(text, at + 1) && !trails(words[at + 1]);
-  return (
-    !isTitle &&
-    words.slice(Math.max(0, at - 4), at).some((word) => GRAMMAR.has(word) || /^\d/.test(word))
-  );
 }

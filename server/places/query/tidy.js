@@ -3,26 +3,43 @@
 export const SHORT_SUFFIX =
   '(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|pl|ct|blvd|way|ter|cir|hwy|pkwy)';
 
+const NUMBER_FIELD = String.raw`\b(?:(?:house|street)[ _]?(?:number|num|no|#)|(?<!\w )number)\W{1,4}(\d\w{0,7})`;
+const STREET_FIELD = String.raw`\bstreet(?:[ _]?name)?"?[:=\n\t]\W{0,3}(?!\d+ )(\w[\w .]{0,40}?)`;
+
 const REWRITES = [
   // What is left of a web page or of JSON.
   [/&nbsp;|%20|\bn\/a\b/gi, ' '],
   [/<\/?[a-z]\w*( \w+="[^"<>]*")* ?\/?>|&\w+;|&(?=\w+=)|\\[nrt]/gi, ';'],
   // Too long for a word, or for any number of an address.
   [/\w{40,}|\d{10,}/g, ';'],
+  // Labels that look like a name or a suffix.
+  [/\bst(?=: ?[a-z]{2}\b(?! [a-y]))/gi, 'state'],
+  [/\bbill(ed)?[ -]to\b/gi, 'billing'],
   // No directions.
   [/\be-(?=mail)/gi, 'e'],
   [/\bw\//gi, 'with '],
-  // A form that asks for the number by itself.
   [
-    /(?:house|street)[ _]?(?:number|num|no|#)\W{1,4}(\w+)\W{1,4}street(?:[ _]?name)?\W+/gi,
-    'address: $1 ',
+    new RegExp(
+      String.raw`\b(north|south|east|west) (of|side|slope|facing)\b(?! ${SHORT_SUFFIX}\b)`,
+      'gi',
+    ),
+    ';',
   ],
+  // A form that asks for the number by itself.
+  [new RegExp(String.raw`${NUMBER_FIELD}\W{1,4}${STREET_FIELD}`, 'gi'), 'address: $1 $2'],
+  [new RegExp(String.raw`${STREET_FIELD}\W{1,4}${NUMBER_FIELD}`, 'gi'), 'address: $2 $1'],
   // Numbers that are no house: an e-mail address, a phone, a time, a sum, a size.
   [/(?<![\w.+-])[\w.+-]+@[a-z][\w.-]*/gi, ';'],
   [/(?<!\w)((\+?1[ .-]?)?(\(\d{3}\) ?|\d{3}[ .-])\d{3}[ .-]|\d{3}-)\d{4}(?![\w-])/g, ';'],
   [/\b\d\d?:\d\d(?!\d)|\$ ?\d+(,\d{3}\b)*(\.\d+)?|\b\d+\.(?!5\D)\d+/g, ';'],
   // A file's number: "77-10452", "HO-55106".
-  [/\b(\d{1,4}|(?!cr|zip)[a-z]{1,4})-\d{5,}/gi, ';'],
+  [
+    new RegExp(
+      String.raw`\b(\d{1,4}|(?!cr|zip)[a-z]{1,4})-\d{5,}(?! (\w+ ){1,2}${SHORT_SUFFIX}\b)`,
+      'gi',
+    ),
+    ';',
+  ],
   // "11,500 Zea St".
   [/(?<![\w,#-])(\d{1,2}),(\d{3}) (?=[^,]+(, |$))/g, '$1$2 '],
   // "66.5 Ave", "73rd & 1/2 Ave", "two and a half St".

@@ -36,11 +36,9 @@ export const LEADS_IN = setOf(`at is its to for from on by of re not address ins
 export const LEADS_TO_TOWN = setOf(`in near outside`);
 
 /** People's names that are also those of states, or of towns of some size. */
-export const NAMES = setOf(`adrian alice allen anderson anna anthony aurora austin bryan carson
+export const NAMES = setOf(`adrian al alice allen anderson anna anthony aurora austin bryan carson
   chandler charlotte chester clayton cody dallas dalton davis douglas elizabeth eugene florence
   franklin gary georgia gilbert hamilton harrison harvey helena henderson hudson jackson jordan kent kyle
   lawrence lincoln logan madison marion marshall martinez mason mitchell monroe moore morris murphy
   murray norman olivia palmer parker preston ramsey rogers roy sandy savannah sharon shelby sherman
   spencer taylor troy tyler vernon victoria virginia walker warren washington wayne wilson`);
-
-export const isNameOrWord = (word) => NAMES.has(word) || isProse(word);

@@ -27,7 +27,7 @@ const MOST_CORRECTIONS = 3;
 const ELSEWHERE = 6;
 const MILES_PER_COST = 8;
 
-export const namesArea = ({ zip, towns, county }) => Boolean(zip ?? towns[0] ?? county);
+const namesArea = ({ zip, towns, county }) => Boolean(zip ?? towns[0] ?? county);
 
 /** Where each reading says to look: its ZIP, else its towns or county, else by the map. */
 function searchesFor({ areas, store }, readings, near) {

@@ -88,7 +88,6 @@ export function openStreetStore(file) {
       .pluck();
   const [starting, ending] = [spellings('core', 'byStart'), spellings('reversed', 'byEnd')];
   const anyWithCore = db.prepare('SELECT 1 FROM streets WHERE core = ? LIMIT 1');
-  const anyStarting = db.prepare(`SELECT 1 FROM streets WHERE ${STARTS('core')} LIMIT 1`);
   const rangesInZip = db.prepare('SELECT ranges FROM streets WHERE zip = ?').pluck();
   const page = db.prepare(`SELECT id, ranges FROM streets INDEXED BY byCounty
     WHERE county = ? AND id > ? ORDER BY id LIMIT ?`);
@@ -144,7 +143,6 @@ export function openStreetStore(file) {
       ending.all({ start: reverse(end), zips, ...lengths }).map(reverse),
 
     hasCore: (core) => Boolean(anyWithCore.get(core)),
-    hasCoreStarting: (start) => Boolean(anyStarting.get({ start })),
     rangesInZip: (code) => rangesInZip.all(Number(code)),
     ...wholeZipReaders(db),
     pageOfCounty: (fips, afterId, size) => page.all(fips, afterId, size),
