@@ -16,7 +16,7 @@ const POINT = /\d\d\.\d{3,}[\s,;|]{1,3}-\d{2,3}\.\d{3}/;
 /** Whether something in it looks like a house number and its street, or like coordinates. */
 export const mayHoldHouse = (text) => ANYWHERE.test(text) || POINT.test(text);
 
-const isLikeAddress = (line) =>
+export const isLikeAddress = (line) =>
   (ANYWHERE.test(line) && STREET_OR_ZIP.test(line)) || POINT.test(line);
 
 /** A form can name a house, a mailing address and an agent's. */

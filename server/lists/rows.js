@@ -1,6 +1,6 @@
 // A pasted list as one text to search for each row.
 import { MAX_LIST_ROWS, TOO_MANY_ROWS } from '../../core/lists/limits.js';
-import { linesOf, mayHoldHouse } from '../../core/lists/pastedText.js';
+import { isLikeAddress, linesOf, mayHoldHouse } from '../../core/lists/pastedText.js';
 import { MAX_QUERY_LENGTH } from '../../core/search/searchText.js';
 import { Refusal } from '../errors.js';
 import { isEmpty, recordsOf } from './cells.js';
@@ -47,7 +47,7 @@ function rowsIn(records) {
       columns = cells.filter(Boolean).length > 1 ? header : [];
       continue;
     }
-    hasBegun ||= mayHoldHouse(cells.join(' ')) && (columns.length > 0 || rows.length > 1);
+    hasBegun ||= isLikeAddress(cells.join(' '));
     const query = queryOf(record, columns);
     const above = rows.at(-1);
     const endsEnvelope =
