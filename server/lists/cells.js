@@ -9,16 +9,19 @@ const MOST_LINES_A_RECORD = 20;
 function delimiterOf(lines) {
   const numbered = lines.filter((line) => /\d/.test(line));
   const isUsual = (sign) =>
-    numbered.filter((line) => line.includes(sign)).length * 2 >= numbered.length;
+    numbered.filter((line) => line.includes(sign)).length * 2 >= Math.max(1, numbered.length);
   return DELIMITERS.find(isUsual) ?? ',';
 }
 
 function parse(text, delimiter) {
   const spaceBeforeQuote = new RegExp(`(^|[${delimiter}]) +"`, 'g');
-  const { data, errors } = Papa.parse(text.replace(spaceBeforeQuote, '$1"').trimEnd(), {
-    delimiter,
-    newline: '\n',
-  });
+  const { data, errors } = Papa.parse(
+    text.replace(spaceBeforeQuote, '$1"').replace(/(?<=") +$/, ''),
+    {
+      delimiter,
+      newline: '\n',
+    },
+  );
   return { cells: data[0] ?? [], fault: data.length > 1 ? 'TwoRecords' : errors[0]?.code };
 }
 

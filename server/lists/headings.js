@@ -10,9 +10,11 @@ const KINDS = Object.entries({
   other: /\b(e ?-?mail|unknown|missing|tbd|pending)\b|^no /i,
   houseNumber: /\b(house|street|st|addr|address) ?(number|num|nbr|no\b|#)/i,
   zip: /\b(zip|post(al)? ?code)/i,
+  unit: /^(unit|apt|apartment|suite)\b(?! (type|price|cost|count))|^(street|addr(ess)?)( line)? 2$/i,
   street: /\b(address(es)?|addr|street|location)\b|^(property|site|job ?site)$/i,
   point: /^(lat|latitude|lon|long|lng|longitude)$/i,
-  town: /\b(city|town|state)$|^(st|city.*)$/i,
+  town: /\b(city|town)$|^city/i,
+  state: /\bstate$|^st$/i,
   date: /\b(date|dol)\b/i,
 });
 
@@ -31,7 +33,12 @@ export function columnsOf(cells) {
       ([, pattern]) => heading.split(' ').length <= MOST_HEADING_WORDS && pattern.test(heading),
     )?.[0],
   }));
-  return columns.some(({ kind }) => kind === 'street' || kind === 'point') ? columns : undefined;
+  if (!columns.some(({ kind }) => kind === 'street' || kind === 'point')) return undefined;
+  const isMail = ({ heading }) => /\b(mail(ing)?|bill(ing)?)\b/i.test(heading);
+  const hasProperty = columns.some((column) => column.kind === 'street' && !isMail(column));
+  return columns.map((column) =>
+    hasProperty && isMail(column) ? { ...column, kind: 'mail' } : column,
+  );
 }
 
 /** Among rows, "Maple Street" is no header: only the same one again is, or one that names more. */
@@ -39,7 +46,7 @@ export const isSurelyHeader = (header, columns) =>
   header.filter(({ kind }) => kind).length > 1 ||
   header.every(({ heading }, at) => heading === columns[at]?.heading);
 
-function zipAsTyped(cell) {
+export function zipAsTyped(cell) {
   const [, digits, extension = ''] =
     /^(\d{3,9})(?:\.0+|(-\d{4}))?$/.exec(cell.replace(/(?<=\d)[, ](?=\d{3}\b)/, '')) ?? [];
   return digits ? digits.padStart(digits.length > 5 ? 9 : 5, '0') + extension : cell;
@@ -51,20 +58,16 @@ const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const dateAsTyped = (cell) =>
   /^[45]\d{4}(\.\d+)?$/.test(cell) ? addDays(SPREADSHEET_DAY_ZERO, Math.floor(cell)) : cell;
 
-const MENDS = { zip: zipAsTyped, date: dateAsTyped };
+const MENDS = { zip: zipAsTyped, date: dateAsTyped, mail: () => '' };
 
-/** @returns {{ text: string, isNeeded: boolean }[]} the filled cells of a row, each under its heading */
-export function labelled(cells, columns) {
-  const fields = columns.map((column, at) => ({ ...column, value: cells[at] ?? '' }));
-  const number = fields.find(({ kind }) => kind === 'houseNumber');
-  const street = fields.find(({ kind }) => kind === 'street');
-  if (number && street && !street.value.startsWith(`${number.value} `)) {
-    street.value = `${number.value} ${street.value}`.trim();
-  }
-  return fields
-    .filter((field) => field.value && field !== number)
-    .map(({ heading, kind, value }) => ({
-      text: `${heading && `${heading}: `}${MENDS[kind]?.(value) ?? value}`,
-      isNeeded: Boolean(kind),
-    }));
+/** A row's cells as a person would have typed them, less the address that only gets the mail. */
+export function mended(cells, columns) {
+  const values = columns.map(({ kind }, at) => (MENDS[kind] ?? String)(cells[at] ?? ''));
+  const [number, street] = ['houseNumber', 'street'].map((sought) =>
+    columns.findIndex(({ kind }) => kind === sought),
+  );
+  if (number < 0 || street < 0) return values;
+  const isWhole = values[street].startsWith(`${values[number]} `);
+  const line = isWhole ? values[street] : `${values[number]} ${values[street]}`.trim();
+  return values.with(street, line).with(number, '');
 }

@@ -1,9 +1,63 @@
-import { isSpot } from '../../core/place.js';
+import { addressOf, isSpot } from '../../core/place.js';
+import { addTo } from '../places/gazetteer/grid.js';
+import { splitCells } from '../places/query/cells.js';
+import { claimOf } from '../places/query/claim.js';
+import { zoneAt } from '../places/zones.js';
+import { addressLine, headedLayout, learnedLayout } from './layout.js';
 import { rowsOf } from './rows.js';
 import { mapInSlices } from './slices.js';
 
+const SAMPLE_ROWS = 12;
+
 /** A name or a note can spell a town, so only a house, its stand-in or a point is an address. */
 const isAddress = (place) => isSpot(place) || place.standIn;
+
+const houseOf = ({ address, label }) => (address ?? label).split(' ')[0];
+
+/** A stand-in is never `clear`, so one that may be for another house or state is `unsure`. */
+function bestOf(results) {
+  const [best, ...others] = results.filter(isAddress);
+  const isRival = (other) =>
+    addressOf(other) && (other.state !== best.state || houseOf(other) !== houseOf(best));
+  return best?.standIn && others.some(isRival) ? { ...best, unsure: true } : best;
+}
+
+/** @returns {Promise<Map<Row, Layout>>} for the rows that belong to a table */
+async function layoutsOf(rows, find) {
+  const tables = new Map();
+  for (const row of rows) if (row.table) addTo(tables, row.table, row);
+  const layouts = new Map();
+  for (const table of tables.values()) {
+    const headed = headedLayout(table[0].columns);
+    const isKnown = 'street' in headed && ('zip' in headed || 'town' in headed);
+    const samples = await mapInSlices(
+      isKnown || table.length === 1 ? [] : table.slice(0, SAMPLE_ROWS),
+      ({ cells, query }) => ({ cells, place: find(query) }),
+    );
+    const layout = { ...headed, ...learnedLayout(samples) };
+    for (const row of table) layouts.set(row, layout);
+  }
+  return layouts;
+}
+
+function placeOf({ cells, query }, layout, find) {
+  const line = layout && addressLine(cells, layout);
+  const place = line && find(line);
+  if (place?.clear || place?.standIn) return place;
+  const whole = find(query);
+  return (whole?.clear ? whole : (place ?? whole)) ?? null;
+}
+
+/** A row with no address has its date and claim number beside it, for when it is corrected. */
+function withClaim(places, found, query) {
+  const text = splitCells(query);
+  if (!found) return { place: null, ...claimOf(text, { isRow: true, houses: [] }) };
+  const { lossDate, claimNumber, unsure, ...place } = found;
+  const locality = text.facts.length > 0 && places.localityAt(place);
+  const zone = locality ? zoneAt(place, locality) : undefined;
+  const claim = claimOf(text, { isRow: true, zone, houses: [houseOf(place)] });
+  return { place: { ...place, ...claim }, unsure };
+}
 
 /**
  * @returns {Promise<{ line: number, lastLine?: number, place: object | null }[]>} `lastLine` is on a
@@ -12,10 +66,16 @@ const isAddress = (place) => isSpot(place) || place.standIn;
 export async function placeList(places, text, near, client) {
   // Its counties wait behind those of everyone's single searches.
   const asker = { client, isRow: true, ahead: true };
-  const rows = await mapInSlices(rowsOf(text), ({ line, lastLine, query, isAboveHeader }) => {
-    const place = places.search(query, near, asker).find(isAddress) ?? null;
+  const find = (query) => bestOf(places.search(query, near, asker));
+  const rows = rowsOf(text);
+  const layouts = await layoutsOf(rows, find);
+  const placed = await mapInSlices(rows, (row) => {
+    const { line, lastLine, query, isAboveHeader } = row;
+    const place = placeOf(row, layouts.get(row), find);
     const isTitle = isAboveHeader && !place;
-    return isTitle ? [] : { line, ...(lastLine > line && { lastLine }), place };
+    return isTitle
+      ? []
+      : { line, ...(lastLine > line && { lastLine }), ...withClaim(places, place, query) };
   });
-  return rows.flat();
+  return placed.flat();
 }

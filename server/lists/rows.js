@@ -4,7 +4,7 @@ import { isLikeAddress, linesOf, mayHoldHouse } from '../../core/lists/pastedTex
 import { MAX_QUERY_LENGTH } from '../../core/search/searchText.js';
 import { Refusal } from '../errors.js';
 import { isEmpty, recordsOf } from './cells.js';
-import { columnsOf, isSurelyHeader, labelled } from './headings.js';
+import { columnsOf, isSurelyHeader, mended } from './headings.js';
 
 const MOST_LINES = MAX_LIST_ROWS * 6;
 
@@ -27,11 +27,22 @@ function fitted(parts, separator) {
     .join(separator);
 }
 
-function queryOf({ cells, delimiter }, columns) {
-  // With more cells than headings, there is no telling which is under which.
-  if (cells.findLastIndex(Boolean) < columns.length) return fitted(labelled(cells, columns), '\n');
+function headedRow(typed, columns) {
+  const cells = mended(typed, columns);
+  const parts = columns
+    .map(({ heading, kind }, at) => ({
+      text: `${heading && `${heading}: `}${cells[at]}`,
+      isNeeded: Boolean(kind),
+    }))
+    .filter((_, at) => cells[at]);
+  const hasPoints = columns.some(({ kind }) => kind === 'point');
+  return { cells, columns, table: !hasPoints && columns, query: fitted(parts, '\n') };
+}
+
+function bareRow({ cells, delimiter }) {
   const parts = cells.filter(Boolean).map((text) => ({ text, isNeeded: false }));
-  return fitted(parts, delimiter === ',' ? ', ' : '\t').replace(SHORT_ZIP, '0$&');
+  const query = fitted(parts, delimiter === ',' ? ', ' : '\t').replace(SHORT_ZIP, '0$&');
+  return { cells, columns: [], table: cells.length > 1 && cells.length, query };
 }
 
 function rowsIn(records) {
@@ -48,12 +59,16 @@ function rowsIn(records) {
       continue;
     }
     hasBegun ||= isLikeAddress(cells.join(' '));
-    const query = queryOf(record, columns);
+    // With more cells than headings, there is no telling which is under which.
+    const isHeaded = cells.findLastIndex(Boolean) < columns.length;
+    const row = isHeaded ? headedRow(cells, columns) : bareRow(record);
+    const { query } = row;
     const above = rows.at(-1);
     const endsEnvelope =
       TOWN_LINE.test(query) && above?.lastLine === line - 1 && mayHoldHouse(above.query);
-    if (endsEnvelope) Object.assign(above, { lastLine, query: `${above.query}\n${query}` });
-    else rows.push({ line, lastLine, query, isAboveHeader: false });
+    if (endsEnvelope)
+      Object.assign(above, { lastLine, table: false, query: `${above.query}\n${query}` });
+    else rows.push({ ...row, line, lastLine, isAboveHeader: false });
   }
   return rows;
 }
@@ -69,7 +84,16 @@ function refuseDayFirst(lines) {
   );
 }
 
-/** @returns {{ line: number, lastLine: number, query: string, isAboveHeader: boolean }[]} */
+/**
+ * @typedef {object} Row
+ * @property {number} line with `lastLine`, counted from 1
+ * @property {string} query the whole row, each cell under its heading
+ * @property {string[]} cells under the `columns` of its header, if it has one
+ * @property {unknown} table the same for rows whose cells line up, and false for a row apart
+ * @property {boolean} isAboveHeader
+ *
+ * @returns {Row[]}
+ */
 export function rowsOf(text) {
   const lines = linesOf(text);
   if (lines.filter((line) => !isEmpty(line)).length > MOST_LINES)

@@ -7,13 +7,14 @@ import { writeAddrfeatZip } from '../../../testing/streetFiles.js';
 
 const post = (app, body) => app.inject({ method: 'POST', url: '/geocode/list', body });
 
-const briefOf = ({ line, place }) =>
+const briefOf = ({ line, place, ...beside }) =>
   [
     line,
     place?.address ?? place?.label.split(',')[0] ?? 'none',
+    place && (place.standIn ? beside.unsure : !place.clear) && 'unsure',
     place?.unit,
-    place?.lossDate,
-    place?.claimNumber,
+    (place ?? beside).lossDate,
+    (place ?? beside).claimNumber,
   ]
     .filter(Boolean)
     .join(' ');
@@ -22,12 +23,20 @@ const briefOf = ({ line, place }) =>
 const LISTS = [
   ['412 Maple St, Norman OK\r\n\r\n414 Maple St, Norman OK\r\nThanks, Susan', '1 412 Maple St', '3 414 Maple St', '4 none'],
   ['Karen Warren\tNorman\tOK\t73069\t412 Maple St\r\t\t\rJo Hill\tNorman\tOK\t73069\t', '1 412 Maple St', '3 none'],
+  ['Open claims\n\nZIP;Claim #;Street Address;Date of Loss;Inspected\n73069;A-17;412 Maple St;5/21/2024;6/1/2024', '4 412 Maple St 2024-05-21 A-17'],
   ['Customer addresses\nName,Address\n"Hill, Jo", "412 Maple St, Norman, OK"', '3 412 Maple St'],
+  ['property_address,lossDate,Notes\n"412 Maple St\nNorman, OK",45433,"2"" hail"\n"414 Maple St Apt 2, Norman OK"', '2 412 Maple St 2024-05-21', '4 414 Maple St 2'],
   ['"Jo,412 Maple St,Norman OK\nAl,414 Maple St,Norman OK,2"', '1 412 Maple St', '2 414 Maple St'],
   ['Claim,Address\nHill, Jo,412 Maple St, Norman, OK', '2 412 Maple St'],
   ['Street Name\tHouse No\tZip\nMaple St\t412\t73069.0', '2 412 Maple St'],
+  ['Zip\tAddress\n2108\t1 Elm St', '2 1 Elm St, Boston, MA 02108'],
   ['1 Elm St\tBoston\tMA\t2108', '1 1 Elm St, Boston, MA 02108'],
+  ['| Address | DOL |\n|---|---|\n| 412 Maple St, Norman OK | 2024-05-21 |', '3 412 Maple St 2024-05-21'],
   ['Jo Hill\n412 Maple St\nNorman, OK 73069\n\n414 Maple St\nNorman, OK', '1 none', '2 412 Maple St', '5 414 Maple St'],
+  ['1. 412 Maple St, Norman OK - 5/21/24\nMaple Street\nJo Hill, no address', '1 412 Maple St 2024-05-21', '2 none', '3 none'],
+  ['Mailing Address,Mailing ZIP,Address,Unit,ZIP,Claim\n1 Elm St,02108,412 Maple St,3B,73069,0017\n1 Elm St,02108,,,,0018', '2 412 Maple St 3B 0017', '3 none 0018'],
+  ['73069\t55117\t412 Maple St\tAl Street\tNorman\t\n73069\t900\t412 Maple St\tJo Warren\tNorman\tApt 2', '1 412 Maple St', '2 412 Maple St 2'],
+  ['1 Elm St, Boston MA 02108 or 100 Main St, Dallas TX 75201', '1 1 Elm St, Boston, MA 02108 unsure'],
   [`Notes\tAddress\n${'Gutters. '.repeat(300)}\t412 Maple St, Norman OK`, '2 412 Maple St'],
 ];
 

@@ -5,7 +5,16 @@ import { jsonList, jsonObject } from '../../jsonText.js';
 import { placeList } from '../../lists/placeList.js';
 import { mapInSlices } from '../../lists/slices.js';
 import { clientOf } from '../clients.js';
-import { integer, latitude, listOf, longitude, nullable, object, text } from '../schemas.js';
+import {
+  boolean,
+  integer,
+  latitude,
+  listOf,
+  longitude,
+  nullable,
+  object,
+  text,
+} from '../schemas.js';
 import { historyReply } from './archiveSchemas.js';
 import { historyAt } from './history.js';
 import { placeSchema, readNear } from './places.js';
@@ -24,6 +33,18 @@ const askedPlace = object({ lat: latitude, lon: longitude, from: stormDay, to: s
   'from',
   'to',
 ]);
+
+const listRow = object(
+  {
+    line: integer,
+    lastLine: integer,
+    place: nullable(placeSchema),
+    unsure: boolean,
+    lossDate: text,
+    claimNumber: text,
+  },
+  ['lastLine', 'unsure', 'lossDate', 'claimNumber'],
+);
 
 function historyOrMessage(services, place) {
   try {
@@ -68,13 +89,7 @@ export async function listsRoutes(app, { services, rateLimit }) {
           ['near'],
         ),
         response: {
-          200: object({
-            rows: listOf(
-              object({ line: integer, lastLine: integer, place: nullable(placeSchema) }, [
-                'lastLine',
-              ]),
-            ),
-          }),
+          200: object({ rows: listOf(listRow) }),
         },
       },
     },
