@@ -12,6 +12,7 @@ import { RoofPitchScreen } from '../screens/RoofPitchScreen';
 import { TipsScreen } from '../screens/TipsScreen';
 import { WarningScreen } from '../screens/WarningScreen';
 import { WarningsScreen } from '../screens/WarningsScreen';
+import { KeptScreen, ListLineScreen, ListReviewScreen } from './laterScreens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -24,6 +25,9 @@ export function Screens() {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Kept" component={KeptScreen} />
+          <Stack.Screen name="ListReview" component={ListReviewScreen} />
+          <Stack.Screen name="ListLine" component={ListLineScreen} />
           <Stack.Screen
             name="Replay"
             component={ReplayScreen}

@@ -38,6 +38,7 @@ const inVisit = (state, activity, changes) =>
 
 const EVENTS = {
   addressOpened: (state, { address }) => withAddress(state, address),
+  questionOffered: (state, { question }) => ({ ...state, lastQuestion: question }),
   placeClosed: (state) => withAddress(state, null),
   pinTapped: (state) => (state.visit ? inVisit(state, 'history') : outsideVisit(state, 'resting')),
 

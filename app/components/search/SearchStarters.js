@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SAMPLE_ADDRESS } from '../../../core/notices.js';
 import { devicePin } from '../../../core/search/pins.js';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsSample } from '../../context/useIsSample';
+import { useAddresses } from '../../hooks/search/useAddresses';
 import { usePointPin } from '../../hooks/search/usePointPin';
 import { useDeviceLocation } from '../../hooks/shared/useDeviceLocation';
-import { LocateFixedIcon, SparklesIcon } from '../../styles/icons';
+import { BookmarkIcon, LocateFixedIcon, SparklesIcon } from '../../styles/icons';
 import { Press } from '../shared/Press';
 import { RoundIcon } from '../shared/RoundIcon';
 import { Heading, Text } from '../shared/Text';
@@ -33,7 +35,20 @@ export function SearchStarters({ box }) {
         busy={device.isBusy}
         onPress={device.pin}
       />
+      <KeptStarter />
     </>
+  );
+}
+
+function KeptStarter() {
+  const navigation = useNavigation();
+  const { length } = useAddresses().kept;
+  return (
+    <Starter
+      icon={BookmarkIcon}
+      title={length > 0 ? `Kept addresses · ${length}` : 'Kept addresses'}
+      onPress={() => navigation.navigate('Kept')}
+    />
   );
 }
 

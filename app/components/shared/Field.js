@@ -5,7 +5,7 @@ import { TYPE } from '../../styles/type';
 import { Text } from './Text';
 
 /** A labelled text field with its error under it. `input` replaces TextInput, as in a sheet. */
-export function Field({ label, error, input: Input = TextInput, style, ...props }) {
+export function Field({ label, error, input: Input = TextInput, style, inputStyle, ...props }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.field, style]}>
@@ -17,7 +17,12 @@ export function Field({ label, error, input: Input = TextInput, style, ...props 
         autoCorrect={false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
-        style={[TYPE.body, styles.input, { color: colors.text, backgroundColor: colors.card }]}
+        style={[
+          TYPE.body,
+          styles.input,
+          { color: colors.text, backgroundColor: colors.card },
+          inputStyle,
+        ]}
         {...props}
       />
       {error ? (

@@ -1,0 +1,3 @@
+export { KeptScreen } from '../screens/KeptScreen';
+export { ListLineScreen } from '../screens/ListLineScreen';
+export { ListReviewScreen } from '../screens/ListReviewScreen';
