@@ -7,6 +7,7 @@ import { isEmpty, recordsOf } from './cells.js';
 import { columnsOf, isSurelyHeader, mended } from './headings.js';
 
 const MOST_LINES = MAX_LIST_ROWS * 6;
+const MOST_COLUMNS = 250;
 
 /** After a state whose ZIPs begin with a zero. */
 const SHORT_ZIP = /(?<=\b(?:CT|MA|ME|NH|NJ|RI|VT)[\s,]{1,3})\d{4}(?=(-\d{4})?([\t,]|$))/;
@@ -29,12 +30,9 @@ function fitted(parts, separator) {
 
 function headedRow(typed, columns) {
   const cells = mended(typed, columns);
-  const parts = columns
-    .map(({ heading, kind }, at) => ({
-      text: `${heading && `${heading}: `}${cells[at]}`,
-      isNeeded: Boolean(kind),
-    }))
-    .filter((_, at) => cells[at]);
+  const parts = columns.flatMap(({ heading, kind }, at) =>
+    cells[at] ? { text: `${heading && `${heading}: `}${cells[at]}`, isNeeded: Boolean(kind) } : [],
+  );
   const hasPoints = columns.some(({ kind }) => kind === 'point');
   return { cells, columns, table: !hasPoints && columns, query: fitted(parts, '\n') };
 }
@@ -98,7 +96,14 @@ export function rowsOf(text) {
   const lines = linesOf(text);
   if (lines.filter((line) => !isEmpty(line)).length > MOST_LINES)
     throw new Refusal(422, TOO_MANY_ROWS);
-  const rows = rowsIn(recordsOf(lines));
+  const records = recordsOf(lines);
+  const wide = records.find(({ cells }) => cells.length > MOST_COLUMNS);
+  if (wide)
+    throw new Refusal(
+      422,
+      `Line ${wide.line} of the text has over ${MOST_COLUMNS} columns. Paste fewer.`,
+    );
+  const rows = rowsIn(records);
   // A title or a greeting does not count.
   const first = rows.findIndex((row) => !row.isAboveHeader && mayHoldHouse(row.query));
   if (rows.length - Math.max(first, 0) > MAX_LIST_ROWS) throw new Refusal(422, TOO_MANY_ROWS);

@@ -74,6 +74,7 @@ test('/geocode/list takes 500 rows, answers others meanwhile, and says why it re
       422,
       /Line 2 .*21\/05\/2024/,
     ],
+    [{ text: `Address${',x'.repeat(50_000)}\n1 Elm St` }, 422, /Line 1 .* over 250 columns/],
     [{}, 400, /^text /],
     [{ text: 'a', near: 'here' }, 400, /^near /],
   ]) {
