@@ -72,6 +72,7 @@ export function largeReplyTurns({ atOnce, perClient, maxWaiting, waitMs, stallMs
     reply.raw.once('close', () => end(turn));
     watch(socket);
     await begun;
-    reply.raw.setTimeout(stallMs, () => reply.raw.destroy());
+    // While the reply is still being made, the silence is ours and not the reader's.
+    reply.raw.setTimeout(stallMs, () => reply.raw.headersSent && reply.raw.destroy());
   };
 }

@@ -23,7 +23,7 @@ function bestOf(results) {
 }
 
 /** @returns {Promise<Map<Row, Layout>>} for the rows that belong to a table */
-async function layoutsOf(rows, find) {
+async function layoutsOf(rows, find, signal) {
   const tables = new Map();
   for (const row of rows) if (row.table) addTo(tables, row.table, row);
   const layouts = new Map();
@@ -33,6 +33,7 @@ async function layoutsOf(rows, find) {
     const samples = await mapInSlices(
       isKnown || table.length === 1 ? [] : table.slice(0, SAMPLE_ROWS),
       ({ cells, query }) => ({ cells, place: find(query) }),
+      signal,
     );
     const layout = { ...headed, ...learnedLayout(samples) };
     for (const row of table) layouts.set(row, layout);
@@ -63,19 +64,19 @@ function withClaim(places, found, query) {
  * @returns {Promise<{ line: number, lastLine?: number, place: object | null }[]>} `lastLine` is on a
  *   row that takes several lines
  */
-export async function placeList(places, text, near, client) {
+export async function placeList(places, text, { near, client, signal }) {
   // Its counties wait behind those of everyone's single searches.
   const asker = { client, isRow: true, ahead: true };
   const find = (query) => bestOf(places.search(query, near, asker));
   const rows = rowsOf(text);
-  const layouts = await layoutsOf(rows, find);
-  const placed = await mapInSlices(rows, (row) => {
+  const layouts = await layoutsOf(rows, find, signal);
+  function placed(row) {
     const { line, lastLine, query, isAboveHeader } = row;
     const place = placeOf(row, layouts.get(row), find);
     const isTitle = isAboveHeader && !place;
     return isTitle
       ? []
       : { line, ...(lastLine > line && { lastLine }), ...withClaim(places, place, query) };
-  });
-  return placed.flat();
+  }
+  return (await mapInSlices(rows, placed, signal)).flat();
 }

@@ -84,6 +84,28 @@ test('/geocode/list takes 500 rows, answers others meanwhile, and says why it re
   }
 });
 
+test('a slow list is answered, and a withdrawn one is dropped', async (t) => {
+  const services = testServices(t);
+  const app = await testApp(t, services, { largeReplyLimits: { stallMs: 20 } });
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  const send = (signal) =>
+    fetch(`${url}/geocode/list`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'accept-encoding': 'identity' },
+      body: JSON.stringify({ text: '412 Maple St Norman OK\n'.repeat(100) }),
+      signal,
+    });
+  const leaving = new AbortController();
+  const { search } = services.places;
+  const { mock } = t.mock.method(services.places, 'search', (...asked) => {
+    leaving.abort();
+    return search(...asked);
+  });
+  await assert.rejects(send(leaving.signal));
+  assert.equal((await (await send()).json()).rows.length, 100);
+  assert.ok(mock.callCount() < 200);
+});
+
 test("a list's counties wait behind a single search's", async (t) => {
   const census = await startFakeAgency();
   t.after(census.close);

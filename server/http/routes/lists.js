@@ -55,6 +55,13 @@ function historyOrMessage(services, place) {
   }
 }
 
+/** Aborts once the asker has gone, so that lists which nobody waits for cannot pile up. */
+function whileWanted(reply) {
+  const asking = new AbortController();
+  reply.raw.once('close', () => asking.abort(badRequest('the request was withdrawn')));
+  return asking.signal;
+}
+
 export async function listsRoutes(app, { services, rateLimit }) {
   app.post(
     '/histories',
@@ -71,7 +78,11 @@ export async function listsRoutes(app, { services, rateLimit }) {
     async ({ body: { places } }, reply) => {
       const backward = places.findIndex(({ from, to }) => from > to);
       if (backward >= 0) throw badRequest(`places.${backward}.from must not be after to`);
-      const histories = await mapInSlices(places, (place) => historyOrMessage(services, place));
+      const histories = await mapInSlices(
+        places,
+        (place) => historyOrMessage(services, place),
+        whileWanted(reply),
+      );
       reply.type('application/json; charset=utf-8');
       return jsonObject({ histories: jsonList(histories) }).text;
     },
@@ -93,8 +104,12 @@ export async function listsRoutes(app, { services, rateLimit }) {
         },
       },
     },
-    async ({ body, ip }) => ({
-      rows: await placeList(services.places, body.text, readNear(body.near), clientOf(ip)),
+    async ({ body, ip }, reply) => ({
+      rows: await placeList(services.places, body.text, {
+        near: readNear(body.near),
+        client: clientOf(ip),
+        signal: whileWanted(reply),
+      }),
     }),
   );
 }
