@@ -60,6 +60,9 @@ test('in the demo every screen and route shows data, with no error, over plain H
   await shows('place', historyButton(page));
   await historyButton(page).click();
   await shows('history', historyRows(page).first());
+  await page.getByRole('group', { name: 'Closest storms' }).getByRole('button').first().click();
+  await shows('date', page.getByText('Nearest other dates'));
+  await button(page, 'Clear the date').click();
 
   await button(page, 'Share PDF').click();
   await shows('paywall', heading(page, 'Go Pro'));

@@ -164,7 +164,7 @@ test('the first screen holds the answer and the closest storms, and one heading 
   await page.setViewportSize({ width: 320, height: 568 });
   await questionField(page).click();
   await page.getByRole('radio', { name: 'Last 12 months' }).click();
-  await expect(answer(page)).toContainText('of 14 hail days');
+  await expect(answer(page)).toContainText('of 14 known hail days');
   await inView(answer(page));
 });
 

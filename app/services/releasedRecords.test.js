@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { historyDocument } from '../../core/history/pdf/document.js';
+import { dateQuestion } from '../../core/history/question.js';
 import { addressOf } from '../../core/place.js';
 import { historyKeysOf } from '../../core/search/address.js';
 import { lookupsLeft } from '../../core/search/quota.js';
+import { HOUSE } from '../../testing/histories.js';
+import { PLAIN_PAGE, pageTexts } from '../../testing/pdfText.js';
 import STORED from '../../testing/released/0.1.0/phone.json';
 import REPLIES from '../../testing/released/0.1.0/replies.json';
 import STORED_020 from '../../testing/released/0.2.0/phone.json';
@@ -122,6 +126,30 @@ test("an address that 0.1.0 kept twice becomes its moved pin, with both pins' hi
     JSON.stringify({ version: 1, value: [estimate, moved] }),
   );
   expect((await addressesRecord.load()).map(historyKeysOf)).toEqual([[moved.id, estimate.id]]);
+});
+
+test.each([
+  ['0.1.0', STORED],
+  ['0.2.0', STORED_020],
+])("%s's histories answer for a date of theirs", async (_, stored) => {
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(stored));
+  const index = JSON.parse(stored['hail:saved-histories']).value;
+  const histories = await Promise.all(index.map(({ key, sample }) => loadHistory(key, sample)));
+  const pages = histories.flatMap((history) =>
+    history.days
+      .filter((day) => day.hail?.max5)
+      .map(({ hail }) => {
+        const question = dateQuestion(hail.reports.find(({ sizeIn }) => sizeIn).localDate);
+        const content = { ...PLAIN_PAGE, place: HOUSE, history, question, now: Date.now() };
+        return pageTexts(historyDocument(content).html)[0];
+      }),
+  );
+  expect(pages.length).toBeGreaterThan(3);
+  for (const page of pages) {
+    expect(page).toMatch(/Hail reported \d\.\d\d in/);
+    expect(page).not.toMatch(/undefined|null|NaN/);
+  }
 });
 
 describe('0.2.0', () => {

@@ -19,13 +19,12 @@ export function ageWords(date, today) {
 }
 
 function asideOf(evidence) {
-  const { kind, date, today, zone, hail, radar, hailDays, cover } = evidence;
+  const { kind, date, today, zone, hail, radar, hailDays } = evidence;
   const isByRank = kind === 'period' || (kind === 'latest' && !isClose(evidence));
-  const count = `${cover.hail.extent === 'full' ? '' : 'at least '}${hailDays.length}`;
   return joined(
     kind === 'latest' && date && ageWords(date, today),
     kind === 'date' && hail.report && timeWords(hail.report, zone, date),
-    isByRank && hailDays.length > 1 && `strongest here of ${count} hail days`,
+    isByRank && hailDays.length > 1 && `strongest here of ${hailDays.length} known hail days`,
     kind !== 'date' && (hail.report ?? radar.estimate)?.preliminary && 'preliminary',
   );
 }

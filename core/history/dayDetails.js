@@ -25,14 +25,15 @@ export function mergeDetails(saved = {}, fresh = {}) {
 
 /** @returns {Evidence} with the `summaries` of its storms and, if it has no hail, the `nearestHail` */
 export function withDetails(evidence, details = {}) {
-  const { kind, question, date, zone, hail, wind } = evidence;
+  const { kind, question, date, zone, hail, wind, source } = evidence;
   if (kind !== 'date') return { ...evidence, summaries: [] };
   const reported = [hail.report, ...hail.reports, ...wind.reports].filter(Boolean);
   const summaries = reported.flatMap(({ stormDay }) => details[stormDay]?.summaries ?? []);
+  const isReplaced = (report) => report.preliminary && report.stormDay <= source.finalThrough;
   const [nearest = null] = Object.values(stormDaysOf(question))
     .flatMap((stormDay) => details[stormDay]?.nearestHail ?? [])
     .map((report) => dated(report, zone))
-    .filter((report) => report.date >= date)
+    .filter((report) => report.date >= date && !isReplaced(report))
     .sort((a, b) => a.distanceMi - b.distanceMi);
   return {
     ...evidence,

@@ -126,7 +126,9 @@ export function sketchOf({ reports, leading, swath }, { place, size, colors }) {
         strokeWidth: 1.2,
       },
       ...largestFirst.map((report) => markOf(report, spotOf(report), colors)),
-      ...(leading ? [line(circle(spotOf(leading), stoneRadius(leading)), colors.ink, 2)] : []),
+      ...(leading
+        ? [line(circle(spotOf(leading), stoneRadius(leading) + 2.5), colors.ink, 1.2)]
+        : []),
     ],
   };
 }

@@ -12,11 +12,11 @@ import { Text } from '../shared/Text';
 const NARROW_PHONE = 375;
 const FULL_BAR_IN = 3;
 
-function Value({ parts, short }) {
+function Value({ parts, short, hasFigure }) {
   const type = useLayout().paneWidth < NARROW_PHONE ? narrowType : usualType;
   if (!parts) {
     return (
-      <Text kind="hero" tone="muted" style={type.absent}>
+      <Text kind="hero" tone="muted" style={[type.absent, hasFigure && type.beside]}>
         {capitalized(short)}
       </Text>
     );
@@ -41,13 +41,13 @@ function SizeBar({ inches, isEstimate }) {
   );
 }
 
-const Figure = ({ phrase, isEstimate, hasBar }) => (
+const Figure = ({ phrase, isEstimate, hasFigure }) => (
   <View accessible style={styles.figure}>
     <Text kind="caption" tone="muted">
       {phrase.label}
     </Text>
-    <Value {...phrase} />
-    {hasBar && <SizeBar inches={phrase.inches} isEstimate={isEstimate} />}
+    <Value {...phrase} hasFigure={hasFigure} />
+    {hasFigure && <SizeBar inches={phrase.inches} isEstimate={isEstimate} />}
     <View style={styles.under}>
       {phrase.where && (
         <Text kind="caption" bold={Boolean(phrase.inches)} tone={phrase.inches ? 'text' : 'muted'}>
@@ -67,29 +67,24 @@ const Figure = ({ phrase, isEstimate, hasBar }) => (
 export function Figures({ hail, radar }) {
   const { colors } = useTheme();
   const fading = [`${colors.muted}00`, `${colors.muted}88`, `${colors.muted}00`];
-  const hasBar = Boolean(hail.inches || radar.inches);
+  const hasFigure = Boolean(hail.inches || radar.inches);
   return (
     <View style={styles.pair}>
-      <Figure phrase={hail} hasBar={hasBar} />
+      <Figure phrase={hail} hasFigure={hasFigure} />
       <LinearGradient colors={fading} style={styles.divider} />
-      <Figure phrase={radar} hasBar={hasBar} isEstimate />
+      <Figure phrase={radar} hasFigure={hasFigure} isEstimate />
     </View>
   );
 }
 
-/** A word that stands for no figure is padded down to a figure's baseline. */
 const typeOf = (figure, word, unit, absent) =>
   StyleSheet.create({
     value: { fontSize: figure, lineHeight: figure + 6, letterSpacing: -1.5 },
     word: { fontSize: word, lineHeight: word, letterSpacing: 0 },
     unit: { fontSize: unit, lineHeight: unit, letterSpacing: 0 },
-    absent: {
-      fontSize: absent,
-      lineHeight: 26,
-      letterSpacing: -0.4,
-      paddingTop: figure - 23,
-      paddingBottom: 3,
-    },
+    absent: { fontSize: absent, lineHeight: 26, letterSpacing: -0.4, paddingVertical: 3 },
+    // Down to the other figure's baseline.
+    beside: { paddingTop: figure - 23 },
   });
 const [usualType, narrowType] = [typeOf(46, 14, 17, 22), typeOf(35, 12, 14, 18)];
 

@@ -39,7 +39,9 @@ export function HistoryOverview({ place, history, evidence: bare, now, opener, r
   const answer = answerOf(evidence, options);
   const { nights, closest, around } = linksOf(history, bare, now, options);
   const { cautions, facts, wind } = answer;
-  const hasTotals = evidence.kind === 'period' && evidence.rank !== null;
+  // The totals of one day would repeat its row, unless missing data makes them "at least".
+  const hasTotals =
+    evidence.kind === 'period' && evidence.hailDays.length > (evidence.rings[0].isPartial ? 0 : 1);
   const canRefresh = refresh && cautions.some((caution) => caution.canRefresh);
   return (
     <View style={styles.overview}>

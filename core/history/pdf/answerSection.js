@@ -70,6 +70,9 @@ function reportsOf(title, { date, hail, wind }, context) {
   );
 }
 
+const summaryBlocks = (summary) =>
+  (commentText(summary).match(SUMMARY_PART) ?? []).map((part) => text('body', part));
+
 const linkBlocks = (title, links) =>
   titled(
     title,
@@ -106,17 +109,13 @@ export function evidenceBlocks(evidence, { nights, closest, around }, context) {
       ...leading.flatMap((day) => reportsOf('Reports of the storm of', day, context)),
     ];
   }
-  const parts = summaries.flatMap((summary) => commentText(summary).match(SUMMARY_PART) ?? []);
   const nextDates = [...nights, ...around]
     .filter(({ isNext }) => isNext)
     .map((link) => link.evidence);
   return [
     ...reportsOf('Reports on', evidence, context),
+    ...titled("The weather service's summary", summaries.flatMap(summaryBlocks)),
     ...links,
-    ...titled(
-      "The weather service's summary",
-      parts.map((part) => text('body', part)),
-    ),
     ...nextDates.flatMap((next) =>
       reportsOf(
         `Reports of the day ${next.date < evidence.date ? 'before' : 'after'},`,
