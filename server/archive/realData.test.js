@@ -24,7 +24,7 @@ const [[SPRINGS], , [RAPID_CITY]] = KNOWN;
 const MAYFIELD = { lat: 36.7417, lon: -88.6367 };
 const KNOWN_DATES = [
   [SPRINGS, ['2018-06-11'], /No hail report.*Later, Jun 13, 2018/s],
-  [SPRINGS, ['2018-06-13'], /\nHail reported: 3\.00 in, 0\.\d mi/],
+  [SPRINGS, ['2018-06-13'], /\nHail reported: 3\.00 in, under 0\.1 mi/],
   [SPRINGS, ['2018-07-10'], /Earlier, Jun 30, 2018.*Later, Aug 6, 2018/s],
   [RAPID_CITY, ['2016-08-14'], /11:25 PM MDT \(Aug 15, 12:25 AM CDT\)\nHail reported/],
   [RAPID_CITY, ['2016-08-15'], /\nNo hail report/],
