@@ -163,3 +163,24 @@ test.describe('in a wide window', () => {
     await expectAccessible(page);
   });
 });
+
+test('typed text stays, and typing goes on, as the window crosses the two-pane width', async ({
+  page,
+  serve,
+  openApp,
+}) => {
+  await openApp(await serve());
+  await searchField(page).tap();
+  await page.keyboard.type('wich');
+  for (const [width, keys, text] of [
+    [1000, 'ita', 'wichita'],
+    [390, ' f', 'wichita f'],
+  ]) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect(page.getByTestId('search-dock')).toHaveCount(width < 760 ? 1 : 0);
+    await page.keyboard.type(keys);
+    await expect(searchField(page)).toHaveValue(text);
+  }
+  await searchField(page).press('Enter');
+  await expect(page.getByText('Wichita Falls').first()).toBeVisible();
+});

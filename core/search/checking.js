@@ -3,6 +3,7 @@ import { MINUTE_MS, addDays, deviceClockOf, deviceDateOf, shortDate } from '../d
 import { stormDaysOf } from '../history/asked.js';
 import { coveredDays } from '../history/days.js';
 import { summaryAfter, summaryOf } from '../history/summary.js';
+import { MAX_HISTORIES } from '../lists/limits.js';
 import { placeKey, placeKeyPoint } from '../place.js';
 import { daysIn, earlier, later } from '../ranges.js';
 import { MOST_VALUE_BYTES, bytesOf } from '../storedSize.js';
@@ -12,13 +13,14 @@ import { withEach } from './addresses.js';
 import { newHailAfter, watchAfter } from './newHail.js';
 
 export const STALE_MS = 15 * MINUTE_MS;
-const PLACES_A_REQUEST = 100;
+/** A phone's screen stands still while it weighs a reply, so whole histories come a few at a time. */
+const WHOLE_HISTORIES_A_REQUEST = 25;
 /** The rest of a stored value is room for all else that the most addresses can hold. */
 const MOST_SUMMARY_BYTES = MOST_VALUE_BYTES * 0.4;
 
-export const inBatches = (items) =>
-  Array.from({ length: Math.ceil(items.length / PLACES_A_REQUEST) }, (_, at) =>
-    items.slice(at * PLACES_A_REQUEST, (at + 1) * PLACES_A_REQUEST),
+export const inBatches = (items, size = MAX_HISTORIES) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
   );
 
 /** A recent is followed once its history has been opened. */
@@ -91,11 +93,8 @@ export function afterReading(address, history) {
   return checked.newHail?.fetchedAt <= history.fetchedAt ? { ...checked, newHail: null } : checked;
 }
 
-/**
- * @param {(places: { lat, lon, from }[]) => Promise<(History | null)[]>} fetchHistories
- * @returns {Promise<{ before: SavedAddress, after: SavedAddress }[]>} for those within the coverage
- */
-export async function checkBatch(addresses, fetchHistories) {
+/** @returns {Promise<{ before: SavedAddress, after: SavedAddress }[]>} for those within the coverage */
+async function checkBatch(addresses, fetchHistories) {
   const checks = [];
   let asks = addresses.map((before) => ({ before, from: firstDayToCheck(before) }));
   while (asks.length > 0) {
@@ -117,6 +116,23 @@ export async function checkBatch(addresses, fetchHistories) {
     });
   }
   return checks;
+}
+
+/**
+ * Gives `takeIn` the checks of `addresses` as they come, so that a failure loses none before it.
+ * Two requests are out at a time: one travels while the other's reply is weighed.
+ * @param {(places: { lat, lon, from }[]) => Promise<(History | null)[]>} fetchHistories
+ */
+export async function checkEach(addresses, fetchHistories, takeIn) {
+  const needsAll = (address) => firstDayToCheck(address) !== address.watch?.from;
+  const batches = [
+    ...inBatches(addresses.filter((address) => !needsAll(address))),
+    ...inBatches(addresses.filter(needsAll), WHOLE_HISTORIES_A_REQUEST),
+  ];
+  async function work() {
+    while (batches.length > 0) await takeIn(await checkBatch(batches.shift(), fetchHistories));
+  }
+  await Promise.all([work(), work()]);
 }
 
 /** A figure can be fetched again, and must never make the list too large to read back. */

@@ -7,7 +7,7 @@ import { dateQuestion } from '../history/question.js';
 import { evidenceOfSummary } from '../history/summary.js';
 import { FIRST_STORM_DAY } from '../stormDay.js';
 import { addressFrom, asking, movedTo } from './address.js';
-import { afterReading, checkBatch, withChecks } from './checking.js';
+import { afterReading, checkEach, withChecks } from './checking.js';
 
 const HOME = addressFrom(HOUSE, 'home');
 const hailOn = (day, distanceMi, sizeIn = 1.75) => historyRow(day, [{ distanceMi, sizeIn }]);
@@ -26,11 +26,13 @@ function historyOn(today, { hail = [OLD], radar = [], radarFrom, ...coverage } =
   return historyOf(reply, noonOn(today), span);
 }
 
-const checksOn = (address, today, held, starts = []) =>
-  checkBatch([address], async ([{ from }]) => {
+function checksOn(address, today, held, starts = []) {
+  function fetchHistories([{ from }]) {
     starts.push(from);
     return [historyOn(today, held, { from })];
-  });
+  }
+  return new Promise((resolve) => checkEach([address], fetchHistories, resolve));
+}
 
 /** Checks on each of `days`, which maps a date to what the server holds. `starts` are the last's. */
 async function checkedOn(days, address = HOME) {
@@ -144,4 +146,18 @@ test('a check is dropped if the pin or the question changed while it was on its 
     asking(HOME, dateQuestion('2020-01-01')),
   ];
   for (const address of changed) assert.deepEqual(withChecks([address], checks), [address]);
+});
+
+test('a long list goes in batches, and those before a failure are kept', async () => {
+  const addresses = [
+    ...Array(60).fill(HOME),
+    ...Array(101).fill(await checkedOn({ '2025-06-01': {} })),
+  ];
+  function fetchHistories(places) {
+    if (places.length === 10) throw new Error('No signal');
+    return places.map(({ from }) => historyOn('2025-06-02', {}, { from }));
+  }
+  const sizes = [];
+  await assert.rejects(checkEach(addresses, fetchHistories, ({ length }) => sizes.push(length)));
+  assert.deepEqual(sizes, [100, 1, 25, 25]);
 });

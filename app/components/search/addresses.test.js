@@ -76,7 +76,7 @@ test("a pasted date and claim are their unit's alone, outlast a restart, and go 
 test('a paste that replaces a saved date says so, and can be taken back', async () => {
   await renderApp({ records: { addresses: [savedAddress({ ...HOUSE, ...CLAIM })] } });
   (await paste({ ...HOUSE, lossDate: '2022-05-09' })).getByText('May 9, 2022');
-  await screen.findByText('This address was saved with Aug 11, 2023');
+  await screen.findByText('Replaced Aug 11, 2023');
   await press('Put back');
   await (await card()).findByText('Aug 11, 2023');
 });

@@ -40,7 +40,7 @@ export function useGoToPlace() {
     show(address);
     const lost = overwritten(before.find(({ id }) => id === address.id) ?? address, address);
     if (lost.length > 0) {
-      const message = `This address was saved with ${lost.join(' and ')}`;
+      const message = `Replaced ${lost.join(' and ')}`;
       showToast({ message, action: { title: 'Put back', onPress: undo } });
     }
     return undo;

@@ -5,7 +5,7 @@ import { withEach } from '../../../core/search/addresses.js';
 import {
   afterCheck,
   afterReading,
-  checkBatch,
+  checkEach,
   inBatches,
   isFollowed,
   isStale,
@@ -18,13 +18,11 @@ import { loadHistory, savedIndexRecord } from './savedHistories';
 
 const takeIn = (checks) => addressesRecord.update((addresses) => withChecks(addresses, checks));
 
-/** Checks the stale addresses, or `all` that are followed. A failure keeps what came before it. */
+/** Checks the stale addresses, or `all` that are followed. */
 export async function checkAddresses({ all, signal }) {
   const followed = (await addressesRecord.load()).filter(isFollowed);
   const due = followed.filter((address) => all || isStale(address, Date.now()));
-  for (const batch of inBatches(due)) {
-    await takeIn(await checkBatch(batch, (places) => fetchHistories(places, signal)));
-  }
+  await checkEach(due, (places) => fetchHistories(places, signal), takeIn);
   return due.length;
 }
 
