@@ -183,6 +183,7 @@ test('with no signal, a saved address is found in its usual spellings, and in a 
     '1200 Grand Avenue North, St. Paul, Minnesota',
     '1200 Grand Ave N Apt 2, St Paul MN 55105',
     'Pat 651-555-0142, roof at 1200 Grand Av. N, thanks',
+    '1200 N. Grand, St Paul 55105',
     'c-17',
   ]) {
     assert.ok(finds(typed), typed);

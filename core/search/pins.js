@@ -35,9 +35,11 @@ export function movedPin(place, to, town) {
   return { ...pin, label: addressOf(place), origin: place.origin ?? place, sample: place.sample };
 }
 
-/** A move within one recent: of an address's pin, or of a pin that was placed and has no address. */
+/** Whether a move stays within one saved address. A town's pin, or one far from its house, starts another. */
 export const isSameRecentAt = (place, point) =>
-  addressOf(place) ? keepsAddressAt(place, point) : Boolean(place.placedBy);
+  addressOf(place)
+    ? keepsAddressAt(place, point)
+    : place.precision === 'point' || Boolean(place.standIn);
 
 export const devicePin = (fix, town) => ({
   ...handPin(fix, town),
@@ -45,11 +47,14 @@ export const devicePin = (fix, town) => ({
   accuracyM: fix.accuracyM,
 });
 
-/** Whether `place` is more exact than `standIn`, and in its area. */
+/**
+ * Whether `place` is more exact than `standIn`. A rural house can be far from its ZIP's center,
+ * so only an address that does not say where it is must be found close by.
+ */
 export const isFinerThan = (standIn, place) =>
   Boolean(standIn.standIn) &&
   FARTHEST_MI[place.precision] < FARTHEST_MI[standIn.precision] &&
-  distanceMi(standIn, place) <= FARTHEST_MI[standIn.precision];
+  (!searchFor(standIn).near || distanceMi(standIn, place) <= FARTHEST_MI[standIn.precision]);
 
 /** How to ask again for a stand-in's house. Only an address that 0.1.0 saved may not say where it is. */
 export function searchFor({ address, state, ...point }) {

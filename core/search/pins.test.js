@@ -5,7 +5,7 @@ import { devicePin, hasMoved, isFinerThan, isSameRecentAt, movedPin, rechecked }
 
 const north = (miles) => ({ lat: 35 + miles / 69.09, lon: -97 });
 const HOUSE = { ...north(0), label: '412 Maple St, Norman, OK', precision: 'address' };
-const ZIP = { ...north(0), label: 'Norman, OK 73069', precision: 'zip' };
+const ZIP = { ...north(0), label: 'Norman, OK 73069', precision: 'zip', state: 'OK' };
 const STAND_IN = { ...ZIP, standIn: true, pending: true, address: '9 New Ln, Norman, OK 73069' };
 const TOWN = { label: 'Moore, OK', state: 'OK' };
 
@@ -22,9 +22,10 @@ test('a pin moved far gives up its address, also in small steps', () => {
   assert.equal(movedPin(halfway, north(0.8), null).label, '35.0116, -97.0000');
 });
 
-test('a moved stand-in takes its address and stops waiting for it', () => {
+test('a moved stand-in takes its address, stops waiting for it, and says it was not found', () => {
   const pin = movedPin(STAND_IN, north(3), TOWN);
   assert.equal(pin.label, STAND_IN.address);
+  assert.match(exactnessOf(movedPin(pin, north(3.1), TOWN)).title, /^House not found/);
   assert.ok(!pin.standIn && !pin.pending && !pin.address);
   assert.equal(movedPin(STAND_IN, north(16), TOWN).label, 'Pin near Moore, OK');
 });
@@ -50,12 +51,13 @@ test("a device's pin states its accuracy, rounded up", () => {
   assert.equal(exactnessOf(ZIP, 'us'), PRECISION_WORDS.zip);
 });
 
-test('only a more exact place in the same area can replace a stand-in', () => {
+test('only a more exact place can replace a stand-in, and a far one only for a whole address', () => {
   const street = { ...north(1), precision: 'street', standIn: true };
-  const elsewhere = { ...HOUSE, ...north(200) };
+  const elsewhere = { ...HOUSE, ...north(20) };
   const finer = (standIn) =>
     [HOUSE, street, ZIP, elsewhere].filter((place) => isFinerThan(standIn, place));
-  assert.deepEqual(finer(STAND_IN), [HOUSE, street]);
+  assert.deepEqual(finer(STAND_IN), [HOUSE, street, elsewhere]);
+  assert.deepEqual(finer({ ...STAND_IN, address: '9 New Ln' }), [HOUSE, street]);
   assert.deepEqual(finer(street), [HOUSE]);
   assert.deepEqual(finer(ZIP), []);
 });
@@ -64,8 +66,8 @@ test('a nudge stays within its recent, but for a town, or an address left behind
   const [near, far] = [north(0.1), north(0.6)];
   const placed = [movedPin(ZIP, near, TOWN), devicePin(near, TOWN)];
   assert.deepEqual(
-    [HOUSE, ...placed, ZIP].map((place) => isSameRecentAt(place, near)),
-    [true, true, true, false],
+    [HOUSE, ...placed, { ...ZIP, standIn: true }, ZIP].map((place) => isSameRecentAt(place, near)),
+    [true, true, true, true, false],
   );
   assert.equal(isSameRecentAt(HOUSE, far), false);
 });

@@ -27,10 +27,21 @@ function startsWordsOf(address, starts) {
 /** Whether every typed word starts a word of the address or its claim, in some usual spelling. */
 export const fitsTyped = (address, typed) => startsWordsOf(address, wordsOf(typed));
 
+const DIRECTION = /^[ns]?[ew]?$/;
+
+/** People put a direction before the name, after the suffix, or nowhere. */
+const undirected = (text) =>
+  plainSpelling(text)
+    .split(' ')
+    .filter((word) => !DIRECTION.test(word));
+
+/** "29 5th" of "29 W 5th St, Saint Paul, MN". */
+const numberAndName = (house) => undirected(house).slice(0, 2).join(' ');
+
 function fitting(addresses, typed, isUnread) {
   const starts = wordsOf(typed);
-  const text = ` ${plainSpelling(typed)} `;
-  const isInText = (house) => house && text.includes(` ${plainSpelling(house.split(',')[0])} `);
+  const text = ` ${undirected(typed).join(' ')} `;
+  const isInText = (house) => house && text.includes(` ${numberAndName(house)} `);
   return addresses.filter(
     (address) => startsWordsOf(address, starts) || (isUnread && isInText(addressOf(address.place))),
   );
