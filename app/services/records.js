@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import * as v from 'valibot';
+import { onWrittenElsewhere } from './otherTabs';
 import { createSignal } from './signal';
 
 /** Carries a sentence for the user whenever something could not be read or saved. */
@@ -64,6 +66,7 @@ async function storeText(key, text) {
  * @param {Function[]} [definition.migrations] each takes a value one version up; only ever append
  * @param {boolean} [definition.givesWay] whether a full store may erase it to make room for others
  * @param {() => Promise} [definition.makeRoom] erases more, if the store is still too full for it
+ * @param {boolean} [definition.followsTabs] whether it takes in what a browser's other tabs write
  */
 export function defineRecord({
   name,
@@ -73,6 +76,7 @@ export function defineRecord({
   migrations = [],
   givesWay,
   makeRoom,
+  followsTabs,
 }) {
   const key = `hail:${name}`;
   if (givesWay) keysThatGiveWay.add(key);
@@ -153,6 +157,13 @@ export function defineRecord({
     publish(initial);
     return save(() => AsyncStorage.removeItem(key));
   }
+
+  async function reload() {
+    if (!state().loading) return;
+    const stored = await read().catch(readFailed);
+    publish(replaceEqualDeep(state().snapshot.value, stored));
+  }
+  if (followsTabs) onWrittenElsewhere(key, reload);
 
   return { load, update, remove, subscribe: changes.subscribe, snapshot: () => state().snapshot };
 }

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { placeKey } from '../../../core/place.js';
 import { useBrowsing } from '../../context/BrowsingContext';
@@ -23,6 +24,8 @@ export function useAnswering() {
   useEffect(() => {
     if (isVisiting || isFetching || tried.current === asked) return;
     tried.current = asked;
-    answerFromSaved(isSample).then(() => isEnabled && refetch({ cancelRefetch: false }));
+    // A hidden tab would repeat the requests of the one in use.
+    const mayCheck = isEnabled && focusManager.isFocused();
+    answerFromSaved(isSample).then(() => mayCheck && refetch({ cancelRefetch: false }));
   }, [asked, isSample, isVisiting, isFetching, isEnabled, refetch]);
 }

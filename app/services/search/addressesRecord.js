@@ -104,5 +104,6 @@ export const addressesRecord = defineRecord({
   schema: v.array(ADDRESS),
   initial: [],
   migrations: [byAddress, asAddresses],
+  followsTabs: true,
   makeRoom: () => eraseHistories(() => true),
 });
