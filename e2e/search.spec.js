@@ -181,6 +181,26 @@ test('typed text stays, and typing goes on, as the window crosses the two-pane w
     await page.keyboard.type(keys);
     await expect(searchField(page)).toHaveValue(text);
   }
-  await searchField(page).press('Enter');
-  await expect(page.getByText('Wichita Falls').first()).toBeVisible();
+  await expect(row(page, 'Wichita Falls')).toBeVisible();
+});
+
+test('a search in one tab loses nothing that another has kept', async ({
+  page,
+  context,
+  serve,
+  openApp,
+}) => {
+  const server = await serve();
+  await openApp(server);
+  await searchFor(page, 'tulsa ok');
+  const other = await context.newPage();
+  await other.goto(server.url);
+  await searchFor(other, 'moore ok');
+  await button(other, 'Keep this address').tap();
+  await other.close();
+
+  await searchFor(page, 'norman ok');
+  await page.reload();
+  await searchField(page).tap();
+  await expect(button(page, 'Stop keeping Moore, OK')).toBeVisible();
 });

@@ -37,14 +37,14 @@ export function addressFrom(result, id) {
   };
 }
 
-/** `label` with a unit after its street. */
-export const withUnit = (label, unit) =>
-  unit ? label.replace(/,|$/, (end) => ` Unit ${unit}${end}`) : label;
+const withUnit = (label, unit, space = ' ') =>
+  unit ? label.replace(/,|$/, (end) => ` Unit${space}${unit}${end}`) : label;
 
 /** What an address is called: by its house and unit, also while something stands in for it. */
 export function nameOf({ place, unit }) {
-  const label = withUnit(addressOf(place) ?? place.label, unit);
-  return { label, ...splitLabel({ ...place, label }) };
+  const label = addressOf(place) ?? place.label;
+  const { title, subtitle } = splitLabel({ ...place, label });
+  return { label: withUnit(label, unit), title: withUnit(title, unit, '\u00a0'), subtitle };
 }
 
 /** What its pin is called. A house number is never shown on a center. */

@@ -30,7 +30,11 @@ export function newsOf(addresses, { isPro, hasFailed, today }) {
     return {
       mood: 'news',
       title: `New hail at ${counted(hit.length)}`,
-      detail: joined(recent > 0 && `${recent} in recent searches`, when),
+      detail: joined(
+        recent > 0 && `${recent} in recent searches`,
+        hasFailed && "Couldn't check again",
+        when,
+      ),
     };
   }
   const title = kept.length === 1 ? '1 kept address' : `${kept.length} kept addresses`;

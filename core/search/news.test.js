@@ -22,6 +22,11 @@ for (const [addresses, state, line] of [
     'Nothing new at 2 addresses: Checked Jun 1, 9:00 AM · 1 not checked',
   ],
   [[OLD], { hasFailed: true }, "Couldn't check your addresses: Last checked Jun 1, 9:00 AM"],
+  [
+    [HIT],
+    { hasFailed: true },
+    "New hail at 1 address: Couldn't check again · Last checked 8:00 AM",
+  ],
   [[UNCHECKED], {}, '1 kept address: Not checked yet'],
   [
     [{ ...CALM, watch: { hasGap: true } }],

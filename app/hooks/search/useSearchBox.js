@@ -27,6 +27,9 @@ export function useSearchBox(input) {
 
   // Replaced by each edit, choice and close, so that a Search key still waiting knows it is too late.
   const latestEdit = useRef({ text });
+  useEffect(() => {
+    if (latestEdit.current.text !== text) latestEdit.current = { text };
+  }, [text]);
 
   function type(typed) {
     latestEdit.current = { text: typed };
@@ -80,7 +83,7 @@ export function useSearchBox(input) {
     activeRow: isOpen && rows[activeIndex],
     mustChoose,
     isNewUser: isLoaded && addresses.length === 0,
-    open: () => type(latestEdit.current.text),
+    open: () => isSearching || type(latestEdit.current.text),
     type,
     fill,
     close,
