@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { clockInZone } from '../../core/localTime.js';
 import { keptOf } from '../../core/search/addresses.js';
 import { partQuery } from '../api/parts';
 import { queryClient } from '../api/queryClient';
@@ -27,9 +28,12 @@ const screenOf = (part, name) =>
 const listsPart = partQuery('lists', () => import('./listsPart'));
 
 // Whoever has a list may want it where there is no signal.
-addressesRecord
-  .load()
-  .then((addresses) => keptOf(addresses).length > 0 && queryClient.prefetchQuery(listsPart));
+addressesRecord.load().then(async (addresses) => {
+  if (keptOf(addresses).length === 0) return;
+  await queryClient.prefetchQuery(listsPart);
+  // Intl's first use is slow, and would otherwise come as the list opens.
+  clockInZone(Date.now(), 'America/Chicago');
+});
 
 export const KeptScreen = screenOf(listsPart, 'KeptScreen');
 export const ListLineScreen = screenOf(listsPart, 'ListLineScreen');

@@ -59,7 +59,7 @@ test('the list sorts by rank, by date and by street', () => {
   const addresses = [
     checked(null, { label: '5 10th St' }),
     hit('100 Oak St', '2023-04-19', { sizeIn: 1, distanceMi: 0.5 }),
-    checked({}, { label: '7 9th St' }),
+    checked({}, { label: '7 9th St', lat: 36 }),
     hit('3 W Ash St', '2024-06-01', { sizeIn: 3, distanceMi: 4 }),
     hit('20 Oak St', '2024-05-21', { sizeIn: 2, distanceMi: 0.5 }),
   ];

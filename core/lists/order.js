@@ -14,23 +14,18 @@ function streetKeyOf({ place, unit }) {
     .replace(/\d+/g, (number) => number.padStart(DIGITS, '0'));
 }
 
-const bySummary = (compare) => (a, b) => compare(a.summary, b.summary);
-
 /** Unseen hail is on the row too, and can be newer than the answer to its question. */
 const newestOf = ({ summary, newHail }) => (byNewest(newHail, summary) < 0 ? newHail : summary);
 
 export const ORDERS = {
-  hardest: { title: 'Hardest hit', compare: bySummary(byRank) },
-  newest: {
-    title: 'Newest',
-    compare: (a, b) => byNewest(newestOf(a), newestOf(b)) || byRank(newestOf(a), newestOf(b)),
-  },
-  street: { title: 'Street', compare: () => 0 },
+  hardest: { title: 'Hardest hit', keyOf: ({ summary }) => summary, compare: byRank },
+  newest: { title: 'Newest', keyOf: newestOf, compare: (a, b) => byNewest(a, b) || byRank(a, b) },
+  street: { title: 'Street', keyOf: streetKeyOf, compare: (a, b) => (a > b) - (a < b) },
 };
 
-/** SavedAddresses in one of the ORDERS. Equals go by street. */
-export const inOrder = (addresses, { compare }) =>
+/** SavedAddresses in one of the ORDERS. Equals run north to south, so opening one moves none. */
+export const inOrder = (addresses, { keyOf, compare }) =>
   addresses
-    .map((address) => ({ address, key: streetKeyOf(address) }))
-    .sort((a, b) => compare(a.address, b.address) || (a.key > b.key) - (a.key < b.key))
+    .map((address) => ({ address, key: keyOf(address) }))
+    .sort((a, b) => compare(a.key, b.key) || b.address.place.lat - a.address.place.lat)
     .map(({ address }) => address);
