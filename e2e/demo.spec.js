@@ -1,7 +1,7 @@
 import { SAMPLE_ADDRESS } from '../core/notices.js';
 import config from '../playwright.config.js';
 import { NOW, pickArea, toggle } from './support/alerts.js';
-import { button, expect, openTab, test } from './support/fixtures.js';
+import { button, expect, expectAccessible, openTab, test } from './support/fixtures.js';
 import { catchPrinting, historyButton, historyRows } from './support/history.js';
 import { mapOf } from './support/map.js';
 import { searchField, searchFor } from './support/search.js';
@@ -80,6 +80,19 @@ test('in the demo every screen and route shows data, with no error, over plain H
   await shows('report');
   await button(page, 'Replay radar').click();
   await shows('replay', tiles(page, '/radar'));
+
+  await page.reload();
+  await searchFor(page, 'Norman, OK');
+  await historyButton(page).click();
+  await shows('area', page.getByText(/in 10 blocks/).first());
+  await expectAccessible(page);
+  await button(page, 'See the streets').click();
+  await shows('streets', button(page, /100 to 999.*about \d/).first(), tiles(page, '/radar/hail'));
+  await expectAccessible(page);
+  await button(page, /100 to 999.*about \d/)
+    .first()
+    .click();
+  await shows('street', button(page, 'Back to the streets'), historyButton(page));
 
   await page.reload();
   await searchFor(page, SAMPLE_ADDRESS);

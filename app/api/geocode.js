@@ -4,7 +4,7 @@ import { request } from './client';
 const TYPING_PAUSE_MS = 100;
 const TOWN_TIMEOUT_MS = 2500;
 /** Streets take seconds as a rule, and many minutes after a big storm. */
-const askAgainMs = (asks) => (asks < 30 ? 2000 : 10_000);
+export const askAgainMs = (asks) => (asks < 30 ? 2000 : 10_000);
 
 const awaitsStreets = (places) => places?.some((place) => place.pending) ?? false;
 

@@ -12,7 +12,7 @@ import { byRank, isStormEstimate } from './ranking.js';
 const MOST_CLOSEST = 3;
 
 /** @typedef {{ title, note, hail: Phrase | null, radar: Phrase | null, evidence }} Link */
-const linkTo = (evidence, options) => ({
+export const linkTo = (evidence, options) => ({
   title: shortDate(evidence.date),
   note: '',
   hail: evidence.hail.report && hailPhrase(evidence.hail, options),

@@ -5,7 +5,10 @@ import { joined } from './dayWords.js';
 import { linkWords } from './links.js';
 import { NO_REPORT_LINE, questionWords } from './words.js';
 
-const SOURCE = `From NOAA and National Weather Service data, by ${PRODUCT_NAME}.`;
+export const sourceWords = ({ sample }) =>
+  sample
+    ? `${SAMPLE_LABEL}: these storms are made up.`
+    : `From NOAA and National Weather Service data, by ${PRODUCT_NAME}.`;
 
 /** The answer as a message to a homeowner. `nights` are from `linksOf`, and `name` is the address's. */
 export function sharedText(
@@ -27,7 +30,7 @@ export function sharedText(
     ...nights.map((night) => `${night.title}. ${linkWords(night)}`),
     ...cautions.map(({ long }) => long),
     NO_REPORT_LINE,
-    source.sample ? `${SAMPLE_LABEL}: these storms are made up.` : SOURCE,
+    sourceWords(source),
   ]
     .filter(Boolean)
     .join('\n');

@@ -1,3 +1,4 @@
+import { areaNameOf } from '../area/area.js';
 import { placeKey } from '../place.js';
 
 /**
@@ -9,12 +10,15 @@ import { placeKey } from '../place.js';
  * @property {Question | null} lastQuestion to offer at the next address
  * @property {{ text: string, near?: string }} draft what is in the search field
  * @property {StormView | null} stormView a day that the map shows in place of the user's filter
+ * @property {{ place: Place, visit: Visit, bounds: object } | null} streetsLeft the way back from
+ *   that day, if a street of an area led to it
  *
  * @typedef {object} Visit one opening of the place's history
  * @property {number} openedAt
  * @property {'free' | 'lookup' | 'savedCopy'} cost as `costOfOpening` last gave it
- * @property {'hail' | 'wind'} list which days the history lists
+ * @property {'area' | 'hail' | 'wind'} list the days of a whole town or ZIP, or which of the pin's
  * @property {string | null} stormDay the day that is on the map, or was last
+ * @property {object} [street] of that day's streets, the one that was last gone to
  */
 
 /** @type {Browsing} */
@@ -25,7 +29,12 @@ export const AT_LAUNCH = {
   lastQuestion: null,
   draft: { text: '' },
   stormView: null,
+  streetsLeft: null,
 };
+
+/** @returns {'area' | 'point' | null} whose storm day the map shows */
+export const dayShown = ({ activity, visit }) =>
+  activity !== 'day' ? null : visit.list === 'area' ? 'area' : 'point';
 
 const outsideVisit = (state, activity) => ({ ...state, activity, visit: null });
 const withAddress = (state, address) => ({
@@ -60,7 +69,11 @@ const EVENTS = {
 
   historyOpened: (state, { place, openedAt, cost }) =>
     state.address?.place === place
-      ? { ...state, activity: 'history', visit: { openedAt, cost, list: 'hail', stormDay: null } }
+      ? {
+          ...state,
+          activity: 'history',
+          visit: { openedAt, cost, list: areaNameOf(place) ? 'area' : 'hail', stormDay: null },
+        }
       : state,
   lookupUsed: (state) => inVisit(state, state.activity, { cost: 'free' }),
   listChosen: (state, { list }) => inVisit(state, state.activity, { list }),
@@ -72,10 +85,24 @@ const EVENTS = {
   stormOpened: (state, { stormDay, states, hitStates }) => ({
     ...withAddress(state, null),
     stormView: { stormDay, states, ...(hitStates && { hitStates }) },
+    streetsLeft: null,
   }),
   stormStatesChanged: (state, { states }) =>
     state.stormView ? { ...state, stormView: { ...state.stormView, states } } : state,
-  stormClosed: (state) => ({ ...state, stormView: null }),
+  stormClosed: (state) => ({ ...state, stormView: null, streetsLeft: null }),
+
+  streetChosen: (state, { street, states, bounds }) =>
+    dayShown(state) === 'area'
+      ? {
+          ...state,
+          stormView: { stormDay: state.visit.stormDay, states },
+          streetsLeft: { place: state.address.place, visit: { ...state.visit, street }, bounds },
+        }
+      : state,
+  streetsResumed: (state) =>
+    state.streetsLeft
+      ? { ...EVENTS.stormClosed(state), activity: 'day', visit: state.streetsLeft.visit }
+      : state,
 };
 
 /** @param {{ type: keyof typeof EVENTS }} event */

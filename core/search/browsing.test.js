@@ -22,8 +22,31 @@ const visit = (changes) => ({
   ...changes,
 });
 const AT_CARD = { address: HOUSE, activity: 'resting', visit: null };
+const TOWN = { id: 'c', place: { label: 'Ada, OK', lat: 34.77, lon: -96.68, precision: 'city' } };
+const STREET = { type: 'streetChosen', street: { name: 'Oak St' }, states: ['OK'] };
+const ON_STREET = [choose(TOWN), open(TOWN), 'lookupUsed', DAY, STREET, choose(OTHER)];
 
 const CASES = [
+  ['a town opens on its area', [choose(TOWN), open(TOWN)], { visit: visit({ list: 'area' }) }],
+  [
+    "a street's pin keeps its day on the map",
+    ON_STREET,
+    { visit: null, stormView: { stormDay: DAY.stormDay, states: ['OK'] } },
+  ],
+  [
+    "the way back to the streets outlasts the street's own history, and is the same lookup",
+    [...ON_STREET, open(OTHER), 'historyLeft', choose(TOWN), 'streetsResumed'],
+    {
+      activity: 'day',
+      stormView: null,
+      visit: visit({ cost: 'free', list: 'area', stormDay: DAY.stormDay, street: STREET.street }),
+    },
+  ],
+  [
+    "and goes with the day's X",
+    [...ON_STREET, 'stormClosed', 'streetsResumed'],
+    { visit: null, streetsLeft: null },
+  ],
   ['a choice ends the search', [TYPE, choose(HOUSE)], AT_CARD],
   ['a search that is closed leaves the pin', [choose(HOUSE), TYPE, 'cancelled'], AT_CARD],
   [

@@ -34,13 +34,15 @@ export function AnswerCard({ answer: { title, aside, hail, radar }, isCalm, onSh
         </Text>
       )}
       {children}
-      <IconButton
-        icon={ShareIcon}
-        label="Share as text"
-        tone="accentText"
-        onPress={onShare}
-        style={styles.share}
-      />
+      {onShare && (
+        <IconButton
+          icon={ShareIcon}
+          label="Share as text"
+          tone="accentText"
+          onPress={onShare}
+          style={styles.share}
+        />
+      )}
     </View>
   );
 }

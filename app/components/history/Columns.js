@@ -3,19 +3,19 @@ import { useTheme } from '../../context/ThemeContext';
 import { textWidth } from '../../styles/type';
 
 /**
- * A line of the hail table: `lead`, radar's cell, and past a rule a cell for each ring. Under large
- * text the cells go below.
+ * A line of a hail table: `lead`, the `first` cell, and the `rest` past a rule, which keeps reports
+ * and radar apart. Under large text the cells go below.
  */
-export function Columns({ lead, radar, rings }) {
+export function Columns({ lead, first, rest }) {
   const { colors } = useTheme();
   return (
     <View style={styles.line}>
       <View style={styles.lead}>{lead}</View>
       <View style={styles.cells}>
-        <View style={[styles.cell, styles.radar, { borderColor: colors.divider }]}>{radar}</View>
-        {rings.map((ring, index) => (
+        <View style={[styles.cell, styles.first, { borderColor: colors.divider }]}>{first}</View>
+        {rest.map((cell, index) => (
           <View key={index} style={styles.cell}>
-            {ring}
+            {cell}
           </View>
         ))}
       </View>
@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
   lead: { flexGrow: 1, flexBasis: textWidth(100) },
   cells: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(188), flexDirection: 'row', gap: 3 },
   cell: { flex: 1, justifyContent: 'center' },
-  radar: { marginRight: 2, paddingRight: 5, borderRightWidth: 1 },
+  first: { marginRight: 2, paddingRight: 5, borderRightWidth: 1 },
 });

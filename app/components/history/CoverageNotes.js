@@ -4,7 +4,6 @@ import { coverageLines, coverageOn } from '../../../core/coverage.js';
 import { deviceClockOf, deviceDateOf, shortDate } from '../../../core/dates.js';
 import { RADAR_MEANING } from '../../../core/history/radarWords.js';
 import { NO_REPORT_LINE } from '../../../core/history/words.js';
-import { formatPoint } from '../../../core/place.js';
 import { stormDayOf } from '../../../core/stormDay.js';
 import { useClock } from '../../context/useClock';
 import { useIsSample } from '../../context/useIsSample';
@@ -24,14 +23,14 @@ const Lines = ({ lines }) =>
     </Text>
   ));
 
-/** The foot of a history: what the data covers, and how to read it. */
-export function CoverageNotes({ place, history }) {
+/** The foot of a history: what the data covers, and how to read it. `reach` says which reports count. */
+export function CoverageNotes({ history, reach }) {
   const coverage = coverageOn(history.coverage, useClock(stormDayOf));
   const isSample = useIsSample();
   const [isOpen, setOpen] = useState(false);
   const method = [
     NO_REPORT_LINE,
-    `Each row gives the largest size reported within 1, 3 and 5 miles of ${formatPoint(place)}. Most reports are located to about 0.7 mile.`,
+    `Each row gives the largest size reported ${reach}. Most reports are located to about 0.7 mile.`,
     RADAR_MEANING,
     'A row is a storm day, which runs from early morning to the next morning. A date that you ask about goes by the clock at the pin.',
     !isSample && SOURCES,

@@ -1,8 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { areaNameOf } from '../../../core/area/area.js';
 import { placeKey } from '../../../core/place.js';
 import { useBrowsing, usePlace } from '../../context/BrowsingContext';
 import { useLayout } from '../../context/useLayout';
 import { useHistory } from '../../hooks/history/useHistory';
+import { AreaTabs } from './area/AreaTabs';
+import { AreaList } from './area/laterArea';
 import { HistoryBar } from './HistoryBar';
 import { HistoryList } from './HistoryList';
 
@@ -15,18 +18,15 @@ export function HistoryView(props) {
 
 function Visit({ place, visit, onBack, bottomInset }) {
   const { insets } = useLayout();
-  const { history, status, refresh } = useHistory(place, visit);
+  const center = useHistory(place, visit);
+  const isArea = visit.list === 'area';
+  const List = isArea ? AreaList : HistoryList;
   return (
     <View style={styles.view}>
-      <HistoryBar place={place} history={history} onBack={onBack} />
-      <HistoryList
-        place={place}
-        visit={visit}
-        history={history}
-        status={status}
-        refresh={refresh}
-        bottomInset={bottomInset ?? insets.bottom}
-      />
+      {/* The PDF is of one point, and must not pass for the area's. */}
+      <HistoryBar place={place} history={isArea ? null : center.history} onBack={onBack} />
+      {areaNameOf(place) && <AreaTabs isArea={isArea} />}
+      <List place={place} visit={visit} {...center} bottomInset={bottomInset ?? insets.bottom} />
     </View>
   );
 }

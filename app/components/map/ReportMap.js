@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { COVERAGE_BOX, COVERAGE_CENTRE } from '../../../core/geo.js';
-import { useIsDoing, usePlace, useSend } from '../../context/BrowsingContext';
+import { useBrowsing, useIsDoing, usePlace, useSend } from '../../context/BrowsingContext';
 import { useMapCamera } from '../../context/MapCameraContext';
 import { useLayout } from '../../context/useLayout';
 import { changeFilter } from '../../context/useMapFilter';
@@ -28,6 +28,7 @@ export function ReportMap() {
   const send = useSend();
   const place = usePlace();
   const [isSearching, isMoving] = [useIsDoing('searching'), useIsDoing('moving')];
+  const isOnStreet = useBrowsing((state) => state.streetsLeft !== null);
   const { canvasRef, flyTo } = useMapCamera();
   const [view, setView] = useState(WHOLE_COUNTRY);
   const [padding, setPadding] = useState({ top: 0, bottom: 0 });
@@ -87,7 +88,7 @@ export function ReportMap() {
         initialView={view}
         // Only a photograph shows where the roof is.
         mapStyle={isMoving ? 'hybrid' : mapStyle}
-        showsStreets={isMoving}
+        showsStreets={isMoving || isOnStreet}
         padding={isUnderFilter ? { ...padding, bottom: height / 2 } : padding}
         onViewChange={setView}
         onPress={pressMap}

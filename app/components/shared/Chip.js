@@ -6,17 +6,23 @@ import { ProBadge } from './ProBadge';
 import { Text } from './Text';
 
 /** One choice among several: `role` is "radio" for one of them, "checkbox" for any. */
-export function Chip({ title, selected = false, locked, role = 'radio', ...props }) {
+export function Chip({ title, selected = false, locked, role = 'radio', style, ...props }) {
   const { colors } = useTheme();
   return (
     <Press
       role={role}
       aria-checked={selected}
       haptic
-      style={[styles.chip, { backgroundColor: selected ? colors.accentText : colors.card }]}
+      style={[styles.chip, { backgroundColor: selected ? colors.accentText : colors.card }, style]}
       {...props}
     >
-      <Text kind="label" tone={selected ? 'onAccent' : 'text'} bold={selected} style={styles.title}>
+      <Text
+        kind="label"
+        tone={selected ? 'onAccent' : 'text'}
+        bold={selected}
+        centered
+        style={styles.title}
+      >
         {title}
       </Text>
       {locked && <ProBadge />}

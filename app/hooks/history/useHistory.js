@@ -1,12 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { deviceDateOf } from '../../../core/dates.js';
 import { clockInZone } from '../../../core/localTime.js';
-import { afterLookup } from '../../../core/search/quota.js';
-import { useAddress, useSend } from '../../context/BrowsingContext';
+import { useAddress } from '../../context/BrowsingContext';
 import { saveHistory } from '../../services/search/addresses';
 import { noteRead } from '../../services/search/checks';
-import { quotaRecord } from '../../services/search/quota';
+import { useLookupOnAnswer } from './useLookupOnAnswer';
 import { useLookups } from './useLookups';
 import { useOpenHistory } from './useOpenHistory';
 import { useVisitHistory } from './useVisitHistory';
@@ -26,7 +23,6 @@ function serverOf(query) {
  * server's `refusal`, or as the pin `isOutside` the coverage), or is still `loading` its years.
  */
 export function useHistory(place, visit) {
-  const send = useSend();
   const address = useAddress();
   const { query, history } = useVisitHistory(place, visit);
   const { costOf } = useLookups();
@@ -35,14 +31,7 @@ export function useHistory(place, visit) {
   const server = serverOf(query);
 
   const owesLookup = visit.cost !== 'free' && costOf({ place }) === 'lookup';
-  const isShown = useIsFocused() && server === 'answered';
-  const usesLookup = visit.cost === 'lookup' && costOf({ place, server }) === 'lookup';
-  useEffect(() => {
-    if (!isShown || visit.cost !== 'lookup') return;
-    if (usesLookup)
-      quotaRecord.update((quota) => afterLookup(quota, place, deviceDateOf(Date.now())));
-    send('lookupUsed');
-  }, [isShown, usesLookup, visit.cost, place, send]);
+  useLookupOnAnswer(place, visit, server === 'answered' && visit.list !== 'area');
 
   // Intl is slow to start, so it starts while the answer is on its way.
   useEffect(() => afterPaint(() => clockInZone(Date.now(), 'America/Chicago')), []);

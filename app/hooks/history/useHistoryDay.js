@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { dayEvidenceOf } from '../../../core/history/evidence.js';
+import { dayShown } from '../../../core/search/browsing.js';
 import { useBrowsing, usePlace, useQuestion } from '../../context/BrowsingContext';
 import { useThisHour } from '../../context/useClock';
 import { useVisitHistory } from './useVisitHistory';
@@ -9,7 +10,7 @@ export function useHistoryDay() {
   const place = usePlace();
   const question = useQuestion();
   const now = useThisHour();
-  const visit = useBrowsing((state) => (state.activity === 'day' ? state.visit : null));
+  const visit = useBrowsing((state) => (dayShown(state) === 'point' ? state.visit : null));
   const { history } = useVisitHistory(visit && place, visit);
   return useMemo(() => {
     if (!visit || !history) return null;

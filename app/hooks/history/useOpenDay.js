@@ -7,7 +7,7 @@ import { usePlan } from '../../context/PlanContext';
 import { useToday } from '../../context/useClock';
 
 /** `open(stormDay)` shows a day of the history of `place` on the map, unless it `isLocked`. */
-export function useOpenDay(place) {
+export function useOpenDay(place, areaBounds) {
   const send = useSend();
   const { flyTo } = useMapCamera();
   const { isPro, openPaywall } = usePlan();
@@ -17,10 +17,14 @@ export function useOpenDay(place) {
   function open(stormDay) {
     const show = () => {
       send('dayOpened', { stormDay });
-      flyTo({ bounds: boundsWithinMiles(place, OUTER_RING_MI) });
+      flyTo({ bounds: areaBounds ?? boundsWithinMiles(place, OUTER_RING_MI) });
     };
     if (!isLocked(stormDay)) return show();
-    return openPaywall(`The map of a storm more than ${FREE_DAYS} days old needs Pro.`, show);
+    const storm = `a storm more than ${FREE_DAYS} days old`;
+    return openPaywall(
+      areaBounds ? `The streets of ${storm} need Pro.` : `The map of ${storm} needs Pro.`,
+      show,
+    );
   }
 
   return { open, isLocked };

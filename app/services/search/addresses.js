@@ -17,7 +17,7 @@ import {
 import { withLookupMoved } from '../../../core/search/quota.js';
 import { addressesRecord } from './addressesRecord';
 import { quotaRecord } from './quota';
-import { eraseHistories, storeHistory } from './savedHistories';
+import { eraseHistories, loadHistory, storeHistory } from './savedHistories';
 
 let histories = Promise.resolve();
 let clearings = 0;
@@ -34,6 +34,13 @@ const storeIfSaved = async (key, history) =>
 
 /** Keeps the history of `place` for as long as an address has, or has had, its pin there. */
 export const saveHistory = (place, history) => inTurn(() => storeIfSaved(placeKey(place), history));
+
+/** Adds `parts` of SAVED_AREA to the saved history of `place`, with which they come and go. */
+export const saveArea = (place, sample, parts) =>
+  inTurn(async () => {
+    const saved = await loadHistory(placeKey(place), sample);
+    if (saved) await storeIfSaved(placeKey(place), { ...saved, area: { ...saved.area, ...parts } });
+  });
 
 const moveLookup = (from, to) =>
   quotaRecord.update((quota) => withLookupMoved(quota, from.origin ?? from, to.origin ?? to));

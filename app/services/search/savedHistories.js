@@ -14,6 +14,7 @@ import {
   unpackerOf,
 } from '../packedReports';
 import { defineRecord } from '../records';
+import { SAVED_AREA } from './savedAreas';
 
 /** For all saved histories together; past it the oldest go. Well inside what a browser holds. */
 const MOST_CHARACTERS = 2_000_000;
@@ -53,6 +54,7 @@ const PACKED_HISTORY = v.pipe(
     windGaps: RANGES,
     filled: v.nullish(v.object({ ranges: RANGES, savedAt: v.number() })),
     zone: v.nullable(v.string()),
+    area: v.optional(SAVED_AREA),
     fields: v.array(v.string()),
     details: v.optional(
       v.record(
@@ -120,7 +122,11 @@ export async function eraseHistories(isGone) {
 
 export async function storeHistory(key, history) {
   const stored = await historyRecord({ key, sample: history.coverage.sample }).load();
-  const packed = pack({ ...history, details: mergeDetails(stored?.details, history.details) });
+  const packed = pack({
+    area: stored?.area,
+    ...history,
+    details: mergeDetails(stored?.details, history.details),
+  });
   if (bytesOf(packed) > MOST_VALUE_BYTES) return;
   const entry = { key, sample: history.coverage.sample, characters: JSON.stringify(packed).length };
 

@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { evidenceOf } from '../../../../core/history/evidence.js';
 import { dayLines, daysBeside } from '../../../../core/map/dayCard.js';
-import { useBrowsing, useQuestion, useSend } from '../../../context/BrowsingContext';
+import { useBrowsing, useQuestion } from '../../../context/BrowsingContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useThisHour } from '../../../context/useClock';
 import { useLayout } from '../../../context/useLayout';
 import { useUnits } from '../../../context/useSettings';
-import { useBackKey } from '../../../hooks/shared/useBackKey';
+import { useBackToHistory } from '../../../hooks/history/useBackToHistory';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../../styles/icons';
 import { FLOATING_SHADOW, RADIUS } from '../../../styles/metrics';
 import { Button } from '../../shared/Button';
@@ -19,13 +18,10 @@ export function HistoryDayCard({ place, history, day }) {
   const { isWide } = useLayout();
   const { colors } = useTheme();
   const units = useUnits();
-  const send = useSend();
   const list = useBrowsing((state) => state.visit?.list);
   const evidence = evidenceOf(history, useQuestion(), useThisHour());
   const { earlier, later } = daysBeside(evidence, day.stormDay, list);
-  const goBack = () => send('historyResumed');
-  // In a browser that key is Escape, which would fire for an open sheet as well.
-  useBackKey(useIsFocused() && Platform.OS === 'android' ? goBack : null);
+  const goBack = useBackToHistory();
   return (
     <View
       role="region"

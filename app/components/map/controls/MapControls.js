@@ -3,6 +3,7 @@ import { shortDate } from '../../../../core/dates.js';
 import { joined } from '../../../../core/history/dayWords.js';
 import { OUTER_RING_MI } from '../../../../core/history/rows.js';
 import { narrowingLabel, periodLabel, statesLabel } from '../../../../core/map/filter.js';
+import { dayShown } from '../../../../core/search/browsing.js';
 import { useBrowsing, useIsDoing, useSend } from '../../../context/BrowsingContext';
 import { useMapCamera } from '../../../context/MapCameraContext';
 import { useTheme } from '../../../context/ThemeContext';
@@ -17,6 +18,7 @@ import { IconButton } from '../../shared/IconButton';
 import { Pill, PillWords } from './Pill';
 
 const LOCATED_ZOOM = 10;
+const DAY_REACH = { point: `Within ${OUTER_RING_MI} miles`, area: 'In this area' };
 
 /** The top row: what the map shows, then Layers and Locate. */
 export function MapControls({ onFilter }) {
@@ -63,11 +65,12 @@ function DayChip() {
   const send = useSend();
   const closeHistoryDay = useCloseHistoryDay();
   const historyDay = useBrowsing(({ activity, visit }) => activity === 'day' && visit.stormDay);
+  const shown = useBrowsing(dayShown);
   const isStorm = useBrowsing((state) => state.stormView !== null);
   const closeDay = () => (isStorm ? send('stormClosed') : changeFilter({ singleDay: null }));
   const day = historyDay || filter.singleDay;
   const detail = historyDay
-    ? `Within ${OUTER_RING_MI} miles`
+    ? DAY_REACH[shown]
     : joined(statesLabel(filter.states), narrowingLabel(filter, units));
   return (
     <Pill style={styles.day}>

@@ -1,0 +1,3 @@
+import { laterPart } from '../../shared/laterPart';
+
+export const AreaList = laterPart('AreaList', () => import('./AreaList'));

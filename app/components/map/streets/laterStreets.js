@@ -1,0 +1,1 @@
+export { StreetsCard } from './StreetsCard';

@@ -1,0 +1,3 @@
+import { laterPart } from '../../shared/laterPart';
+
+export const StreetsCard = laterPart('StreetsCard', () => import('./StreetsCard'));
