@@ -96,6 +96,7 @@ export const savedIndexRecord = defineRecord({
   title: 'saved hail histories',
   schema: v.array(v.object({ key: v.string(), sample: v.boolean(), characters: v.number() })),
   initial: [],
+  followsTabs: true,
 });
 
 const isSame = (a, b) => a.key === b.key && a.sample === b.sample;
