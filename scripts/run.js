@@ -42,12 +42,17 @@ export function chosenNames(known, kind) {
   return named.length > 0 ? named : known;
 }
 
+/** For the tools that parse all the code. With Node's small default they collect garbage all the time. */
+export const ROOMY_HEAP = {
+  NODE_OPTIONS: `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 // Expo's progress goes to standard error, so that `npm pack` prints only its file's name.
 export const exportApp = (args, env) =>
   run('npx', ['expo', 'export', ...args], {
     cwd: APP,
-    env: { ...EXPO_ENV, CI: '1', ...env },
+    env: { ...EXPO_ENV, ...ROOMY_HEAP, CI: '1', ...env },
     stdio: ['ignore', 2, 2],
   });

@@ -4,7 +4,7 @@ import { tempDir } from '../testing/tempDir.js';
 import { ensureBrowserBuild } from './browserBuild.js';
 import { ensureChromium } from './chromium.js';
 import { ensureSqlite } from './install.js';
-import { APP, exportApp, run, sourceFiles } from './run.js';
+import { APP, ROOMY_HEAP, exportApp, run, sourceFiles } from './run.js';
 
 function runUnitTests() {
   const tests = sourceFiles('core', 'server', 'scripts').filter((file) =>
@@ -22,7 +22,9 @@ function runUnitTests() {
 // They catch imports that only a browser accepts. Hermes' compiler is not built for Arm Linux.
 function exportPhoneBundles() {
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  exportApp(['--platform', 'ios', '--platform', 'android', '--output-dir', tempDir(), ...bytecode]);
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  // Each worker warms Babel up anew, and no other step waits for this one.
+  exportApp([...platforms, '--max-workers', '1', '--output-dir', tempDir(), ...bytecode]);
 }
 
 /** In the order in which they start, which puts the longest chain first. */
@@ -35,8 +37,8 @@ export const STEPS = {
     needs: ['sqlite', 'tables', 'build', 'chromium'],
     run: () => run('npx', ['playwright', 'test']),
   },
-  phone: { run: () => run('npx', ['jest'], { cwd: APP }) },
+  phone: { run: () => run('npx', ['jest'], { cwd: APP, env: ROOMY_HEAP }) },
   bundles: { run: exportPhoneBundles },
   unit: { needs: ['sqlite', 'tables'], run: runUnitTests },
-  lint: { run: () => run('npm', ['run', '--silent', 'lint']) },
+  lint: { run: () => run('npm', ['run', '--silent', 'lint'], { env: ROOMY_HEAP }) },
 };

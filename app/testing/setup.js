@@ -29,9 +29,10 @@ jest.mock('expo-sensors', () => require('./mocks/sensors'));
 configure({ asyncUtilTimeout: 15_000 });
 
 /* eslint-disable no-console */
-// What libraries say for want of their native side, or when a timer of their own fires.
+// What libraries say for want of their native side, and React when a timer or the storage answers
+// between two steps of a test.
 const LIBRARY_NOISE =
-  /scrollable node handle id|callbacks in the gesture are worklets|not wrapped in act[^]*Bottom(TabView|SheetBackdrop)/;
+  /scrollable node handle id|callbacks in the gesture are worklets|not wrapped in act/;
 for (const level of ['warn', 'error']) {
   const say = console[level];
   console[level] = (...parts) => LIBRARY_NOISE.test(parts.join(' ')) || say(...parts);
