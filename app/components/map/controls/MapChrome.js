@@ -18,7 +18,7 @@ const REMARKS_CLEARING = LEAST_CLEARING + GAP + TOUCH_TARGET;
 const WIDEST = 440;
 
 /**
- * Returns `measure(part)`, an `onLayout` for the "whole", the "clearing" and the "remarks" in it.
+ * Returns `measure(part)`, an `onLayout` for the "whole", "controls", "clearing" or "remarks".
  * Remarks come and go with each request, so the map makes way for them but does not follow them back.
  */
 function usePadding(onPadding, onClearing) {
@@ -29,8 +29,10 @@ function usePadding(onPadding, onClearing) {
       if (layout.width === 0) return;
       const tallest = part === 'remarks' ? Math.max(measured.current.tallest, layout.height) : 0;
       measured.current = { ...measured.current, [part]: layout, tallest };
-      const { whole, clearing, remarks } = measured.current;
-      if (!whole || !clearing) return;
+      const { whole, controls, clearing: sized, remarks } = measured.current;
+      if (!whole || !sized) return;
+      // Nor does it tell of a view that only moves, as this one does when the controls wrap.
+      const clearing = controls ? { ...sized, y: controls.y + controls.height } : sized;
       onClearing(clearing);
       const spare = clearing.height - LEAST_CLEARING;
       onPadding({
@@ -70,7 +72,11 @@ export function MapChrome({ controls, remarks, mustShow, foot, onPadding }) {
 
   return (
     <View onLayout={measure('whole')} style={[styles.chrome, edges]}>
-      {!isListOpen && controls}
+      {!isListOpen && (
+        <View onLayout={measure('controls')} style={styles.controls}>
+          {controls}
+        </View>
+      )}
       {!isListOpen && (
         <View testID="map-clearing" onLayout={measure('clearing')} style={[styles.clearing, least]}>
           <View style={styles.aboveLogo}>
@@ -99,6 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: EDGE,
   },
+  controls: passThrough,
   clearing: { ...passThrough, flex: 1 },
   aboveLogo: {
     ...passThrough,
