@@ -49,6 +49,8 @@ export function isDate(text) {
   return !Number.isNaN(time) && utcDateOf(time) === text;
 }
 
+export const utcMinute = (time) => `${new Date(time).toISOString().slice(0, 16)}Z`;
+
 export const addDays = (date, days) => utcDateOf(midnightUtc(date) + days * DAY_MS);
 
 /** The same day of another month, or that month's last if it is shorter. */

@@ -33,11 +33,13 @@ export const addressIdOf = (place) =>
 
 export const placeKey = ({ lat, lon }) => `${lat.toFixed(4)},${lon.toFixed(4)}`;
 
-/** The point that a history is measured from, so that one placeKey has one history. */
-export const placeKeyPoint = ({ lat, lon }) => ({
-  lat: Number(lat.toFixed(4)),
-  lon: Number(lon.toFixed(4)),
+export const roundedTo = (decimals, { lat, lon }) => ({
+  lat: Number(lat.toFixed(decimals)),
+  lon: Number(lon.toFixed(decimals)),
 });
+
+/** The point that a history is measured from, so that one placeKey has one history. */
+export const placeKeyPoint = (point) => roundedTo(4, point);
 
 export const formatPoint = ({ lat, lon }) => `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
 

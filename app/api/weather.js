@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../core/dates.js';
+import { roundedTo } from '../../core/place.js';
 import { API_URL, UNCACHED, request } from './client';
 import { fetchTown } from './geocode';
 
@@ -6,10 +7,7 @@ import { fetchTown } from './geocode';
 const SLOW_MS = 30_000;
 
 // A hundred metres is fine enough, and a wandering fix then asks nothing new.
-export const roundedPoint = ({ lat, lon }) => ({
-  lat: Number(lat.toFixed(3)),
-  lon: Number(lon.toFixed(3)),
-});
+export const roundedPoint = (point) => roundedTo(3, point);
 
 const polled = (path, params, minutes, options) => ({
   queryKey: [path, params],

@@ -56,5 +56,4 @@ export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle
 export { default as TriangleRightIcon } from 'lucide-react-native/icons/triangle-right';
 export { default as UserRoundIcon } from 'lucide-react-native/icons/user-round';
 export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
-export { default as WindIcon } from 'lucide-react-native/icons/wind';
 export { default as XIcon } from 'lucide-react-native/icons/x';

@@ -1,3 +1,4 @@
+import { roundedTo } from '../place.js';
 import { FREE_AREAS } from '../plan.js';
 import { OFFICE_BY_CODE } from './offices.js';
 
@@ -34,10 +35,7 @@ export const MESSAGE_KINDS = [...AREA_TOGGLES.map(({ kind }) => kind), 'news'];
  */
 
 /** To within half a mile: enough for an office, a risk and a forecast, and too coarse to name a home. */
-export const areaPoint = ({ lat, lon }) => ({
-  lat: Number(lat.toFixed(2)),
-  lon: Number(lon.toFixed(2)),
-});
+const areaPoint = (point) => roundedTo(2, point);
 
 /** What finds a place's office. A ZIP or a town is named too, since its own county decides. */
 export function officeQueryOf(place) {

@@ -10,7 +10,7 @@ import { RINGS_MI } from '../geo.js';
  */
 
 /** @returns {Finding} */
-export function findingOf(hasFigure, hasRecord, extent) {
+function findingOf(hasFigure, hasRecord, extent) {
   const absent = extent === 'full' ? 'none' : 'unknown';
   return {
     state: hasFigure ? 'found' : hasRecord ? 'unsized' : absent,

@@ -1,19 +1,7 @@
-import { NO_RADAR, PLACES } from './blocks.js';
-import { SIDE, blockOf, columnAt, placeInBlock, rowAt } from './grid.js';
+import { NO_RADAR, PLACES, blocksOf } from './blocks.js';
+import { blockOf, columnAt, placeInBlock, rowAt } from './grid.js';
 
 const AN_INCH = 100;
-
-/** By block: a bit for each row that has any of the cells, and each place's weight. */
-function blocksOf(cells) {
-  const blocks = new Map();
-  for (const { row, column, weight } of cells) {
-    const block = blockOf(row, column);
-    if (!blocks.has(block)) blocks.set(block, { rows: 0, weights: new Uint32Array(PLACES) });
-    blocks.get(block).rows |= 1 << (row % SIDE);
-    blocks.get(block).weights[placeInBlock(row, column)] += weight;
-  }
-  return blocks;
-}
 
 /**
  * What the store has for some cells, by day number.

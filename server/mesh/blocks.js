@@ -95,3 +95,15 @@ export function largestOf(held, fresh, isUnseen) {
   }
   return blocks;
 }
+
+/** By block: a bit for each row that has any of the cells, and each place's weight. */
+export function blocksOf(cells) {
+  const blocks = new Map();
+  for (const { row, column, weight = 1 } of cells) {
+    const block = blockOf(row, column);
+    if (!blocks.has(block)) blocks.set(block, { rows: 0, weights: new Uint32Array(PLACES) });
+    blocks.get(block).rows |= 1 << (row % SIDE);
+    blocks.get(block).weights[placeInBlock(row, column)] += weight;
+  }
+  return blocks;
+}

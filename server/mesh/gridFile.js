@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
-import { DAY_MS, MINUTE_MS } from '../../core/dates.js';
+import { DAY_MS, MINUTE_MS, utcMinute } from '../../core/dates.js';
 import { FIRST_RADAR_DAY } from '../../core/radarHail.js';
 import { stormDayOf, stormDayStart } from '../../core/stormDay.js';
 import { readProduct } from './grib.js';
@@ -22,8 +22,6 @@ async function unzipped(bytes) {
     throw new Error(reasons[error.code] ?? 'it is damaged');
   }
 }
-
-export const utcMinute = (time) => `${new Date(time).toISOString().slice(0, 16)}Z`;
 
 /**
  * Reads from the message itself which storm day it belongs to, or says why it belongs to none.

@@ -1,9 +1,9 @@
 // NOAA's open archive of MRMS grids.
-import { DAY_MS } from '../../core/dates.js';
+import { DAY_MS, utcMinute } from '../../core/dates.js';
 import { stormDayStart } from '../../core/stormDay.js';
 import { isStorageFault } from '../errors.js';
 import { UpstreamError, isWebPage } from '../upstream.js';
-import { MAX_FILE_BYTES, STAMP_SLACK_MS, openGridFile, utcMinute } from './gridFile.js';
+import { MAX_FILE_BYTES, STAMP_SLACK_MS, openGridFile } from './gridFile.js';
 import { createRefusalWatch } from './refusals.js';
 
 const BUCKET = 'https://noaa-mrms-pds.s3.amazonaws.com';

@@ -22,7 +22,6 @@ export function MapCanvas({
   padding = NO_PADDING,
   interactive = true,
   onViewChange,
-  style,
   ...props
 }) {
   const [size, setSize] = useState(useWindowDimensions());
@@ -60,7 +59,7 @@ export function MapCanvas({
 
   const clear = { width: size.width, height: Math.max(1, size.height - top - bottom) };
   return (
-    <View onLayout={measure} style={[styles.canvas, style]}>
+    <View onLayout={measure} style={styles.canvas}>
       <MapSurface
         view={goal.zoom ? goal : viewFitting(goal.bounds, clear)}
         isHeld={isHeld}

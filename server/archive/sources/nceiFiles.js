@@ -16,7 +16,7 @@ const nceiFilesIn = (text) =>
   }));
 
 /** The newest edition of each year since 2015 in the folder's HTML index, newest year first. */
-export function newestEditions(indexHtml) {
+function newestEditions(indexHtml) {
   const oldestFirst = nceiFilesIn(indexHtml)
     .filter(({ year }) => year >= FIRST_YEAR)
     .sort((a, b) => a.edition - b.edition);

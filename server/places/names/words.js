@@ -33,7 +33,7 @@ export function splitWords(text) {
 }
 
 /** A map from each spelling to the first on its line. */
-export const spellings = (lines) =>
+const spellings = (lines) =>
   new Map(lines.map((line) => line.split(' ')).flatMap((all) => all.map((one) => [one, all[0]])));
 
 export const DIRECTIONS = spellings([

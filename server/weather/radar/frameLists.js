@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../../../core/dates.js';
+import { HOUR_MS, MINUTE_MS, utcMinute } from '../../../core/dates.js';
 import { boundedQueue } from '../../queue.js';
 import { timedCache } from '../timedCache.js';
 import { FRAME_MS, frameTimeOf } from './mosaic.js';
@@ -9,12 +9,10 @@ const REPLAY_MS = HOUR_MS;
 /** A frame younger than this may just not be made yet. An older one that is absent is missing. */
 const MAKING_MS = 15 * MINUTE_MS;
 
-const toMinute = (time) => `${new Date(time).toISOString().slice(0, 16)}Z`;
-
 // The source leaves the end of the range out.
 const listUrl = (first, last) =>
   'https://mesonet.agron.iastate.edu/json/radar?operation=list&radar=USCOMP&product=N0Q' +
-  `&start=${toMinute(first)}&end=${toMinute(last + MINUTE_MS)}`;
+  `&start=${utcMinute(first)}&end=${utcMinute(last + MINUTE_MS)}`;
 
 /** Lists of `{ time, available }`, oldest first, with every five-minute step in them. */
 export function openFrameLists({ upstream, clock }) {
