@@ -82,7 +82,7 @@ export function afterCheck(saved, history) {
     ...address,
     summary: summaryFrom(address, history),
     checkedAt: fetchedAt,
-    newHail: newHailAfter(address, history),
+    newHail: newHailAfter(address, history, watch),
     watch: { ...watch, sample: coverage.sample, daysHeld: daysHeldBefore(history, watch.from) },
   };
 }
@@ -135,11 +135,15 @@ export async function checkEach(addresses, fetchHistories, takeIn) {
   await Promise.all([work(), work()]);
 }
 
+// Every reply, and every date typed on a history, measures the whole list.
+const sizes = new WeakMap();
+const sizeOf = (summary) => sizes.get(summary) ?? sizes.set(summary, bytesOf(summary)).get(summary);
+
 /** A figure can be fetched again, and must never make the list too large to read back. */
 function withinRoom(addresses) {
   let bytes = 0;
   return withEach(addresses, (address) =>
-    address.summary && (bytes += bytesOf(address.summary)) > MOST_SUMMARY_BYTES
+    address.summary && (bytes += sizeOf(address.summary)) > MOST_SUMMARY_BYTES
       ? { ...address, summary: null }
       : address,
   );

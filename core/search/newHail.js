@@ -2,7 +2,7 @@ import { addDays } from '../dates.js';
 import { coveredDays } from '../history/days.js';
 import { dayEvidenceOf } from '../history/evidence.js';
 import { dateQuestion } from '../history/question.js';
-import { byRank, isClose } from '../history/ranking.js';
+import { byRank, isClose, isStormEstimate } from '../history/ranking.js';
 import { summaryAfter, summaryOf } from '../history/summary.js';
 import { earlier, isWithin, without } from '../ranges.js';
 import { FIRST_STORM_DAY, stormDayOf } from '../stormDay.js';
@@ -22,7 +22,11 @@ const LATE_DAYS = 14;
 const evidenceOfDay = (history, day) =>
   dayEvidenceOf({ ...history, days: [day] }, null, day.stormDay, history.fetchedAt);
 
-const closeDays = (history, days) => days.map((day) => evidenceOfDay(history, day)).filter(isClose);
+const closeDays = (history, days) =>
+  days
+    .filter(({ hail, radar }) => hail || isStormEstimate(radar))
+    .map((day) => evidenceOfDay(history, day))
+    .filter(isClose);
 
 /** @param {Watch | null} watch null at an address's first check, which sets its baseline */
 export function watchAfter(watch, history) {
@@ -60,11 +64,18 @@ function summariesOfDay(history, { stormDay, date, hail }) {
   return [...dates].map((each) => summaryOf(alone, dateQuestion(each)));
 }
 
-/** @returns {Summary | null} the first in rank of the days that have risen in class unseen */
-export function newHailAfter({ watch, newHail }, history) {
+/**
+ * @param {Watch} next the address's watch after `history`, which has already ranked the latest days
+ * @returns {Summary | null} the first in rank of the days that have risen in class unseen
+ */
+export function newHailAfter({ watch, newHail }, history, next) {
   if (!watch) return null;
-  const risen = closeDays(history, watchedDays(watch, history))
-    .filter(({ stormDay, rank }) => rank.tier < (watch.tiers[stormDay] ?? Infinity))
+  const isRise = (stormDay, tier) => tier < (watch.tiers[stormDay] ?? Infinity);
+  const changed = watchedDays(watch, history).filter(
+    ({ stormDay }) => stormDay < next.from || isRise(stormDay, next.tiers[stormDay]),
+  );
+  const risen = closeDays(history, changed)
+    .filter(({ stormDay, rank }) => isRise(stormDay, rank.tier))
     .flatMap((day) => summariesOfDay(history, day));
   const { question } = newHail ?? {};
   const unseen =
