@@ -232,6 +232,7 @@ test.describe('320 by 568', () => {
     await expectNoneCovered();
     await openTab(page, 'Map');
     await historyButton(page).click();
+    await page.getByRole('radio', { name: 'Center only' }).click();
     await expect(button(page, 'Share PDF')).toBeVisible();
     await expectNoneCovered();
     await page.setViewportSize({ width: 1000, height: 700 });
