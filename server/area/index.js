@@ -119,20 +119,25 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
   async function streets(area, stormDay, asker) {
     const inchesAt = mesh.inchesOn(stormDay);
     const isHit = ({ middles: [lat, lon] }) => inchesAt(lat, lon) >= RADAR_DAY_IN;
-    const byZip = [];
+    const most = area.zips.length > 1 ? limits.mostStreets : Infinity;
+    let hardest = [];
+    let streetCount = 0;
     const { footprint, about } = await survey(area, asker, (code, { cells }) => {
       if (![...cells.values()].some(isHit)) return;
       const eachRange = (visit) => places.eachNamedRangeOfZip(code, visit);
-      byZip.push(streetsHit(code, eachRange, inchesAt).sort(hardestHitFirst));
+      const hit = streetsHit(code, eachRange, inchesAt);
+      streetCount += hit.length;
+      // Cut as it grows: sorting a whole city at the end would hold up other requests.
+      const least = hardest[most - 1]?.inches ?? 0;
+      const rivals = hit.filter(({ inches }) => inches >= least);
+      hardest = hardest.concat(rivals).sort(hardestHitFirst).slice(0, most);
     });
-    const all = byZip.flat().sort(hardestHitFirst);
-    const isCut = area.zips.length > 1 && all.length > limits.mostStreets;
     return {
       ...about,
       stormDay,
-      streets: isCut ? all.slice(0, limits.mostStreets) : all,
-      streetCount: all.length,
-      truncated: isCut,
+      streets: hardest,
+      streetCount,
+      truncated: streetCount > most,
       ...archive.hailIn(footprint.region, stormDay),
       radar: mesh.historyOver(footprint.cells, { from: stormDay, to: stormDay }),
     };
