@@ -6,7 +6,7 @@ import { hailPhrase, radarPhrase, windPhrase } from './phrases.js';
 /**
  * An Evidence as the figure of a row in a list of addresses.
  * @param {{ place, units, asOf?: string }} options `asOf` dates a figure that is no longer fresh
- * @returns {{ hail: Phrase, radar: Phrase, detail: string, caution: string }} either text may be empty
+ * @returns {{ hail: Phrase, radar: Phrase, lead, detail, caution }} the last two texts may be empty
  */
 export function briefOf(evidence, options) {
   const { kind, date, rank, wind, nights } = evidence;
@@ -19,14 +19,16 @@ export function briefOf(evidence, options) {
     ...doubts,
   ].map(({ short }) => short);
   const caution = joined(...new Set([...cautions, isPreliminary && 'preliminary']));
+  const namesWind = kind === 'date' && !rank && wind.reports.length > 0;
   return {
     hail,
     radar,
+    lead: namesWind ? `${hail.label}: ${hail.short.toLowerCase()}` : hail.short,
     detail: joined(
       hail.offset,
       radar.isAtPin === false && 'radar within a mile',
       kind !== 'date' && date && shortDate(date),
-      kind === 'date' && !rank && wind.reports.length > 0 && windPhrase(wind, options).short,
+      namesWind && windPhrase(wind, options).short,
       options.asOf && !doubts.some(({ isDated }) => isDated) && `as of ${options.asOf}`,
     ),
     caution: caution && capitalized(caution),

@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import {
   FETCHED_AT,
   HOUSE,
+  TORNADO,
   historyRow,
   historyWith,
   manyRows,
   replyWith,
+  windRow,
 } from '../../testing/histories.js';
 import { randomCases } from '../../testing/randomHistories.js';
 import { DAY_MS, addDays } from '../dates.js';
@@ -98,6 +100,13 @@ test('a row is as careful as the screen about a gap and about its age', () => {
   assert.equal(cautionOf({ hail }, FETCHED_AT), '');
   assert.equal(cautionOf({ hail, coverage }, FETCHED_AT), 'Data missing');
   assert.equal(cautionOf({ hail }, FETCHED_AT + 20 * DAY_MS), 'As of Jun 1, 2025');
+});
+
+test('beside a tornado, a row says that it is hail that has no report', () => {
+  const history = historyWith({ wind: [windRow('2022-04-13', [TORNADO])] });
+  const evidence = evidenceOf(history, dateQuestion('2022-04-13'), FETCHED_AT);
+  const { lead, detail } = briefOf(evidence, OPTIONS);
+  assert.deepEqual([lead, detail], ['Hail: no report', 'EF2 tornado']);
 });
 
 test('the summary of a long history stays small', () => {

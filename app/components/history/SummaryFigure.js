@@ -9,7 +9,7 @@ import { EstimateBadge } from './EstimateBadge';
 /** A Summary as the figure of a row. The list gives `now`, so that its rows share one clock. */
 export function SummaryFigure({ summary, place, now, asOf }) {
   const units = useUnits();
-  const { hail, radar, detail, caution } = briefOf(evidenceOfSummary(summary, now), {
+  const { hail, radar, lead, detail, caution } = briefOf(evidenceOfSummary(summary, now), {
     place,
     units,
     asOf,
@@ -20,7 +20,7 @@ export function SummaryFigure({ summary, place, now, asOf }) {
         <SizeBadge inches={hail.inches} />
       ) : (
         <Text kind="caption" bold>
-          {hail.short}
+          {lead}
         </Text>
       )}
       {radar.inches !== null && (
