@@ -92,3 +92,7 @@ export function linksOf(history, evidence, now, options) {
     ),
   };
 }
+
+/** The `nights` alone, which few dates have. */
+export const nightsOf = (history, evidence, now, options) =>
+  evidence.nights.length > 0 ? linksOf(history, evidence, now, options).nights : [];

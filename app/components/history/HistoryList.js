@@ -6,12 +6,14 @@ import { HailHeadings, HailRow } from './HailRow';
 import { HistoryOverview } from './HistoryOverview';
 import { HistoryPage } from './HistoryPage';
 import { ListChoice } from './ListChoice';
+import { OtherDates } from './OtherDates';
 import { PinLine } from './PinLine';
 import { WindHeadings, WindRow } from './WindRow';
 import { YearChart } from './YearChart';
 
-const Lead = ({ history, evidence, list, onAsk }) => (
+const Lead = ({ place, history, evidence, list, onAsk }) => (
   <>
+    <OtherDates place={place} history={history} evidence={evidence} onAsk={onAsk} />
     <ListChoice evidence={evidence} list={list} />
     {evidence.kind !== 'date' && list === 'hail' && (
       <YearChart history={history} question={evidence.question} onAsk={onAsk} />

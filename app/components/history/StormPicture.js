@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../core/dates.js';
 import { missingSwathWords, subjectOf } from '../../../core/map/sketch.js';
@@ -14,7 +15,7 @@ import { Sketch } from './Sketch';
 /** The drawing of an Evidence, with any `facts` beside it. It opens the day's map, and obeys its lock. */
 export function StormPicture({ place, evidence, opener, facts }) {
   const { colors } = useTheme();
-  const subject = subjectOf(evidence);
+  const subject = useMemo(() => subjectOf(evidence), [evidence]);
   const { stormDay, swathDay, reports, leading } = subject;
   const isLocked = Boolean(stormDay) && opener.isLocked(stormDay);
   const { data: swath } = useQuery(swathQuery(place, isLocked ? null : swathDay));

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { clockInZone } from '../../../core/localTime.js';
 import { useAddress } from '../../context/BrowsingContext';
 import { saveHistory } from '../../services/search/addresses';
@@ -10,6 +10,16 @@ import { useVisitHistory } from './useVisitHistory';
 
 /** Keeps `work` from delaying the frame that is being drawn. */
 const afterPaint = (work) => void requestAnimationFrame(() => setTimeout(work));
+
+/** Stores what was read. Its values are deferred, so that the first rows are drawn before that. */
+function useKeeping(place, answer, history) {
+  const address = useDeferredValue(useAddress());
+  useEffect(() => answer && afterPaint(() => saveHistory(place, answer)), [answer, place]);
+  useEffect(
+    () => void (history && afterPaint(() => noteRead(address, history))),
+    [address, history],
+  );
+}
 
 function serverOf(query) {
   if (query.data) return query.data.coverage.loading ? 'partial' : 'answered';
@@ -23,11 +33,10 @@ function serverOf(query) {
  * server's `refusal`, or as the pin `isOutside` the coverage), or is still `loading` its years.
  */
 export function useHistory(place, visit) {
-  const address = useAddress();
   const { query, history } = useVisitHistory(place, visit);
   const { costOf } = useLookups();
   const { open } = useOpenHistory(place);
-  const { data: answer } = query;
+  const { data: answer, refetch } = query;
   const server = serverOf(query);
 
   const owesLookup = visit.cost !== 'free' && costOf({ place }) === 'lookup';
@@ -35,11 +44,7 @@ export function useHistory(place, visit) {
 
   // Intl is slow to start, so it starts while the answer is on its way.
   useEffect(() => afterPaint(() => clockInZone(Date.now(), 'America/Chicago')), []);
-  useEffect(() => answer && afterPaint(() => saveHistory(place, answer)), [answer, place]);
-  useEffect(
-    () => void (history && afterPaint(() => noteRead(address, history))),
-    [address, history],
-  );
+  useKeeping(place, useDeferredValue(answer), useDeferredValue(history));
 
   const isSavedOnly = visit.cost === 'savedCopy';
   const loading = answer?.coverage.loading;
@@ -58,7 +63,7 @@ export function useHistory(place, visit) {
       title: 'Retry',
       note: owesLookup && server !== 'answered' ? 'Uses 1 lookup' : undefined,
       busy: query.isFetching,
-      onPress: () => (isSavedOnly ? open() : query.refetch()),
+      onPress: () => (isSavedOnly ? open() : refetch()),
     },
   };
 }

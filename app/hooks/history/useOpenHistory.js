@@ -7,6 +7,8 @@ import { quotaRecord } from '../../services/search/quota';
 import { useLookups } from './useLookups';
 import { useHasSavedHistory } from './useSavedHistory';
 
+const asOffline = ({ isError }) => (isError ? { server: 'failed' } : {});
+
 /** `open` starts a visit to the history of `place`, or opens the Paywall. `cost` tells beforehand. */
 export function useOpenHistory(place) {
   const send = useSend();
@@ -15,19 +17,16 @@ export function useOpenHistory(place) {
   const hasSavedCopy = useHasSavedHistory(place);
   const isVisiting = useBrowsing((state) => state.visit !== null);
   const costWith = (known) => costOf({ place, hasSavedCopy, ...known });
-  const asOffline = ({ isError }) => (isError ? { server: 'failed' } : {});
 
   // Only a saved copy with no lookups left turns on whether the server can be reached.
   const isWatching = hasSavedCopy && costWith() === 'locked' && !isVisiting;
-  const signal = useQuery({ ...signalQuery, enabled: isWatching });
-  const cost = costWith(isWatching && asOffline(signal));
+  const { isError, refetch } = useQuery({ ...signalQuery, enabled: isWatching });
+  const cost = costWith(isWatching && asOffline({ isError }));
 
   async function costNow() {
     const latest = { quota: await quotaRecord.load(), today: deviceDateOf(Date.now()) };
     if (costWith(latest) !== 'locked' || !hasSavedCopy) return costWith(latest);
-    return cost === 'savedCopy'
-      ? cost
-      : costWith({ ...latest, ...asOffline(await signal.refetch()) });
+    return cost === 'savedCopy' ? cost : costWith({ ...latest, ...asOffline(await refetch()) });
   }
 
   async function open() {
