@@ -22,7 +22,7 @@ export function QuestionField({ question, zone = null, onAsk, children }) {
   const today = useClock((now) => (zone ? dateAtPin(now, zone) : deviceDateOf(now)));
   const input = useRef(null);
   const [isFocused, setFocused] = useState(false);
-  // The offers outlast the focus, since a browser takes that away before a tap on one lands.
+  // What is under the field outlasts the focus, which a browser takes away before a tap lands.
   const [offeredFor, setOfferedFor] = useState(undefined);
   const [typed, setTyped] = useState(null);
   const draft = typed && typed.question?.label === question?.label ? typed : null;
@@ -48,9 +48,19 @@ export function QuestionField({ question, zone = null, onAsk, children }) {
 
   function blur() {
     setFocused(false);
+    setTyped((was) => (was?.question ? { ...was, text: was.question.label } : was));
+  }
+
+  function submit() {
+    setOfferedFor(undefined);
     if (!draft?.fault) setTyped(null);
   }
 
+  const isOffering = offeredFor === question && !draft?.fault;
+  const reading = draft?.question && !isOffering && `Read as ${questionWords(draft.question)}`;
+  const hint = draft?.fault ?? reading;
+  // Half a date is no mistake, so it turns red only once the typing ends.
+  const isRefused = Boolean(draft?.fault) && !isFocused;
   const isResting = Boolean(question) && !isFocused;
   const ink = question ? colors.accentText : colors.text;
   const ground = {
@@ -79,7 +89,7 @@ export function QuestionField({ question, zone = null, onAsk, children }) {
               onChangeText={type}
               onFocus={focus}
               onBlur={blur}
-              onSubmitEditing={() => setOfferedFor(undefined)}
+              onSubmitEditing={submit}
               style={[styles.input, { color: ink }, isResting && StyleSheet.absoluteFill]}
             />
             {/* A one-line input would cut a long period short, so a label that can wrap covers it. */}
@@ -100,22 +110,19 @@ export function QuestionField({ question, zone = null, onAsk, children }) {
         </View>
         {children}
       </View>
-      {draft?.question && (
-        <Text kind="caption" tone="muted" aria-live="polite">
-          Read as {questionWords(draft.question)}
-        </Text>
+      {Boolean(hint) && (
+        <View style={styles.hint}>
+          <Text
+            kind="caption"
+            tone={isRefused ? 'danger' : 'muted'}
+            role={isRefused ? 'alert' : undefined}
+            aria-live="polite"
+          >
+            {hint}
+          </Text>
+        </View>
       )}
-      {draft?.fault && (
-        // Half a date is no mistake, so it turns red only once the typing ends.
-        <Text
-          kind="caption"
-          tone={isFocused ? 'muted' : 'danger'}
-          role={isFocused ? undefined : 'alert'}
-        >
-          {draft.fault}
-        </Text>
-      )}
-      {offeredFor === question && !draft?.fault && (
+      {isOffering && (
         <ScrollView
           horizontal
           role="radiogroup"
@@ -148,6 +155,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
+  // As tall as the offers, so that the answer stays still while the user types.
+  hint: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 16 },
   offers: { gap: 6 },
   icon: { position: 'absolute', width: TOUCH_TARGET, alignItems: 'center', pointerEvents: 'none' },
   entry: { flex: 1 },
