@@ -1,25 +1,13 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { clockInZone } from '../../../core/localTime.js';
 import { useAddress } from '../../context/BrowsingContext';
 import { saveHistory } from '../../services/search/addresses';
 import { noteRead } from '../../services/search/checks';
+import { afterPaint, useAfterRows } from './useAfterRows';
 import { useLookupOnAnswer } from './useLookupOnAnswer';
 import { useLookups } from './useLookups';
 import { useOpenHistory } from './useOpenHistory';
 import { useVisitHistory } from './useVisitHistory';
-
-/** Keeps `work` from delaying the frame that is being drawn. */
-const afterPaint = (work) => void requestAnimationFrame(() => setTimeout(work));
-
-/** Stores what was read. Its values are deferred, so that the first rows are drawn before that. */
-function useKeeping(place, answer, history) {
-  const address = useDeferredValue(useAddress());
-  useEffect(() => answer && afterPaint(() => saveHistory(place, answer)), [answer, place]);
-  useEffect(
-    () => void (history && afterPaint(() => noteRead(address, history))),
-    [address, history],
-  );
-}
 
 function serverOf(query) {
   if (query.data) return query.data.coverage.loading ? 'partial' : 'answered';
@@ -33,6 +21,7 @@ function serverOf(query) {
  * server's `refusal`, or as the pin `isOutside` the coverage), or is still `loading` its years.
  */
 export function useHistory(place, visit) {
+  const address = useAddress();
   const { query, history } = useVisitHistory(place, visit);
   const { costOf } = useLookups();
   const { open } = useOpenHistory(place);
@@ -44,7 +33,8 @@ export function useHistory(place, visit) {
 
   // Intl is slow to start, so it starts while the answer is on its way.
   useEffect(() => afterPaint(() => clockInZone(Date.now(), 'America/Chicago')), []);
-  useKeeping(place, useDeferredValue(answer), useDeferredValue(history));
+  useAfterRows(useCallback(() => answer && saveHistory(place, answer), [answer, place]));
+  useAfterRows(useCallback(() => history && noteRead(address, history), [address, history]));
 
   const isSavedOnly = visit.cost === 'savedCopy';
   const loading = answer?.coverage.loading;
