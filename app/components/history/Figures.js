@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { sizeStep } from '../../../core/hailSizes.js';
 import { capitalized } from '../../../core/history/dayWords.js';
 import { useTheme } from '../../context/ThemeContext';
@@ -77,12 +77,20 @@ export function Figures({ hail, radar }) {
   );
 }
 
+// A phone gives a whole line the height of one span in it, where a browser makes room for each.
+const innerLine = (height) => (Platform.OS === 'web' ? 0 : height);
+
 const typeOf = (figure, word, unit, absent) =>
   StyleSheet.create({
     value: { fontSize: figure, lineHeight: figure + 6, letterSpacing: -1.5 },
-    word: { fontSize: word, lineHeight: word, letterSpacing: 0 },
-    unit: { fontSize: unit, lineHeight: unit, letterSpacing: 0 },
-    absent: { fontSize: absent, lineHeight: 26, letterSpacing: -0.4, paddingVertical: 3 },
+    word: { fontSize: textWidth(word), lineHeight: innerLine(figure + 6), letterSpacing: 0 },
+    unit: { fontSize: textWidth(unit), lineHeight: innerLine(figure + 6), letterSpacing: 0 },
+    absent: {
+      fontSize: textWidth(absent),
+      lineHeight: textWidth(26),
+      letterSpacing: -0.4,
+      paddingVertical: 3,
+    },
     // Down to the other figure's baseline.
     beside: { paddingTop: figure - 23 },
   });

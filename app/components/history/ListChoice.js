@@ -48,7 +48,7 @@ export function ListChoice({ evidence, list }) {
         <Text kind="caption" tone="muted">
           {[TABLE_KEY, radarGapWords(evidence), DRAWING_KEY, NO_REPORT_LINE]
             .filter(Boolean)
-            .join(' ')}
+            .join('\n\n')}
         </Text>
       )}
       {evidence[`${list}Days`].length === 0 && (
