@@ -91,19 +91,17 @@ export class NameIndex {
 
   #scan(from, to, quality, share, { states, near }, shortlist) {
     if (from === to) return;
+    const { weights, lats, lons } = this;
     const wanted = states?.map(stateNumber);
+    const { lat = 0, lon = 0 } = near ?? {};
+    const boost = near ? NEAR_BOOST : 0;
     const latScale = MILES_PER_DEGREE / NEAR_MI;
-    const lonScale = near ? latScale * Math.cos(near.lat * RADIANS) : 0;
-    const mostBoost = near ? 1 + NEAR_BOOST : 1;
+    const lonScale = latScale * Math.cos(lat * RADIANS);
     let bar = shortlist.bar(quality);
     for (let at = from; at < to; at += 1) {
-      let weight = this.weights[at] * share;
-      if (weight * mostBoost <= bar) continue;
-      if (near) {
-        const north = (this.lats[at] - near.lat) * latScale;
-        const east = (this.lons[at] - near.lon) * lonScale;
-        weight *= 1 + NEAR_BOOST / (1 + north * north + east * east);
-      }
+      const north = (lats[at] - lat) * latScale;
+      const east = (lons[at] - lon) * lonScale;
+      const weight = weights[at] * share * (1 + boost / (1 + north * north + east * east));
       if (weight <= bar || (wanted && !wanted.includes(this.states[at]))) continue;
       shortlist.add(this.places[at], quality, weight);
       bar = shortlist.bar(quality);

@@ -43,10 +43,9 @@ const MOST_WORDS = 3;
 
 export const stateCodeOf = (word) => WHOLE_STATES.get(word)?.[0];
 
-function misspelledState(text) {
-  const found = text.length >= 4 && STATE_NAMES.find(([name]) => oneEditApart(text, name));
-  return found ? [found[1]] : undefined;
-}
+const FULL_NAMES = STATE_NAMES.map(([name]) => name);
+const misspelledState = (text) =>
+  text.length >= 4 && WHOLE_STATES.get(FULL_NAMES.find((name) => oneEditApart(text, name)));
 
 /**
  * The states that the words before `end` may name.

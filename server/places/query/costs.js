@@ -67,14 +67,15 @@ export const NOT_FOUND = 40;
 /** A rival is ruled out when it costs this much more. */
 export const CLEAR_MARGIN = 2;
 
-/** @param {Record<string, boolean | number>} faults each with whether, or how often, it applies */
-export function priceOf(faults) {
+/** @param {Record<string, boolean | number>[]} lists faults, with whether or how often each applies */
+export function priceOf(...lists) {
   let [cost, effects] = [0, 0];
-  for (const name in faults) {
-    if (!faults[name]) continue;
-    cost += FAULTS[name][0] * faults[name];
-    effects |= FAULTS[name][1];
-  }
+  for (const faults of lists)
+    for (const name in faults) {
+      if (!faults[name]) continue;
+      cost += FAULTS[name][0] * faults[name];
+      effects |= FAULTS[name][1];
+    }
   return {
     cost,
     isGuess: Boolean(effects & GUESS),

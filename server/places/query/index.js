@@ -21,9 +21,11 @@ import { placeSpansIn } from './placeSpans.js';
 
 const LAST_WORDS = 4;
 
-function labelled(cells) {
-  const text = { ...cells, ...labelWords(cells) };
-  return { ...text, localities: localitiesIn(text, placeSpansIn(text)) };
+function labelled(gazetteer, typed, near) {
+  const cells = splitCells(typed);
+  const text = { gazetteer, near, ...cells, ...labelWords(cells) };
+  text.localities = localitiesIn(text, placeSpansIn(text));
+  return text;
 }
 
 const isFirmTown = ({ isFirm, towns, faults }) =>
@@ -37,29 +39,18 @@ function partings(word) {
   );
 }
 
-/** The text with a space put back, where that brings out a town and its state: "stnorman ok". */
-function withSpacePut(text) {
-  const { gazetteer, words } = text;
-  for (let at = Math.max(0, words.length - LAST_WORDS); at < words.length; at += 1) {
-    if (gazetteer.townIndex.first(words[at]) || /^\d+$/.test(words[at - 1])) continue;
-    const moved = (places) => new Set([...places].map((each) => (each > at ? each + 1 : each)));
-    for (const parts of partings(words[at])) {
-      const [breaks, colons, stops] = [text.breaks, text.colons, text.stops].map(moved);
-      const parted = labelled({
-        ...text,
-        words: words.toSpliced(at, 1, ...parts),
-        breaks,
-        colons,
-        stops,
-      });
-      if (parted.localities.some(isFirmTown)) return parted;
-    }
+/** @returns {Text} with a space put back, if only that brings out a town and its state: "stnorman ok" */
+export function readText(gazetteer, typed, near) {
+  const text = labelled(gazetteer, typed, near);
+  if (text.localities.some(isFirmTown)) return text;
+  const mayBeTwo = (word, at, words) =>
+    at >= words.length - LAST_WORDS &&
+    !gazetteer.townIndex.first(word) &&
+    !/^\d+$/.test(words[at - 1]);
+  for (const [left, right] of text.words.filter(mayBeTwo).flatMap(partings)) {
+    const spaced = typed.replace(new RegExp(`\\b${left}(?=${right}\\b)`, 'i'), '$& ');
+    const parted = labelled(gazetteer, spaced, near);
+    if (parted.localities.some(isFirmTown)) return parted;
   }
   return text;
-}
-
-/** @returns {Text} */
-export function readText(gazetteer, typed, near) {
-  const text = labelled({ ...splitCells(typed), gazetteer, near });
-  return text.localities.some(isFirmTown) ? text : withSpacePut(text);
 }

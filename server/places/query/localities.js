@@ -107,7 +107,7 @@ function isOtherThing(text, span, spans) {
   return kind === 'town' && spans.some((other) => other.isWhole && isOverruledBy(other));
 }
 
-function localityOf(text, parts, { oddZip, ...place }, spans) {
+function localityOf(text, parts, place, spans) {
   const { town, state, zip } = partsByKind(parts);
   const [{ start }, { end }] = [parts[0], parts.at(-1)];
   const quality = place.towns[0]?.quality;
@@ -117,7 +117,7 @@ function localityOf(text, parts, { oddZip, ...place }, spans) {
     other.towns?.[0].quality === EXACT &&
     resolve(text, parts.with(parts.indexOf(town), other));
   const faults = Object.assign({}, ...parts.map((part) => part.faults), {
-    oddZip,
+    oddZip: place.oddZip,
     wordsSkipped: parts.reduce((left, part) => left - (part.end - part.start), end - start),
     townStarted: quality === STARTED,
     townTypo: quality >= TYPO,
@@ -128,7 +128,7 @@ function localityOf(text, parts, { oddZip, ...place }, spans) {
   // Eugene is in Lane County, and Eugene Lane is someone.
   const isChance = faults.stateMayBeWord || (faults.bareCounty && !state?.isWhole && !zip);
   const isFirm = (parts.length > 1 || (isLabelled && isBoundary(text, end))) && !isChance;
-  return { ...place, parts, start, end, isFirm, faults };
+  return { parts, start, end, isFirm, faults, ...place };
 }
 
 /** The spans that may go on from a word: those beside it, or else the next that fills a cell. */

@@ -54,8 +54,8 @@ function statesIn(text) {
     return named
       .filter(({ start }) => start === at || !breaks.has(at))
       .map((state) => ({
-        ...state,
         kind: 'state',
+        ...state,
         needsOthers: !state.isWhole || EVERYDAY.test(word),
         faults: { stateMayBeWord },
       }));

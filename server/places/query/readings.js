@@ -56,21 +56,18 @@ function localitiesFor(text, line, others) {
 
 function readingOf(text, line, locality, others) {
   const isPlaced = locality !== NOWHERE;
-  const placeFaults = {
-    ...locality.faults,
-    ...(isPlaced && tieFaults(text, line, locality, others)),
-  };
+  const ties = isPlaced ? tieFaults(text, line, locality, others) : {};
   const isLast = text.gap(line.end, text.words.length).words === 0;
   const isBeside = isPlaced && gapBetween(text, line, locality).words === 0;
   const unmoored = !(isBeside && locality.start > line.start) && !isSetOff(text, line);
   return {
-    ...line,
-    ...priceOf({ ...line.faults, ...placeFaults, unmoored }),
     locality,
-    placePrice: priceOf(placeFaults),
+    placePrice: priceOf(locality.faults, ties),
     isBeside,
     open: line.end === text.words.length && !line.faults.numberLast,
     isCut: !isLast && (!line.house || Boolean(text.near) || !isBoundary(text, line.end)),
+    ...line,
+    ...priceOf(line.faults, locality.faults, ties, { unmoored }),
   };
 }
 

@@ -151,7 +151,7 @@ export function linesFrom(text, from, house) {
     const street = words.slice(from, end);
     const faults = streetFaults(text, from, street, endings, house);
     faults.unitFollows = units.some(({ start }) => start === end);
-    return { house, street, start: house?.start ?? from, end, ending, faults };
+    return { house, street, start: house?.start ?? from, end, ending, faults, isCutShort: false };
   });
   const whole = lines.findLast(
     ({ ending, faults, street }) =>
@@ -167,12 +167,9 @@ export function linesFrom(text, from, house) {
     !isBoundary(text, end) &&
     !faults.unitFollows &&
     CARRIES_ON[isSpokenOf ? Math.max(ending, RARE) : ending](words[end]);
-  return lines
-    .filter(({ ending, faults }) => ending >= PLAIN || !faults.spansCells)
-    .map((line) => ({
-      ...line,
-      isCutShort: !breaks.has(line.end) && (line.end < whole?.end || goesOn(line)),
-    }));
+  for (const line of lines)
+    line.isCutShort = !breaks.has(line.end) && (line.end < whole?.end || goesOn(line));
+  return lines.filter(({ ending, faults }) => ending >= PLAIN || !faults.spansCells);
 }
 
 /** "Van Dyke St 1294". Only a cell says where such a street starts, so each word is tried. */
@@ -183,14 +180,13 @@ function linesBefore(text, house) {
   if (!isStreetWord(words[last]) && !ROAD.test(words[last - 1])) return lines;
   for (let start = last; start >= Math.max(0, last - 4); start -= 1) {
     const line = linesFrom(text, start).find(({ end }) => end === last + 1);
-    const faults = {
-      ...line?.faults,
-      numberLast: true,
-      spansCells: line?.faults.spansCells || breaks.has(house.start),
-      startUnsure: !breaks.has(start) || (line?.ending < CLOSED && !ROAD.test(words[last])),
-    };
-    if (line?.ending >= PLAIN && !line.isCutShort)
-      lines.push({ ...line, house, end: house.end, faults });
+    if (line?.ending >= PLAIN && !line.isCutShort) {
+      const { faults, ending } = line;
+      faults.numberLast = true;
+      faults.spansCells ||= breaks.has(house.start);
+      faults.startUnsure = !breaks.has(start) || (ending < CLOSED && !ROAD.test(words[last]));
+      lines.push({ ...line, house, end: house.end });
+    }
     if (breaks.has(start)) break;
   }
   return lines;
@@ -202,18 +198,14 @@ export function linesOf(text, house) {
   if (numbers.length === 0)
     return [{ house, street: [], start, end, ending: PLAIN, faults: { box: true } }];
   const unit = text.units.find((each) => each.start < start && start < each.end);
-  const after = linesFrom(text, end, house).map((line) => ({
-    ...line,
-    faults: {
-      ...line.faults,
-      severalHouses: house.isGuess,
-      houseApart: text.breaks.has(end),
-      afterUnitWord: Boolean(unit) && !/^(#|no|number)$/.test(text.words[unit.start]),
-      otherNumber:
-        line.ending < CLOSED &&
-        (Boolean(unit) || isReference(text, start) || /\d{7}/.test(house.text)),
-    },
-  }));
+  const isOtherNumber = Boolean(unit) || isReference(text, start) || /\d{7}/.test(house.text);
+  const after = linesFrom(text, end, house);
+  for (const { ending, faults } of after) {
+    faults.severalHouses = house.isGuess;
+    faults.houseApart = text.breaks.has(end);
+    faults.afterUnitWord = Boolean(unit) && !/^(#|no|number)$/.test(text.words[unit.start]);
+    faults.otherNumber = ending < CLOSED && isOtherNumber;
+  }
   const isUsual = after.some(
     ({ ending, faults }) => ending === CLOSED && !faults.houseApart && !faults.spansCells,
   );

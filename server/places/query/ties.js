@@ -86,12 +86,12 @@ export function tieFaults(text, line, locality, others) {
         (line.ending < CLOSED || text.breaks.has(start)) &&
         overlap(other, locality);
   return {
-    ...(isFirm ? { apart: gap.words > 0 } : loneFaults(text, line, locality, gap)),
     placeFirst,
     takesSuffix: line.isCutShort && line.ending < PLAIN && isSuffix && parts[0].end === start + 1,
     inSignature: isFirm && isInSignature(text, line, locality, gap),
     wordsBetween: Math.min(gap.words, MOST_BETWEEN),
     proseBetween: Math.min(gap.prose, MOST_PROSE),
     anothers: others.some(isClaimedBy),
+    ...(isFirm ? { apart: gap.words > 0 } : loneFaults(text, line, locality, gap)),
   };
 }

@@ -126,7 +126,7 @@ export function findCandidates(tables, readings, { numbers = [], near, asTyped }
   const searches = searchesFor(tables, readings, near);
   const run = (list, find) =>
     list.flatMap((search) => {
-      const found = find({ ...search.area, numbers }, search.reading);
+      const found = find({ numbers, ...search.area }, search.reading);
       const kept = search.reading.locality.faults.splitsTown
         ? withoutStolenDirections(found)
         : found;

@@ -84,7 +84,8 @@ export function locateNumber(bytes, number) {
     // The first and last houses stand half a lot in from the corners.
     const share = (Math.abs(nearest - from) + 1) / (Math.abs(to - from) + 2);
     const across = (number - from) % step !== 0;
-    return { ...pointAlong(bytes, range, share), gap, across, width: Math.abs(to - from) };
+    const { lat, lon } = pointAlong(bytes, range, share);
+    return { lat, lon, gap, across, width: Math.abs(to - from) };
   });
 }
 
