@@ -66,7 +66,7 @@ function withClaim(places, found, query) {
  */
 export async function placeList(places, text, { near, client, signal }) {
   // Its counties wait behind those of everyone's single searches.
-  const asker = { client, isRow: true, ahead: true };
+  const asker = { client, ahead: true };
   const find = (query) => bestOf(places.search(query, near, asker));
   const rows = rowsOf(text);
   const layouts = await layoutsOf(rows, find, signal);

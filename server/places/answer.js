@@ -1,12 +1,14 @@
 // From all that was found in a text to the reply: which places it names, and whether one is clear.
 import { distanceMi } from '../../core/geo.js';
 import { overlap } from './query/cells.js';
+import { claimOf } from './query/claim.js';
 import { namesAnotherPlace } from './query/leftovers.js';
 import { isWellFormed } from './query/readings.js';
 import { rolesOf } from './query/roles.js';
 import { BARE, isLedIn } from './query/streetLines.js';
 import { unitOf } from './query/units.js';
 import { distinct } from './results.js';
+import { zoneAt } from './zones.js';
 
 /**
  * What one thing in a text turned out to be.
@@ -87,13 +89,21 @@ function isClear(text, findings) {
   return isSure && !(first.reading && namesAnotherPlace(text, readings, first.results[0].label));
 }
 
-/**
- * The best result of each finding, and then the others.
- * @param {Finding[]} findings
- * @param {import('./query/index.js').Text} [text] needed by findings that have a reading
- */
-export function answerWith({ markStreets }, findings, text) {
-  if (isClear(text, findings)) findings[0].results[0].clear = true;
+/** The date of loss, by the clock at the `place`, and a claim number that is no house's. */
+function claimAt(gazetteer, place, text, findings) {
+  const locality =
+    text.facts.some(({ date }) => date?.includes(':')) && gazetteer.localityAt(place);
+  return claimOf(text, {
+    zone: locality ? zoneAt(place, locality) : undefined,
+    houses: findings.map(
+      ({ reading, results: [first] }) =>
+        (reading?.isSureStreet || first?.precision === 'address') && reading.house?.text,
+    ),
+  });
+}
+
+/** The best result of each finding, and then the others. */
+function resultsOf({ gazetteer, markStreets }, findings, text) {
   const isOnlyHouse =
     new Set(findings.map(({ reading }) => reading?.house?.text).filter(Boolean)).size === 1;
   const lists = findings.map(({ results, reading, where }) => {
@@ -101,7 +111,17 @@ export function answerWith({ markStreets }, findings, text) {
     const marked = where ? markStreets(results, where) : results;
     return unit ? marked.map((result) => ({ ...result, unit })) : marked;
   });
-  return lists.length === 1
-    ? lists[0]
-    : distinct([...lists.flatMap((list) => list.slice(0, 1)), ...lists.flat()]);
+  const results = distinct([...lists.flatMap((list) => list.slice(0, 1)), ...lists.flat()]);
+  const claim = results.length > 0 && claimAt(gazetteer, results[0], text, findings);
+  return results.map((result) => ({ ...result, ...claim }));
+}
+
+/** @param {{ findings: Finding[], text?: import('./query/index.js').Text }} found */
+export function answerWith(tables, { findings, text }, typed) {
+  const results = text ? resultsOf(tables, findings, text) : findings[0].results;
+  // A result's own label finds that result, even among equals.
+  const at = results.findIndex(({ label }) => label === typed);
+  if (at > 0) return [results[at], ...results.toSpliced(at, 1)];
+  if (isClear(text, findings) && !results[0].pending) results[0].clear = true;
+  return results;
 }

@@ -54,13 +54,10 @@ export function openPlaces({ dataDir, sample, clock, upstream, log }, otherLimit
   watchQueue('streets ahead', () => queue.depth().ahead);
 
   return {
-    /** @param {{ client?: string, retry?: boolean, isRow?: boolean }} [asker] */
+    /** @param {{ client?: string, retry?: boolean }} [asker] */
     search: withFileInErrors(database, (text, near, asker = {}) => {
       const markStreets = createMarker({ queue, countyLists }, asker);
-      const places = search({ gazetteer, store, areas, markStreets }, text, {
-        near,
-        isRow: asker.isRow,
-      });
+      const places = search({ gazetteer, store, areas, markStreets }, text, near);
       if (!offline) prefetch.forTyping(text, near, asker);
       return sample ? places.map(markSample) : places;
     }),

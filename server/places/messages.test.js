@@ -4,6 +4,8 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { placesWithStreets, testPlaces } from '../../testing/places.js';
 import { block } from '../../testing/streetFiles.js';
+import { splitCells } from './query/cells.js';
+import { claimOf } from './query/claim.js';
 
 const NORMAN = { zip: '73069', lat: 35.2226, lon: -97.4395 };
 const SAINT_PAUL = { zip: '55106', lat: 44.968, lon: -93.049 };
@@ -148,7 +150,7 @@ test('a date of loss and a claim number are read only where they are labelled', 
 
 test("a row's only date is its date of loss", () => {
   const dateOf = (cells) =>
-    places.search(`${MAPLE}\t${cells}`, NORMAN, { isRow: true })[0].lossDate;
+    claimOf(splitCells(`${MAPLE}\t${cells}`), { isRow: true, houses: [] }).lossDate;
   assert.deepEqual(['5/21/2024', '5/21/2024\t6/3/2024'].map(dateOf), ['2024-05-21', undefined]);
 });
 

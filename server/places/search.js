@@ -3,14 +3,12 @@ import { findAddress, findArea, findStreet } from './addressSearch.js';
 import { addressesAmong, answerWith } from './answer.js';
 import { isPlainSuffix } from './names/streetName.js';
 import { splitWords } from './names/words.js';
-import { claimOf } from './query/claim.js';
 import { readText } from './query/index.js';
 import { withLinksRead } from './query/links.js';
 import { findPoint } from './query/point.js';
 import { houseReadings, readingsWithoutHouse } from './query/readings.js';
 import { MAX_RESULTS, pointResult } from './results.js';
 import { findTowns, findZips } from './townSearch.js';
-import { zoneAt } from './zones.js';
 
 /**
  * What a search draws on.
@@ -26,28 +24,25 @@ const NUMBERED = /\d|\bone\b/i;
 const COUNTRY = /(?<=\w)\W{1,4}(u\.?s\.?a?|united states( of america)?)\W{0,4}$/i;
 
 /** A street, a corner or a landmark, or a town among other words. */
-function findWithoutHouse(tables, text, towns) {
+function findWithoutHouse(tables, text) {
+  const towns = findTowns(tables.gazetteer, text.words, text.near).results;
   const readings = readingsWithoutHouse(text);
   const area = findArea(text, readings);
-  if (area.isAll && area.results.length > 0 && towns.length === 0) return area;
+  if (area.isSure || (area.isAll && area.results.length > 0 && towns.length === 0)) return area;
   const street = findStreet(tables, readings, { near: text.near });
   const results = [...street.results, ...towns].slice(0, MAX_RESULTS);
   return results.length > 0 ? { ...street, results } : area;
 }
 
 /** @returns {import('./answer.js').Finding[]} one for each address, or else for what there is */
-function findInText(tables, text, towns) {
-  const { words, near } = text;
+function findInText(tables, text) {
+  const { near } = text;
   const findings = houseReadings(text).map((readings) => findAddress(tables, readings, near));
   const addresses = addressesAmong(text, findings);
   const results = addresses.flatMap((each) => each.results);
-  if (results.length === 0) {
-    if (addresses.length > 0) return [];
-    // What looked like a house may be a part of a name, as in "One Loudoun".
-    return [
-      findWithoutHouse(tables, text, (towns ?? findTowns(tables.gazetteer, words, near)).results),
-    ];
-  }
+  // What looked like a house may be a part of a name, as in "One Loudoun".
+  if (addresses.length === 0) return [findWithoutHouse(tables, text)];
+  if (results.length === 0) return [];
   // The number may belong to the street's name, as in "8 Mile Rd" and "Forest Rd 211".
   const [{ reading }] = addresses;
   if ((reading.start > 0 && reading.isSureStreet) || results.some(({ standIn }) => !standIn))
@@ -67,49 +62,30 @@ function withPoint({ gazetteer }, { point, isGuess }, findings) {
   return houses[0]?.results[0]?.standIn ? [found, ...houses] : [...houses, found];
 }
 
-/** A result's own label finds that result, even among equals. */
-function withLabelFirst(results, text) {
-  const at = results.findIndex(({ label }) => label === text);
-  if (at <= 0) return results;
-  return [results[at], ...results.toSpliced(at, 1)].map(({ clear, ...result }) => result);
-}
-
-function searchText(tables, typed, center, isRow) {
+/** @returns {{ findings: import('./answer.js').Finding[], text?: object }} a ZIP or town alone needs no Text */
+function findAll(tables, typed, center) {
   const { gazetteer } = tables;
   const spot = findPoint(typed);
   const zip = !spot && ONLY_ZIP.exec(typed);
-  if (zip) return answerWith(tables, [findZips(gazetteer, zip[1] ?? zip[2], center)]);
+  if (zip) return { findings: [findZips(gazetteer, zip[1] ?? zip[2], center)] };
 
   const words = NUMBERED.test(typed) ? undefined : splitWords(typed).words;
   const towns = words && findTowns(gazetteer, words, center);
   if (towns?.isSure || (towns?.results.length > 0 && !words.slice(1).some(isPlainSuffix)))
-    return answerWith(tables, [towns]);
+    return { findings: [towns] };
 
   const near = spot && isInCoverageBox(spot.point) ? spot.point : center;
   const text = readText(gazetteer, spot?.rest ?? typed, near);
-  const findings = findInText(tables, text, towns);
-  const results = answerWith(tables, spot ? withPoint(tables, spot, findings) : findings, text);
-  if (results.length === 0 || text.facts.length === 0) return results;
-  const locality = gazetteer.localityAt(results[0]);
-  const claim = claimOf(text, {
-    isRow,
-    zone: locality ? zoneAt(results[0], locality) : undefined,
-    houses: findings.map(
-      ({ reading, results: [first] }) =>
-        (reading?.isSureStreet || first?.precision === 'address') && reading.house?.text,
-    ),
-  });
-  return results.map((result) => ({ ...result, ...claim }));
+  const findings = findInText(tables, text);
+  return { findings: spot ? withPoint(tables, spot, findings) : findings, text };
 }
 
 /**
  * @param {Tables} tables
- * @param {{ near?: { lat: number, lon: number }, isRow?: boolean }} setting `isRow` for a row of a
- *   list, whose only date is its date of loss
  * @returns {import('../../core/place.js').Place[]} the best first
  */
-export function search(tables, typed, { near, isRow }) {
+export function search(tables, typed, near) {
   const center = near && isInCoverageBox(near) ? near : undefined;
-  const text = withLinksRead(typed).replace(COUNTRY, '');
-  return withLabelFirst(searchText(tables, text, center, isRow), typed.trim());
+  const found = findAll(tables, withLinksRead(typed).replace(COUNTRY, ''), center);
+  return answerWith(tables, found, typed.trim());
 }

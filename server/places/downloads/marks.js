@@ -22,8 +22,6 @@ export function createMarker({ queue, countyLists }, asker) {
       const isMeant = where.whole && Boolean(where.zip || area === where.towns[0]);
       if (isMeant || asker.retry) queue.ask(counties, asker);
       const marks = queue.marksOf(counties);
-      if (result.standIn) return { ...result, ...marks };
-      const { clear, ...unclear } = result;
-      return isMeant && marks.pending ? { ...unclear, ...marks } : result;
+      return result.standIn || (isMeant && marks.pending) ? { ...result, ...marks } : result;
     });
 }
