@@ -15,9 +15,11 @@ function standsAlone([first, second]) {
   return first.sure && Boolean(isLocated) && !(second?.cost - first.cost < CLEAR_MARGIN);
 }
 
+const endsInZip = (reading) => reading?.locality.zip && reading.isFollowed;
+
 /** Whether the house was found near the map or in a lesser namesake, though a town was named. */
 const isPassedOver = (named, { reading, town }) =>
-  named?.locality.isFirm
+  named?.locality.isFirm || endsInZip(named)
     ? reading.locality.parts.length === 0
     : named?.start === 0 &&
       named.isBeside &&
@@ -29,8 +31,12 @@ const isPassedOver = (named, { reading, town }) =>
 export function findAddress(tables, readings, near) {
   const [{ house }] = readings;
   const candidates = findCandidates(tables, readings, { numbers: house.numbers, near });
-  const placings = findHouse(tables, readings, candidates, MAX_RESULTS);
   const named = readings.find(({ isSurePlace }) => isSurePlace);
+  // Only the very house shows that five digits were no ZIP.
+  const dropsZip = ({ reading }) => endsInZip(named) && reading.locality.parts.length === 0;
+  const placings = findHouse(tables, readings, candidates, MAX_RESULTS).filter(
+    (each) => !dropsZip(each) || (each.gap === 0 && !each.corrected),
+  );
   const where = house.numbers.length > 0 ? whereOf(named) : undefined;
   const [best] = placings;
   if (best) {
@@ -46,7 +52,8 @@ export function findAddress(tables, readings, near) {
   }
   const streets = candidates.filter(
     ({ reading }) =>
-      reading.isSureStreet || (!reading.faults.houseApart && (reading.isBeside || reading.open)),
+      !dropsZip({ reading }) &&
+      (reading.isSureStreet || (!reading.faults.houseApart && (reading.isBeside || reading.open))),
   );
   const street = leastBy(
     streets.filter((each) => !differs(each)),

@@ -76,6 +76,28 @@ for (const [text, address, clear] of ONE_PLACE) {
   });
 }
 
+test('a first name that ends a message is no small town far away', () => {
+  for (const text of [
+    'can you run 412 Maple St, Susan?',
+    "we're at 412 maple st grace",
+    '412 Maple St\nTake care,\nNorman',
+  ]) {
+    assert.deepEqual(places.search(text, NORMAN).map(nameOf), [MAPLE], text);
+    assert.deepEqual(withoutStreets.search(text, NORMAN), [], text);
+  }
+  for (const text of ['412 Maple St, Grace', 'we are at 412 Maple St in Grace'])
+    assert.equal(nameOf(withoutStreets.search(text, NORMAN)[0]), '412 Maple St, Grace, ID', text);
+});
+
+test('five digits in a cell of their own are a far ZIP, unless the very house is near', () => {
+  const namesOf = (text) => places.search(text, NORMAN).map(nameOf);
+  const inToledo = (line) => `${line}, Toledo, OH 43609`;
+  assert.deepEqual(namesOf('412 Maple St\t43609'), [MAPLE, inToledo('412 Maple St')]);
+  assert.deepEqual(namesOf('412 Maple St\nZIP: 43609'), [inToledo('412 Maple St')]);
+  for (const line of ['550 Maple St', '9000 Maple St', '412 Marple St'])
+    assert.deepEqual(namesOf(`${line}\t43609`), [inToledo(line)]);
+});
+
 test('a street is found under another wording of its name', () => {
   for (const [typed, street] of [
     ['Cleveland County Rd 191', 'Co Rd 191'],

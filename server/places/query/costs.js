@@ -47,6 +47,7 @@ const FAULTS = {
   alone: [7], // 412 Maple St, Norman
   ledByIn: [-2], // 412 Maple St in Norman
   mayBeName: [4], // we are at 412 Maple St, Susan
+  mayBeId: [12], // 412 Maple St | 44847, far from the map
   apart: [6, GUESS], // 412 Maple St, Pat Smith, Norman OK
   unmoored: [2, UNSURE_STREET], // wants 2 bids Pat Lane, Acme, Norman OK
   inSignature: [5], // look at 412 Maple St, Pat Smith, Tulsa OK

@@ -15,6 +15,7 @@ import { gapBetween, tieFaults } from './ties.js';
  * @property {import('./localities.js').Locality} locality with no parts if none was typed
  * @property {ReturnType<typeof priceOf>} placePrice the locality's share
  * @property {boolean} isBeside nothing lies between the street and its locality
+ * @property {boolean} isFollowed and the street comes first
  * @property {boolean} open the street's last word may be half typed
  * @property {boolean} isCut words follow that may name a town
  */
@@ -59,11 +60,13 @@ function readingOf(text, line, locality, others) {
   const ties = isPlaced ? tieFaults(text, line, locality, others) : {};
   const isLast = text.gap(line.end, text.words.length).words === 0;
   const isBeside = isPlaced && gapBetween(text, line, locality).words === 0;
-  const unmoored = !(isBeside && locality.start > line.start) && !isSetOff(text, line);
+  const isFollowed = isBeside && locality.start > line.start;
+  const unmoored = !isFollowed && !isSetOff(text, line);
   return {
     locality,
     placePrice: priceOf(locality.faults, ties),
     isBeside,
+    isFollowed,
     open: line.end === text.words.length && !line.faults.numberLast,
     isCut: !isLast && (!line.house || Boolean(text.near) || !isBoundary(text, line.end)),
     ...line,
@@ -71,12 +74,10 @@ function readingOf(text, line, locality, others) {
   };
 }
 
-const isFollowedByPlace = ({ isBeside, locality, start }) => isBeside && locality.start > start;
-
 /** A house near the map, or in a signature's town, never beats the place that was `named`. */
 function passesOver({ breaks }, reading, named) {
   if (!named || named.locality === reading.locality) return false;
-  if (isFollowedByPlace(reading) && !isFollowedByPlace(named)) return false;
+  if (reading.isFollowed && !named.isFollowed) return false;
   const { isFirm, faults, start, end } = reading.locality;
   // A lone state may be the Co of Coon Rapids, and a lone ZIP a file's number.
   const isRival =

@@ -12,6 +12,7 @@ import { LEADS_IN, LEADS_TO_TOWN, NAMES, isProse } from './vocabulary.js';
 
 const MOST_BETWEEN = 20;
 const MOST_PROSE = 4;
+const FAR_MI = 200;
 
 export const gapBetween = ({ gap }, line, { start, end }) =>
   start < line.start ? gap(end, line.start) : gap(line.end, start);
@@ -19,13 +20,14 @@ export const gapBetween = ({ gap }, line, { start, end }) =>
 /** The Austin of "412 Maple St - Austin", but not of "412 Maple St, Austin" or with the map there. */
 function mayBePerson(
   { words, breaks, stops, near },
-  { start, end, towns: [town], states },
+  { start, end, towns: [town], states, faults },
   follows,
 ) {
   const word = words[states ? end - 1 : start];
   if (!NAMES.has(word) && !isProse(word)) return false;
+  if (!town || !isLikelyTown(town) || faults.townStarted) return true;
   const isAfterComma = follows && breaks.has(start) && !stops.has(start) && breaks.has(end);
-  return !town || !(isAfterComma || (near && distanceMi(town.place, near) < IN_VIEW_MI));
+  return end === start + 1 && !isAfterComma && !(near && distanceMi(town.place, near) < IN_VIEW_MI);
 }
 
 /** For a town, state or ZIP that has no second part to bear it out. */
@@ -36,9 +38,11 @@ function loneFaults(text, line, locality, gap) {
   const ledByIn = LEADS_TO_TOWN.has(words[start - 1]);
   const smallTown = towns.length > 0 && !states && !isLikelyTown(towns[0]);
   const isName = mayBePerson(text, locality, follows);
-  const isWeak =
-    !ledByIn && ((smallTown && end === start + 1) || isName || priceOf(faults).isGuess);
-  const isSignedOff = stops.has(start) && (isName || (isWeak && Boolean(text.near)));
+  const isUnlikely = (smallTown && end === start + 1) || priceOf(faults).isGuess;
+  const isWeak = !ledByIn && (isName || isUnlikely);
+  const isSignedOff =
+    isWeak &&
+    (stops.has(start) ? isName || Boolean(text.near) : isName && isUnlikely && line.start > 0);
   const starts = follows
     ? !isSignedOff && (breaks.has(start) || !isWeak || line.ending !== BARE)
     : ledByIn || (!isWeak && breaks.has(start) && !NAMES.has(words[start]));
@@ -68,7 +72,7 @@ const isInSignature = ({ words, breaks, isLabel }, line, { start }, gap) =>
 
 /** @param {import('./streetLines.js').StreetLine[]} others the text's other addresses */
 export function tieFaults(text, line, locality, others) {
-  const { words } = text;
+  const { words, stops, near } = text;
   const { start, zip, parts } = locality;
   const gap = gapBetween(text, line, locality);
   const placeFirst = start < line.start;
@@ -87,6 +91,8 @@ export function tieFaults(text, line, locality, others) {
         overlap(other, locality);
   return {
     placeFirst,
+    mayBeId:
+      isFirm && !locality.isFirm && stops.has(start) && near && distanceMi(zip, near) > FAR_MI,
     takesSuffix: line.isCutShort && line.ending < PLAIN && isSuffix && parts[0].end === start + 1,
     inSignature: isFirm && isInSignature(text, line, locality, gap),
     wordsBetween: Math.min(gap.words, MOST_BETWEEN),

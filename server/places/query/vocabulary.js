@@ -28,17 +28,21 @@ export const REFERENCES = setOf(`claim clm policy pol ref file case job lead tic
 export const GREETINGS =
   setOf(`thanks thx you regards sincerely best cheers hi hey hello dear its im
   mr mrs ms miss name insured owner homeowner customer client contact adjuster agent rep attn call
-  with for`);
+  with for love bless care respectfully`);
 
 /** A number after one of these is likely a house. */
 export const LEADS_IN = setOf(`at is its to for from on by of re not address inspect check`);
 
 export const LEADS_TO_TOWN = setOf(`in near outside`);
 
-/** People's names that are also those of states, or of towns of some size. */
-export const NAMES = setOf(`adrian al alice allen anderson anna anthony aurora austin bryan carson
-  chandler charlotte chester clayton cody dallas dalton davis douglas elizabeth eugene florence
-  franklin gary georgia gilbert hamilton harrison harvey helena henderson hudson jackson jordan kent kyle
-  lawrence lincoln logan madison marion marshall martinez mason mitchell monroe moore morris murphy
-  murray norman olivia palmer parker preston ramsey rogers roy sandy savannah sharon shelby sherman
-  spencer taylor troy tyler vernon victoria virginia walker warren washington wayne wilson`);
+/** People's names that are also those of states or towns. */
+export const NAMES = setOf(`adrian al alex alice allen amanda amber anderson andrew angela anna
+  anthony ashley aurora austin bruce bryan carl carson chandler charlotte chester clayton cody dale
+  dallas dalton dana daniel david davis dennis donald donna douglas elizabeth emily emma erin eugene
+  florence frank franklin gary george georgia gilbert grace hamilton hannah harrison harvey helen
+  helena henderson henry holly hudson jack jackson jacob jeff jordan joseph justin kelly kent kevin
+  kim kyle laura lawrence lincoln linda logan madison marion mark marshall martinez mason melissa
+  michael mitchell monroe moore morris murphy murray nancy norman olivia palmer parker patrick paul
+  peter preston rachel ramsey ray rebecca robert rogers roy ruth ryan sandy sarah savannah scott
+  sharon shelby sherman spencer susan taylor terry thomas todd tony troy tyler vernon victoria
+  virginia walker warren washington wayne wilson`);
