@@ -17,15 +17,18 @@ function standsAlone([first, second]) {
 
 const endsInZip = (reading) => reading?.locality.zip && reading.isFollowed;
 
-/** Whether the house was found near the map or in a lesser namesake, though a town was named. */
-const isPassedOver = (named, { reading, town }) =>
-  named?.locality.isFirm || endsInZip(named)
-    ? reading.locality.parts.length === 0
-    : named?.start === 0 &&
-      named.isBeside &&
-      !named.isGuess &&
-      named.locality.towns.length > 0 &&
-      town !== named.locality.towns[0].place;
+const isUnplaced = ({ reading }) => reading.locality.parts.length === 0;
+
+/** Whether the house was found near the map or in a lesser namesake, though a place was named. */
+function isPassedOver(named, placing) {
+  const { isFirm, towns } = named.locality;
+  if (isFirm || endsInZip(named)) return isUnplaced(placing);
+  const isTypedOut = named.start === 0 && named.isBeside && !named.isGuess;
+  return isTypedOut && towns.length > 0 && placing.town !== towns[0].place;
+}
+
+const mayBeStreet = ({ reading }) =>
+  reading.isSureStreet || (!reading.faults.houseApart && (reading.isBeside || reading.open));
 
 /** @returns {import('./answer.js').Finding} */
 export function findAddress(tables, readings, near) {
@@ -33,14 +36,14 @@ export function findAddress(tables, readings, near) {
   const candidates = findCandidates(tables, readings, { numbers: house.numbers, near });
   const named = readings.find(({ isSurePlace }) => isSurePlace);
   // Only the very house shows that five digits were no ZIP.
-  const dropsZip = ({ reading }) => endsInZip(named) && reading.locality.parts.length === 0;
+  const dropsZip = (each) => endsInZip(named) && isUnplaced(each);
   const placings = findHouse(tables, readings, candidates, MAX_RESULTS).filter(
     (each) => !dropsZip(each) || (each.gap === 0 && !each.corrected),
   );
   const where = house.numbers.length > 0 ? whereOf(named) : undefined;
   const [best] = placings;
   if (best) {
-    const others = isPassedOver(named, best) ? standIns([], named, readings) : [];
+    const others = named && isPassedOver(named, best) ? standIns([], named, readings) : [];
     return {
       results: distinct([...placings.map((placing) => addressResult(house, placing)), ...others]),
       isSure: standsAlone(placings),
@@ -50,11 +53,7 @@ export function findAddress(tables, readings, near) {
       where: best.sure && best.gap === 0 ? undefined : where,
     };
   }
-  const streets = candidates.filter(
-    ({ reading }) =>
-      !dropsZip({ reading }) &&
-      (reading.isSureStreet || (!reading.faults.houseApart && (reading.isBeside || reading.open))),
-  );
+  const streets = candidates.filter((each) => mayBeStreet(each) && !dropsZip(each));
   const street = leastBy(
     streets.filter((each) => !differs(each)),
     ({ cost }) => cost,

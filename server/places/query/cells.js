@@ -1,5 +1,5 @@
 import { splitWords } from '../names/words.js';
-import { SHORT_SUFFIX, tidy } from './tidy.js';
+import { PLAIN_SUFFIX, tidy } from './tidy.js';
 
 /**
  * A text as words. A cell is what lies between two commas, tabs, line breaks or the like.
@@ -14,14 +14,14 @@ import { SHORT_SUFFIX, tidy } from './tidy.js';
 const MONTH = String.raw`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?\b\.?`;
 const DAY = String.raw`\d\d?(?:st|nd|rd|th)?`;
 // The 2015 of "May 5, 2015 Oak Ave" is a house.
-const YEAR = String.raw`(?:(?:19|20)\d\d|'\d\d)(?! (?!at |on |in )(?:\d*[a-z]+ ){1,3}${SHORT_SUFFIX}\b)`;
+const YEAR = String.raw`(?:(?:19|20)\d\d|'\d\d)(?! (?!at |on |in )(?:\d*[a-z]+ ){1,3}${PLAIN_SUFFIX}\b)`;
 const DATE = [
   String.raw`\d\d?(?<sign>[/.-])\d\d?\k<sign>\d{2,4}`,
   String.raw`\d{4}[/.-]\d\d?[/.-]\d\d?(?:T[\d:.]+(?:Z|[+-][\d:]+)?)?`,
   String.raw`(?:${MONTH} ${DAY}|${DAY} (?:of )?${MONTH}),? ${YEAR}|\d\d?-${MONTH}-\d{2,4}`,
   String.raw`(?<=(?:dol|date|loss)\W{1,3})\d{8}`,
   // With no year it is no answer, but neither is it a house.
-  String.raw`(?!1/2)\d\d?/\d\d?|${MONTH} ${DAY}(?! (?:[a-z]+ ){0,2}${SHORT_SUFFIX}\b)`,
+  String.raw`(?!1/2)\d\d?/\d\d?|${MONTH} ${DAY}(?! (?:[a-z]+ ){0,2}${PLAIN_SUFFIX}\b)`,
 ].join('|');
 const CLAIM_LABEL = String.raw`(?:claim|clm)(?:[ _]?(?:(?:number|num|nbr|no|id|ref)\b|#)[\s,]?)?(?: is\b)?[ ."*:=#]*(?<!\w)(?:- |(?<=:)[\s,]+)?`;
 const CLAIM = String.raw`(?!\d\d?/\d)(?=[a-z-]{0,9}\d)[a-z\d][a-z\d-]{1,38}[a-z\d]`;
@@ -34,6 +34,13 @@ const STOP = /(?=[:=;\n\r\t]|,\S)/;
 const MAY_BE_HOUSE = /^\d{1,6}$/;
 
 export const overlap = (one, other) => one.start < other.end && other.start < one.end;
+
+/** The last few words before a place in the text, within their cell. */
+export function wordsBefore({ words, breaks }, end, most) {
+  let start = Math.max(0, end - 1);
+  while (!breaks.has(start) && start > end - most) start -= 1;
+  return words.slice(start, end);
+}
 
 /** @returns {Cells} dates and claim numbers are lifted out whole, since their signs matter */
 export function splitCells(typed) {

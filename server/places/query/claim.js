@@ -1,4 +1,5 @@
 import { readTypedDate } from '../../../core/history/typedDate.js';
+import { wordsBefore } from './cells.js';
 
 const MOST_LABEL_WORDS = 7;
 const EVENT = '(loss|storm|hail|hailstorm|incident|event|occurrence)';
@@ -10,19 +11,13 @@ const SENTENCE = new RegExp(
 );
 const EARLIER = /\b(prior|previous)\b/;
 
-/** The words that lead up to a place in the text, within their cell. */
-function labelBefore({ words, breaks }, at) {
-  let start = Math.max(0, at - 1);
-  while (!breaks.has(start) && start > at - MOST_LABEL_WORDS) start -= 1;
-  return words.slice(start, at).join(' ');
-}
-
 /** A field outranks a sentence. Two dates with the same right to it give none. */
 function lossDateOf(text, isRow, zone) {
   const { facts, colons } = text;
   const dates = facts.flatMap(({ at, startsCell, date: typed = '' }, nth) => {
     const { date } = readTypedDate(typed, zone);
-    const label = facts[nth - 1]?.at === at ? '' : labelBefore(text, at);
+    const label =
+      facts[nth - 1]?.at === at ? '' : wordsBefore(text, at, MOST_LABEL_WORDS).join(' ');
     const isField = colons.has(at) && label !== '';
     return date && !EARLIER.test(label) ? { date, label, isField, startsCell } : [];
   });

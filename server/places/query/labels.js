@@ -1,5 +1,6 @@
 // What each word is, apart from the places: a form's label, a unit, a house number or a filler.
 import { houseAt } from '../names/house.js';
+import { wordsBefore } from './cells.js';
 import { UNIT_WORD, unitAt } from './units.js';
 import { FILLER, REFERENCES, isProse } from './vocabulary.js';
 
@@ -9,10 +10,9 @@ const LABEL = new RegExp(`(^| )((${WHOSE}) )*(${PART})$`);
 const MOST_LABEL_WORDS = 5;
 
 /** Where the label of an address's field starts, if one ends a cell at `end`. */
-function labelStart({ words, breaks, colons }, end) {
-  let from = end - 1;
-  while (!breaks.has(from) && from > end - MOST_LABEL_WORDS) from -= 1;
-  const label = LABEL.exec(words.slice(from, end).join(' '))?.[0].trim();
+function labelStart(cells, end) {
+  const { words, breaks, colons } = cells;
+  const label = LABEL.exec(wordsBefore(cells, end, MOST_LABEL_WORDS).join(' '))?.[0].trim();
   if (!label) return end;
   const start = end - label.split(' ').length;
   // "412 Maple Street: a leak" and "Oklahoma City: 412 Maple St" have no label.

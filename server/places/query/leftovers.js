@@ -1,25 +1,20 @@
 // Signs of a place among the words that no reading took.
 import { isLikelyTown } from '../gazetteer/townMatch.js';
 import { isPlainSuffix } from '../names/streetName.js';
-import { DIRECTIONS } from '../names/words.js';
-import { overlap } from './cells.js';
+import { overlap, wordsBefore } from './cells.js';
 import { isBoundary, isReference } from './labels.js';
 import { LEADS_TO_TOWN, isProse } from './vocabulary.js';
 
 const LEADS_TO_STREET = /^(on|at|off|\d+)$/;
-const MOST_NAME_WORDS = 3;
+const MOST_WORDS_BEFORE = 4;
 
-/** The Ave of "on Nokomis Ave", but not the St of "at Old St Mary's". */
-function endsStreet(text, at) {
-  const { words, breaks, isLabel } = text;
-  if (!isPlainSuffix(words[at]) || isLabel[at] || breaks.has(at) || isProse(words[at - 1]))
-    return false;
-  const isTitle =
-    /^(st|dr)$/.test(words[at]) && !isBoundary(text, at + 1) && !DIRECTIONS.has(words[at + 1]);
-  let start = at - 1;
-  while (!breaks.has(start) && start >= at - MOST_NAME_WORDS) start -= 1;
-  return !isTitle && words.slice(start, at).some((word) => LEADS_TO_STREET.test(word));
-}
+/** The Ave of "on Nokomis Ave". */
+const endsStreet = (text, at) =>
+  isPlainSuffix(text.words[at]) &&
+  !text.isLabel[at] &&
+  !text.breaks.has(at) &&
+  !isProse(text.words[at - 1]) &&
+  wordsBefore(text, at, MOST_WORDS_BEFORE).some((word) => LEADS_TO_STREET.test(word));
 
 /**
  * Whether a town, a street or a house stands outside the readings, if only half read.

@@ -1,6 +1,6 @@
 // Joins the spans that agree on one place, in whatever order they come.
 import { distanceMi } from '../../../core/geo.js';
-import { groupBy, leastBy } from '../gazetteer/grid.js';
+import { leastBy } from '../gazetteer/grid.js';
 import { EXACT, STARTED, TYPO } from '../gazetteer/nameIndex.js';
 import { isLikelyTown } from '../gazetteer/townMatch.js';
 import { townFits } from '../gazetteer/townNames.js';
@@ -24,8 +24,11 @@ import { GREETINGS, NAMES } from './vocabulary.js';
  */
 
 const MOST_WORDS_BETWEEN = 8;
+const MOST_NEIGHBORS = 32;
 const FAMOUS = 200_000;
-export const IN_VIEW_MI = 30;
+const IN_VIEW_MI = 30;
+
+export const isInView = (place, near) => Boolean(near) && distanceMi(place, near) < IN_VIEW_MI;
 
 const partsByKind = (parts) => Object.fromEntries(parts.map((part) => [part.kind, part]));
 
@@ -79,9 +82,7 @@ function resolve(text, parts) {
 /** "410 Oak Dr, Indiana" is in the state, unless the map is on the town of that name. */
 const outweighsState = ({ place, quality }, { states }, near) =>
   quality === EXACT &&
-  (place.state === states[0] ||
-    place.population >= FAMOUS ||
-    (near && distanceMi(place, near) < IN_VIEW_MI));
+  (place.state === states[0] || place.population >= FAMOUS || isInView(place, near));
 
 /** Whether a span with nothing to bear it out is rather a person, or a part of something else. */
 function isOtherThing(text, span, spans) {
@@ -145,28 +146,19 @@ function spansAfter({ words, breaks, gap }, spans, end) {
 
 /** @returns {Locality[]} every way to join the spans, in the order of the text */
 export function localitiesIn(text, allSpans) {
-  const byStart = groupBy(allSpans, ({ start }) => start);
-  function around(at) {
-    const spans = [];
-    for (let start = at - MOST_WORDS_BETWEEN; start <= at + MOST_WORDS_BETWEEN; start += 1)
-      if (byStart.has(start)) spans.push(...byStart.get(start));
-    return spans;
-  }
-  const localities = [];
-
-  function grow(parts) {
-    const { end } = parts.at(-1);
+  function grown(parts, spans) {
     const place = resolve(text, parts);
-    if (!place) return;
-    const spans = around(end);
-    if (parts.length > 1 || !isOtherThing(text, parts[0], spans))
-      localities.push(localityOf(text, parts, place, spans));
-    for (const next of spansAfter(text, spans, end))
-      if (mayFollow(text, parts, next)) grow([...parts, next]);
+    if (!place) return [];
+    const longer = spansAfter(text, spans, parts.at(-1).end)
+      .filter((next) => mayFollow(text, parts, next))
+      .flatMap((next) => grown([...parts, next], spans));
+    if (parts.length === 1 && isOtherThing(text, parts[0], spans)) return longer;
+    return [localityOf(text, parts, place, spans), ...longer];
   }
 
-  for (const span of allSpans) grow([span]);
-  return localities;
+  return allSpans.flatMap((span, nth) =>
+    grown([span], allSpans.slice(Math.max(0, nth - MOST_NEIGHBORS), nth + MOST_NEIGHBORS)),
+  );
 }
 
 /** Each kind comes once. A state or county leads its town only from a cell of its own. */

@@ -56,10 +56,9 @@ function localitiesFor(text, line, others) {
 }
 
 function readingOf(text, line, locality, others) {
-  const isPlaced = locality !== NOWHERE;
-  const ties = isPlaced ? tieFaults(text, line, locality, others) : {};
+  const ties = locality === NOWHERE ? {} : tieFaults(text, line, locality, others);
   const isLast = text.gap(line.end, text.words.length).words === 0;
-  const isBeside = isPlaced && gapBetween(text, line, locality).words === 0;
+  const isBeside = ties.wordsBetween === 0;
   const isFollowed = isBeside && locality.start > line.start;
   const unmoored = !isFollowed && !isSetOff(text, line);
   return {
@@ -141,15 +140,10 @@ export function houseReadings(text) {
     lines.sort((a, b) => costOf(a) - costOf(b)),
     ({ house }) => house,
   );
+  const othersThan = (house) => wellFormed.filter((line) => line.house !== house);
   return [...byHouse]
     .slice(0, MOST_HOUSES)
-    .map(([house, own]) =>
-      readingsOf(
-        text,
-        own,
-        wellFormed.filter((line) => line.house !== house),
-      ),
-    )
+    .map(([house, own]) => readingsOf(text, own, othersThan(house)))
     .filter(({ length }) => length > 0);
 }
 

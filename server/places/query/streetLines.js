@@ -3,7 +3,7 @@ import { isGluedRoute, isModifier, routeKind, takesLongNumbers } from '../names/
 import { isPlainSuffix } from '../names/streetName.js';
 import { DIRECTIONS, SUFFIXES, isStreetWord } from '../names/words.js';
 import { isBoundary, isReference } from './labels.js';
-import { GRAMMAR, LEADS_IN, isProse } from './vocabulary.js';
+import { GRAMMAR, LEADS_IN, NUMBER_SIGNS, isProse } from './vocabulary.js';
 
 /**
  * A house and one way to cut its street from the text.
@@ -46,7 +46,7 @@ const CARRIES_ON = [
 function routeEnding(street) {
   const number = street.at(-1);
   if (!/^(\d+[a-z]?|([a-z])\2?\d?)$/.test(number)) return isGluedRoute(number) ? CLOSED : BARE;
-  const named = street.slice(0, -1).filter((word) => !/^(#|no)$/.test(word) && !isModifier(word));
+  const named = street.slice(0, -1).filter((word) => !NUMBER_SIGNS.has(word) && !isModifier(word));
   const kind = DIRECTIONS.has(named[0]) ? named.slice(1) : named;
   const isRoad = ROAD.test(kind.at(-1));
   if (/\d{5}/.test(number)) return takesLongNumbers(kind.slice(-2)) ? CLOSED : BARE;
@@ -84,8 +84,7 @@ function endingsFrom({ words, breaks, colons, isLabel, units }, from) {
     if (/^\d+$/.test(word) && !isRoadsNumber && !isFirst)
       return endsName ? [...endings, BARE] : endings;
     const mayGoOn = isRoadsNumber || trails(word) || AFTER_CLOSING.test(word);
-    const isBeingTyped = at === words.length - 1 && !breaks.has(at) && /^[nsew]/.test(word);
-    if (endings.includes(CLOSED) && !mayGoOn && !isBeingTyped && words[at - 1] !== 'st') break;
+    if (endings.includes(CLOSED) && !mayGoOn && words[at - 1] !== 'st') break;
     endings.push(endingOf(street));
   }
   return endings;
@@ -203,7 +202,7 @@ export function linesOf(text, house) {
   for (const { ending, faults } of after) {
     faults.severalHouses = house.isGuess;
     faults.houseApart = text.breaks.has(end);
-    faults.afterUnitWord = Boolean(unit) && !/^(#|no|number)$/.test(text.words[unit.start]);
+    faults.afterUnitWord = Boolean(unit) && !NUMBER_SIGNS.has(text.words[unit.start]);
     faults.otherNumber = ending < CLOSED && isOtherNumber;
   }
   const isUsual = after.some(

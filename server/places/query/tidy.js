@@ -1,7 +1,10 @@
 // What the letters and signs of a text say, before it becomes words and they are lost.
+import { isPlainSuffix } from '../names/streetName.js';
+import { SUFFIXES } from '../names/words.js';
 
-export const SHORT_SUFFIX =
-  '(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|pl|ct|blvd|way|ter|cir|hwy|pkwy)';
+// "Hail on May 21, 2024 hit our place" has no street.
+const SPELLINGS = [...SUFFIXES.keys()].filter((word) => isPlainSuffix(word) && word !== 'place');
+export const PLAIN_SUFFIX = `(?:${SPELLINGS.join('|')})`;
 
 const NUMBER_FIELD = String.raw`\b(?:(?:house|street)[ _]?(?:number|num|no|#)|(?<!\w )number)\W{1,4}(\d\w{0,7})`;
 const STREET_FIELD = String.raw`\bstreet(?:[ _]?name)?"?[:=\n\t]\W{0,3}(?!\d+ )(\w[\w .]{0,40}?)`;
@@ -20,7 +23,7 @@ const REWRITES = [
   [/\bw\//gi, 'with '],
   [
     new RegExp(
-      String.raw`\b(north|south|east|west) (of|side|slope|facing)\b(?! ${SHORT_SUFFIX}\b)`,
+      String.raw`\b(north|south|east|west) (of|side|slope|facing)\b(?! ${PLAIN_SUFFIX}\b)`,
       'gi',
     ),
     ';',
@@ -35,7 +38,7 @@ const REWRITES = [
   // A file's number: "77-10452", "HO-55106".
   [
     new RegExp(
-      String.raw`\b(\d{1,4}|(?!cr|zip)[a-z]{1,4})-\d{5,}(?! (\w+ ){1,2}${SHORT_SUFFIX}\b)`,
+      String.raw`\b(\d{1,4}|(?!cr|zip)[a-z]{1,4})-\d{5,}(?! (\w+ ){1,2}${PLAIN_SUFFIX}\b)`,
       'gi',
     ),
     ';',
@@ -46,7 +49,7 @@ const REWRITES = [
   [/(?<=\d)(st|nd|rd|th)?(\.5|[ -](& |and )?(1\/2|(a |one[ -])half))(th)?\b/gi, ' 1/2'],
   [/(?<=\d) ?(&|and) ?½| and (a|one)[ -]half\b/gi, ' 1/2'],
   // A missing space: "5thAve", "412Maple", "Hwy90", "OK73069".
-  [new RegExp(String.raw`(?<=\d(?:st|nd|rd|th))(?=${SHORT_SUFFIX}\b)`, 'gi'), ' '],
+  [new RegExp(String.raw`(?<=\d(?:st|nd|rd|th))(?=${PLAIN_SUFFIX}\b)`, 'gi'), ' '],
   [/(?<=\d)(?![dhnrst]{3}\b)(?=[a-z]{3})|(?<=[a-z]{3})(?=\d)|(?<=[a-z]{2})(?=\d{5}(?!\d))/gi, ' '],
   // The same, where capitals show it: "MapleSt", "NWBlaine", "200E Main", but not "McKinley".
   [
@@ -61,7 +64,7 @@ const REWRITES = [
   [/(?<=\w) @ (?=[a-z])/gi, ' and '],
   // These part one thing from the next, as a comma does. So does a stop that ends no short form.
   [/[|()[\]{}<>?!*•·…~—]| [-–/]+ | -+(?=[a-z])|\.\.+|(?<=\d)\.(?=\s)/gi, ';'],
-  [new RegExp(String.raw`(?<=[a-z]{4})\. (?!(${SHORT_SUFFIX}|city|[nsew]{1,2})\b)`, 'gi'), ';'],
+  [new RegExp(String.raw`(?<=[a-z]{4})\. (?!(${PLAIN_SUFFIX}|city|[nsew]{1,2})\b)`, 'gi'), ';'],
 ];
 
 export const tidy = (text) =>

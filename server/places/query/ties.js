@@ -6,7 +6,7 @@ import { SUFFIXES } from '../names/words.js';
 import { overlap } from './cells.js';
 import { priceOf } from './costs.js';
 import { isBoundary } from './labels.js';
-import { IN_VIEW_MI } from './localities.js';
+import { isInView } from './localities.js';
 import { BARE, CLOSED, PLAIN } from './streetLines.js';
 import { LEADS_IN, LEADS_TO_TOWN, NAMES, isProse } from './vocabulary.js';
 
@@ -27,7 +27,7 @@ function mayBePerson(
   if (!NAMES.has(word) && !isProse(word)) return false;
   if (!town || !isLikelyTown(town) || faults.townStarted) return true;
   const isAfterComma = follows && breaks.has(start) && !stops.has(start) && breaks.has(end);
-  return end === start + 1 && !isAfterComma && !(near && distanceMi(town.place, near) < IN_VIEW_MI);
+  return end === start + 1 && !isAfterComma && !isInView(town.place, near);
 }
 
 /** For a town, state or ZIP that has no second part to bear it out. */

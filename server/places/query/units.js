@@ -2,7 +2,7 @@ import { withDigits } from '../names/numberWords.js';
 import { routeKind } from '../names/routes.js';
 import { DIRECTIONS, isStreetWord } from '../names/words.js';
 import { overlap } from './cells.js';
-import { REFERENCES, isProse } from './vocabulary.js';
+import { NUMBER_SIGNS, REFERENCES, isProse } from './vocabulary.js';
 
 export const UNIT_WORD =
   /^(#|apt|apartment|appt|unit|ste|suite|bldg|building|rm|room|lot|trlr|trailer|spc|space|dept|ofc|ph|pmb|no|number)$/;
@@ -33,7 +33,7 @@ export function unitAt(cells, start) {
   // "Job # 7" and "Route # 77".
   const numbersAnother =
     REFERENCES.has(words[start - 1]) || routeKind([words[start - 1]]) === 'highway';
-  if (/^(#|no|number)$/.test(first) && numbersAnother && !breaks.has(start)) return undefined;
+  if (NUMBER_SIGNS.has(first) && numbersAnother && !breaks.has(start)) return undefined;
   const pair = words.slice(at, at + 2);
   const isPair = /^(\d+ [a-d]|[a-z] \d{1,3})$/.test(pair.join(' ')) && !breaks.has(at + 1);
   return isPair ? unit(at + 2, pair.join(''), true) : unit(at + 1, words[at], true);
@@ -50,7 +50,7 @@ export function unitOf({ words, breaks, colons, gap, units }, reading, isOnlyHou
     if (isOnlyHouse && (/^ap/.test(word) || (word === 'unit' && colons.has(unit.end - 1))))
       return true;
     if (unit.start < reading.start)
-      return !/^(#|no|number)$/.test(word) && gap(unit.end, reading.start).words === 0;
+      return !NUMBER_SIGNS.has(word) && gap(unit.end, reading.start).words === 0;
     return [reading, locality].some(
       ({ end }) => end <= unit.start && gap(end, unit.start).words === 0,
     );

@@ -20,6 +20,8 @@ export const isProse = (word) => GRAMMAR.has(word) || COMMON.has(word);
 export const FILLER = setOf(`in city town village borough of state zip zipcode postal code is usa
   united states na none null here over out up near by outside`);
 
+export const NUMBER_SIGNS = setOf(`# no number`);
+
 /** A number after one of these is seldom a house. */
 export const REFERENCES = setOf(`claim clm policy pol ref file case job lead ticket order wo invoice
   inv permit account acct license lic code number built since id ext`);

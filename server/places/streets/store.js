@@ -109,18 +109,15 @@ export function openStreetStore(file) {
   return {
     /** The streets with any of these cores in an Area. */
     named(cores, { zips, first, last, numbers: [house, other] = [] }) {
-      const wanted = {
-        series: house?.series ?? '',
-        number: house?.number ?? null,
-        otherSeries: other?.series ?? null,
-      };
       return (zips ? named : anywhere)
         .all({
           cores: JSON.stringify(cores),
           zips,
           first,
           last,
-          ...wanted,
+          series: house?.series ?? '',
+          number: house?.number ?? null,
+          otherSeries: other?.series ?? null,
         })
         .map(streetOf);
     },
