@@ -12,6 +12,7 @@ import { linesOf } from './pastedText.js';
  * @property {string} pasted
  * @property {'found' | 'standIn' | 'unsure' | 'none'} kind as it was read, whatever the user has done
  * @property {{ lossDate?: string, claimNumber?: string }} details which outlast a correction
+ * @property {string} [unreadDate] what stands where a date of loss may be meant
  * @property {Place | null} result
  * @property {SavedAddress | null} address the result, unsaved
  * @property {boolean} isTaken
@@ -38,7 +39,7 @@ const detailsOf = ({ lossDate, claimNumber }) => ({
 
 /** A kept address shows no doubt, so a guess is taken only on the user's word. */
 function lineOf(row, texts, edit) {
-  const { line, lastLine = line, place } = row;
+  const { line, lastLine = line, place, unreadDate } = row;
   const kind = kindOf(row);
   const result = edit?.result ?? (kind === 'none' ? null : place);
   return {
@@ -46,6 +47,7 @@ function lineOf(row, texts, edit) {
     pasted: cleanQuery(texts.slice(line - 1, lastLine).join('\n')).replace(/[\n\t]+/g, ', '),
     kind,
     details: detailsOf(place ?? row),
+    unreadDate,
     result,
     address: result && addressFrom(result),
     isTaken: edit?.isTaken ?? (kind === 'found' || kind === 'standIn'),
@@ -115,6 +117,7 @@ export function reviewOf({ text, rows }, addresses, { edits = {}, choices = {} }
     disputes: houses.filter(({ versions }) => versions.length > 1),
     results: houses.map(({ chosen }) => chosen.result),
     leftOutCount: lines.length - taken.length,
+    unreadCount: taken.filter(({ unreadDate }) => unreadDate).length,
     repeatCount: taken.length - houses.length,
     keptCount: houses.length - newCount,
     excess: Math.max(0, keptOf(addresses).length + newCount - MOST_KEPT),

@@ -2,6 +2,8 @@
 // decides what it means; these are only the columns that a spreadsheet splits or spoils.
 import { addDays } from '../../core/dates.js';
 import { mayHoldHouse } from '../../core/lists/pastedText.js';
+import { splitCells } from '../places/query/cells.js';
+import { claimOf } from '../places/query/claim.js';
 
 const MOST_HEADING_WORDS = 4;
 
@@ -24,7 +26,13 @@ const inWords = (heading) =>
     .replace(/[_:*\s]+/g, ' ')
     .trim();
 
-/** @returns {{ heading: string, kind?: string }[] | undefined} undefined unless they are a header */
+/** Which of a claim's details a column is for. A bare "Loss" or "Hail" may hold anything. */
+function detailUnder({ heading, kind }) {
+  const [detail, example] = kind === 'date' ? ['lossDate', '5/21/2024'] : ['claimNumber', 'A-17'];
+  return claimOf(splitCells(`${heading}: ${example}`), { houses: [] })[detail] && detail;
+}
+
+/** @returns {{ heading, kind?, detail? }[] | undefined} undefined unless they are a header */
 export function columnsOf(cells) {
   if (cells.some((cell) => mayHoldHouse(cell) || /^[\d\W]{3,}$/.test(cell))) return undefined;
   const columns = cells.map(inWords).map((heading) => ({
@@ -36,9 +44,11 @@ export function columnsOf(cells) {
   if (!columns.some(({ kind }) => kind === 'street' || kind === 'point')) return undefined;
   const isMail = ({ heading }) => /\b(mail(ing)?|bill(ing)?)\b/i.test(heading);
   const hasProperty = columns.some((column) => column.kind === 'street' && !isMail(column));
-  return columns.map((column) =>
-    hasProperty && isMail(column) ? { ...column, kind: 'mail' } : column,
-  );
+  return columns.map((column) => ({
+    ...column,
+    ...(hasProperty && isMail(column) && { kind: 'mail' }),
+    detail: detailUnder(column),
+  }));
 }
 
 /** Among rows, "Maple Street" is no header: only the same one again is, or one that names more. */
@@ -55,8 +65,10 @@ export function zipAsTyped(cell) {
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 /** Days from 2009 to 2064, in a column that has lost its format. */
+export const DAY_NUMBER = /^[45]\d{4}(\.\d+)?$/;
+
 const dateAsTyped = (cell) =>
-  /^[45]\d{4}(\.\d+)?$/.test(cell) ? addDays(SPREADSHEET_DAY_ZERO, Math.floor(cell)) : cell;
+  DAY_NUMBER.test(cell) ? addDays(SPREADSHEET_DAY_ZERO, Math.floor(cell)) : cell;
 
 const MENDS = { zip: zipAsTyped, date: dateAsTyped, mail: () => '' };
 

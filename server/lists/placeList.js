@@ -1,8 +1,7 @@
 import { addressOf, isSpot } from '../../core/place.js';
 import { addTo } from '../places/gazetteer/grid.js';
-import { splitCells } from '../places/query/cells.js';
-import { claimOf } from '../places/query/claim.js';
 import { zoneAt } from '../places/zones.js';
+import { detailsOf } from './details.js';
 import { addressLine, headedLayout, learnedLayout } from './layout.js';
 import { rowsOf } from './rows.js';
 import { mapInSlices } from './slices.js';
@@ -50,14 +49,15 @@ function placeOf({ cells, query }, layout, find) {
 }
 
 /** A row with no address has its date and claim number beside it, for when it is corrected. */
-function withClaim(places, found, query) {
-  const text = splitCells(query);
-  if (!found) return { place: null, ...claimOf(text, { isRow: true, houses: [] }) };
+function withClaim(places, found, row) {
+  if (!found) return { place: null, ...detailsOf(row) };
   const { lossDate, claimNumber, unsure, ...place } = found;
-  const locality = text.facts.length > 0 && places.localityAt(place);
-  const zone = locality ? zoneAt(place, locality) : undefined;
-  const claim = claimOf(text, { isRow: true, zone, houses: [houseOf(place)] });
-  return { place: { ...place, ...claim }, unsure };
+  function zoneOf() {
+    const locality = places.localityAt(place);
+    return locality ? zoneAt(place, locality) : undefined;
+  }
+  const { unreadDate, ...claim } = detailsOf(row, place.address ?? place.label, zoneOf);
+  return { place: { ...place, ...claim }, unsure, unreadDate };
 }
 
 /**
@@ -71,12 +71,12 @@ export async function placeList(places, text, { near, client, signal }) {
   const rows = rowsOf(text);
   const layouts = await layoutsOf(rows, find, signal);
   function placed(row) {
-    const { line, lastLine, query, isAboveHeader } = row;
+    const { line, lastLine, isAboveHeader } = row;
     const place = placeOf(row, layouts.get(row), find);
     const isTitle = isAboveHeader && !place;
     return isTitle
       ? []
-      : { line, ...(lastLine > line && { lastLine }), ...withClaim(places, place, query) };
+      : { line, ...(lastLine > line && { lastLine }), ...withClaim(places, place, row) };
   }
   return (await mapInSlices(rows, placed, signal)).flat();
 }

@@ -28,7 +28,7 @@ export function Review({ text, rows, near, edits }) {
   const [choices, setChoices] = useState(undefined);
   const [leaving, setLeaving] = useState(null);
   const review = reviewOf({ text, rows }, addresses, { edits, choices });
-  const { results, excess, leftOutCount, repeatCount, keptCount } = review;
+  const { results, excess, leftOutCount, unreadCount, repeatCount, keptCount } = review;
 
   usePreventRemove(Boolean(edits || choices), ({ data: { action } }) =>
     action.type === 'POP_TO' ? navigation.dispatch(action) : setLeaving(action),
@@ -51,6 +51,7 @@ export function Review({ text, rows, near, edits }) {
     keptCount > 0 && `${keptCount} kept already`,
     repeatCount > 0 && countOf(repeatCount, 'repeat'),
     leftOutCount > 0 && `${countOf(leftOutCount, 'line')} left out`,
+    unreadCount > 0 && `${countOf(unreadCount, 'date')} not read`,
   );
   return (
     <Panes>

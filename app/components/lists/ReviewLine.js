@@ -32,12 +32,17 @@ function Reading({ address }) {
 /** A ListLine: what was read, over what was pasted. */
 export function ReviewLine({ line, onTake, onCorrect }) {
   const { colors } = useTheme();
-  const { address, pasted, isTaken } = line;
+  const { address, pasted, unreadDate, isTaken } = line;
   return (
     <View style={[styles.row, { borderColor: colors.divider }]}>
       <Press onPress={() => onCorrect(line)} style={styles.line}>
         <View style={styles.words}>
           {address && <Reading address={address} />}
+          {unreadDate && (
+            <Text kind="caption" tone="caution" numberOfLines={1}>
+              {`Not read as a date: ${unreadDate}`}
+            </Text>
+          )}
           <Text
             kind={address ? 'caption' : 'label'}
             tone={address ? 'muted' : 'text'}

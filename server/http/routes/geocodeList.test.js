@@ -14,6 +14,7 @@ const briefOf = ({ line, place, ...beside }) =>
     place && (place.standIn ? beside.unsure : !place.clear) && 'unsure',
     place?.unit,
     (place ?? beside).lossDate,
+    beside.unreadDate && `unread ${beside.unreadDate}`,
     (place ?? beside).claimNumber,
   ]
     .filter(Boolean)
@@ -35,8 +36,13 @@ const LISTS = [
   ['Jo Hill\n412 Maple St\nNorman, OK 73069\n\n414 Maple St\nNorman, OK', '1 none', '2 412 Maple St', '5 414 Maple St'],
   ['1. 412 Maple St, Norman OK - 5/21/24\nMaple Street\nJo Hill, no address', '1 412 Maple St 2024-05-21', '2 none', '3 none'],
   ['Mailing Address,Mailing ZIP,Address,Unit,ZIP,Claim\n1 Elm St,02108,412 Maple St,3B,73069,0017\n1 Elm St,02108,,,,0018', '2 412 Maple St 3B 0017', '3 none 0018'],
-  ['73069\t55117\t412 Maple St\tAl Street\tNorman\t\n73069\t900\t412 Maple St\tJo Warren\tNorman\tApt 2', '1 412 Maple St', '2 412 Maple St 2'],
+  ['73069\t55117\t412 Maple St\tAl Street\tNorman\t\n73069\t900\t412 Maple St\tJo Warren\tNorman\tApt 2', '1 412 Maple St unread 55117', '2 412 Maple St 2'],
   ['1 Elm St, Boston MA 02108 or 100 Main St, Dallas TX 75201', '1 1 Elm St, Boston, MA 02108 unsure'],
+  ['Address;Claim #;DOL;Notes\n412 Maple St 73069;;;called 9/1/2023\n414 Maple St 73069;414;5/21/24;next door is claim 998, DOL 5/19/2022', '2 412 Maple St', '3 414 Maple St 2024-05-21 414'],
+  ['Address;Loss;Claim;Date\n412 Maple St 73069;Hail;$12,500;5/21/24', '2 412 Maple St 2024-05-21'],
+  ['Address;Notes\n412 Maple St 73069;claim 998, DOL 5/19/2022', '2 412 Maple St 2022-05-19 998'],
+  ['Address;Claim No;Storm Date\n412 Maple St 73069;HO 55/123.4;8/32/2023\n414 Maple St 73069;1.23457E+11;####\n;#7;11-Aug', '2 412 Maple St unread 8/32/2023 HO 55/123.4', '3 414 Maple St unread ####', '4 none unread 11-Aug 7'],
+  ['412 Maple St\t73069\t45149\n1 Elm St\t45202\t', '1 412 Maple St unread 45149', '2 1 Elm St, Cincinnati, OH 45202'],
   [`Notes\tAddress\n${'Gutters. '.repeat(300)}\t412 Maple St, Norman OK`, '2 412 Maple St'],
 ];
 

@@ -40,10 +40,11 @@ const listRow = object(
     lastLine: integer,
     place: nullable(placeSchema),
     unsure: boolean,
+    unreadDate: text,
     lossDate: text,
     claimNumber: text,
   },
-  ['lastLine', 'unsure', 'lossDate', 'claimNumber'],
+  ['lastLine', 'unsure', 'unreadDate', 'lossDate', 'claimNumber'],
 );
 
 function historyOrMessage(services, place) {
