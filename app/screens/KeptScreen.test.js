@@ -22,7 +22,7 @@ async function openKept(options) {
 test('a refused list is not lost, and a reviewed one is kept as it was corrected', async () => {
   const rows = [
     { line: 1, place: { ...HOUSE, clear: true, lossDate: '2024-05-21' } },
-    { line: 2, place: null, claimNumber: 'B-2' },
+    { line: 2, place: null, claimNumber: 'B-2', unreadDate: '45149' },
   ];
   const read = jest
     .fn()
@@ -38,6 +38,8 @@ test('a refused list is not lost, and a reviewed one is kept as it was corrected
   await press(/May 21, 2024/, 'radio');
   await press(/^Line 2/);
   await press(/^9 Elm St/);
+  await screen.findByText('Not read as a date: 45149');
+  await screen.findByText(/1 date not read/);
   await press('Keep 2 addresses');
   await screen.findByText('2 not checked');
   for (const text of ['May 21, 2024', 'Claim B-2']) expect(screen.getByText(text)).toBeVisible();
@@ -51,8 +53,8 @@ test('every row answers the question, which is exported and changes no date', as
   const reply = replyWith({ hail: [historyRow('2024-05-21', [{ sizeIn: 1.75 }])] });
   await openKept({ pro: true, routes: { '/histories': { histories: [reply] } } });
   await fireEventAsync.changeText(screen.getByLabelText('Date or period'), '5/21/2024');
-  await screen.findByText('1 of 1 address');
   await press('Export CSV');
+  await screen.findByText('1 of 1 address');
   await waitFor(() =>
     expect(shareSheet.shared.at(-1).text).toContain('"May 21, 2024",2024-05-21,1.75,2.0 mi NE'),
   );

@@ -47,17 +47,18 @@ const gapsCell = (evidence) =>
     .filter(Boolean)
     .join(' ');
 
+/** Over a period, the rings and the wind can be of other days than the one that leads. */
 const EVIDENCE_COLUMNS = [
   ['Hail found on', ({ rank, date }) => rank && date],
   ['Leading report (in)', ({ hail }) => sizeCell(hailPhrase(hail, US))],
   ['Its distance', ({ hail }) => hailPhrase(hail, US).offset],
   ["Radar's estimate", radarCell],
   ...RINGS_MI.map((ringMi, at) => [
-    `Largest ${withinWords(ringMi)} (in)`,
+    `Largest ${withinWords(ringMi)} on any date asked (in)`,
     ({ rings }) => sizeCell(ringPhrase(rings[at], US)),
   ]),
   [
-    'Wind or tornado',
+    'Wind or tornado on any date asked',
     ({ wind }) => windPhrase(wind, US)[wind.reports.length > 0 ? 'long' : 'short'],
   ],
   ['Gaps and cautions', gapsCell],

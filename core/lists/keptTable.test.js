@@ -41,6 +41,16 @@ test('a row holds the address, its answer and when it was checked', () => {
   assert.match(row.slice(12).join('|'), /60 mph.*2.0 mi NE\|\|2025-06-0[12] \d/);
 });
 
+test("a ring's heading says that it can be of another day than the leading one", () => {
+  const hail = [
+    historyRow(DAY, [{ sizeIn: 1, distanceMi: 2 }]),
+    historyRow('2021-04-28', [{ sizeIn: 3, distanceMi: 0.5 }]),
+  ];
+  const [headings, row] = keptTable([checked({ hail }, {}, null)], FETCHED_AT).rows;
+  assert.equal(row[headings.indexOf('Hail found on')], DAY);
+  assert.equal(row[headings.indexOf('Largest within 1 mile on any date asked (in)')], '3.00');
+});
+
 test('none, unknown and not checked differ, and made-up storms are marked', () => {
   const figuresOf = (parts) => rowOf(checked(parts)).slice(6, 14).join('|');
   const gaps = [{ from: '2024-05-01', to: '2024-05-31' }];

@@ -64,7 +64,14 @@ export function KeptList({ onList }) {
         <>
           <KeptField text={text} onChangeText={setText} onList={onList} />
           <QuestionField question={question} onAsk={ask} />
-          {rows.length > 0 && <KeptTally {...answers} rows={rows} isAsked={settled !== null} />}
+          {rows.length > 0 && (
+            <KeptTally
+              {...answers}
+              rows={rows}
+              isAsked={settled !== null}
+              isTyping={question !== settled}
+            />
+          )}
           <Chips label="Sort by">
             {Object.values(ORDERS).map((each) => (
               <Chip

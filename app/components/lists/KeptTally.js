@@ -8,10 +8,10 @@ import { Notice } from '../shared/Notice';
 import { Text } from '../shared/Text';
 
 /** What the `rows` in view come to, with the ways to check them and to export them. */
-export function KeptTally({ rows, isAsked, isChecking, error, checkAll }) {
+export function KeptTally({ rows, isAsked, isTyping, isChecking, error, checkAll }) {
   const { isPro } = usePlan();
   const { title, detail } = tallyOf(rows, isAsked, useUnits());
-  const { start, isExporting } = useExport(rows, isChecking);
+  const { start, isExporting } = useExport(rows, isTyping || isChecking);
   const button = { look: 'secondary', small: true, locked: !isPro, style: styles.button };
   return (
     <>
