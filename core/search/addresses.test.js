@@ -42,6 +42,10 @@ const listed = (addresses, typed, places = [], status = 'answered') =>
 const ONE = {
   'another spelling': [house(1), house(1, { label: '1 MAPLE STREET, Norman OK 73069' })],
   'another town and ZIP': [house(1), house(1, { label: '1 Maple St, Hall Park, OK 73071' })],
+  'a direction before or after': [
+    house(1, { label: '1 W Maple St, Norman, OK 73069' }),
+    house(1, { label: '1 Maple St W, Norman, OK 73069', lat: 35.002 }),
+  ],
   'the same unit': [house(1, { unit: '2' }), house(1, { unit: '2' })],
   'a moved pin': [house(1), nudged(house(1))],
   'its stand-in, under another town': [house(1), standIn('1 Maple St, Hall Park, OK 73069')],
@@ -57,6 +61,10 @@ const TWO = {
   'houses on one point': [house(1), house(3, { lat: house(1).lat })],
   'two units': [house(1, { unit: '1' }), house(1, { unit: '2' })],
   'a unit and its building': [house(1, { unit: '1' }), house(1)],
+  'opposite directions': [
+    house(1, { label: '1 W Maple St, Norman, OK 73069' }),
+    house(1, { label: '1 Maple St E, Norman, OK 73069' }),
+  ],
   'a lettered house': [house(1), house(1, { label: '1B Maple St, Norman, OK 73069' })],
   'one number on two blocks': [house(1), house(1, { lat: 35.02 })],
   'the next town': [standIn('1 Main St, Moore, OK'), standIn('1 Main St, Norman, OK')],
@@ -190,4 +198,12 @@ test('with no signal, a saved address is found in its usual spellings, and in a 
   }
   for (const typed of ['200 Grand Ave N', '11200 Grand Ave N', '1200 Grant Ave N', '?!'])
     assert.ok(!finds(typed), typed);
+});
+
+test('a typed unit lists no other unit of its building, with or without a signal', () => {
+  const saved = searched(house(12, { unit: '1' }), house(12, { unit: '2' }));
+  const unitsFor = (typed, status) => listed(saved, typed, [], status).map(({ unit }) => unit);
+  assert.deepEqual(unitsFor('12 Maple St'), ['2', '1']);
+  assert.deepEqual(unitsFor('12 Maple St #1'), ['1']);
+  assert.deepEqual(unitsFor('Please see 12 Maple Street Apt 1', 'failed'), ['1']);
 });

@@ -4,17 +4,27 @@ import { distanceMi } from '../geo.js';
 import { addressOf, placeKey } from '../place.js';
 import { isFinerThan } from './pins.js';
 import { plainSpelling } from './searchText.js';
+import { isDirection } from './spellings.js';
 
 /** A new street table shifts a house along its block. Under another town's name it does not move. */
-const SAME_HOUSE_MI = { sameLabel: 0.25, otherLabel: 0.03 };
+const SAME_HOUSE_MI = { sameTown: 0.25, otherTown: 0.03 };
 
 const ZIP_AT_END = / (\d{5})$/;
+
+/** One street can be both "W Cottage Ave" and "Cottage Ave W". With two directions, their order counts. */
+function lineOf(address) {
+  const words = plainSpelling(address.split(',')[0]).split(' ');
+  const isLone = words.length > 3 && words.filter(isDirection).length === 1;
+  if (isLone && isDirection(words[1])) words.push(...words.splice(1, 1));
+  return words.join(' ');
+}
 
 /** A stand-in's `line` runs on into its town where only the streets can say which words are whose. */
 function partsOf(place) {
   const whole = plainSpelling(addressOf(place));
   return {
-    line: plainSpelling(addressOf(place).split(',')[0]),
+    line: lineOf(addressOf(place)),
+    town: addressOf(place).replace(/^[^,]*/, ''),
     withTown: whole.replace(ZIP_AT_END, ''),
     zip: ZIP_AT_END.exec(whole)?.[1],
   };
@@ -23,7 +33,7 @@ function partsOf(place) {
 function isSameHouse(a, b) {
   const [one, other] = [partsOf(a), partsOf(b)];
   if (a.precision === 'address' && b.precision === 'address' && !a.sample === !b.sample) {
-    const mostMi = SAME_HOUSE_MI[a.label === b.label ? 'sameLabel' : 'otherLabel'];
+    const mostMi = SAME_HOUSE_MI[one.town === other.town ? 'sameTown' : 'otherTown'];
     return one.line === other.line && distanceMi(a, b) <= mostMi;
   }
   const isSpelledAlike = one.withTown === other.withTown;

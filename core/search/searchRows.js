@@ -1,7 +1,7 @@
 import { addressOf, placeKey } from '../place.js';
 import { addressFor, recentsOf } from './addresses.js';
 import { plainSpelling, wordsOf } from './searchText.js';
-import { typingsOf } from './spellings.js';
+import { isDirection, typingsOf } from './spellings.js';
 
 const MOST_SAVED = { alone: 20, aboveResults: 3 };
 const UNIT_WORDS = 'unit apt apartment suite ste';
@@ -27,13 +27,11 @@ function startsWordsOf(address, starts) {
 /** Whether every typed word starts a word of the address or its claim, in some usual spelling. */
 export const fitsTyped = (address, typed) => startsWordsOf(address, wordsOf(typed));
 
-const DIRECTION = /^[ns]?[ew]?$/;
-
 /** People put a direction before the name, after the suffix, or nowhere. */
 const undirected = (text) =>
   plainSpelling(text)
     .split(' ')
-    .filter((word) => !DIRECTION.test(word));
+    .filter((word) => !isDirection(word));
 
 /** "29 5th" of "29 W 5th St, Saint Paul, MN". */
 const numberAndName = (house) => undirected(house).slice(0, 2).join(' ');
@@ -42,9 +40,12 @@ function fitting(addresses, typed, isUnread) {
   const starts = wordsOf(typed);
   const text = ` ${undirected(typed).join(' ')} `;
   const isInText = (house) => house && text.includes(` ${numberAndName(house)} `);
-  return addresses.filter(
+  const fits = addresses.filter(
     (address) => startsWordsOf(address, starts) || (isUnread && isInText(addressOf(address.place))),
   );
+  // The 1 of "1200 Oak St #1" starts the house number of every unit there.
+  const isNamed = ({ unit }) => unit && wordsOf(unit).every((word) => starts.includes(word, 1));
+  return fits.some(isNamed) ? fits.filter((address) => !address.unit || isNamed(address)) : fits;
 }
 
 /**

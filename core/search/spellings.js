@@ -17,6 +17,8 @@ const BY_WORD = new Map(SPELLINGS.flatMap((all) => all.map((word) => [word, all]
 /** The ways to write a lower-case word of an address, the post office's first. */
 export const spellingsOf = (word) => BY_WORD.get(word) ?? [word];
 
+export const isDirection = (word) => /^[ns]?[ew]?$/.test(word);
+
 const STATE_WORDS = new Map(
   STATES.map(({ code, name }) => [code.toLowerCase(), name.toLowerCase().split(' ')]),
 );
