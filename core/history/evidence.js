@@ -44,13 +44,12 @@ function dayOf(held, { question, cutDays }, covered) {
   const extentOf = (kind) => (isWithin(covered[kind], stormDay) ? 'full' : 'none');
   const findings = findingsOf(held, extentOf);
   const cutTo = cutDays?.includes(stormDay) ? stormDay : null;
-  return {
-    ...findings,
+  return Object.assign(findings, {
     stormDay,
     date: findings.hail.report?.date ?? stormDay,
     rank: rankOf(findings),
     only: stormDay < question?.from ? question.from : cutTo,
-  };
+  });
 }
 
 function daysOf(asked, covered) {
@@ -103,8 +102,21 @@ export function weigh(asked, now) {
       : ([...hailDays].sort(byLead(question))[0] ?? { ...whole, rank: null, date: null });
   const lastDate = question?.to ?? today;
   return {
-    ...{ kind, question, zone, today, fetchedAt, source, nights, cover, isFuture },
-    ...{ ...whole, hail, radar, rank, date },
+    kind,
+    question,
+    zone,
+    today,
+    fetchedAt,
+    source,
+    nights,
+    cover,
+    isFuture,
+    hail,
+    radar,
+    rank,
+    date,
+    rings: whole.rings,
+    wind: whole.wind,
     days,
     hailDays,
     windDays: days.filter(({ wind }) => wind.reports.length > 0),

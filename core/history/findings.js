@@ -9,13 +9,12 @@ import { RINGS_MI } from '../geo.js';
  * @property {boolean} isPartial some data is held and some is missing, so a figure is "at least"
  */
 
-/** @returns {Finding} */
-function findingOf(hasFigure, hasRecord, extent) {
+/** @returns {Finding} `found` itself: a check weighs thousands of days, and copies were most of its time */
+function asFinding(found, hasFigure, hasRecord, extent) {
   const absent = extent === 'full' ? 'none' : 'unknown';
-  return {
-    state: hasFigure ? 'found' : hasRecord ? 'unsized' : absent,
-    isPartial: hasRecord ? extent !== 'full' : extent === 'part',
-  };
+  found.state = hasFigure ? 'found' : hasRecord ? 'unsized' : absent;
+  found.isPartial = hasRecord ? extent !== 'full' : extent === 'part';
+  return found;
 }
 
 /** The item that scores highest. The second score settles ties, and then the first item wins. */
@@ -31,9 +30,9 @@ const nearness = ({ distanceMi }) => -distanceMi;
 const largestOf = (reports) => bestOf(reports, size, nearness);
 const closestOf = (reports) => bestOf(reports, nearness, size);
 
-function sized(report, extent) {
-  const inches = report?.sizeIn ?? null;
-  return { ...findingOf(inches !== null, Boolean(report), extent), inches, report };
+function sized(found, extent) {
+  found.inches = found.report?.sizeIn ?? null;
+  return asFinding(found, found.inches !== null, Boolean(found.report), extent);
 }
 
 /** Positions are only good to about a mile, so inside the first ring size decides and not distance. */
@@ -43,7 +42,7 @@ function hailOf(reports, rings, extent) {
       ? rings[0].report
       : (closestOf(reports.filter(size)) ?? closestOf(reports));
   const larger = rings.at(-1).inches > report?.sizeIn ? rings.at(-1).report : null;
-  return { ...sized(report, extent), larger, reports };
+  return sized({ report, larger, reports }, extent);
 }
 
 function radarOf(estimates, extent) {
@@ -53,14 +52,14 @@ function radarOf(estimates, extent) {
     ({ max1 }) => max1,
   );
   const inches = estimate && (estimate.atPin ?? estimate.max1);
-  return { ...findingOf(Boolean(estimate), Boolean(estimate), extent), inches, estimate };
+  return asFinding({ inches, estimate }, Boolean(estimate), Boolean(estimate), extent);
 }
 
 function windOf(reports, extent) {
   const gust = largestOf(reports.filter(({ type }) => type === 'wind'));
   const tornado = closestOf(reports.filter(({ type }) => type === 'tornado'));
   const hasFigure = Boolean(tornado || gust?.windMph);
-  return { ...findingOf(hasFigure, reports.length > 0, extent), gust, tornado, reports };
+  return asFinding({ gust, tornado, reports }, hasFigure, reports.length > 0, extent);
 }
 
 /**
@@ -77,10 +76,10 @@ export function findingsOf({ reports, estimates }, extentOf) {
   const hails = reports.filter(({ type }) => type === 'hail');
   const winds = reports.filter(({ type }) => type !== 'hail');
   const extent = extentOf('hail');
-  const rings = RINGS_MI.map((ringMi) => ({
-    ringMi,
-    ...sized(largestOf(hails.filter(({ distanceMi }) => distanceMi <= ringMi)), extent),
-  }));
+  const rings = RINGS_MI.map((ringMi) => {
+    const report = largestOf(hails.filter(({ distanceMi }) => distanceMi <= ringMi));
+    return sized({ ringMi, report }, extent);
+  });
   return {
     hail: hailOf(hails, rings, extent),
     rings,
