@@ -1,3 +1,4 @@
+import { SAMPLE_ADDRESS } from '../core/notices.js';
 import { NORMAN, milesNorthOf, writeNceiFolder } from '../testing/stormFiles.js';
 import { button, expect, expectAccessible, openTab, test } from './support/fixtures.js';
 import { historyButton, searched } from './support/history.js';
@@ -110,6 +111,20 @@ for (const colorScheme of ['light', 'dark']) {
 
 test.describe('320 by 568', () => {
   test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a card with a unit, a claim and a date shows its whole button', async ({
+    page,
+    serve,
+    openApp,
+  }) => {
+    await openApp(await serve(['--sample']));
+    await searchFor(
+      page,
+      `Claim HO-17, DOL 8/11/2023, ${SAMPLE_ADDRESS.replace(',', ' Apt 1204,')}`,
+    );
+    await expect(placeCard(page)).toContainText(/1204.*HO-17.*Aug 11/s);
+    await expect(historyButton(page)).toBeInViewport({ ratio: 1 });
+  });
 
   /** The height of the map between the remarks, where they lie across its middle, and its foot. */
   async function openHeight(page) {

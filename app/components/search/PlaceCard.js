@@ -20,42 +20,49 @@ export function PlaceCard({ address, onSearch }) {
   const send = useSend();
   const { title, subtitle } = pinNameOf(address);
   return (
-    <ScrollView role="region" aria-label="Chosen place" contentContainerStyle={styles.card}>
-      <View style={styles.top}>
-        <View style={styles.name}>
-          <Heading kind="value">{title}</Heading>
-          <View style={styles.under}>
-            <Text kind="label" tone="muted" style={styles.subtitle}>
-              {subtitle}
-            </Text>
-            {place.sample && <Badge title={SAMPLE_LABEL} />}
+    <View role="region" aria-label="Chosen place" style={styles.card}>
+      <ScrollView contentContainerStyle={styles.details}>
+        <View style={styles.top}>
+          <View style={styles.name}>
+            <Heading kind="value">{title}</Heading>
+            <View style={styles.under}>
+              <Text kind="label" tone="muted" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+              {place.sample && <Badge title={SAMPLE_LABEL} />}
+            </View>
+            {claimLine(address) !== '' && (
+              <Text kind="caption" tone="muted">
+                {claimLine(address)}
+              </Text>
+            )}
           </View>
-          {claimLine(address) !== '' && (
-            <Text kind="caption" tone="muted">
-              {claimLine(address)}
-            </Text>
-          )}
+          <KeepButton address={address} />
+          <IconButton
+            icon={XIcon}
+            label="Close place"
+            tone="muted"
+            onPress={() => send('placeClosed')}
+          />
         </View>
-        <KeepButton address={address} />
-        <IconButton
-          icon={XIcon}
-          label="Close place"
-          tone="muted"
-          onPress={() => send('placeClosed')}
-        />
+        {place.address && <StandInNote key={address.id} address={address} onSearch={onSearch} />}
+        <NewHail address={address} />
+        <QuestionChip />
+        <Exactness address={address} />
+        <PlaceLinks point={place} />
+      </ScrollView>
+      <View style={styles.foot}>
+        <HistoryButton place={place} />
       </View>
-      {place.address && <StandInNote key={address.id} address={address} onSearch={onSearch} />}
-      <Exactness address={address} />
-      <NewHail address={address} />
-      <QuestionChip />
-      <HistoryButton place={place} />
-      <PlaceLinks point={place} />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingHorizontal: 16, paddingVertical: 14 },
+  card: { flexShrink: 1 },
+  details: { gap: 8, paddingHorizontal: 16, paddingTop: 14 },
+  // Outside the scroller, so that a short screen never hides the button.
+  foot: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 14 },
   top: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -8 },
   name: { flex: 1, alignSelf: 'center' },
   under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
