@@ -53,7 +53,7 @@ export function PdfForm({ content, preparer, sharing, onShared }) {
           />
         ))}
         <Text kind="caption" tone="muted">
-          These go in the PDF, and are never sent to our server.
+          These go in the PDF, and are saved only on this device.
         </Text>
       </View>
       <View style={styles.group}>
