@@ -314,6 +314,8 @@ test('a town that the tables lack gives no house far from the map, or in another
   const wichita = { lat: 37.7, lon: -97.3 };
   assert.deepEqual(places.search('412 Maple St, Nowheresville, OK', wichita), []);
   assert.deepEqual(places.search('412 Quinn St NW, Nowheresville, MI'), []);
+  for (const near of [NORMAN, undefined])
+    assert.deepEqual(places.search('412 Maple St, Anchorage, 99501', near), []);
 });
 
 test('a house lies its share of the way along its own side of the block', () => {

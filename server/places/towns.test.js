@@ -85,6 +85,9 @@ test('places outside the lower 48 and DC give no results', () => {
   const houses = [
     '111 Banyan Drive Hilo HI',
     '100 Main St, Anchorage, AK 99501',
+    '100 Main St, Anchorage, 99501',
+    '100 Main St, Houston, AK 99694',
+    '1 Main St, Mountain View, HI 96771',
     '1 Yonge St Toronto ON',
   ];
   const points = ['61.2, -149.9', '43.65, -79.38', '26, -90', '35.2 N, 97.4 E', '35.7, 139.7'];

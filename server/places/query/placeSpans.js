@@ -1,4 +1,5 @@
 // Every run of words that may name a ZIP, state, county or town. They overlap freely.
+import { STATE_BY_CODE } from '../../../core/states.js';
 import { EXACT } from '../gazetteer/nameIndex.js';
 import { matchTowns } from '../gazetteer/townMatch.js';
 import { statesBefore } from '../names/states.js';
@@ -21,6 +22,8 @@ import { NAMES, isProse } from './vocabulary.js';
  */
 
 const ZIP = /^(\d{5})(-\d{1,4}|\d{4})?$/;
+/** Of Puerto Rico and the Virgin Islands, Hawaii and the Pacific, and Alaska. */
+const UNCOVERED_ZIP = /^(00[6-9]|96[7-9]|99[5-9])\d\d\b/;
 const COUNTY = /^(county|parish|co|cnty|cty)$/;
 const EVERYDAY = /^(in|or|me|hi)$/;
 const ARTICLE = /^(the|an?|my|our|your|his|her|their)$/;
@@ -44,6 +47,9 @@ function statesIn(text) {
   const { words, breaks, stops } = text;
   return words.flatMap((word, at) => {
     const end = at + 1;
+    // It binds as Alaska does, and so finds nothing.
+    if (UNCOVERED_ZIP.test(word) && !stops.has(at) && breaks.has(end) && !isReference(text, at))
+      return { kind: 'state', start: at, end, states: ['AK'], faults: {} };
     const isLast = end === words.length;
     const beforeZip = ZIP.test(words[end]);
     const stateMayBeWord = EVERYDAY.test(word) && !beforeZip && !breaks.has(end);
@@ -131,6 +137,13 @@ function looselyNamedBefore(text, { start: end, states, zip }, endsInState) {
   return spans;
 }
 
+/** "Houston, AK 99694" and "Houston, 99694" are none of the Houstons that we have. */
+function isUncovered({ words, stops }, { end }, states) {
+  const state = states.find(({ start, isWhole }) => isWhole && start === end);
+  const at = state && !STATE_BY_CODE.has(state.states[0]) ? state.end : end;
+  return UNCOVERED_ZIP.test(words[at]) && !stops.has(at);
+}
+
 /** @returns {PlaceSpan[]} in the order of the text */
 export function placeSpansIn(text) {
   const { words, isLabel } = text;
@@ -148,5 +161,6 @@ export function placeSpansIn(text) {
     ...zips,
   ]
     .filter(({ start, end }) => !isLabel[start] && !isLabel[end - 1])
+    .filter((span) => span.kind !== 'town' || !isUncovered(text, span, states))
     .sort((a, b) => a.start - b.start);
 }
