@@ -7,8 +7,9 @@ import { isDamage } from './errors.js';
  * Opens a SQLite file and brings it to the newest format.
  * @param {string[]} migrations SQL scripts, only ever appended to: a file's version is the number
  *   of them that it has had
+ * @param {{ cacheMb?: number }} [settings] the system's own cache lies under this one
  */
-export function openDatabase(file, migrations) {
+export function openDatabase(file, migrations, { cacheMb = 16 } = {}) {
   let db;
   try {
     mkdirSync(dirname(file), { recursive: true });
@@ -16,6 +17,7 @@ export function openDatabase(file, migrations) {
     // Readers then see the last whole import while the next is being written.
     db.pragma('journal_mode = WAL');
     db.pragma('foreign_keys = ON');
+    db.pragma(`cache_size = -${cacheMb * 1024}`);
     migrate(db, migrations);
     return db;
   } catch (error) {

@@ -31,7 +31,7 @@ export const stormDayNumbered = (day) => (stormDays[day] ??= addDays(FIRST_RADAR
 
 export const storeFile = (dataDir) => join(dataDir, 'mesh.db');
 
-export const openStoreFile = (file) => openDatabase(file, MIGRATIONS);
+export const openStoreFile = (file) => openDatabase(file, MIGRATIONS, { cacheMb: 4 });
 
 /** A cell that any hour missed is unseen, until a whole day's grid has seen it. */
 function unseenRule(wasFinal, isFinal) {

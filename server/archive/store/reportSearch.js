@@ -10,7 +10,6 @@ import { openArchiveDatabase, readLedger } from './schema.js';
 const MAX_REPORTS = 50_000;
 const REPORTS_A_COUNT = 10_000;
 const REPORTS_A_CHUNK = 500;
-const CACHE_KB = 512;
 const MAX_REPLY_MS = 2 * MINUTE_MS;
 
 const OPENING = '{"reports":[';
@@ -69,7 +68,6 @@ async function* replyChunks(db, slices, coverage) {
 }
 
 async function replyStream(db, filter, now, loading) {
-  db.pragma(`cache_size = -${CACHE_KB}`);
   db.exec('BEGIN');
   const coverage = { ...coverageOf(readLedger(db), now), loading };
   const slices = slicesOf(db, filter);
@@ -91,7 +89,7 @@ async function replyStream(db, filter, now, loading) {
  */
 export function createReportSearch({ dataDir, clock, log, loading, noteFailure }) {
   return async (filter) => {
-    const db = openArchiveDatabase(dataDir);
+    const db = openArchiveDatabase(dataDir, { cacheMb: 0.5 });
     try {
       const reply = await replyStream(db, filter, clock(), loading());
       reply.on('error', (error) => isStorageFault(error) && log.warn(explain(error)));

@@ -108,7 +108,9 @@ export const ARCHIVE_VERSION = MIGRATIONS.length;
 
 export const archiveFile = (dataDir) => join(dataDir, 'archive.db');
 
-export const openArchiveDatabase = (dataDir) => openDatabase(archiveFile(dataDir), MIGRATIONS);
+/** Reads are spread over the whole file, so a large cache would save few of them. */
+export const openArchiveDatabase = (dataDir, { cacheMb = 4 } = {}) =>
+  openDatabase(archiveFile(dataDir), MIGRATIONS, { cacheMb });
 
 /** All that the archive holds apart from reports: which source has answered for what, and when. */
 export function readLedger(db) {
