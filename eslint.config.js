@@ -31,7 +31,7 @@ const SERVER_RANKS = inFolder('server', [
   ['area'],
   ['alerts', 'lists', 'mesh'],
   ['archive', 'places', 'weather'],
-  ['integrity', 'losses.js'],
+  ['integrity', 'losses.js', 'slices.js'],
   ['tiles', 'upstream.js', 'database.js', 'worker.js', 'queue.js', 'errors.js', 'clock.js'],
 ]);
 const PLACES_RANKS = inFolder('server/places', [

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { archiveTest } from '../../testing/archiveTest.js';
 import { everyCounty } from '../../testing/census.js';
 import { NORMAN, lsrCsv, milesNorthOf, nceiCsv, nceiFileName } from '../../testing/stormFiles.js';
@@ -95,7 +96,7 @@ test('asking for an area fetches its streets, and it is pending until then', asy
   const { get } = await holding(t, { rows: [], replies: everyCounty() });
   let reply = await get('/area?zip=73071');
   assert.deepEqual([reply.pending, reply.unchecked, reply.rangeCount], [true, undefined, 0]);
-  while (reply.pending) reply = await get('/area?zip=73071');
+  while (reply.pending) reply = await sleep(10).then(() => get('/area?zip=73071'));
   assert.deepEqual([reply.unchecked, reply.rangeCount], [undefined, 2]);
 });
 
@@ -166,7 +167,7 @@ test("a town's list is cut to its hardest hit, and a ZIP's never", async (t) => 
 });
 
 test('towns give way to other work, and too many are refused, but a ZIP is not', async (t) => {
-  const limits = { townsAtOnce: 1, townsWaiting: 1, turnMs: -1 };
+  const limits = { townsAtOnce: 1, townsWaiting: 1 };
   const area = openArea((await holding(t)).services, limits);
   const order = [];
   const ask = (name) =>

@@ -1,10 +1,10 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { RADAR_DAY_IN } from '../../core/radarHail.js';
 import { STATE_BY_CODE } from '../../core/states.js';
 import { notFound } from '../errors.js';
 import { zoneAt } from '../places/zones.js';
 import { boundedQueue } from '../queue.js';
+import { slicesOf } from '../slices.js';
 import { footprintOf, together } from './footprint.js';
 import { lesserDaysOf, stormDaysOf } from './stormDays.js';
 import { hardestHitFirst, streetsHit } from './streetsHit.js';
@@ -15,8 +15,6 @@ const AREA_LIMITS = {
   /** Each holds up to about 15 MB while it is read. */
   townsAtOnce: 2,
   townsWaiting: 50,
-  /** How long a town may be read before other requests get a turn. */
-  turnMs: 5,
   /** The footprints that are kept: about 25 MB, or three cities of Houston's size. */
   rangesKept: 1_000_000,
 };
@@ -26,6 +24,12 @@ const CELL_IN_RANGES = 10;
 
 const NO_SUCH_ZIP = 'No such zip in the lower 48 states and DC.';
 const NO_SUCH_TOWN = 'No such town in the lower 48 states and DC. Give its state, like Norman, OK.';
+
+const mapInSlices = slicesOf('towns being read');
+
+/** `items.map(work)`: at once for one ZIP, and between other requests for a town. */
+const mapFor = ({ zips }, items, work) =>
+  zips.length === 1 ? items.map(work) : mapInSlices(items, work);
 
 /** A town or ZIP as a whole: its address ranges, joined to radar's grid and to the hail reports. */
 export function openArea({ archive, mesh, places, sample }, otherLimits) {
@@ -66,26 +70,15 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
    * Asks for the counties that are lacking, and calls `readZip(code, footprint)` for each ZIP.
    * @returns the ZIPs' footprints together, and what every answer says `about` its area
    */
-  async function survey({ label, zips }, asker, readZip) {
-    let turnEnds = performance.now() + limits.turnMs;
-    async function eachZip(visit) {
-      for (const zip of zips) {
-        if (performance.now() > turnEnds) {
-          await letRequestsIn();
-          turnEnds = performance.now() + limits.turnMs;
-        }
-        visit(zip);
-      }
-    }
-
-    const counties = [];
-    await eachZip((zip) => counties.push(...places.countiesOf(zip)));
+  async function survey(area, asker, readZip) {
+    const { label, zips } = area;
+    const counties = await mapFor(area, zips, (zip) => places.countiesOf(zip));
     // Before the reading, so that a county which arrives partway through it is still marked.
-    const marks = places.askForStreets([...new Set(counties)], asker);
-    const ofZips = [];
-    await eachZip(({ code }) => {
-      ofZips.push(footprintOfZip(code));
-      readZip?.(code, ofZips.at(-1));
+    const marks = places.askForStreets([...new Set(counties.flat())], asker);
+    const ofZips = await mapFor(area, zips, ({ code }) => {
+      const ofZip = footprintOfZip(code);
+      readZip?.(code, ofZip);
+      return ofZip;
     });
     const footprint = together(ofZips);
 
@@ -109,8 +102,8 @@ export function openArea({ archive, mesh, places, sample }, otherLimits) {
 
   async function storms(area, asker) {
     const { footprint, about } = await survey(area, asker);
-    const { reports, coverage } = archive.hailIn(footprint.region);
-    const radar = mesh.historyOver(footprint.cells);
+    const reads = [() => archive.hailIn(footprint.region), () => mesh.historyOver(footprint.cells)];
+    const [{ reports, coverage }, radar] = await mapFor(area, reads, (read) => read());
     const days = stormDaysOf(reports, radar);
     const lesserDays = lesserDaysOf(days, radar);
     return { ...about, days, lesserDays, coverage, radar, zone: zoneOf(area) };
