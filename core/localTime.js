@@ -44,4 +44,7 @@ export function clockInZone(time, zone) {
   return { date: utcDateOf(wall), hour, label };
 }
 
+/** Intl is slow to start, so a screen that will need it calls this while it waits. */
+export const warmUpClocks = (now) => clockInZone(now, 'America/Chicago');
+
 export const clockInState = (time, state) => clockInZone(time, STATE_BY_CODE.get(state).zone);

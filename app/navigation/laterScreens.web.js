@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { clockInZone } from '../../core/localTime.js';
+import { warmUpClocks } from '../../core/localTime.js';
 import { keptOf } from '../../core/search/addresses.js';
 import { partQuery } from '../api/parts';
 import { queryClient } from '../api/queryClient';
@@ -31,8 +31,7 @@ const listsPart = partQuery('lists', () => import('./listsPart'));
 addressesRecord.load().then(async (addresses) => {
   if (keptOf(addresses).length === 0) return;
   await queryClient.prefetchQuery(listsPart);
-  // Intl's first use is slow, and would otherwise come as the list opens.
-  clockInZone(Date.now(), 'America/Chicago');
+  warmUpClocks(Date.now());
 });
 
 export const KeptScreen = screenOf(listsPart, 'KeptScreen');

@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { clockInZone } from '../../../core/localTime.js';
+import { warmUpClocks } from '../../../core/localTime.js';
 import { useAddress } from '../../context/BrowsingContext';
 import { saveHistory } from '../../services/search/addresses';
 import { noteRead } from '../../services/search/checks';
@@ -31,8 +31,7 @@ export function useHistory(place, visit) {
   const owesLookup = visit.cost !== 'free' && costOf({ place }) === 'lookup';
   useLookupOnAnswer(place, visit, server === 'answered' && visit.list !== 'area');
 
-  // Intl is slow to start, so it starts while the answer is on its way.
-  useEffect(() => afterPaint(() => clockInZone(Date.now(), 'America/Chicago')), []);
+  useEffect(() => afterPaint(() => warmUpClocks(Date.now())), []);
   useAfterRows(useCallback(() => answer && saveHistory(place, answer), [answer, place]));
   useAfterRows(useCallback(() => history && noteRead(address, history), [address, history]));
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { COVERAGE, DAY, FIGURE, RANGES } from '../packedReports';
 
-const RADAR_COVERAGE = v.object({ from: DAY, through: v.nullable(DAY), gaps: RANGES });
+export const RADAR_COVERAGE = v.object({ from: DAY, through: v.nullable(DAY), gaps: RANGES });
 const POINT = { lat: v.number(), lon: v.number() };
 const ABOUT = { label: v.string(), zips: v.array(v.string()), rangeCount: v.number() };
 const FETCH = { fetchedAt: v.number(), coverage: COVERAGE };

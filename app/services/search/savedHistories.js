@@ -14,7 +14,7 @@ import {
   unpackerOf,
 } from '../packedReports';
 import { defineRecord } from '../records';
-import { SAVED_AREA } from './savedAreas';
+import { RADAR_COVERAGE, SAVED_AREA } from './savedAreas';
 
 /** For all saved histories together; past it the oldest go. Well inside what a browser holds. */
 const MOST_CHARACTERS = 2_000_000;
@@ -49,7 +49,7 @@ const PACKED_HISTORY = v.pipe(
   v.object({
     fetchedAt: v.number(),
     coverage: COVERAGE,
-    radarCoverage: v.nullable(v.object({ from: DAY, through: v.nullable(DAY), gaps: RANGES })),
+    radarCoverage: v.nullable(RADAR_COVERAGE),
     hasWind: v.boolean(),
     windGaps: RANGES,
     filled: v.nullish(v.object({ ranges: RANGES, savedAt: v.number() })),
